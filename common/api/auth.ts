@@ -1,0 +1,58 @@
+import * as z from 'zod';
+import { PASSWORD_LENGTH } from '../limits';
+import { instantField } from './fields';
+
+const ENTER_AN_EMAIL = 'Enter an e-mail address, such as name@example.com.';
+
+export const emailField = z
+  .string(ENTER_AN_EMAIL)
+  .trim()
+  .toLowerCase()
+  .max(254, { error: ENTER_AN_EMAIL, abort: true })
+  .regex(z.regexes.email, ENTER_AN_EMAIL);
+
+export const codeField = z
+  .string('Enter the 6-digit code.')
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'Enter the 6-digit code.');
+
+export const passwordField = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .max(PASSWORD_LENGTH.max, `A password has ${PASSWORD_LENGTH.max} characters at most.`);
+
+export const newPasswordField = z
+  .string('Enter a new password.')
+  .refine(
+    (typed) => [...typed.normalize('NFC')].length >= PASSWORD_LENGTH.min,
+    `Use ${PASSWORD_LENGTH.min} characters or more.`,
+  )
+  .max(PASSWORD_LENGTH.max, `A password has ${PASSWORD_LENGTH.max} characters at most.`);
+
+export const userSchema = z.object({ id: z.string(), email: z.string(), createdAt: instantField });
+export type User = z.infer<typeof userSchema>;
+
+export const codeRequestSchema = z.object({ email: emailField });
+
+export const verifyRequestSchema = z
+  .object({ email: emailField, code: codeField.optional(), password: passwordField.optional() })
+  .refine(
+    ({ code, password }) => (code === undefined) !== (password === undefined),
+    'Send either a code or a password.',
+  );
+export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const passwordChangeSchema = z
+  .object({
+    password: newPasswordField,
+    code: codeField.optional(),
+    currentPassword: passwordField.optional(),
+  })
+  .refine(
+    ({ code, currentPassword }) => (code === undefined) !== (currentPassword === undefined),
+    'Send either a fresh code or the current password.',
+  );
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;

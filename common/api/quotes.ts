@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import { instantField, symbolField } from './fields';
+
+export const priceSourceSchema = z.enum(['sample', 'saved', 'market']);
+export type PriceSource = z.infer<typeof priceSourceSchema>;
+
+/** Where a price came from and how fresh it was, so that the app needs no calendar. */
+export const priceStampSchema = z.object({
+  source: priceSourceSchema,
+  asOf: instantField,
+  delayed: z.boolean().describe('Over 15 minutes old while the market is open'),
+  marketOpensAt: instantField.nullable().describe('Null while the market is open'),
+});
+export type PriceStamp = z.infer<typeof priceStampSchema>;
+
+export const quoteSchema = z.object({
+  symbol: z.string(),
+  name: z.string().nullable(),
+  price: z.number(),
+  prevClose: z.number().nullable(),
+  ...priceStampSchema.shape,
+});
+export type Quote = z.infer<typeof quoteSchema>;
+
+export const quoteParams = z.object({ symbol: symbolField });

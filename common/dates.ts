@@ -1,0 +1,50 @@
+/** A calendar date as YYYY-MM-DD. It belongs to no time zone, and sorts as text. */
+export type CalendarDate = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const addDays = (date: CalendarDate, days: number): CalendarDate =>
+  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+
+export interface NewYorkTime {
+  date: CalendarDate;
+  minuteOfDay: number;
+}
+
+let newYorkFormat: Intl.DateTimeFormat | undefined;
+
+/** New York's wall clock at an instant, whatever the device's zone. */
+export function newYorkTime(instantMs: number): NewYorkTime {
+  newYorkFormat ??= new Intl.DateTimeFormat('en-US', {
+    timeZone: 'America/New_York',
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hour12: false,
+  });
+  // Read from the text because Hermes cannot be relied on for formatToParts.
+  const [month, day, year, hour, minute] = newYorkFormat.format(instantMs).split(/\D+/);
+  return {
+    date: `${year}-${month}-${day}`,
+    minuteOfDay: (Number(hour) % 24) * 60 + Number(minute),
+  };
+}
+
+export const newYorkDate = (instantMs: number): CalendarDate => newYorkTime(instantMs).date;
+
+/** The instant at which New York's wall clock shows this time. */
+export function newYorkInstant({ date, minuteOfDay }: NewYorkTime): number {
+  const asIfUtc = (time: NewYorkTime): number =>
+    Date.parse(time.date) + time.minuteOfDay * MINUTE_MS;
+  const wanted = asIfUtc({ date, minuteOfDay });
+  const corrected = (guess: number): number => guess + wanted - asIfUtc(newYorkTime(guess));
+  // The first correction can land across a daylight-saving change.
+  return corrected(corrected(wanted));
+}

@@ -1,0 +1,22 @@
+export const SHARES_PER_CONTRACT = 100;
+export const MIN_DAYS_TO_EXPIRY = 7;
+
+export const THRESHOLD_PCT = { min: 1, max: 50, default: 20 } as const;
+export const CAP_PCT = { min: 1, max: 100, default: 10 } as const;
+export const PASSWORD_LENGTH = { min: 15, max: 256 } as const;
+export const SCAN_PAGE_SIZE = { default: 20, max: 100 } as const;
+
+export const MAX_SHARES = 10_000_000;
+export const MAX_PRICE_DOLLARS = 10_000_000;
+export const MAX_POSITIONS_PER_USER = 1_000;
+export const MAX_REQUEST_BYTES = 64 * 1024;
+export const MAX_CHAIN_ROWS = 250_000;
+export const MAX_CHAIN_BYTES = 50 * 1024 * 1024;
+export const MAX_TOP_NAMES_BYTES = 1024 * 1024;
+
+export const TOP_NAMES_COUNT = 10;
+export const TOP_NAMES_THRESHOLD_PCT = 20;
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+/** Shorter than the app's timeout, so that the server's answer arrives first. */
+export const MARKET_TIMEOUT_MS = 12_000;

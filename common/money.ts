@@ -1,0 +1,23 @@
+/** A price as a whole number of ten-thousandths of a dollar. */
+export type Units = number;
+/** A percentage as a whole number of hundredths of a percent. */
+export type BasisPoints = number;
+
+export const UNITS_PER_DOLLAR = 10_000;
+export const BASIS_POINTS_IN_WHOLE = 10_000;
+
+export const toUnits = (dollars: number): Units => Math.round(dollars * UNITS_PER_DOLLAR);
+export const toDollars = (units: Units): number => units / UNITS_PER_DOLLAR;
+
+export const toBasisPoints = (percent: number): BasisPoints => Math.round(percent * 100);
+export const toPercent = (basisPoints: BasisPoints): number => basisPoints / 100;
+
+/** The value of some shares in dollars, to the nearest cent. The product can outgrow a double. */
+export function valueOfShares(shares: number, priceDollars: number): number {
+  const units = BigInt(shares) * BigInt(toUnits(priceDollars));
+  return Number((units + (units < 0n ? -50n : 50n)) / 100n) / 100;
+}
+
+/** The lowest price that is at least `capBp` above `spot`: a collar's call is struck here or higher. */
+export const priceAtCap = (spot: Units, capBp: BasisPoints): Units =>
+  Math.ceil((spot * (BASIS_POINTS_IN_WHOLE + capBp)) / BASIS_POINTS_IN_WHOLE);

@@ -1,0 +1,72 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const APP = ['App.tsx', 'components', 'src/components', 'src/hooks', 'src/context', 'src/utils'];
+const PLACES = [...APP, 'common', 'server', 'scripts', 'bench', 'tests'];
+
+/** What each place may import besides itself; docs/architecture.md gives the reasons. */
+const MAY_IMPORT = {
+  'App.tsx': [...APP, 'common'],
+  components: [],
+  'src/components': ['components', 'src/hooks', 'src/context', 'src/utils', 'common'],
+  'src/hooks': ['src/context', 'src/utils', 'common'],
+  'src/context': ['src/utils', 'common'],
+  'src/utils': ['common'],
+  common: [],
+  server: ['common'],
+};
+
+const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
+  target,
+  from: PLACES.filter((place) => place !== target && !allowed.includes(place)),
+}));
+
+const onlyPackages = (regex, message) => ['error', { patterns: [{ regex, message }] }];
+
+export default defineConfig([
+  { ignores: ['dist', 'data', '.expo', 'test-results', 'playwright-report'] },
+  expo,
+  typescript.configs.recommended,
+  {
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...zones, { target: 'server/hedge', from: 'server', except: ['hedge'] }] },
+      ],
+      // The type check covers these, and they parse every package that is imported.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['tests/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['common/**'],
+    rules: {
+      'no-restricted-imports': onlyPackages('^(?!\\.|zod$)', 'common/ may import only zod.'),
+    },
+  },
+  {
+    files: ['server/hedge/**'],
+    rules: {
+      'no-restricted-imports': onlyPackages('^(?!\\.)', 'The scan is pure: it imports no package.'),
+      'no-restricted-globals': ['error', 'Date', 'fetch', 'process', 'performance'],
+    },
+  },
+  {
+    files: ['tests/**', '*.config.js'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+]);

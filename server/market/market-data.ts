@@ -1,0 +1,58 @@
+import type { PriceSource } from '../../common/api/quotes';
+import { type CalendarDate, newYorkDate } from '../../common/dates';
+import type { OptionContract } from '../hedge/contract';
+
+/** Prices are dollars, already rounded to ten-thousandths. The symbol is in our spelling. */
+export interface MarketQuote {
+  symbol: string;
+  name: string | null;
+  price: number;
+  prevClose: number | null;
+  asOfMs: number;
+}
+
+/**
+ * A quote and the contracts fetched with it; `quote.asOfMs` is the older of their times.
+ * A source hands out the same object while it is fresh, so that it is cleaned and indexed once.
+ */
+export interface Chain {
+  readonly quote: MarketQuote;
+  readonly contracts: readonly OptionContract[];
+  /** Scanned as on the day it was saved: in demo mode and for `scan --chain`. */
+  readonly isReplay: boolean;
+}
+
+/** The date from which a chain's days to expiry are counted. */
+export const scanDateOf = (chain: Chain, nowMs: number): CalendarDate =>
+  newYorkDate(chain.isReplay ? chain.quote.asOfMs : nowMs);
+
+export interface MarketRequest {
+  /** Whose share of a vendor's quota the request spends. Commands have none. */
+  userId?: string;
+}
+
+/** Every method settles within MARKET_TIMEOUT_MS, and fails only with a MarketError. */
+export interface MarketData {
+  readonly source: PriceSource;
+  /** Null for an unknown symbol. */
+  getQuote(symbol: string, request?: MarketRequest): Promise<MarketQuote | null>;
+  /** One batch. Unknown and unsupported symbols are left out. */
+  getQuotes(symbols: readonly string[], request?: MarketRequest): Promise<Map<string, MarketQuote>>;
+  /** Every expiry that could count, or an error: never part of a chain. */
+  getChain(symbol: string, request?: MarketRequest): Promise<Chain>;
+  /** The listed expiry nearest to `days` away, in a chain that need hold no other. */
+  getExpiryNear(symbol: string, days: number): Promise<{ chain: Chain; expiry: CalendarDate }>;
+}
+
+/** `unsupported_symbol` is an index, mutual fund or option contract. */
+export type MarketErrorCode = 'no_chain' | 'timeout' | 'unavailable' | 'unsupported_symbol';
+
+/** The message is fit to show to a user. */
+export class MarketError extends Error {
+  constructor(
+    readonly code: MarketErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}

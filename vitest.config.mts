@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['tests/**/*.test.ts'],
+    exclude: ['tests/app/**', 'tests/browser/**'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
