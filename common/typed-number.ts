@@ -15,11 +15,9 @@ export function parseTypedNumber(typed: string): number | null {
 }
 
 /** Applies a number's rule to typed text, for a form's field or a command's option. Blank is null. */
-export function typedNumber<Value extends number | null>(
-  rule: z.ZodType<Value, Value>,
-): z.ZodType<Value, string> {
+export function typedNumber<Value>(rule: z.ZodType<Value>): z.ZodType<Value, string> {
   return z
     .string()
-    .transform((typed) => (typed.trim() === '' ? null : (parseTypedNumber(typed) ?? NaN)) as Value)
+    .transform((typed): unknown => (typed.trim() === '' ? null : (parseTypedNumber(typed) ?? NaN)))
     .pipe(rule);
 }
