@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { instantField } from './fields';
+import { priceSourceSchema, quoteSchema } from './quotes';
+
+const protectionSchema = z.discriminatedUnion('status', [
+  z.object({
+    status: z.literal('found'),
+    expiry: z.string(),
+    totalCost: z.number().describe('Dollars for 100 shares'),
+    costPct: z.number(),
+  }),
+  z.object({
+    status: z.literal('none').describe('The scan ran, and no put is a result at this expiry'),
+    expiry: z.string(),
+  }),
+  z.object({
+    status: z
+      .enum(['no_chain', 'no_prices', 'unavailable'])
+      .describe('No options are listed, none had a usable price, or the market source failed'),
+  }),
+]);
+export type Protection = z.infer<typeof protectionSchema>;
+
+/** What a name cost, to own and to protect, when its list was posted. */
+const postedSchema = z.object({
+  price: z.number(),
+  prevClose: z.number().nullable(),
+  source: priceSourceSchema,
+  asOf: instantField,
+  protection: protectionSchema.describe('20% protection at the expiry nearest six months'),
+});
+export type PostedFigures = z.infer<typeof postedSchema>;
+
+const topNameSchema = z.object({
+  rank: z.number(),
+  symbol: z.string(),
+  name: z.string().describe('The symbol, where neither publisher nor market source has a name'),
+  move: z
+    .enum(['up', 'down', 'same', 'new'])
+    .nullable()
+    .describe('Since the previous list; null where there is none'),
+  previousRank: z.number().nullable(),
+  posted: postedSchema,
+  quote: quoteSchema.nullable().describe('The current quote; null in the earlier lists'),
+});
+export type TopName = z.infer<typeof topNameSchema>;
+
+export const topNamesListSchema = z.object({
+  id: z.string(),
+  listDate: z.string(),
+  isToday: z.boolean().describe('Today is the date in New York'),
+  isSample: z.boolean().describe("Demo mode's made-up list, served until a real one is posted"),
+  previousListDate: z.string().nullable(),
+  items: z.array(topNameSchema),
+});
+export type TopNamesList = z.infer<typeof topNamesListSchema>;
+
+export const topNamesListsSchema = z.array(topNamesListSchema);
+
+/** How far back `GET /top-names` reaches. */
+export const RECENT_LISTS_DAYS = 30;

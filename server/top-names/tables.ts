@@ -1,0 +1,31 @@
+import type { PriceSource } from '../../common/api/quotes';
+import type { Protection } from '../../common/api/top-names';
+import type { CalendarDate } from '../../common/dates';
+import type { BasisPoints, Units } from '../../common/money';
+
+/** A list is never deleted or edited: it only goes from live to one of the other two. */
+export type ListStatus = 'live' | 'replaced' | 'withdrawn';
+
+export interface TopNameTables {
+  top_name_lists: {
+    id: string;
+    list_date: CalendarDate;
+    status: ListStatus;
+    posted_at: number;
+    ended_at: number | null;
+  };
+  top_name_items: {
+    list_id: string;
+    rank: number;
+    symbol: string;
+    name: string;
+    price: Units;
+    prev_close: Units | null;
+    price_source: PriceSource;
+    price_as_of: number;
+    protection_status: Protection['status'];
+    protection_expiry: CalendarDate | null;
+    protection_cost: Units | null;
+    protection_cost_bp: BasisPoints | null;
+  };
+}
