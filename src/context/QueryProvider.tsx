@@ -1,0 +1,42 @@
+import { QueryClient } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import type { Session } from '../../common/api/auth';
+import { offlineCacheOptions } from '../utils/offline-cache';
+import { currentToken } from './session-store';
+
+const FRESH_FOR_MS = 15_000;
+
+const createQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: {
+      // Offline, a request fails at once with its reason: nothing waits and nothing is queued.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: 'always',
+        retry: false,
+        staleTime: FRESH_FOR_MS,
+        // A query that sets a gcTime of its own stays out of the offline cache.
+        gcTime: Infinity,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+interface Props {
+  session: Session;
+  children: ReactNode;
+}
+
+/** One sign-in's server data, kept on the device. Key it by the session's token. */
+export function QueryProvider({ session, children }: Props): ReactElement {
+  const [client] = useState(createQueryClient);
+  const [persistOptions] = useState(() =>
+    offlineCacheOptions(session.user.id, () => currentToken() === session.token),
+  );
+  return (
+    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

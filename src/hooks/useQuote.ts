@@ -1,0 +1,17 @@
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type Quote, quoteSchema } from '../../common/api/quotes';
+import { MINUTE_MS } from '../../common/dates';
+import { useApi } from '../context/api-context';
+import { queryKeys } from '../utils/query-keys';
+
+/** Looks a symbol up, or nothing while it is null. An unknown one fails with symbol_not_found. */
+export function useQuote(symbol: string | null): UseQueryResult<Quote> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.quote(symbol ?? ''),
+    queryFn: symbol
+      ? () => api.request('GET', `/quotes/${encodeURIComponent(symbol)}`, { schema: quoteSchema })
+      : skipToken,
+    gcTime: MINUTE_MS,
+  });
+}

@@ -1,0 +1,57 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { type Position, type PositionChange, positionSchema } from '../../common/api/positions';
+import { useApi } from '../context/api-context';
+import { gotNoReply, isRefusal } from '../utils/api-problem';
+import { newId } from '../utils/new-id';
+import { queryKeys } from '../utils/query-keys';
+
+const withPosition = (positions: Position[], saved: Position): Position[] =>
+  positions.some(({ id }) => id === saved.id)
+    ? positions.map((position) => (position.id === saved.id ? saved : position))
+    : [...positions, saved];
+
+/** Changes the position with this id, or adds one if there is no id. */
+export function useSavePosition(
+  positionId?: string,
+): UseMutationResult<Position, Error, PositionChange> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const unansweredId = useRef<string | null>(null);
+
+  const change = (id: string, body: PositionChange): Promise<Position> =>
+    api.request('PATCH', `/positions/${id}`, { body, schema: positionSchema });
+
+  async function add(fields: PositionChange): Promise<Position> {
+    // An add that got no reply may have been stored, and the form may have changed since.
+    if (unansweredId.current) {
+      try {
+        return await change(unansweredId.current, fields);
+      } catch (error) {
+        if (!isRefusal(error, 'not_found')) throw error;
+      }
+    }
+    const id = unansweredId.current ?? newId();
+    try {
+      return await api.request('POST', '/positions', {
+        body: { id, ...fields },
+        schema: positionSchema,
+      });
+    } catch (error) {
+      if (gotNoReply(error)) unansweredId.current = id;
+      throw error;
+    }
+  }
+
+  return useMutation({
+    mutationFn: (fields) => (positionId ? change(positionId, fields) : add(fields)),
+    onSuccess: (saved) => {
+      unansweredId.current = null;
+      queryClient.setQueryData<Position[]>(queryKeys.positions, (positions = []) =>
+        withPosition(positions, saved),
+      );
+    },
+    // Also replaces a read that was under way, whose reply would lack this change.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.positions }),
+  });
+}

@@ -1,0 +1,11 @@
+import { useApi } from '../context/api-context';
+import { endSession } from '../context/session-store';
+
+/** Signs out at once, even offline: a token that the server could not revoke is held by nobody. */
+export function useSignOut(): () => void {
+  const api = useApi();
+  return () => {
+    api.request('POST', '/auth/sign-out').catch(() => {});
+    endSession();
+  };
+}

@@ -1,0 +1,81 @@
+import type * as z from 'zod';
+import { apiErrorSchema } from '../../common/api/errors';
+import { REQUEST_TIMEOUT_MS } from '../../common/limits';
+import { ApiProblem, isRefusal, YOU_ARE_OFFLINE } from './api-problem';
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+interface RequestOptions<Reply> {
+  /** Values that are undefined are left out. */
+  query?: Record<string, string | number | boolean | undefined>;
+  body?: unknown;
+  /** The shape of the reply. Without one, the reply is ignored. */
+  schema?: z.ZodType<Reply>;
+}
+
+export interface ApiClient {
+  /** Rejects with an ApiProblem. */
+  request<Reply = void>(
+    method: Method,
+    path: string,
+    options?: RequestOptions<Reply>,
+  ): Promise<Reply>;
+}
+
+interface ApiClientParts {
+  baseUrl: string;
+  isOnline: () => boolean;
+  getToken: () => string | undefined;
+  /** Told which token the server turned down: it may no longer be the current one. */
+  onUnauthorized: (token: string) => void;
+}
+
+const UNREACHABLE = 'The server cannot be reached. Check your connection and try again.';
+const TOO_SLOW = 'The server took too long to answer. Try again.';
+
+function queryString(query: RequestOptions<unknown>['query'] = {}): string {
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
+  );
+  return pairs.length > 0 ? `?${pairs.join('&')}` : '';
+}
+
+async function readReply<Reply>(response: Response, schema?: z.ZodType<Reply>): Promise<Reply> {
+  if (!response.ok) {
+    const { code, message } = apiErrorSchema.parse(await response.json());
+    throw new ApiProblem('refused', message, code);
+  }
+  const reply: unknown = response.status === 204 ? undefined : await response.json();
+  return schema?.parse(reply) as Reply;
+}
+
+export function createApiClient(parts: ApiClientParts): ApiClient {
+  return {
+    async request(method, path, { query, body, schema } = {}) {
+      if (!parts.isOnline()) throw new ApiProblem('offline', YOU_ARE_OFFLINE);
+      const token = parts.getToken();
+      const deadline = new AbortController();
+      const timer = setTimeout(() => deadline.abort(), REQUEST_TIMEOUT_MS);
+      try {
+        const response = await fetch(`${parts.baseUrl}${path}${queryString(query)}`, {
+          method,
+          headers: {
+            ...(token !== undefined && { Authorization: `Bearer ${token}` }),
+            ...(body !== undefined && { 'Content-Type': 'application/json' }),
+          },
+          body: JSON.stringify(body),
+          signal: deadline.signal,
+        });
+        return await readReply(response, schema);
+      } catch (error) {
+        if (token !== undefined && isRefusal(error, 'unauthorized')) parts.onUnauthorized(token);
+        if (error instanceof ApiProblem) throw error;
+        if (deadline.signal.aborted) throw new ApiProblem('timeout', TOO_SLOW);
+        // A reply that cannot be read came from a proxy or a Wi-Fi sign-in page, not from us.
+        throw new ApiProblem('offline', UNREACHABLE);
+      } finally {
+        clearTimeout(timer);
+      }
+    },
+  };
+}

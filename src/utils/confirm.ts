@@ -1,0 +1,28 @@
+import { Alert } from 'react-native';
+
+export interface Question {
+  title: string;
+  message: string;
+  /** Names what will be lost or ended: "Delete", "Discard". */
+  confirmLabel: string;
+  cancelLabel?: string;
+}
+
+/** Asks before something that cannot be undone. Dismissing the question means no. */
+export const confirm = ({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+}: Question): Promise<boolean> =>
+  new Promise((answer) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: cancelLabel, style: 'cancel', onPress: () => answer(false) },
+        { text: confirmLabel, style: 'destructive', onPress: () => answer(true) },
+      ],
+      { cancelable: true, onDismiss: () => answer(false) },
+    );
+  });

@@ -1,0 +1,16 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+/** Tells the queries when the phone loses its connection, and when the app is in front again. */
+export function watchConnectivity(): void {
+  // NetInfo would otherwise poll a Google address. Our own requests show what can be reached.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
+  );
+  focusManager.setEventListener((setFocused) => {
+    const listener = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    return () => listener.remove();
+  });
+}

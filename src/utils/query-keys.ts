@@ -1,0 +1,8 @@
+/** The root of every query's key. A hook may append to one, and is then cleared along with it. */
+export const queryKeys = {
+  positions: ['positions'],
+  quote: (symbol: string) => ['quote', symbol] as const,
+  scans: (positionId: string) => ['scans', positionId] as const,
+  entitlements: ['entitlements'],
+  topNames: ['top-names'],
+} as const;
