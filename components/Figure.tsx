@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+import { useTextScale } from './text-scale';
+import { type ColorName, typeScale } from './theme';
+
+/** The width of a bold tabular digit in the widest system typeface, in ems. */
+const DIGIT_WIDTH = 0.66;
+
+interface FigureProps {
+  children: string;
+  variant?: 'figure' | 'title';
+  color?: ColorName;
+}
+
+/** A large number. Where it is too long for its line it shrinks, and is never wrapped or cut. */
+export function Figure({ children, variant = 'figure', color }: FigureProps): ReactElement {
+  const [fittedSize, setFittedSize] = useState(Infinity);
+  const { size, line, maxScale } = typeScale[variant];
+  const fullSize = size * Math.min(useTextScale(), maxScale);
+  const fontSize = Math.min(fullSize, fittedSize);
+
+  return (
+    <View
+      // A new number is measured afresh.
+      key={children.length}
+      onLayout={({ nativeEvent: { layout } }) => {
+        const fitting = layout.width / (children.length * DIGIT_WIDTH);
+        if (layout.width > 0) setFittedSize(fitting < fullSize ? fitting : Infinity);
+      }}
+    >
+      <Text
+        variant={variant}
+        color={color}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: (fontSize * line) / size }}
+      >
+        {children}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Cell } from './Cell';
+import { Icon, type IconName } from './Icon';
+import { Inline } from './Stack';
+import { Text } from './Text';
+import { type ColorName, spacing, useTheme } from './theme';
+
+interface RowProps {
+  label: string;
+  value?: string;
+  /** A second line under the label, and one under the value. */
+  detail?: string;
+  valueDetail?: string;
+  icon?: IconName;
+  onPress?: () => void;
+  /** Makes the row an action, in this colour and with no chevron. */
+  action?: Extract<ColorName, 'accent' | 'loss'>;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+}
+
+/** A label and its value, which share a line and stack when they do not fit. */
+export function Row({
+  label,
+  value,
+  detail,
+  valueDetail,
+  icon,
+  onPress,
+  action,
+  busy = false,
+}: RowProps): ReactElement {
+  const { colors } = useTheme();
+  const content = (
+    <View style={styles.row}>
+      {icon && <Icon name={icon} color={action} />}
+      <View style={styles.lines}>
+        <Inline spread gap="lg">
+          <Text color={action} style={styles.text}>
+            {label}
+          </Text>
+          {value !== undefined && (
+            <Text strong style={styles.text}>
+              {value}
+            </Text>
+          )}
+        </Inline>
+        {(detail ?? valueDetail) !== undefined && (
+          <Inline spread gap="lg">
+            {detail === undefined ? <View /> : <SecondLine text={detail} />}
+            {valueDetail !== undefined && <SecondLine text={valueDetail} />}
+          </Inline>
+        )}
+      </View>
+      {busy && <ActivityIndicator color={colors.textMuted} aria-hidden />}
+    </View>
+  );
+  if (!onPress) return <Cell>{content}</Cell>;
+
+  return (
+    <Cell
+      onPress={onPress}
+      disabled={busy}
+      chevron={!action}
+      accessibilityLabel={[label, value, detail, valueDetail].filter(Boolean).join(', ')}
+    >
+      {content}
+    </Cell>
+  );
+}
+
+const SecondLine = ({ text }: { text: string }): ReactElement => (
+  <Text variant="detail" color="textMuted" style={styles.text}>
+    {text}
+  </Text>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lines: { flex: 1 },
+  text: { flexShrink: 1 },
+});

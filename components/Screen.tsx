@@ -1,0 +1,116 @@
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { type Edge, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Inline } from './Stack';
+import { Text } from './Text';
+import { column, spacing, useTheme } from './theme';
+
+const EDGES = {
+  /** Under the navigator's header. */
+  stack: ['bottom'],
+  /** With no header, above the tab bar. */
+  tab: ['top'],
+  /** With neither. */
+  bare: ['top', 'bottom'],
+} satisfies Record<string, Edge[]>;
+
+interface ScreenProps {
+  children: ReactNode;
+  /** What surrounds the screen, and so which safe areas it must keep clear itself. */
+  frame?: keyof typeof EDGES;
+  /** A large title above the content. */
+  title?: string;
+  /** Stands beside the title. */
+  titleAction?: ReactNode;
+  /** Stays under the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Turns on pull to refresh. The spinner shows until the promise settles. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** Every screen starts here: safe areas, the keyboard, scrolling and the centred column. */
+export function Screen({
+  children,
+  frame = 'stack',
+  title,
+  titleAction,
+  footer,
+  onRefresh,
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const edges: Edge[] = EDGES[frame];
+  const bottomInset = edges.includes('bottom') ? insets.bottom : 0;
+
+  // The keyboard's position is given in the window, so the view must know how far down it starts.
+  const root = useRef<View>(null);
+  const [windowTop, setWindowTop] = useState(0);
+
+  const [refreshing, setRefreshing] = useState(false);
+  const refresh = (): void => {
+    setRefreshing(true);
+    void onRefresh?.().finally(() => setRefreshing(false));
+  };
+
+  return (
+    <View
+      ref={root}
+      onLayout={() => root.current?.measureInWindow((_x, y) => setWindowTop(y))}
+      style={{
+        flex: 1,
+        backgroundColor: colors.ground,
+        paddingTop: edges.includes('top') ? insets.top : 0,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={windowTop}
+        style={styles.fill}
+      >
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
+          ]}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={refreshing}
+                onRefresh={refresh}
+                tintColor={colors.textMuted}
+              />
+            )
+          }
+        >
+          {title !== undefined && (
+            <Inline spread>
+              <Text variant="largeTitle" heading={1} style={styles.title}>
+                {title}
+              </Text>
+              {titleAction}
+            </Inline>
+          )}
+          {children}
+        </ScrollView>
+        {footer ? (
+          <View style={[styles.footerBar, { borderTopColor: colors.separator }]}>
+            <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
+              {footer}
+            </View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { ...column, flexGrow: 1, gap: spacing.xl, padding: spacing.lg },
+  title: { flexShrink: 1 },
+  footerBar: { borderTopWidth: StyleSheet.hairlineWidth },
+  footer: { ...column, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { spacing, useTheme } from './theme';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** The buttons that say what to do next. */
+  children?: ReactNode;
+}
+
+/** Fills the room that a screen has left. */
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.centred}>
+      <View style={[styles.disc, { backgroundColor: colors.accentSoft }]}>
+        <Icon name={icon} color="accent" size={28} />
+      </View>
+      <Stack gap="sm">
+        <Text variant="title" heading={2} align="center">
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text color="textMuted" align="center">
+            {message}
+          </Text>
+        )}
+      </Stack>
+      {children ? <Stack gap="sm">{children}</Stack> : null}
+    </View>
+  );
+}
+
+interface ErrorStateProps {
+  title: string;
+  message: string;
+  onRetry: () => void;
+}
+
+export const ErrorState = ({ title, message, onRetry }: ErrorStateProps): ReactElement => (
+  <EmptyState icon="alert-circle" title={title} message={message}>
+    <Button label="Try again" onPress={onRetry} />
+  </EmptyState>
+);
+
+export function LoadingState({ label }: { label: string }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.centred}>
+      <ActivityIndicator size="large" color={colors.accent} aria-label={label} />
+      <Text color="textMuted" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const DISC_SIZE = 64;
+
+const styles = StyleSheet.create({
+  centred: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingVertical: spacing.xxl },
+  disc: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    borderRadius: DISC_SIZE / 2,
+  },
+});

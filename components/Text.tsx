@@ -1,0 +1,65 @@
+import { type ReactElement, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  Text as NativeText,
+  type TextProps as NativeProps,
+  type TextStyle,
+} from 'react-native';
+import { scaledLength } from './text-scale';
+import { type ColorName, type TextVariant, typeScale, useTheme } from './theme';
+
+export function fontOf(variant: TextVariant): TextStyle {
+  const { size, line, weight, maxScale } = typeScale[variant];
+  return {
+    fontSize: scaledLength(size, maxScale),
+    lineHeight: scaledLength(line, maxScale),
+    fontWeight: weight,
+    fontVariant: ['tabular-nums'],
+  };
+}
+
+/** A phone's screen reader, unlike a browser's, does not speak a new alert by itself. */
+function useAnnouncement(message: string | null): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
+
+interface TextProps extends NativeProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  strong?: boolean;
+  align?: 'center' | 'right';
+  /** Marks a heading of this level, for screen readers. */
+  heading?: 1 | 2 | 3;
+  /** Screen readers say it as soon as it appears or changes. */
+  announced?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  strong,
+  align,
+  heading,
+  announced,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  useAnnouncement(announced && typeof props.children === 'string' ? props.children : null);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={typeScale[variant].maxScale}
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...(announced && { role: 'alert' })}
+      {...props}
+      style={[
+        fontOf(variant),
+        { color: colors[color], textAlign: align },
+        strong && { fontWeight: typeScale.headline.weight },
+        style,
+      ]}
+    />
+  );
+}

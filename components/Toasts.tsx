@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { radius, size, spacing, useTheme } from './theme';
+
+interface ToastMessageProps extends ToastConfigParams<unknown> {
+  icon: IconName;
+}
+
+function ToastMessage({ icon, text1, isVisible }: ToastMessageProps): ReactElement | null {
+  const { colors } = useTheme();
+  // A hidden toast is only moved off the screen, where a screen reader would still find it.
+  if (!isVisible) return null;
+  return (
+    <View style={[styles.toast, { backgroundColor: colors.text }]}>
+      <Icon name={icon} color="ground" />
+      <Text variant="detail" color="ground" strong announced style={styles.message}>
+        {text1}
+      </Text>
+    </View>
+  );
+}
+
+const LOOKS: ToastConfig = {
+  success: (toast) => <ToastMessage {...toast} icon="check" />,
+  info: (toast) => <ToastMessage {...toast} icon="info" />,
+  error: (toast) => <ToastMessage {...toast} icon="alert-circle" />,
+};
+
+/** Draws whatever `Toast.show({ type, text1 })` is given. It goes last, above the navigator. */
+export function Toasts(): ReactElement {
+  const insets = useSafeAreaInsets();
+  // Below the header, so that Back stays within reach.
+  return <Toast config={LOOKS} topOffset={insets.top + size.row + spacing.md} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    width: '92%',
+    maxWidth: size.column - 2 * spacing.lg,
+    minHeight: size.control,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.control,
+  },
+  message: { flex: 1 },
+});
