@@ -4,24 +4,48 @@ import { instantField } from './fields';
 export const productSchema = z.enum(['collars', 'topnames']);
 export type Product = z.infer<typeof productSchema>;
 
+export const PRODUCT_NAMES: Record<Product, string> = { collars: 'Collars', topnames: 'Top Names' };
+
 export const storeSchema = z.enum(['local', 'apple', 'google']);
 export type Store = z.infer<typeof storeSchema>;
+
+export const STORE_NAMES: Record<Store, string> = {
+  local: 'the test store',
+  apple: 'the App Store',
+  google: 'Google Play',
+};
+
+export const acceptedStoresSchema = z.array(storeSchema);
 
 export const entitlementSchema = z.object({
   product: productSchema,
   status: z.enum(['active', 'grace', 'expired']),
   expiresAt: instantField,
   willRenew: z.boolean(),
+  source: z.enum([...storeSchema.options, 'grant']),
+  /** A local, sandbox or licence tester's purchase, which nobody paid for. */
+  isTest: z.boolean(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export const entitlementsSchema = z.array(entitlementSchema);
 
 export const purchaseSchema = z.object({
   store: storeSchema,
   product: productSchema,
-  transactionId: z.string().min(1).max(2048),
+  transactionId: z
+    .string()
+    .regex(/^[ -~]{1,2048}$/, 'A transaction id is 1 to 2,048 ASCII characters.'),
 });
 export type Purchase = z.infer<typeof purchaseSchema>;
 
 /** Whether a subscription unlocks its feature: active or in grace, and not past its date. */
 export const unlocks = (entitlement: Entitlement, nowMs: number): boolean =>
   entitlement.status !== 'expired' && Date.parse(entitlement.expiresAt) > nowMs;
+
+/** A local purchase names its buyer in its id, as the real stores do in their replies. */
+export const localTransactionId = (buyerId: string, uniquePart: string): string =>
+  `${buyerId}:${uniquePart}`;
+
+export const buyerOfLocalTransaction = (transactionId: string): string | undefined =>
+  /^(.+):/.exec(transactionId)?.[1];

@@ -1,0 +1,137 @@
+import type { KeyObject } from 'node:crypto';
+import { SignJWT } from 'jose';
+import * as z from 'zod';
+import type { Entitlement } from '../../common/api/entitlements';
+import { readAppleSigned } from './apple-signature';
+import {
+  type StoreAnswer,
+  type StoreClient,
+  type StoreQuestion,
+  unexpectedReply,
+} from './store-client';
+
+interface AppleConfig {
+  bundleId: string;
+  issuerId: string;
+  keyId: string;
+  key: KeyObject;
+  urls: Record<Environment, string>;
+  rootSha256: string;
+}
+
+type Environment = 'Production' | 'Sandbox';
+
+/** The others are 2 expired, 3 billing retry and 5 revoked. */
+const STATUS_WITH_ACCESS: Record<number, Entitlement['status']> = { 1: 'active', 4: 'grace' };
+
+/** Invalid transaction id, and transaction id not found. */
+const NO_SUCH_TRANSACTION = [4000006, 4040010];
+
+const errorSchema = z.object({ errorCode: z.number() });
+
+const subscriptionSchema = z.object({
+  status: z.number(),
+  signedTransactionInfo: z.string(),
+  signedRenewalInfo: z.string(),
+});
+
+const statusesSchema = z.object({
+  data: z.array(z.object({ lastTransactions: z.array(subscriptionSchema) })),
+});
+
+const transactionSchema = z.object({
+  originalTransactionId: z.string(),
+  bundleId: z.string(),
+  environment: z.string(),
+  productId: z.string(),
+  expiresDate: z.number(),
+  revocationDate: z.number().optional(),
+  appAccountToken: z.string().toLowerCase().optional(),
+});
+
+const renewalSchema = z.object({
+  autoRenewStatus: z.number(),
+  gracePeriodExpiresDate: z.number().optional(),
+});
+
+/** Asks the App Store Server API for the statuses of a customer's subscriptions. */
+export function appleStore(config: AppleConfig, now: () => number): StoreClient {
+  async function request(
+    environment: Environment,
+    { transactionId, signal }: StoreQuestion,
+  ): Promise<Response> {
+    const nowSeconds = Math.floor(now() / 1000);
+    const token = await new SignJWT({ bid: config.bundleId })
+      .setProtectedHeader({ alg: 'ES256', kid: config.keyId, typ: 'JWT' })
+      .setIssuer(config.issuerId)
+      .setAudience('appstoreconnect-v1')
+      .setIssuedAt(nowSeconds)
+      .setExpirationTime(nowSeconds + 300)
+      .sign(config.key);
+    const url = new URL(`/inApps/v1/subscriptions/${transactionId}`, config.urls[environment]);
+    return fetch(url, { headers: { authorization: `Bearer ${token}` }, signal });
+  }
+
+  async function readSubscription(
+    subscription: z.infer<typeof subscriptionSchema>,
+    environment: Environment,
+    { product }: StoreQuestion,
+  ): Promise<StoreAnswer | null> {
+    const signed = await readAppleSigned(subscription.signedTransactionInfo, config.rootSha256);
+    const transaction = transactionSchema.parse(signed);
+    const isOurs =
+      transaction.bundleId === config.bundleId &&
+      transaction.environment === environment &&
+      transaction.productId === product;
+    if (!isOurs) return null;
+
+    const renewal = renewalSchema.parse(
+      await readAppleSigned(subscription.signedRenewalInfo, config.rootSha256),
+    );
+    const status = STATUS_WITH_ACCESS[subscription.status] ?? 'expired';
+    const graceEndsAt = status === 'grace' ? renewal.gracePeriodExpiresDate : undefined;
+    return {
+      transactionId: transaction.originalTransactionId,
+      status,
+      expiresAtMs: transaction.revocationDate ?? graceEndsAt ?? transaction.expiresDate,
+      willRenew: renewal.autoRenewStatus === 1,
+      isTest: environment === 'Sandbox',
+      buyerId: transaction.appAccountToken,
+    };
+  }
+
+  /** The reply covers all of the customer's subscriptions, of which one may be for the product. */
+  async function readReply(
+    reply: Response,
+    environment: Environment,
+    question: StoreQuestion,
+  ): Promise<StoreAnswer | null> {
+    if (!reply.ok) {
+      const error = errorSchema.safeParse(await reply.json().catch(() => null));
+      if (error.success && NO_SUCH_TRANSACTION.includes(error.data.errorCode)) return null;
+      throw unexpectedReply('The App Store', reply);
+    }
+    const answers = await Promise.all(
+      statusesSchema
+        .parse(await reply.json())
+        .data.flatMap((group) => group.lastTransactions)
+        .map((subscription) => readSubscription(subscription, environment, question)),
+    );
+    const ofProduct = answers.filter((answer) => answer !== null);
+    return ofProduct.find((answer) => answer.status !== 'expired') ?? ofProduct[0] ?? null;
+  }
+
+  return {
+    async lookUp(question) {
+      if (!/^\d{1,32}$/.test(question.transactionId)) return null;
+      const environment = question.known?.is_test ? 'Sandbox' : 'Production';
+      const reply = await request(environment, question);
+      // App reviewers buy in the sandbox, and production answers 401 until the first release.
+      if (!question.known && [401, 404].includes(reply.status)) {
+        await reply.body?.cancel();
+        return readReply(await request('Sandbox', question), 'Sandbox', question);
+      }
+      return readReply(reply, environment, question);
+    },
+  };
+}

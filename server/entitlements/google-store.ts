@@ -1,0 +1,115 @@
+import type { KeyObject } from 'node:crypto';
+import { SignJWT } from 'jose';
+import * as z from 'zod';
+import type { Entitlement } from '../../common/api/entitlements';
+import { MINUTE_MS } from '../../common/dates';
+import { ApiError } from '../http/api-error';
+import { type StoreClient, unexpectedReply } from './store-client';
+
+interface GoogleConfig {
+  packageName: string;
+  clientEmail: string;
+  key: KeyObject;
+  url: string;
+  tokenUrl: string;
+}
+
+/** A cancelled subscription runs to the end of the period that was paid for. */
+const STATUS_WITH_ACCESS: Record<string, Entitlement['status']> = {
+  SUBSCRIPTION_STATE_ACTIVE: 'active',
+  SUBSCRIPTION_STATE_CANCELED: 'active',
+  SUBSCRIPTION_STATE_IN_GRACE_PERIOD: 'grace',
+};
+
+/** A malformed token, another app's token, and one that expired over 60 days ago. */
+const NO_SUCH_PURCHASE = [400, 404, 410];
+
+const accessTokenSchema = z.object({ access_token: z.string(), expires_in: z.number() });
+
+const subscriptionSchema = z.object({
+  subscriptionState: z.string(),
+  acknowledgementState: z.string().optional(),
+  linkedPurchaseToken: z.string().optional(),
+  testPurchase: z.object({}).optional(),
+  externalAccountIdentifiers: z
+    .object({ obfuscatedExternalAccountId: z.string().optional() })
+    .optional(),
+  lineItems: z.array(
+    z.object({
+      productId: z.string(),
+      expiryTime: z.iso.datetime({ offset: true }).optional(),
+      autoRenewingPlan: z.object({ autoRenewEnabled: z.boolean().optional() }).optional(),
+    }),
+  ),
+});
+
+/** Asks the Google Play Developer API about a purchase token. */
+export function googleStore(config: GoogleConfig, now: () => number): StoreClient {
+  let access: { token: string; renewAtMs: number } | undefined;
+
+  async function accessToken(signal: AbortSignal): Promise<string> {
+    if (access && now() < access.renewAtMs) return access.token;
+    const nowSeconds = Math.floor(now() / 1000);
+    const assertion = await new SignJWT({
+      scope: 'https://www.googleapis.com/auth/androidpublisher',
+    })
+      .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
+      .setIssuer(config.clientEmail)
+      .setAudience(config.tokenUrl)
+      .setIssuedAt(nowSeconds)
+      .setExpirationTime(nowSeconds + 3600)
+      .sign(config.key);
+    const body = new URLSearchParams({
+      grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
+      assertion,
+    });
+    const reply = await fetch(config.tokenUrl, { method: 'POST', body, signal });
+    if (!reply.ok) throw unexpectedReply("Google's token service", reply);
+    const { access_token, expires_in } = accessTokenSchema.parse(await reply.json());
+    access = { token: access_token, renewAtMs: now() + expires_in * 1000 - MINUTE_MS };
+    return access_token;
+  }
+
+  async function request(method: string, path: string, signal: AbortSignal): Promise<Response> {
+    const purchases = `/androidpublisher/v3/applications/${config.packageName}/purchases`;
+    const headers = { authorization: `Bearer ${await accessToken(signal)}` };
+    const reply = await fetch(new URL(purchases + path, config.url), { method, headers, signal });
+    if (reply.status === 401) access = undefined;
+    return reply;
+  }
+
+  return {
+    async lookUp({ product, transactionId, signal }) {
+      // The token becomes part of an address, where "/" or ".." would name something else.
+      if (!/^[\w-][\w.-]*$/.test(transactionId)) return null;
+      const reply = await request('GET', `/subscriptionsv2/tokens/${transactionId}`, signal);
+      if (NO_SUCH_PURCHASE.includes(reply.status)) return null;
+      if (!reply.ok) throw unexpectedReply('Google Play', reply);
+
+      const subscription = subscriptionSchema.parse(await reply.json());
+      const item = subscription.lineItems.find(({ productId }) => productId === product);
+      if (item && subscription.subscriptionState === 'SUBSCRIPTION_STATE_PENDING') {
+        throw new ApiError('unavailable', 'Google Play is still waiting for the payment.');
+      }
+      if (!item?.expiryTime) return null;
+
+      const acknowledge = async (): Promise<void> => {
+        const path = `/subscriptions/${product}/tokens/${transactionId}:acknowledge`;
+        const receipt = await request('POST', path, signal);
+        if (!receipt.ok) throw unexpectedReply('Google Play', receipt);
+      };
+      const status = STATUS_WITH_ACCESS[subscription.subscriptionState] ?? 'expired';
+      const isAwaited = subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
+      return {
+        transactionId,
+        status,
+        expiresAtMs: Date.parse(item.expiryTime),
+        willRenew: item.autoRenewingPlan?.autoRenewEnabled ?? false,
+        isTest: subscription.testPurchase !== undefined,
+        buyerId: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId,
+        replacesTransactionId: subscription.linkedPurchaseToken,
+        acknowledge: isAwaited && status !== 'expired' ? acknowledge : undefined,
+      };
+    },
+  };
+}

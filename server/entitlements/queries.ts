@@ -1,0 +1,74 @@
+import type { Product } from '../../common/api/entitlements';
+import type { Db } from '../db/tables';
+import type { EntitlementRow } from './tables';
+
+export function findEntitlements(
+  db: Db,
+  userId: string,
+  products: readonly Product[],
+): Promise<EntitlementRow[]> {
+  return db
+    .selectFrom('entitlements')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .where('product', 'in', products)
+    .execute();
+}
+
+/**
+ * Adds or updates a subscription in one statement, so that two accounts cannot both win it.
+ * False if another account holds it and `mayChangeOwner` is not set.
+ */
+export async function saveEntitlement(
+  db: Db,
+  row: EntitlementRow,
+  { mayChangeOwner = false } = {},
+): Promise<boolean> {
+  const saved = await db
+    .insertInto('entitlements')
+    .values(row)
+    .onConflict((conflict) => {
+      const update = conflict.columns(['source', 'transaction_id', 'is_test']).doUpdateSet(row);
+      return mayChangeOwner ? update : update.where('entitlements.user_id', '=', row.user_id);
+    })
+    .returning('user_id')
+    .executeTakeFirst();
+  return saved !== undefined;
+}
+
+/** Changes a row unless another request has changed it since it was read. */
+export function updateIfUnchanged(
+  db: Db,
+  { source, transaction_id, is_test, next_check_at }: EntitlementRow,
+  changes: Partial<EntitlementRow>,
+): Promise<EntitlementRow | undefined> {
+  return db
+    .updateTable('entitlements')
+    .set(changes)
+    .where((where) => where.and({ source, transaction_id, is_test, next_check_at }))
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export async function updateTransaction(
+  db: Db,
+  key: Pick<EntitlementRow, 'source' | 'transaction_id'>,
+  changes: Partial<EntitlementRow>,
+): Promise<void> {
+  await db
+    .updateTable('entitlements')
+    .set(changes)
+    .where((where) => where.and(key))
+    .execute();
+}
+
+/** The account that the store names as the buyer, unless it has since been deleted. */
+export async function findBuyer(db: Db, buyerId: string | undefined): Promise<string | undefined> {
+  if (buyerId === undefined) return undefined;
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', buyerId)
+    .executeTakeFirst();
+  return user?.id;
+}

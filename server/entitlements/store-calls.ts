@@ -1,0 +1,44 @@
+import { type Purchase, type Store, STORE_NAMES } from '../../common/api/entitlements';
+import { ApiError } from '../http/api-error';
+import type { Services } from '../services';
+import { updateTransaction } from './queries';
+import { endedStanding } from './rules';
+import type { StoreAnswer } from './store-client';
+import type { EntitlementRow } from './tables';
+
+/** Covers every request of one look-up, and ends before the app gives up. */
+const STORE_TIMEOUT_MS = 10_000;
+
+export function askStore(
+  { stores }: Services,
+  { store, product, transactionId }: Purchase,
+  known: EntitlementRow | undefined,
+): Promise<StoreAnswer | null> {
+  const client = stores[store];
+  if (!client) {
+    const message = `This server does not accept purchases from ${STORE_NAMES[store]}.`;
+    throw new ApiError('store_not_accepted', message);
+  }
+  const signal = AbortSignal.timeout(STORE_TIMEOUT_MS);
+  return client.lookUp({ product, transactionId, known, signal });
+}
+
+export function logStoreFailure({ log }: Services, store: string, error: unknown): void {
+  log.warn(`A subscription could not be checked with the store "${store}": ${String(error)}`);
+}
+
+/** What follows recording an answer. A failed acknowledgement is sent again at the next check. */
+export async function settleWithStore(
+  services: Services,
+  store: Store,
+  { replacesTransactionId, acknowledge }: StoreAnswer,
+): Promise<void> {
+  if (replacesTransactionId) {
+    await updateTransaction(
+      services.db,
+      { source: store, transaction_id: replacesTransactionId },
+      { ...endedStanding(services.now(), services.now()), next_check_at: null },
+    );
+  }
+  await acknowledge?.().catch((error) => logStoreFailure(services, store, error));
+}
