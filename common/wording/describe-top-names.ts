@@ -1,0 +1,71 @@
+import type { PriceStamp } from '../api/quotes';
+import type { PostedFigures, Protection, TopName, TopNamesList } from '../api/top-names';
+import { formatDay, formatInstant, formatPercent } from '../format';
+import { TOP_NAMES_THRESHOLD_PCT } from '../limits';
+import { describePrices } from './price-label';
+
+const PROTECTION = `${TOP_NAMES_THRESHOLD_PCT}% protection`;
+
+/** What protecting a name cost when it was posted, or why there is no figure. */
+export function describeProtection(protection: Protection): string {
+  switch (protection.status) {
+    case 'found':
+      return `${PROTECTION} until ${formatDay(protection.expiry)}: ${formatPercent(protection.costPct)}`;
+    case 'none':
+      return `No ${PROTECTION} until ${formatDay(protection.expiry)}`;
+    case 'no_chain':
+      return 'No options to protect it with';
+    case 'no_prices':
+      return 'No option prices when posted';
+    case 'unavailable':
+      return 'Cost of protection could not be checked';
+  }
+}
+
+/** "up 2", "down 1", "new" or "unchanged"; null where there is no previous list. */
+export function describeMove({ move, rank, previousRank }: TopName): string | null {
+  if (move === 'same') return 'unchanged';
+  return previousRank === null ? move : `${move} ${Math.abs(previousRank - rank)}`;
+}
+
+/** One stamp for several prices, no fresher than the oldest of them. */
+const oldestOf = (stamps: PriceStamp[]): PriceStamp | undefined =>
+  stamps.sort((a, b) => Date.parse(a.asOf) - Date.parse(b.asOf))[0];
+
+/** The stamp of stored prices. They are a record, so the state of the market does not apply. */
+export const postedStampOf = (figures: readonly PostedFigures[]): PriceStamp | undefined =>
+  oldestOf(
+    figures.map(({ source, asOf }) => ({ source, asOf, delayed: false, marketOpensAt: null })),
+  );
+
+/** Costs have a time and source of their own, which can differ from the current prices'. */
+function costsNote(stamp: PriceStamp): string {
+  const { warning } = describePrices(stamp);
+  return (
+    `Protection is the cheapest put that keeps a loss within ${TOP_NAMES_THRESHOLD_PCT}%. ` +
+    `Its cost is a share of the position’s value, as of ${formatInstant(stamp.asOf)}.` +
+    (warning ? ` ${warning}.` : '')
+  );
+}
+
+interface ListDescription {
+  /** Of the prices in the rows: the current ones, or else those stored at posting. */
+  stamp: PriceStamp | undefined;
+  hasCurrentPrices: boolean;
+  smallPrint: string[];
+}
+
+export function describeList({ items, previousListDate }: TopNamesList): ListDescription {
+  const current = oldestOf(items.flatMap(({ quote }) => quote ?? []));
+  const posted = postedStampOf(items.map((item) => item.posted));
+  return {
+    stamp: current ?? posted,
+    hasCurrentPrices: current !== undefined,
+    smallPrint: [
+      posted && costsNote(posted),
+      previousListDate &&
+        `Arrows count the places moved since the list of ${formatDay(previousListDate)}.`,
+      'This is the publisher’s ranking. It promises no returns, and is information, not advice.',
+    ].filter((paragraph) => typeof paragraph === 'string'),
+  };
+}

@@ -1,0 +1,105 @@
+import type { HedgeLeg } from '../api/scans';
+import {
+  countOf,
+  formatCount,
+  formatDate,
+  formatMoney,
+  formatPercent,
+  formatStrike,
+} from '../format';
+import { callOf, coveredSharesOf, type FoundScan } from './found-scan';
+import { gainInDollars, lossInDollars, termOf } from './phrases';
+import type { Fact } from './scan-wording';
+
+export const headlineOf = ({ totalCost }: FoundScan): Fact => ({
+  label: totalCost < 0 ? 'You receive' : 'You pay',
+  value: formatMoney(Math.abs(totalCost)),
+});
+
+export function outcomeOf(scan: FoundScan): string {
+  const call = callOf(scan);
+  if (call) return collarOutcome(scan, call);
+  return (
+    `Pay ${formatMoney(scan.totalCost)}, and until ${formatDate(scan.legs[0].expiry)} the most you can lose on ` +
+    `${countOf(coveredSharesOf(scan), 'share')} is ${lossInDollars(scan.worstLoss)}, including this cost.`
+  );
+}
+
+function collarOutcome(scan: FoundScan, call: HedgeLeg): string {
+  const [put] = scan.legs;
+  const shares =
+    scan.unhedgedShares > 0
+      ? `${formatCount(coveredSharesOf(scan))} of your ${countOf(scan.shares, 'share')}`
+      : `these ${countOf(scan.shares, 'share')}`;
+  const band =
+    put.strike === call.strike
+      ? `at ${formatStrike(put.strike)}`
+      : `between ${formatStrike(put.strike)} and ${formatStrike(call.strike)}`;
+  const { label, value } = headlineOf(scan);
+  const payment =
+    scan.totalCost === 0
+      ? 'It costs nothing now. From there,'
+      : `${label} ${value} now. Counting that ${scan.totalCost < 0 ? 'money' : 'cost'},`;
+  return `Until ${formatDate(put.expiry)}, ${shares} are held ${band} each. ${payment} ${rangeOf(scan)}.`;
+}
+
+function rangeOf({ worstLoss, bestGain }: FoundScan): string {
+  const best = bestGain ?? 0;
+  if (worstLoss < 0) {
+    return `even the worst case is a gain of ${gainInDollars(-worstLoss)}, and you can gain at most ${gainInDollars(best)}`;
+  }
+  if (best < 0) {
+    return `even the best case is a loss of ${lossInDollars(-best)}, and you could lose ${lossInDollars(worstLoss)}`;
+  }
+  return `you could still lose ${lossInDollars(worstLoss)}, or gain at most ${gainInDollars(best)}`;
+}
+
+export function givenUpBy(scan: FoundScan): string | null {
+  const call = callOf(scan);
+  if (!call) return null;
+  const risePct = Math.round((call.strike / scan.spot - 1) * 1000) / 10;
+  return (
+    `On ${countOf(coveredSharesOf(scan), 'share')} you give up any rise past ${formatStrike(call.strike)} a share ` +
+    `(${formatPercent(risePct)} above today). They can be called away at that price, even early, most likely ` +
+    'just before a dividend, and that may be taxed as a sale.'
+  );
+}
+
+/** `daysLeft` is null once the contracts have expired. */
+export function factsOf(scan: FoundScan, daysLeft: number | null): Fact[] {
+  const date = formatDate(scan.legs[0].expiry);
+  return [
+    costFact(scan),
+    worstCaseFact(scan),
+    ...(scan.bestGain === null ? [] : [bestCaseFact(scan.bestGain)]),
+    daysLeft === null
+      ? { label: 'Protection ended', value: date }
+      : {
+          label: 'Protection ends',
+          value: daysLeft === 0 ? 'today' : `in ${termOf(daysLeft)}`,
+          detail: date,
+        },
+    { label: 'Shares left unhedged', value: formatCount(scan.unhedgedShares) },
+  ];
+}
+
+function costFact({ kind, totalCost, costPct }: FoundScan): Fact {
+  const costLabel = kind === 'collar' ? 'Net cost' : 'Cost';
+  return {
+    label: totalCost < 0 ? 'Net credit' : costLabel,
+    value: formatMoney(Math.abs(totalCost)),
+    detail: `${formatPercent(Math.abs(costPct))} of your position`,
+  };
+}
+
+function worstCaseFact(scan: FoundScan): Fact {
+  const detail = `${formatPercent(Math.abs(scan.worstLossPct))} on ${countOf(coveredSharesOf(scan), 'share')}`;
+  return scan.worstLoss < 0
+    ? { label: 'Worst case', value: `a gain of ${gainInDollars(-scan.worstLoss)}`, detail }
+    : { label: 'Worst-case loss', value: lossInDollars(scan.worstLoss), detail };
+}
+
+const bestCaseFact = (bestGain: number): Fact =>
+  bestGain < 0
+    ? { label: 'Best case', value: `a loss of ${lossInDollars(-bestGain)}` }
+    : { label: 'Best-case gain', value: gainInDollars(bestGain) };

@@ -1,0 +1,71 @@
+import type {
+  EndDates,
+  FollowUp,
+  FoundWording,
+  NoneWording,
+  ScanChoice,
+} from '../../common/wording/scan-wording';
+
+type Line = string | null | undefined | false;
+
+/** A scan's wording laid out for a terminal, with options in place of the app's buttons. */
+export function scanText(wording: FoundWording | NoneWording): string {
+  const sections: Line[][] = [
+    [wording.subject, wording.prices.time, wording.prices.warning],
+    ...(wording.status === 'found' ? foundSections(wording) : noneSections(wording)),
+  ];
+  return sections
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+const foundSections = (found: FoundWording): Line[][] => [
+  [found.alert],
+  [found.outcome, found.givenUp],
+  found.orders.flatMap((order) => [order.instruction, order.explanation]),
+  found.facts.map(
+    ({ label, value, detail }) => `${label}: ${value}${detail ? ` (${detail})` : ''}`,
+  ),
+  found.cautions.flatMap(({ text, remedy }) => [
+    `- ${text}`,
+    remedy && `  ${followUpText(remedy)}`,
+  ]),
+  [found.comparison],
+  endDateLines(found.endDates),
+  found.payLess ? [found.payLess.text, followUpText(found.payLess)] : [],
+  [found.brokerOrder && `For your broker:\n${found.brokerOrder.replace(/^/gm, '  ')}`],
+  found.smallPrint,
+];
+
+const noneSections = (none: NoneWording): Line[][] => [
+  [none.heading, none.explanation, none.advice],
+  [none.needsLowerCap && 'Try a lower cap with --cap.', ...none.followUps.map(followUpText)],
+  endDateLines(none.endDates),
+];
+
+function endDateLines(endDates: EndDates | null): Line[] {
+  if (!endDates) return [];
+  const rows = endDates.dates.filter((date) => date.isHighlight);
+  return [
+    `${endDates.heading}:`,
+    ...rows.map(
+      ({ date, cost, costPerMonth, choice }) =>
+        `  ${date.padEnd(12)}  ${cost}${costPerMonth ? ` (${costPerMonth})` : ''}`.padEnd(48) +
+        `  --expiry ${choice.expiry}`,
+    ),
+  ];
+}
+
+const followUpText = ({ label, choice }: FollowUp): string => `${label}: ${optionsFor(choice)}`;
+
+const optionsFor = ({ thresholdPct, capPct, expiry, coverAll, split }: ScanChoice): string =>
+  [
+    `--threshold ${thresholdPct}`,
+    capPct && `--cap ${capPct}`,
+    expiry && `--expiry ${expiry}`,
+    coverAll && '--cover-all',
+    split && '--split',
+  ]
+    .filter(Boolean)
+    .join(' ');

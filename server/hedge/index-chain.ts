@@ -1,0 +1,88 @@
+import type { CalendarDate } from '../../common/dates';
+import { toUnits, type Units } from '../../common/money';
+import { optionRoot } from '../../common/symbol';
+import { cleanChain, type CleanExpiry, type PricedOption } from './clean-chain';
+import type { OptionContract } from './contract';
+
+export interface Put extends PricedOption {
+  /** The worst loss per share with this put: spot − strike + ask. Cleaning keeps it at 0 or more. */
+  loss: Units;
+  /** The least loss of this put and those before it. It never rises, so it can be searched. */
+  leastLossSoFar: Units;
+}
+
+export interface CallStrike {
+  strike: Units;
+  /** The call with the highest bid at this strike or above; of equals, the highest strike. */
+  bestFromHere: PricedOption;
+}
+
+export interface IndexedExpiry {
+  date: CalendarDate;
+  days: number;
+  /** In order of preference: by rising ask, then by falling strike. */
+  puts: Put[];
+  /** Those that protect more than every put before them. Asks and strikes rise, losses fall. */
+  frontier: Put[];
+  /** By rising strike. */
+  calls: CallStrike[];
+}
+
+export interface ChainIndex {
+  root: string;
+  spot: Units;
+  expiries: IndexedExpiry[];
+}
+
+/**
+ * Cleans a chain and arranges it so that a scan costs a few binary searches per expiry.
+ * Null if the chain has no standard contract.
+ */
+export function indexChain(
+  quote: { symbol: string; price: number },
+  contracts: readonly OptionContract[],
+  today: CalendarDate,
+): ChainIndex | null {
+  const spot = toUnits(quote.price);
+  const expiries = cleanChain(quote.symbol, spot, contracts, today);
+  return (
+    expiries && {
+      root: optionRoot(quote.symbol),
+      spot,
+      expiries: expiries.map((expiry) => indexExpiry(expiry, spot)),
+    }
+  );
+}
+
+function indexExpiry({ date, days, puts, calls }: CleanExpiry, spot: Units): IndexedExpiry {
+  const frontier: Put[] = [];
+  let leastLoss = Infinity;
+  const preferred = puts
+    .sort((a, b) => a.ask - b.ask || b.strike - a.strike)
+    .map(({ strike, bid, ask, openInterest }): Put => {
+      const loss = spot - strike + ask;
+      const put = {
+        strike,
+        bid,
+        ask,
+        openInterest,
+        loss,
+        leastLossSoFar: Math.min(loss, leastLoss),
+      };
+      if (loss < leastLoss) frontier.push(put);
+      leastLoss = put.leastLossSoFar;
+      return put;
+    });
+  return { date, days, puts: preferred, frontier, calls: indexCalls(calls) };
+}
+
+function indexCalls(byRisingStrike: PricedOption[]): CallStrike[] {
+  let best: PricedOption | undefined;
+  return byRisingStrike
+    .reverse()
+    .map((call) => {
+      if (!best || call.bid > best.bid) best = call;
+      return { strike: call.strike, bestFromHere: best };
+    })
+    .reverse();
+}
