@@ -1,0 +1,7 @@
+import * as z from 'zod';
+
+export const healthSchema = z.object({
+  status: z.literal('ok'),
+  demo: z.boolean(),
+  codesInTerminal: z.boolean().describe('Sign-in codes are printed by the server, not mailed'),
+});

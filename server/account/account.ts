@@ -1,0 +1,52 @@
+import type { PasswordChange } from '../../common/api/auth';
+import { WRONG_CODE } from '../../common/api/errors';
+import { proveByCode, proveByPassword } from '../auth/proofs';
+import { hashSecret } from '../auth/secrets';
+import { endOtherSessions, findSessionUserId } from '../auth/sessions';
+import { getSignedInUser, lockUser } from '../auth/users';
+import type { Db } from '../db/tables';
+import { ApiError, signInRequired } from '../http/api-error';
+import type { Services } from '../services';
+
+interface Caller {
+  userId: string;
+  tokenHash: string;
+  ip: string;
+}
+
+export async function setPassword(
+  services: Services,
+  { userId, tokenHash, ip }: Caller,
+  { password, code, currentPassword = '' }: PasswordChange,
+): Promise<void> {
+  const { db, now } = services;
+  const { email } = await getSignedInUser(db, userId);
+  const isProven = code
+    ? await proveByCode(services, { email, ip }, code)
+    : await proveByPassword(services, { email, ip }, currentPassword);
+  if (!isProven) {
+    throw new ApiError(
+      'confirmation_failed',
+      code ? WRONG_CODE : 'That is not your current password.',
+    );
+  }
+
+  const password_hash = await hashSecret(password);
+  await db.transaction().execute(async (trx) => {
+    await lockUser(trx, userId);
+    // Of two changes at once, the first has ended the session of the second.
+    if (!(await findSessionUserId(trx, tokenHash, now()))) throw signInRequired();
+    await trx.updateTable('users').set({ password_hash }).where('id', '=', userId).execute();
+    await endOtherSessions(trx, userId, tokenHash);
+  });
+}
+
+/** All else cascades from the user's row; codes and counts are keyed by the address instead. */
+export async function deleteAccount(db: Db, userId: string): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    const { email } = await lockUser(trx, userId);
+    await trx.deleteFrom('users').where('id', '=', userId).execute();
+    await trx.deleteFrom('sign_in_codes').where('email', '=', email).execute();
+    await trx.deleteFrom('sign_in_counts').where('email', '=', email).execute();
+  });
+}

@@ -1,0 +1,59 @@
+import type { Session } from '../../common/api/auth';
+import { WRONG_CODE } from '../../common/api/errors';
+import { ApiError } from '../http/api-error';
+import { messageOf } from '../log';
+import type { Services } from '../services';
+import { issueCode } from './codes';
+import { proveByCode, proveByPassword } from './proofs';
+import { startSession } from './sessions';
+import { type Attempt, countAttempt, forgiveAttempt } from './sign-in-limits';
+import { findOrCreateUser, lockUser, toUser } from './users';
+
+/** Never looks at the accounts, so no reply can tell whether one exists. */
+export async function sendCode(services: Services, attempt: Attempt): Promise<void> {
+  const { db, now, mailer, log } = services;
+  await countAttempt(services, 'send', attempt);
+  const code = await issueCode(db, attempt.email, now());
+  try {
+    await mailer.sendCode(attempt.email, code);
+  } catch (error) {
+    const reason = messageOf(error).replaceAll(code, '[code]');
+    log.error(`A sign-in code was not mailed. Check SMTP_URL and MAIL_FROM. ${reason}`);
+    await forgiveAttempt(db, 'send', attempt);
+    throw new ApiError(
+      'unavailable',
+      'The code could not be sent. Check the address and try again.',
+    );
+  }
+}
+
+export async function signInByCode(
+  services: Services,
+  attempt: Attempt,
+  code: string,
+): Promise<Session> {
+  const { db, now } = services;
+  if (!(await proveByCode(services, attempt, code))) throw new ApiError('wrong_code', WRONG_CODE);
+  return db.transaction().execute(async (trx) => {
+    const user = await findOrCreateUser(trx, attempt.email, now());
+    return { token: await startSession(trx, user.id, now()), user: toUser(user) };
+  });
+}
+
+const wrongPassword = (): ApiError =>
+  new ApiError('wrong_password', 'Wrong e-mail address or password.');
+
+export async function signInByPassword(
+  services: Services,
+  attempt: Attempt,
+  password: string,
+): Promise<Session> {
+  const proven = await proveByPassword(services, attempt, password);
+  if (!proven) throw wrongPassword();
+  return services.db.transaction().execute(async (trx) => {
+    const user = await lockUser(trx, proven.id);
+    // A password that was changed during the check must not start a session that outlives it.
+    if (user.password_hash !== proven.password_hash) throw wrongPassword();
+    return { token: await startSession(trx, user.id, services.now()), user: toUser(user) };
+  });
+}

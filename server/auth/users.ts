@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import type { User } from '../../common/api/auth';
+import type { Db } from '../db/tables';
+import { signInRequired } from '../http/api-error';
+import type { AuthTables } from './tables';
+
+export type UserRow = AuthTables['users'];
+
+export const toUser = ({ id, email, created_at }: UserRow): User => ({
+  id,
+  email,
+  createdAt: new Date(created_at).toISOString(),
+});
+
+export const findUserByEmail = (db: Db, email: string): Promise<UserRow | undefined> =>
+  db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+
+/** The user of a request in progress, whose account may have been deleted since it began. */
+export const getSignedInUser = (db: Db, userId: string): Promise<UserRow> =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => signInRequired());
+
+export const findOrCreateUser = (db: Db, email: string, nowMs: number): Promise<UserRow> =>
+  db
+    .insertInto('users')
+    .values({ id: randomUUID(), email, password_hash: null, created_at: nowMs })
+    // An update that changes nothing, as `do nothing` would return no row.
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/**
+ * Makes a user's other locking transactions wait for this one, on every server. The lock is an
+ * update that changes nothing, as SQLite has no `for update`.
+ */
+export const lockUser = (trx: Db, userId: string): Promise<UserRow> =>
+  trx
+    .updateTable('users')
+    .set({ created_at: sql.ref('created_at') })
+    .where('id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => signInRequired());

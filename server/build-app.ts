@@ -1,0 +1,80 @@
+import Fastify, { type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { MAX_REQUEST_BYTES } from '../common/limits';
+import { accountRoutes } from './account/routes';
+import { requireSession } from './auth/require-session';
+import { authRoutes } from './auth/routes';
+import { entitlementRoutes } from './entitlements/routes';
+import { ApiError } from './http/api-error';
+import { applyBrowserPolicy } from './http/browser-policy';
+import { errorHandler } from './http/error-handler';
+import { healthRoutes } from './http/health-routes';
+import { describeApi } from './http/openapi';
+import { findWebBuild, serveWebBuild } from './http/web-app';
+import { positionRoutes } from './positions/routes';
+import { quoteRoutes } from './quotes/routes';
+import { scanRoutes } from './scans/routes';
+import type { Services } from './services';
+import type { Settings } from './settings';
+import { topNameRoutes } from './top-names/routes';
+
+const SUBJECTS = [
+  healthRoutes,
+  authRoutes,
+  accountRoutes,
+  quoteRoutes,
+  positionRoutes,
+  scanRoutes,
+  entitlementRoutes,
+  topNameRoutes,
+];
+
+/** How long a client may take to send its request. */
+const RECEIVE_TIMEOUT_MS = 30_000;
+
+function speakJson(app: FastifyInstance): void {
+  app.setValidatorCompiler(validatorCompiler);
+  // Replies are typed by their schemas and checked against them in the tests, not on every request.
+  app.setSerializerCompiler(() => JSON.stringify);
+
+  // Scripts often send the JSON content type on every call, also on a DELETE with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+}
+
+/** The whole server, not yet listening. */
+export function buildApp(services: Services, settings: Settings): FastifyInstance {
+  const answerError = errorHandler(services.log);
+  const app = Fastify({
+    bodyLimit: MAX_REQUEST_BYTES,
+    requestTimeout: RECEIVE_TIMEOUT_MS,
+    trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+  });
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'There is nothing at this address.');
+  });
+  speakJson(app);
+  applyBrowserPolicy(app, settings.corsOrigins);
+  describeApi(app);
+
+  app.register(async (api) => {
+    api.addHook('onRequest', (_request, reply, done) => {
+      reply.header('cache-control', 'no-store');
+      done();
+    });
+    await requireSession(api, services, settings.rateLimitPerMinute);
+    for (const routes of SUBJECTS) api.register(routes(services));
+  });
+
+  const webBuild = findWebBuild(settings.webDir);
+  if (webBuild) serveWebBuild(app, webBuild);
+  return app;
+}

@@ -1,0 +1,43 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { Mode, Settings } from '../settings';
+
+export type DatabaseLocation = { file: string } | { url: string };
+
+const FILE_NAMES: Record<Mode, string> = { demo: 'demo.db', production: 'hedge-finder.db' };
+
+const fileOf = ({ dataDir }: Settings, mode: Mode): string =>
+  path.resolve(dataDir, FILE_NAMES[mode]);
+
+export const serverDatabase = (settings: Settings, mode: Mode): DatabaseLocation =>
+  settings.databaseUrl ? { url: settings.databaseUrl } : { file: fileOf(settings, mode) };
+
+/** The server's database as a command finds it, without being told the server's mode. */
+export function commandDatabase(settings: Settings, { create = false } = {}): DatabaseLocation {
+  if (settings.databaseUrl) return { url: settings.databaseUrl };
+
+  const { useDatabase } = settings;
+  const modes: Mode[] = useDatabase ? [useDatabase] : ['demo', 'production'];
+  const [file, rival] = modes.map((mode) => fileOf(settings, mode)).filter(existsSync);
+  const folder = path.resolve(settings.dataDir);
+  if (rival) {
+    throw new Error(
+      `${folder} holds a demo and a production database. Set USE_DATABASE to demo or production.`,
+    );
+  }
+  if (file) return { file };
+  if (!create) {
+    throw new Error(
+      `${folder} holds no ${useDatabase ?? 'Hedge Finder'} database. Start the server first, or set DATA_DIR or DATABASE_URL as it has them.`,
+    );
+  }
+  // Without mail, only a demo can be served.
+  return { file: fileOf(settings, useDatabase ?? (settings.smtpUrl ? 'production' : 'demo')) };
+}
+
+/** For messages: never the password. */
+export function describeLocation(location: DatabaseLocation): string {
+  if ('file' in location) return location.file;
+  const { protocol, host, pathname } = new URL(location.url);
+  return `${protocol}//${host}${pathname}`;
+}

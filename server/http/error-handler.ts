@@ -1,0 +1,78 @@
+import type {
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchemaValidationError,
+} from 'fastify';
+import { type ApiErrorBody, ERROR_STATUS } from '../../common/api/errors';
+import { MAX_REQUEST_BYTES } from '../../common/limits';
+import { DatabaseError, type DatabaseProblem } from '../db/database-error';
+import type { Log } from '../log';
+import { MarketError } from '../market/market-data';
+import { ApiError } from './api-error';
+
+const DATABASE_REFUSALS: Record<DatabaseProblem, ApiError> = {
+  unavailable: new ApiError(
+    'unavailable',
+    'The server cannot reach its database. Try again shortly.',
+  ),
+  full: new ApiError('storage_full', "The server's disk is full, so nothing was saved."),
+  parent_deleted: new ApiError('not_found', 'That position or account has just been deleted.'),
+  unstorable_text: new ApiError(
+    'invalid_request',
+    'The request holds a character that is not allowed.',
+  ),
+};
+
+/** Our schemas' messages are whole sentences. Zod's own are not, and need the field's name. */
+function describeIssue(
+  { message = '', instancePath }: FastifySchemaValidationError,
+  part = '',
+): string {
+  return message.endsWith('.') ? message : `${instancePath.slice(1) || part}: ${message}.`;
+}
+
+function refusalFor(error: FastifyError): ApiError | null {
+  if (error instanceof ApiError) return error;
+  if (error instanceof DatabaseError) return DATABASE_REFUSALS[error.problem];
+  if (error instanceof MarketError) {
+    const code = error.code === 'unsupported_symbol' ? error.code : 'unavailable';
+    return new ApiError(code, error.message);
+  }
+  if (error.validation) {
+    const issues = error.validation.map((issue) => describeIssue(issue, error.validationContext));
+    return new ApiError('invalid_request', [...new Set(issues)].join(' '));
+  }
+
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) {
+    return new ApiError(
+      'request_too_large',
+      `A request holds ${MAX_REQUEST_BYTES / 1024} KB at most.`,
+    );
+  }
+  if (statusCode === 415)
+    return new ApiError('invalid_request', 'Send the body as application/json.');
+  return statusCode < 500 ? new ApiError('invalid_request', error.message) : null;
+}
+
+/** Answers every failure as `{code, message}`, and logs those that the operator must act on. */
+export const errorHandler =
+  (log: Log) =>
+  (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
+    const refusal = refusalFor(error);
+    const { code, message, retryAfterMs } =
+      refusal ?? new ApiError('internal', 'Something went wrong on the server. Try again.');
+    const status = ERROR_STATUS[code];
+
+    // The route's pattern, as its URL could name a user's holdings.
+    const route = `${request.method} ${request.routeOptions.url}`;
+    if (!refusal) log.error(`${route} failed: ${error.stack}`);
+    else if (error instanceof DatabaseError && status >= 500) {
+      log.error(`${route}: the database is ${error.problem}: ${error.message}`);
+    }
+
+    if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
+    if (status === 401) reply.header('www-authenticate', 'Bearer');
+    reply.code(status).send({ code, message } satisfies ApiErrorBody);
+  };

@@ -1,0 +1,28 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+// This file and its bundled form in dist/cli both lie two folders below the package's root.
+const PACKAGED_BUILD = fileURLToPath(new URL('../../dist/web', import.meta.url));
+
+/** Expo puts a hash of the content in the name of every script and asset. */
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+/** The folder of the web build, or null if there is none. */
+export function findWebBuild(webDir = PACKAGED_BUILD): string | null {
+  return existsSync(path.join(webDir, 'index.html')) ? path.resolve(webDir) : null;
+}
+
+export function serveWebBuild(app: FastifyInstance, root: string): void {
+  app.register(fastifyStatic, {
+    root,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders(reply, file) {
+      const isHashed = HASHED_NAME.test(path.basename(file));
+      reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+}

@@ -1,0 +1,89 @@
+import { formatCount } from '../../common/format';
+import { MAX_POSITIONS_PER_USER } from '../../common/limits';
+import { lockUser } from '../auth/users';
+import type { Db } from '../db/tables';
+import { ApiError } from '../http/api-error';
+import type { PositionTables } from './tables';
+
+export type PositionRow = PositionTables['positions'];
+
+/** Also the answer for another user's position. */
+export const positionNotFound = (): ApiError => new ApiError('not_found', 'Position not found.');
+
+export const listPositions = (db: Db, userId: string): Promise<PositionRow[]> =>
+  db
+    .selectFrom('positions')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .orderBy('created_at')
+    .orderBy('id')
+    .execute();
+
+export const findPosition = (
+  db: Db,
+  userId: string,
+  id: string,
+): Promise<PositionRow | undefined> =>
+  db
+    .selectFrom('positions')
+    .selectAll()
+    .where('id', '=', id)
+    .where('user_id', '=', userId)
+    .executeTakeFirst();
+
+export async function getPosition(db: Db, userId: string, id: string): Promise<PositionRow> {
+  const row = await findPosition(db, userId, id);
+  if (!row) throw positionNotFound();
+  return row;
+}
+
+/** Stores the row, or returns the one that the user already has under its id. */
+export const insertPosition = (db: Db, row: PositionRow): Promise<PositionRow> =>
+  db.transaction().execute(async (trx) => {
+    await lockUser(trx, row.user_id);
+    const earlier = await findPosition(trx, row.user_id, row.id);
+    if (earlier) return earlier;
+
+    const { held } = await trx
+      .selectFrom('positions')
+      .select((eb) => eb.fn.countAll<number>().as('held'))
+      .where('user_id', '=', row.user_id)
+      .executeTakeFirstOrThrow();
+    if (held >= MAX_POSITIONS_PER_USER) {
+      throw new ApiError(
+        'too_many_positions',
+        `An account holds ${formatCount(MAX_POSITIONS_PER_USER)} positions at most. Delete one first.`,
+      );
+    }
+    return trx
+      .insertInto('positions')
+      .values(row)
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(() => positionNotFound());
+  });
+
+/** Leaves alone the columns that are undefined. */
+export const updatePosition = (
+  db: Db,
+  userId: string,
+  id: string,
+  columns: Partial<PositionRow>,
+): Promise<PositionRow> =>
+  db
+    .updateTable('positions')
+    .set(columns)
+    .where('id', '=', id)
+    .where('user_id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => positionNotFound());
+
+/** Its scans cascade. */
+export async function deletePosition(db: Db, userId: string, id: string): Promise<void> {
+  await db
+    .deleteFrom('positions')
+    .where('id', '=', id)
+    .where('user_id', '=', userId)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => positionNotFound());
+}

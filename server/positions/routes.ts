@@ -1,0 +1,70 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import { idParams } from '../../common/api/fields';
+import {
+  newPositionSchema,
+  positionChangeSchema,
+  positionSchema,
+} from '../../common/api/positions';
+import { NO_CONTENT } from '../http/openapi';
+import type { Services } from '../services';
+import { addPosition, changePosition, readPositions } from './positions';
+import { deletePosition } from './queries';
+
+export const positionRoutes =
+  (services: Services): FastifyPluginAsyncZod =>
+  async (api) => {
+    api.get(
+      '/positions',
+      {
+        schema: {
+          summary: 'List the positions, oldest first, with their quotes',
+          response: { 200: z.array(positionSchema) },
+        },
+      },
+      ({ userId }) => readPositions(services, userId),
+    );
+
+    api.post(
+      '/positions',
+      {
+        schema: {
+          summary: 'Add a position',
+          body: newPositionSchema,
+          response: { 201: positionSchema },
+        },
+      },
+      async ({ userId, body }, reply) => {
+        const position = await addPosition(services, userId, body);
+        return reply.code(201).send(position);
+      },
+    );
+
+    api.patch(
+      '/positions/:id',
+      {
+        schema: {
+          summary: 'Change a position',
+          params: idParams,
+          body: positionChangeSchema,
+          response: { 200: positionSchema },
+        },
+      },
+      ({ userId, params, body }) => changePosition(services, userId, params.id, body),
+    );
+
+    api.delete(
+      '/positions/:id',
+      {
+        schema: {
+          summary: 'Delete a position and its scans',
+          params: idParams,
+          response: NO_CONTENT,
+        },
+      },
+      async ({ userId, params }, reply) => {
+        await deletePosition(services.db, userId, params.id);
+        return reply.code(204).send();
+      },
+    );
+  };

@@ -1,0 +1,55 @@
+import type { PriceSource, Quote } from '../../common/api/quotes';
+import { MINUTE_MS } from '../../common/dates';
+import { toDollars, toUnits } from '../../common/money';
+import type { Db } from '../db/tables';
+import type { MarketQuote } from '../market/market-data';
+import { priceStamp } from '../market/price-stamp';
+import type { QuoteTables } from './tables';
+
+export type QuoteRow = QuoteTables['quotes'];
+
+export const toQuoteRow = (quote: MarketQuote, source: PriceSource): QuoteRow => ({
+  symbol: quote.symbol,
+  name: quote.name,
+  price: toUnits(quote.price),
+  prev_close: quote.prevClose === null ? null : toUnits(quote.prevClose),
+  source,
+  as_of: quote.asOfMs,
+});
+
+export const toQuote = (row: QuoteRow, nowMs: number): Quote => ({
+  symbol: row.symbol,
+  name: row.name,
+  price: toDollars(row.price),
+  prevClose: row.prev_close === null ? null : toDollars(row.prev_close),
+  ...priceStamp(row.source, row.as_of, nowMs),
+});
+
+export async function readQuotes(db: Db, symbols: string[]): Promise<Map<string, QuoteRow>> {
+  const rows = await db.selectFrom('quotes').selectAll().where('symbol', 'in', symbols).execute();
+  return new Map(rows.map((row) => [row.symbol, row]));
+}
+
+/** Spares most reads a write to disk: a stored price that still holds may lag by a minute. */
+export const isWorthStoring = (fresh: QuoteRow, stored: QuoteRow | undefined): boolean =>
+  fresh.price !== stored?.price ||
+  fresh.source !== stored.source ||
+  Math.abs(fresh.as_of - stored.as_of) >= MINUTE_MS;
+
+export async function storeQuotes(db: Db, rows: QuoteRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  await db
+    .insertInto('quotes')
+    // In one order, so that two batches cannot deadlock on PostgreSQL.
+    .values([...rows].sort((a, b) => (a.symbol < b.symbol ? -1 : 1)))
+    .onConflict((conflict) =>
+      conflict.column('symbol').doUpdateSet(({ ref }) => ({
+        name: ref('excluded.name'),
+        price: ref('excluded.price'),
+        prev_close: ref('excluded.prev_close'),
+        source: ref('excluded.source'),
+        as_of: ref('excluded.as_of'),
+      })),
+    )
+    .execute();
+}

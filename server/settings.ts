@@ -1,0 +1,108 @@
+import * as z from 'zod';
+import { storeSettingsShape } from './entitlements/store-settings';
+
+const MODES = ['demo', 'production'] as const;
+export type Mode = (typeof MODES)[number];
+
+type Environment = Record<string, string | undefined>;
+
+// A message completes a sentence that begins with the setting's name, and never quotes a value.
+
+function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(error).int(error).min(min, error).max(max, error);
+}
+
+const address = (protocol: RegExp, example: string): z.ZodURL =>
+  z.url({ protocol, error: `must be an address such as ${example}` });
+
+const listOf = (item: z.ZodType<string, string>): z.ZodType<string[], string | undefined> =>
+  z
+    .string()
+    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(item))
+    .default([]);
+
+const proxy = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
+  "must list the proxies' addresses or ranges, such as 10.0.0.0/8, or be loopback",
+);
+
+const environmentSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: wholeNumber(0, 65535).default(8787),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/name').optional(),
+  USE_DATABASE: z.enum(MODES, 'must be demo or production').optional(),
+  WEB_DIR: z.string().optional(),
+  CHAINS_DIR: z.string().optional(),
+  TRADIER_TOKEN: z.string().optional(),
+  TRADIER_URL: address(/^https?$/, 'https://sandbox.tradier.com/v1').optional(),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host').optional(),
+  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(300),
+  TRUST_PROXY: listOf(proxy),
+  CORS_ORIGINS: listOf(
+    address(/^https?$/, 'http://localhost:8081').transform((url) => new URL(url).origin),
+  ),
+  ...storeSettingsShape,
+});
+
+const settingsSchema = environmentSchema.transform(
+  ({
+    HOST: host,
+    PORT: port,
+    DATA_DIR: dataDir,
+    DATABASE_URL: databaseUrl,
+    USE_DATABASE: useDatabase,
+    WEB_DIR: webDir,
+    CHAINS_DIR: chainsDir,
+    TRADIER_TOKEN: tradierToken,
+    TRADIER_URL: tradierUrl,
+    SMTP_URL: smtpUrl,
+    MAIL_FROM: mailFrom,
+    RATE_LIMIT_PER_MINUTE: rateLimitPerMinute,
+    TRUST_PROXY: trustProxy,
+    CORS_ORIGINS: corsOrigins,
+    ...stores
+  }) => ({
+    host,
+    port,
+    dataDir,
+    databaseUrl,
+    useDatabase,
+    webDir,
+    chainsDir,
+    tradierToken,
+    tradierUrl,
+    smtpUrl,
+    mailFrom,
+    rateLimitPerMinute,
+    trustProxy,
+    corsOrigins,
+    stores,
+  }),
+);
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** A blank setting counts as unset. So does a bad one, so that later checks can still run. */
+export function checkSettings(env: Environment): { settings: Settings; problems: string[] } {
+  const given = Object.fromEntries(
+    Object.keys(environmentSchema.shape).map((name) => [name, env[name]?.trim() || undefined]),
+  );
+  const { data, error } = settingsSchema.safeParse(given);
+  if (data) return { settings: data, problems: [] };
+
+  const complaints = new Map(error.issues.map(({ path, message }) => [String(path[0]), message]));
+  for (const name of complaints.keys()) delete given[name];
+  return {
+    settings: settingsSchema.parse(given),
+    problems: [...complaints].map(([name, message]) => `${name} ${message}.`),
+  };
+}
+
+export function readSettings(env: Environment): Settings {
+  const { settings, problems } = checkSettings(env);
+  if (problems.length > 0) throw new Error(problems.join(' '));
+  return settings;
+}
