@@ -2,10 +2,12 @@ import { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import type { Session } from '../../common/api/auth';
+import { isOutage } from '../utils/api-problem';
 import { offlineCacheOptions } from '../utils/offline-cache';
 import { currentToken } from './session-store';
 
 const FRESH_FOR_MS = 15_000;
+const RETRY_OUTAGE_AFTER_MS = 10_000;
 
 const createQueryClient = (): QueryClient =>
   new QueryClient({
@@ -15,6 +17,7 @@ const createQueryClient = (): QueryClient =>
         networkMode: 'always',
         refetchOnReconnect: 'always',
         retry: false,
+        refetchInterval: ({ state }) => isOutage(state.error) && RETRY_OUTAGE_AFTER_MS,
         staleTime: FRESH_FOR_MS,
         // A query that sets a gcTime of its own stays out of the offline cache.
         gcTime: Infinity,

@@ -3,6 +3,11 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Product } from '../../common/api/entitlements';
 import type { ScanRequest } from '../../common/api/scans';
 
+export type SignInRoutes = {
+  SignIn: undefined;
+  EnterCode: { email: string };
+};
+
 export type TabRoutes = {
   Positions: undefined;
   TopNames: undefined;

@@ -1,0 +1,66 @@
+import { onlineManager } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Toasts } from './components/Toasts';
+import { AppNavigator } from './src/components/navigation/AppNavigator';
+import { ConfirmDialog } from './src/components/navigation/ConfirmDialog';
+import { CrashBoundary } from './src/components/navigation/CrashBoundary';
+import { SignInNavigator } from './src/components/sign-in/SignInNavigator';
+import { ApiContext } from './src/context/api-context';
+import { BillingProvider } from './src/context/BillingProvider';
+import { QueryProvider } from './src/context/QueryProvider';
+import { currentToken, expireToken, restoreSession, useSession } from './src/context/session-store';
+import { apiAddress } from './src/utils/api-address';
+import { createApiClient } from './src/utils/api-client';
+import { watchConnectivity } from './src/utils/connectivity';
+import { startCrashReports } from './src/utils/crash-reports';
+import { createLocalBilling } from './src/utils/local-billing';
+
+watchConnectivity();
+startCrashReports();
+restoreSession();
+
+/** The one place that picks the adapters. */
+function Providers(): ReactElement {
+  const session = useSession((state) => state.session);
+  const [billing] = useState(createLocalBilling);
+  const [api] = useState(() =>
+    createApiClient({
+      baseUrl: apiAddress(),
+      isOnline: () => onlineManager.isOnline(),
+      getToken: currentToken,
+      onUnauthorized: expireToken,
+    }),
+  );
+
+  return (
+    <ApiContext value={api}>
+      {session ? (
+        <QueryProvider key={session.token} session={session}>
+          <BillingProvider billing={billing}>
+            <AppNavigator />
+          </BillingProvider>
+        </QueryProvider>
+      ) : (
+        <SignInNavigator />
+      )}
+    </ApiContext>
+  );
+}
+
+export default function App(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="auto" />
+        <CrashBoundary>
+          <Providers />
+        </CrashBoundary>
+        <ConfirmDialog />
+        <Toasts />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

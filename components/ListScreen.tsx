@@ -1,0 +1,66 @@
+import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { FlatList, type ListRenderItem, RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, radius, spacing, useTheme } from './theme';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface ListScreenProps<Item> {
+  /** Scrolls with the list, above it. */
+  header: ReactNode;
+  items: Item[];
+  /** Keep it stable, or every row on screen is drawn again with each change. */
+  renderRow: (item: Item) => ReactElement;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** A tab that is one long Group, and draws only the rows near the screen. */
+export function ListScreen<Item extends { id: string }>({
+  header,
+  items,
+  renderRow,
+  onRefresh,
+}: ListScreenProps<Item>): ReactElement {
+  const { colors } = useTheme();
+  const { top, left, right } = useSafeAreaInsets();
+  const pull = usePullToRefresh(onRefresh);
+  const lastIndex = items.length - 1;
+
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => (
+      <View
+        style={[
+          styles.row,
+          { backgroundColor: colors.surface },
+          index === 0 && styles.first,
+          index === lastIndex && styles.last,
+        ]}
+      >
+        {index > 0 && <View style={[styles.hairline, { backgroundColor: colors.separator }]} />}
+        {renderRow(item)}
+      </View>
+    ),
+    [colors, lastIndex, renderRow],
+  );
+
+  return (
+    <View style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>
+      <FlatList
+        data={items}
+        renderItem={renderItem}
+        windowSize={7}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        contentContainerStyle={styles.content}
+        refreshControl={<RefreshControl {...pull} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...column, padding: spacing.lg, paddingBottom: spacing.xl },
+  header: { gap: spacing.lg, marginBottom: spacing.xl },
+  row: { overflow: 'hidden' },
+  first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group },
+  last: { borderBottomLeftRadius: radius.group, borderBottomRightRadius: radius.group },
+  hairline: { height: StyleSheet.hairlineWidth, marginLeft: spacing.lg },
+});

@@ -1,0 +1,57 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useForgetDeletedScans } from '../../hooks/useForgetDeletedScans';
+import type { StackRoutes } from '../../utils/routes';
+import { PasswordScreen } from '../account/PasswordScreen';
+import { HedgeResultScreen } from '../hedge/HedgeResultScreen';
+import { PaywallScreen } from '../paywall/PaywallScreen';
+import { PositionDetailScreen } from '../positions/PositionDetailScreen';
+import { PositionFormScreen } from '../positions/PositionFormScreen';
+import { EarlierListScreen } from '../top-names/EarlierListScreen';
+import { NavigationRoot } from './NavigationRoot';
+import { OfflineFrame } from './OfflineFrame';
+import { stackOptions } from './platform-options';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** Every screen of a signed-in user. None is a modal: on iOS, toasts would appear under it. */
+export function AppNavigator(): ReactElement {
+  useForgetDeletedScans();
+  return (
+    <NavigationRoot>
+      <Stack.Navigator
+        screenOptions={stackOptions}
+        screenLayout={({ route, children }) => (
+          <OfflineFrame hasHeader={route.name !== 'Tabs'}>{children}</OfflineFrame>
+        )}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+        <Stack.Screen
+          name="PositionForm"
+          component={PositionFormScreen}
+          options={({ route }) => ({
+            title: route.params?.positionId ? 'Edit Position' : 'Add Position',
+          })}
+        />
+        <Stack.Screen
+          name="PositionDetail"
+          component={PositionDetailScreen}
+          options={{ title: 'Position' }}
+        />
+        <Stack.Screen
+          name="HedgeResult"
+          component={HedgeResultScreen}
+          options={{ title: 'Hedge Result' }}
+        />
+        <Stack.Screen name="Paywall" component={PaywallScreen} options={{ title: 'Plans' }} />
+        <Stack.Screen name="Password" component={PasswordScreen} options={{ title: 'Password' }} />
+        <Stack.Screen
+          name="EarlierList"
+          component={EarlierListScreen}
+          options={{ title: 'Earlier List' }}
+        />
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}

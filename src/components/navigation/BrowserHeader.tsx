@@ -1,0 +1,38 @@
+import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { column, size, spacing } from '../../../components/theme';
+
+/** Stands in for a phone's own header, and keeps to the column in a wide window. */
+export function BrowserHeader({ navigation, options, back }: NativeStackHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {back && <IconButton icon="chevron-left" label="Back" onPress={navigation.goBack} />}
+      </View>
+      {options.title ? (
+        <Text variant="headline" heading={1} align="center" style={styles.title}>
+          {options.title}
+        </Text>
+      ) : null}
+      <View style={[styles.side, styles.right]}>
+        {options.headerRight?.({ canGoBack: Boolean(back) })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.row,
+    paddingHorizontal: spacing.xs,
+  },
+  side: { flex: 1, minWidth: size.target },
+  right: { alignItems: 'flex-end' },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { radius, spacing, useTheme } from '../../../components/theme';
+import { useOpenQuestion } from '../../utils/confirm.web';
+
+/** Draws what `confirm()` asks. The harmless answer comes first, so that it takes the focus. */
+export function ConfirmDialog(): ReactElement | null {
+  const { colors } = useTheme();
+  const question = useOpenQuestion();
+  if (!question) return null;
+
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', answer } = question;
+  return (
+    <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
+      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centred}>
+        <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+          <Stack gap="sm">
+            <Text variant="title" heading={2} align="center">
+              {title}
+            </Text>
+            <Text color="textMuted" align="center">
+              {message}
+            </Text>
+          </Stack>
+          <Stack gap="sm">
+            <Button variant="soft" label={cancelLabel} onPress={() => answer(false)} />
+            <Button variant="destructive" label={confirmLabel} onPress={() => answer(true)} />
+          </Stack>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.5)' },
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  dialog: {
+    width: '100%',
+    maxWidth: 340,
+    gap: spacing.xl,
+    padding: spacing.xl,
+    paddingBottom: spacing.lg,
+    borderRadius: radius.group,
+  },
+});

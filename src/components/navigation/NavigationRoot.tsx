@@ -1,0 +1,31 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTheme } from '../../../components/theme';
+import { linking } from './platform-options';
+
+const DOCUMENT_TITLE = {
+  formatter: (options?: { title?: string }): string =>
+    [options?.title, 'Hedge Finder'].filter(Boolean).join(' · '),
+};
+
+/** A navigation container in the app's colours. */
+export function NavigationRoot({ children }: { children: ReactNode }): ReactElement {
+  const { colors, isDark } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {
+      primary: colors.accent,
+      background: colors.ground,
+      card: colors.ground,
+      text: colors.text,
+      border: colors.separator,
+      notification: colors.loss,
+    },
+  };
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '../../../components/Text';
+import { spacing, useTheme } from '../../../components/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRefreshHasFailed } from '../../hooks/useRefreshHasFailed';
+
+interface OfflineFrameProps {
+  hasHeader: boolean;
+  children: ReactNode;
+}
+
+/** Puts a line above a screen while what it shows comes from the device and not the server. */
+export function OfflineFrame({ hasHeader, children }: OfflineFrameProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const hasLine = useRefreshHasFailed() || !isOnline;
+  const paddingTop = spacing.sm + (hasHeader ? 0 : insets.top);
+
+  return (
+    <>
+      {hasLine && (
+        <View style={[styles.line, { backgroundColor: colors.cautionSoft, paddingTop }]}>
+          <Text variant="caption" color="caution" align="center" strong announced>
+            {`${isOnline ? 'The server is not answering' : 'Offline'}. Showing saved data.`}
+          </Text>
+        </View>
+      )}
+      {/* The line has cleared the status bar already. */}
+      <SafeAreaInsetsContext value={hasLine ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

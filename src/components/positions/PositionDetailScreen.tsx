@@ -1,0 +1,69 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { Button } from '../../../components/Button';
+import { Group } from '../../../components/Group';
+import { Notice } from '../../../components/Notice';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { useDeletePosition } from '../../hooks/useDeletePosition';
+import { usePosition } from '../../hooks/usePositions';
+import { totalHoldings } from '../../utils/position-values';
+import type { ScreenProps } from '../../utils/routes';
+import { HedgeActions } from '../hedge/HedgeActions';
+import { ScanHistory } from '../hedge/ScanHistory';
+import { PositionFacts } from './PositionFacts';
+import { PositionGone } from './PositionGone';
+import { ValueSummary } from './ValueSummary';
+
+export function PositionDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'PositionDetail'>): ReactElement {
+  const { positionId } = route.params;
+  const queryClient = useQueryClient();
+  const position = usePosition(positionId);
+  const { askToDelete, isDeleting } = useDeletePosition();
+  const symbol = position?.symbol;
+
+  useLayoutEffect(() => {
+    const editButton = (): ReactElement => (
+      <Button
+        variant="plain"
+        label="Edit"
+        accessibilityLabel="Edit position"
+        onPress={() => navigation.navigate('PositionForm', { positionId })}
+      />
+    );
+    navigation.setOptions(
+      symbol ? { title: symbol, headerRight: editButton } : { headerRight: undefined },
+    );
+  }, [navigation, positionId, symbol]);
+
+  if (!position) return <PositionGone />;
+
+  const holdings = totalHoldings([position]);
+  const remove = async (): Promise<void> => {
+    if (await askToDelete(position)) navigation.popToTop();
+  };
+  return (
+    <Screen onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      {holdings ? (
+        <ValueSummary label={position.quote?.name ?? 'Value'} holdings={holdings} />
+      ) : (
+        <Notice tone="caution" message={`There is no price for ${position.symbol} right now.`} />
+      )}
+      <PositionFacts position={position} />
+      <HedgeActions position={position} />
+      <ScanHistory position={position} />
+      <Group>
+        <Row
+          label="Delete position"
+          icon="trash-2"
+          action="loss"
+          busy={isDeleting}
+          onPress={remove}
+        />
+      </Group>
+    </Screen>
+  );
+}

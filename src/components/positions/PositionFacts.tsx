@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import type { Position } from '../../../common/api/positions';
+import { formatChange, formatCount, formatPercent, formatPrice } from '../../../common/format';
+import { valueOfShares } from '../../../common/money';
+import { Group } from '../../../components/Group';
+import { Row } from '../../../components/Row';
+
+export function PositionFacts({ position }: { position: Position }): ReactElement {
+  const { shares, thresholdPct, costBasis, quote } = position;
+  return (
+    <Group>
+      <Row label="Shares" value={formatCount(shares)} />
+      {quote && <Row label="Last price" value={formatPrice(quote.price)} />}
+      <Row label="Threshold" value={formatPercent(thresholdPct)} />
+      {costBasis !== null &&
+        (quote ? (
+          <Row
+            label={quote.price < costBasis ? 'Loss so far' : 'Gain so far'}
+            value={formatPrice(Math.abs(valueOfShares(shares, quote.price - costBasis)))}
+            detail={`Bought at ${formatPrice(costBasis)}`}
+            valueDetail={formatChange(costBasis, quote.price)}
+          />
+        ) : (
+          <Row label="Bought at" value={formatPrice(costBasis)} />
+        ))}
+    </Group>
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { sharesField, thresholdField } from '../../../common/api/fields';
+import { formatMoney, formatPercent, formatPrice } from '../../../common/format';
+import { SHARES_PER_CONTRACT, THRESHOLD_PCT } from '../../../common/limits';
+import { valueOfShares } from '../../../common/money';
+import { parseTypedNumber, typedNumber } from '../../../common/typed-number';
+import { Button } from '../../../components/Button';
+import { FormField, inputProps } from '../../../components/FormField';
+import { Group } from '../../../components/Group';
+import { Notice } from '../../../components/Notice';
+import { PercentSlider } from '../../../components/PercentSlider';
+import { Screen } from '../../../components/Screen';
+import { Stack } from '../../../components/Stack';
+import { type PositionFormOptions, usePositionForm } from '../../hooks/usePositionForm';
+import { useSymbolCheck } from '../../hooks/useSymbolCheck';
+import { PriceLabel } from './PriceLabel';
+
+const THRESHOLD_MEANS = 'The largest drop in value that you accept.';
+
+function thresholdHint(typedShares: string, typedThreshold: string, price?: number): string {
+  const shares = typedNumber(sharesField).safeParse(typedShares).data;
+  const thresholdPct = typedNumber(thresholdField).safeParse(typedThreshold).data;
+  if (!shares || !thresholdPct || !price) return THRESHOLD_MEANS;
+  const value = valueOfShares(shares, price);
+  const drop = formatMoney((value * thresholdPct) / 100);
+  return `${THRESHOLD_MEANS} ${formatPercent(thresholdPct)} of ${formatMoney(value)} is ${drop}.`;
+}
+
+export function PositionForm(props: PositionFormOptions): ReactElement {
+  const { control, setFocus, submit, isSaving, refusal } = usePositionForm(props);
+  const [symbol, shares, threshold] = useWatch({
+    control,
+    name: ['symbol', 'shares', 'thresholdPct'],
+  });
+  const { quote, problem, hint } = useSymbolCheck(symbol);
+
+  const footer = (
+    <>
+      {refusal !== undefined && <Notice tone="error" message={refusal} />}
+      <Button label="Save" busy={isSaving} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <Group padded>
+        <Stack gap="sm">
+          <FormField
+            control={control}
+            name="symbol"
+            label="Symbol"
+            hint={quote ? `${quote.name ?? quote.symbol} · ${formatPrice(quote.price)}` : hint}
+            error={problem}
+            autoFocus={!props.position && !props.symbol}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('shares')}
+          />
+          {quote && <PriceLabel stamp={quote} />}
+        </Stack>
+        <FormField
+          control={control}
+          name="shares"
+          label="Shares"
+          hint={`Protection is sold in lots of ${SHARES_PER_CONTRACT} shares.`}
+          autoFocus={Boolean(props.symbol)}
+          inputMode="numeric"
+          onSubmitEditing={submit}
+        />
+        <Controller
+          control={control}
+          name="thresholdPct"
+          render={(state) => (
+            <PercentSlider
+              {...inputProps(state)}
+              label="Threshold"
+              hint={thresholdHint(shares, threshold, quote?.price)}
+              percent={parseTypedNumber(threshold)}
+              range={THRESHOLD_PCT}
+              onSubmitEditing={submit}
+            />
+          )}
+        />
+        <FormField
+          control={control}
+          name="costBasis"
+          label="Cost basis (optional)"
+          hint="What you paid per share. It shows your gain or loss, and does not change a hedge."
+          prefix="$"
+          inputMode="decimal"
+          onSubmitEditing={submit}
+        />
+      </Group>
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useMemo } from 'react';
+import type { Position } from '../../../common/api/positions';
+import { Button } from '../../../components/Button';
+import { ListScreen } from '../../../components/ListScreen';
+import { Screen } from '../../../components/Screen';
+import { Inline } from '../../../components/Stack';
+import { EmptyState, ErrorState, LoadingState } from '../../../components/States';
+import { Text } from '../../../components/Text';
+import { useDeletePosition } from '../../hooks/useDeletePosition';
+import { useLivePrices } from '../../hooks/useLivePrices';
+import { usePositions } from '../../hooks/usePositions';
+import { messageOf } from '../../utils/api-problem';
+import { totalHoldings } from '../../utils/position-values';
+import { PositionRow } from './PositionRow';
+import { ValueSummary } from './ValueSummary';
+
+const TITLE = 'Positions';
+
+const bySymbol = (a: Position, b: Position): number =>
+  Number(a.symbol > b.symbol) - Number(a.symbol < b.symbol);
+
+export function PositionsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { data: positions, error, refetch } = usePositions();
+  useLivePrices();
+  const add = (): void => navigation.navigate('PositionForm');
+
+  if (positions?.length)
+    return <PositionList positions={positions} onAdd={add} onRefresh={refetch} />;
+  return (
+    <Screen frame="tab" title={TITLE} onRefresh={refetch}>
+      {positions ? (
+        <EmptyState
+          icon="shield"
+          title="Add your first position"
+          message="Enter a stock or ETF that you own, and find the cheapest way to limit your loss on it."
+        >
+          <Button label="Add" accessibilityLabel="Add position" icon="plus" onPress={add} />
+        </EmptyState>
+      ) : error ? (
+        <ErrorState
+          title="Your positions could not be loaded"
+          message={messageOf(error)}
+          onRetry={refetch}
+        />
+      ) : (
+        <LoadingState label="Loading your positions" />
+      )}
+    </Screen>
+  );
+}
+
+interface PositionListProps {
+  positions: Position[];
+  onAdd: () => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+function PositionList({ positions, onAdd, onRefresh }: PositionListProps): ReactElement {
+  const { askToDelete } = useDeletePosition();
+  const sorted = useMemo(() => [...positions].sort(bySymbol), [positions]);
+  const holdings = useMemo(() => totalHoldings(positions), [positions]);
+  const renderRow = useCallback(
+    (position: Position) => <PositionRow position={position} onDelete={askToDelete} />,
+    [askToDelete],
+  );
+
+  const header = (
+    <>
+      <Inline spread>
+        <Text variant="largeTitle" heading={1}>
+          {TITLE}
+        </Text>
+        <Button
+          variant="soft"
+          label="Add"
+          accessibilityLabel="Add position"
+          icon="plus"
+          onPress={onAdd}
+        />
+      </Inline>
+      {holdings && <ValueSummary label="Total value" holdings={holdings} />}
+    </>
+  );
+  return <ListScreen header={header} items={sorted} renderRow={renderRow} onRefresh={onRefresh} />;
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { countOf, formatChange, formatPrice } from '../../../common/format';
+import { Figure } from '../../../components/Figure';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import type { Holdings, Move } from '../../utils/position-values';
+import { PriceLabel } from './PriceLabel';
+
+function DayMove({ from, to }: Move): ReactElement {
+  const amount = `${to > from ? '+' : '−'}${formatPrice(Math.abs(to - from))}`;
+  return (
+    <Text variant="detail" color="textMuted">
+      {to === from ? (
+        'No change'
+      ) : (
+        <Text variant="detail" strong color={to > from ? 'gain' : 'loss'}>
+          {`${amount} (${formatChange(from, to)})`}
+        </Text>
+      )}
+      {' since last close'}
+    </Text>
+  );
+}
+
+interface ValueSummaryProps {
+  label: string;
+  holdings: Holdings;
+}
+
+/** The large number that a screen of positions leads with. */
+export function ValueSummary({ label, holdings }: ValueSummaryProps): ReactElement {
+  const { value, sinceLastClose, oldestQuote, unpricedCount } = holdings;
+  return (
+    <Stack gap="sm">
+      <Stack gap="xs">
+        <Text variant="detail" color="textMuted">
+          {unpricedCount > 0
+            ? `${label}, without ${countOf(unpricedCount, 'position')} that ${unpricedCount === 1 ? 'has' : 'have'} no price`
+            : label}
+        </Text>
+        <Figure>{formatPrice(value)}</Figure>
+        {sinceLastClose && <DayMove {...sinceLastClose} />}
+      </Stack>
+      <PriceLabel stamp={oldestQuote} />
+    </Stack>
+  );
+}
