@@ -53,7 +53,8 @@ export function cheapestCollar(
     at++
   ) {
     const put = expiry.puts[at]!;
-    const call = put.strike <= topCall.strike ? topCall : bestCallFrom(expiry, put.strike);
+    const call: PricedOption | undefined =
+      put.strike <= topCall.strike ? topCall : bestCallFrom(expiry, put.strike);
     if (!call || put.loss - call.bid > maxLossPerShare) continue;
 
     const netPrice = put.ask - call.bid;

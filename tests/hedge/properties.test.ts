@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { indexChain } from '../../server/hedge/index-chain';
+import { scanChain } from '../../server/hedge/scan';
+import { bruteClean, bruteScan } from './brute-force';
+import { anyChain, anyRequest, TODAY } from './generated-chains';
+
+const runs = {
+  seed: Number(process.env.PROPERTY_SEED ?? 20270105),
+  numRuns: Number(process.env.PROPERTY_RUNS ?? 500),
+};
+
+const REQUESTS = {
+  'a put': anyRequest({ kind: 'put', maxShares: 1_300 }),
+  'a put on all shares': anyRequest({ kind: 'put', coverAll: true, maxShares: 450 }),
+  'a put on all of a huge position': anyRequest({ kind: 'put', coverAll: true, maxShares: 1e7 }),
+  'a split': anyRequest({ kind: 'put', split: true, maxShares: 2_500 }),
+  'a collar': anyRequest({ kind: 'collar', maxShares: 1e7 }),
+};
+
+describe.each(Object.entries(REQUESTS))('%s', (_name, request) => {
+  test('agrees with the brute-force scanner', () => {
+    const statuses = new Set();
+    fc.assert(
+      fc.property(anyChain, request, (chain, terms) => {
+        const index = indexChain(chain.quote, chain.contracts, TODAY);
+        const market = bruteClean(chain, TODAY);
+        expect(index === null).toBe(market === null);
+        if (!index || !market) return;
+        const outcome = scanChain(index, terms);
+        expect(outcome).toMatchObject(bruteScan(market, terms));
+        statuses.add(outcome.noneReason ?? outcome.status);
+      }),
+      runs,
+    );
+    expect([...statuses]).toEqual(
+      expect.arrayContaining([
+        'found',
+        'no_prices',
+        'none_qualifies',
+        'costs_more_than_it_protects',
+      ]),
+    );
+  });
+
+  test('never loses or gains more than it says, at any final price', () => {
+    const units = (dollars: number) => BigInt(Math.round(dollars * 1e4));
+    const fromCents = (dollars: number) => BigInt(Math.round(dollars * 100)) * 100n;
+    const basisPoints = (percent: number) => BigInt(Math.round(percent * 100));
+    fc.assert(
+      fc.property(anyChain, request, fc.nat(300), (chain, terms, finalPct) => {
+        const index = indexChain(chain.quote, chain.contracts, TODAY);
+        const scan = index && scanChain(index, terms);
+        if (scan?.status !== 'found') return;
+
+        const spot = units(chain.quote.price);
+        const covered = BigInt(terms.shares - scan.unhedgedShares!);
+        const profitAt = (final: bigint, shares: bigint) =>
+          scan.legs.reduce(
+            (profit, leg) => {
+              const gap =
+                leg.type === 'put' ? units(leg.strike) - final : final - units(leg.strike);
+              const perShare = (gap > 0n ? gap : 0n) - units(leg.price);
+              return (
+                profit + BigInt(leg.contracts * 100) * (leg.side === 'buy' ? perShare : -perShare)
+              );
+            },
+            shares * (final - spot),
+          );
+
+        // A payoff is straight between strikes, so its extremes are at these prices.
+        const finals = [
+          0n,
+          (spot * BigInt(finalPct)) / 100n,
+          ...scan.legs.map((leg) => units(leg.strike)),
+        ];
+        for (const final of finals) {
+          const loss = -profitAt(final, covered);
+          expect(loss).toBeLessThanOrEqual(fromCents(scan.worstLoss!));
+          expect(loss * 10_000n).toBeLessThanOrEqual(
+            basisPoints(scan.worstLossPct!) * covered * spot,
+          );
+          expect(-profitAt(final, BigInt(terms.shares)) * 10_000n).toBeLessThanOrEqual(
+            basisPoints(scan.wholePositionLossPct!) * BigInt(terms.shares) * spot,
+          );
+          if (scan.bestGain !== null) expect(-loss).toBeLessThan(fromCents(scan.bestGain) + 100n);
+        }
+        expect(scan.worstLossPct).toBeLessThanOrEqual(terms.thresholdPct);
+        const callsSold = scan.legs.find((leg) => leg.side === 'sell')?.contracts ?? 0;
+        expect(callsSold * 100).toBeLessThanOrEqual(terms.shares);
+      }),
+      runs,
+    );
+  });
+});
