@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { productSchema } from '../../../common/api/entitlements';
+import { Cell } from '../../../components/Cell';
+import { Group } from '../../../components/Group';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useSession } from '../../context/session-store';
+import { useDeleteAccount } from '../../hooks/useDeleteAccount';
+import { useManageSubscriptions } from '../../hooks/useManageSubscriptions';
+import { usePurchases } from '../../hooks/usePurchases';
+import { useSignOut } from '../../hooks/useSignOut';
+import { useSubscriptions } from '../../hooks/useSubscriptions';
+import { SubscriptionRow } from './SubscriptionRow';
+
+export function AccountScreen(): ReactElement {
+  const navigation = useNavigation();
+  const email = useSession(({ session }) => session?.user.email);
+  const { subscriptionTo, problem, refresh } = useSubscriptions();
+  const { restore, busyWith } = usePurchases();
+  const manageSubscriptions = useManageSubscriptions();
+  const signOut = useSignOut();
+  const { askToDelete, isDeleting } = useDeleteAccount();
+
+  return (
+    <Screen frame="tab" title="Account" onRefresh={refresh}>
+      <Group>
+        <Cell>
+          <Text variant="detail" color="textMuted">
+            Signed in as
+          </Text>
+          <Text strong selectable>
+            {email}
+          </Text>
+        </Cell>
+        <Row label="Set or change password" onPress={() => navigation.navigate('Password')} />
+      </Group>
+
+      <Group title="Subscriptions">
+        {subscriptionTo &&
+          productSchema.options.map((product) => (
+            <SubscriptionRow key={product} product={product} {...subscriptionTo(product)} />
+          ))}
+        {!subscriptionTo && !problem && <Row label="Loading your subscriptions" busy />}
+        {!subscriptionTo && problem && (
+          <Row label="Try again" detail={problem} action="accent" onPress={refresh} />
+        )}
+        <Row
+          label="Restore Purchases"
+          action="accent"
+          busy={busyWith === 'restore'}
+          onPress={restore}
+        />
+        <Row label="Manage Subscriptions" action="accent" onPress={manageSubscriptions} />
+      </Group>
+
+      <Group>
+        <Row label="Sign out" action="accent" onPress={signOut} />
+        <Row label="Delete account" action="loss" busy={isDeleting} onPress={askToDelete} />
+      </Group>
+    </Screen>
+  );
+}

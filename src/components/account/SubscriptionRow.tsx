@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { type Product, PRODUCT_NAMES } from '../../../common/api/entitlements';
+import { Row } from '../../../components/Row';
+import type { Subscription } from '../../hooks/useSubscriptions';
+import { describeEntitlement } from '../../utils/subscription-status';
+
+interface Props extends Subscription {
+  product: Product;
+}
+
+/** A subscription that is not running leads to the Paywall. */
+export function SubscriptionRow({ product, entitlement, isUnconfirmed }: Props): ReactElement {
+  const navigation = useNavigation();
+  const isHeld = entitlement !== undefined && entitlement.status !== 'expired';
+  const { status, detail } =
+    isUnconfirmed && !isHeld ? { status: 'Not confirmed yet' } : describeEntitlement(entitlement);
+  return (
+    <Row
+      label={PRODUCT_NAMES[product]}
+      value={status}
+      detail={detail}
+      valueDetail={isHeld && entitlement.isTest ? 'Test purchase' : undefined}
+      onPress={isHeld ? undefined : () => navigation.navigate('Paywall', { product })}
+    />
+  );
+}

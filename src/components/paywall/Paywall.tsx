@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { type Product, productSchema } from '../../../common/api/entitlements';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Stack } from '../../../components/Stack';
+import { ErrorState, LoadingState } from '../../../components/States';
+import { usePlans } from '../../hooks/usePlans';
+import { usePurchases } from '../../hooks/usePurchases';
+import { useSubscriptions } from '../../hooks/useSubscriptions';
+import { messageOf } from '../../utils/api-problem';
+import { PlanCard } from './PlanCard';
+import { Terms } from './Terms';
+
+/** Both plans, with `product` first. It goes inside a Screen. */
+export function Paywall({ product }: { product: Product }): ReactElement {
+  const offer = usePlans();
+  const { subscriptionTo, problem, refresh } = useSubscriptions();
+  const { subscribe, restore, busyWith } = usePurchases();
+
+  // Nothing is offered until it is known what the user already has.
+  if (!offer.data || !subscriptionTo) {
+    const failure = offer.error ? messageOf(offer.error) : problem;
+    if (!failure) return <LoadingState label="Loading the plans" />;
+    return <ErrorState title="The plans did not load" message={failure} onRetry={refresh} />;
+  }
+
+  const { store, plans } = offer.data;
+  const isForSale = plans.length > 0;
+  const products = [product, ...productSchema.options.filter((other) => other !== product)];
+  return (
+    <Stack gap="lg">
+      {!isForSale && (
+        <Notice message="Subscriptions cannot be bought in this version of the app. If your account has one, it works here." />
+      )}
+      {isForSale && store === 'local' && (
+        <Notice tone="caution" message="These are test purchases. Nothing is charged." />
+      )}
+      {products.map((shown) => (
+        <PlanCard
+          key={shown}
+          product={shown}
+          plan={plans.find((plan) => plan.product === shown)}
+          subscription={subscriptionTo(shown)}
+          isMain={shown === product}
+          isBuying={busyWith === shown}
+          disabled={busyWith !== null && busyWith !== shown}
+          onSubscribe={() => subscribe(shown)}
+        />
+      ))}
+      {isForSale && (
+        <>
+          <Button
+            label="Restore Purchases"
+            variant="plain"
+            busy={busyWith === 'restore'}
+            disabled={busyWith !== null && busyWith !== 'restore'}
+            onPress={restore}
+          />
+          <Terms store={store} />
+        </>
+      )}
+    </Stack>
+  );
+}

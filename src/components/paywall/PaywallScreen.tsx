@@ -1,0 +1,22 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useEntitlement } from '../../hooks/useEntitlement';
+import type { ScreenProps } from '../../utils/routes';
+import { Screen } from '../../../components/Screen';
+import { Paywall } from './Paywall';
+
+/** Returns to the screen that opened it once the feature is unlocked, by whatever means. */
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
+  const { product } = route.params;
+  const { unlocked } = useEntitlement(product);
+  const wasLocked = useRef(false);
+  useEffect(() => {
+    if (unlocked && wasLocked.current) navigation.goBack();
+    wasLocked.current = !unlocked;
+  }, [navigation, unlocked]);
+
+  return (
+    <Screen>
+      <Paywall product={product} />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import type { Store } from '../../../common/api/entitlements';
+import { Button } from '../../../components/Button';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { openLink } from '../../utils/open-link';
+
+const storeTerms = (account: string, deadline: string): string =>
+  `Payment is taken from your ${account}. Each subscription renews at the price shown until you ` +
+  `cancel it, ${deadline}, in Account under Manage Subscriptions. You keep it to the end of the ` +
+  'period that you paid for.';
+
+const TERMS: Record<Store, string> = {
+  apple: storeTerms('Apple Account', 'at least 24 hours before it renews'),
+  google: storeTerms('Google Play account', 'at any time before it renews'),
+  local:
+    'A test purchase renews each month and is never charged. From a store, each subscription ' +
+    'renews at the price shown until you cancel it, which you can do at any time.',
+};
+
+const LINKS = [
+  { label: 'Terms of Use', url: process.env.EXPO_PUBLIC_TERMS_URL },
+  { label: 'Privacy Policy', url: process.env.EXPO_PUBLIC_PRIVACY_URL },
+];
+
+export function Terms({ store }: { store: Store }): ReactElement {
+  return (
+    <Stack gap="xs">
+      <Text variant="caption" color="textMuted" align="center">
+        {TERMS[store]} Finding the cheapest puts needs no subscription.
+      </Text>
+      {LINKS.map(({ label, url }) =>
+        url ? (
+          <Button key={label} label={label} variant="plain" onPress={() => openLink(url)} />
+        ) : null,
+      )}
+    </Stack>
+  );
+}

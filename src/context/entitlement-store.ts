@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+import {
+  type Entitlement,
+  type Product,
+  type Purchase,
+  unlocks,
+} from '../../common/api/entitlements';
+
+interface EntitlementState {
+  /** The server's last word, with whatever has lapsed since marked expired. Null until known. */
+  entitlements: Entitlement[] | null;
+  /** Why the server could not be asked, the last time that was tried. */
+  problem: string | null;
+  /** Bought, but not yet recorded by the server. */
+  unsent: Purchase[];
+  /** What is being bought or restored. Screens share it, so that nothing is bought twice. */
+  busyWith: Product | 'restore' | null;
+}
+
+/** The signed-in user's subscriptions. BillingProvider keeps it current. */
+export const useEntitlementStore = create<EntitlementState>(() => ({
+  entitlements: null,
+  problem: null,
+  unsent: [],
+  busyWith: null,
+}));
+
+export const resetEntitlementStore = (): void =>
+  useEntitlementStore.setState(useEntitlementStore.getInitialState());
+
+export const isUnlocked = (entitlements: Entitlement[] | null, product: Product): boolean =>
+  entitlements?.some((held) => held.product === product && held.status !== 'expired') ?? false;
+
+export const withLapses = (entitlements: Entitlement[], nowMs: number): Entitlement[] =>
+  entitlements.map((held) => (unlocks(held, nowMs) ? held : { ...held, status: 'expired' }));

@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { codeField, newPasswordField, passwordField } from '../../common/api/auth';
+import { useApi } from '../context/api-context';
+import { isRefusal, messageOf } from '../utils/api-problem';
+import { requireOnline } from '../utils/require-online';
+import { showToast } from '../utils/toast';
+import { useSignIn } from './useSignIn';
+
+/** How the user shows that the account is theirs. */
+type Proof = 'code' | 'currentPassword';
+
+const SCHEMAS = {
+  code: z.object({ password: newPasswordField, proof: codeField }),
+  currentPassword: z.object({ password: newPasswordField, proof: passwordField }),
+};
+
+interface PasswordForm {
+  control: Control<z.infer<(typeof SCHEMAS)[Proof]>>;
+  /** Null until a code is sent or the current password is chosen. */
+  proof: Proof | null;
+  askForCode: () => void;
+  askForCurrentPassword: () => void;
+  save: () => void;
+  /** A failure that belongs to no field. */
+  failure: string | undefined;
+  hasUnsavedInput: boolean;
+  isSendingCode: boolean;
+  isSaving: boolean;
+  isSaved: boolean;
+}
+
+export function usePasswordForm(email: string): PasswordForm {
+  const api = useApi();
+  const { sendCode } = useSignIn();
+  const [proof, setProof] = useState<Proof | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, handleSubmit, trigger, setError, clearErrors, resetField, formState } = useForm({
+    resolver: zodResolver(SCHEMAS[proof ?? 'code']),
+    defaultValues: { password: '', proof: '' },
+    mode: 'onTouched',
+  });
+  const { errors, isDirty, isSubmitting } = formState;
+
+  function askFor(chosen: Proof): void {
+    clearErrors('root');
+    resetField('proof');
+    setProof(chosen);
+  }
+
+  function showFailure(error: unknown): void {
+    const field = isRefusal(error, 'confirmation_failed') ? 'proof' : 'root';
+    setError(field, { message: messageOf(error) });
+  }
+
+  const codeRequest = useMutation({
+    mutationFn: () => sendCode(email),
+    onSuccess: () => {
+      if (proof === 'code') showToast('A new code is on its way.', 'success');
+      askFor('code');
+    },
+    onError: showFailure,
+  });
+
+  async function askForCode(): Promise<void> {
+    const isValid = await trigger('password', { shouldFocus: true });
+    if (isValid && !codeRequest.isPending && requireOnline()) codeRequest.mutate();
+  }
+
+  const send = handleSubmit(async (values) => {
+    if (!proof || !requireOnline()) return;
+    const body = { password: values.password, [proof]: values.proof };
+    await api
+      .request('PUT', '/account/password', { body })
+      .then(() => setIsSaved(true), showFailure);
+  });
+
+  return {
+    control,
+    proof,
+    askForCode,
+    askForCurrentPassword: () => askFor('currentPassword'),
+    save: () => void (isSubmitting || send()),
+    failure: errors.root?.message,
+    hasUnsavedInput: isDirty && !isSaved,
+    isSendingCode: codeRequest.isPending,
+    isSaving: isSubmitting,
+    isSaved,
+  };
+}

@@ -1,0 +1,80 @@
+import { type Product, PRODUCT_NAMES, type Purchase } from '../../common/api/entitlements';
+import { useBilling } from '../context/BillingProvider';
+import { useEntitlementStore } from '../context/entitlement-store';
+import type { Verdict } from '../context/purchase-sender';
+import { messageOf } from '../utils/api-problem';
+import { reportError } from '../utils/crash-reports';
+import { requireOnline } from '../utils/require-online';
+import { showToast } from '../utils/toast';
+
+type Task = Product | 'restore';
+
+interface Purchases {
+  subscribe: (product: Product) => Promise<void>;
+  restore: () => Promise<void>;
+  busyWith: Task | null;
+}
+
+function sayBought(verdict: Verdict | null): void {
+  if (!verdict) return showToast('The purchase was cancelled. Nothing has changed.');
+  const name = PRODUCT_NAMES[verdict.purchase.product];
+  if ('error' in verdict) return showToast(messageOf(verdict.error));
+  if (verdict.kind === 'ended') return showToast(`The store says that ${name} is not active.`);
+  showToast(`You are subscribed to ${name}.`, 'success');
+}
+
+function sayRestored(verdicts: Verdict[]): void {
+  const failures = verdicts.filter((verdict) => 'error' in verdict);
+  const unanswered = failures.find(({ kind }) => kind === 'unanswered');
+  if (unanswered) return showToast(messageOf(unanswered.error));
+
+  const restored = verdicts.filter(({ kind }) => kind === 'unlocked');
+  const names = [...new Set(restored.map(({ purchase }) => PRODUCT_NAMES[purchase.product]))];
+  if (names.length > 0) return showToast(`${names.join(' and ')} restored.`, 'success');
+  showToast(failures[0] ? messageOf(failures[0].error) : 'There are no purchases to restore.');
+}
+
+async function runAlone(task: Task, storeFailure: string, run: () => Promise<void>): Promise<void> {
+  if (useEntitlementStore.getState().busyWith || !requireOnline()) return;
+  useEntitlementStore.setState({ busyWith: task });
+  try {
+    await run();
+  } catch (error) {
+    reportError(error);
+    showToast(storeFailure);
+  } finally {
+    useEntitlementStore.setState({ busyWith: null });
+  }
+}
+
+/** Buys and restores subscriptions, and says in a toast how it went. */
+export function usePurchases(): Purchases {
+  const { billing, sender, userId } = useBilling();
+  const sendWithUnsent = (purchases: Purchase[], product?: Product): Promise<Verdict[]> => {
+    const all = [...useEntitlementStore.getState().unsent, ...purchases];
+    const distinct = new Map(all.map((purchase) => [purchase.transactionId, purchase]));
+    const wanted = [...distinct.values()].filter((one) => !product || one.product === product);
+    return Promise.all(wanted.map(sender.send));
+  };
+
+  async function buy(product: Product): Promise<Verdict | null> {
+    // What has been paid for is claimed, not bought a second time.
+    const earlier = await sendWithUnsent(await billing.currentEntitlements(), product);
+    const claimed = earlier.find(({ kind }) => kind === 'unlocked' || kind === 'unanswered');
+    if (claimed) return claimed;
+    const purchase = await billing.purchase(product, userId);
+    return purchase && sender.sendNew(purchase);
+  }
+
+  return {
+    subscribe: (product) =>
+      runAlone(product, 'The purchase did not go through. Nothing has changed.', async () =>
+        sayBought(await buy(product)),
+      ),
+    restore: () =>
+      runAlone('restore', 'The store could not list your purchases. Try again.', async () =>
+        sayRestored(await sendWithUnsent(await billing.restore())),
+      ),
+    busyWith: useEntitlementStore(({ busyWith }) => busyWith),
+  };
+}

@@ -1,0 +1,37 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import type { Entitlement, Product } from '../../common/api/entitlements';
+import { useEntitlementStore } from '../context/entitlement-store';
+import { queryKeys } from '../utils/query-keys';
+
+export interface Subscription {
+  entitlement: Entitlement | undefined;
+  /** Bought, but not yet recorded by the server. */
+  isUnconfirmed: boolean;
+}
+
+interface Subscriptions {
+  /** Null until the server or the offline cache has answered. */
+  subscriptionTo: ((product: Product) => Subscription) | null;
+  problem: string | null;
+  refresh: () => Promise<void>;
+}
+
+/** For a screen that shows each subscription: they are fetched again whenever it comes into view. */
+export function useSubscriptions(): Subscriptions {
+  const queryClient = useQueryClient();
+  const { entitlements, unsent, problem } = useEntitlementStore();
+  const refresh = useCallback(
+    () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.entitlements }, { cancelRefetch: false }),
+    [queryClient],
+  );
+  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+
+  const subscriptionTo = (product: Product): Subscription => ({
+    entitlement: entitlements?.find((held) => held.product === product),
+    isUnconfirmed: unsent.some((purchase) => purchase.product === product),
+  });
+  return { subscriptionTo: entitlements && subscriptionTo, problem, refresh };
+}
