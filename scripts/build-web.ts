@@ -1,0 +1,58 @@
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+
+const OUTPUT = 'dist/web';
+const BUILT_FROM = 'dist/web-built-from.txt';
+const SOURCES = [
+  'App.tsx',
+  'app.config.ts',
+  'assets',
+  'babel.config.js',
+  'common',
+  'components',
+  'metro.config.js',
+  'package-lock.json',
+  'public',
+  'src',
+];
+
+function filesIn(place: string): string[] {
+  if (!existsSync(place)) return [];
+  if (statSync(place).isFile()) return [place];
+  return readdirSync(place).flatMap((name) => filesIn(path.join(place, name)));
+}
+
+if (existsSync('.env')) process.loadEnvFile();
+const appSettings = JSON.stringify(
+  Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+);
+const fingerprint = SOURCES.flatMap(filesIn)
+  .reduce((hash, file) => hash.update(file).update(readFileSync(file)), createHash('sha256'))
+  .update(appSettings)
+  .digest('hex');
+
+if (
+  !existsSync(OUTPUT) ||
+  !existsSync(BUILT_FROM) ||
+  readFileSync(BUILT_FROM, 'utf8') !== fingerprint
+) {
+  console.log('Building the web app. This takes about a minute.');
+  rmSync(BUILT_FROM, { force: true });
+  // Metro's cache would keep old values of the app's settings.
+  const { status } = spawnSync(`npx expo export --platform web --clear --output-dir ${OUTPUT}`, {
+    shell: true,
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+  });
+  if (status !== 0) process.exit(status ?? 1);
+
+  for (const file of filesIn(OUTPUT).filter((name) => /\.(html|js|css|ttf|ico)$/.test(name))) {
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes));
+    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+  }
+  writeFileSync(BUILT_FROM, fingerprint);
+}

@@ -1,0 +1,117 @@
+import { existsSync } from 'node:fs';
+import { Command } from 'commander';
+import { CAP_PCT, THRESHOLD_PCT } from '../../common/limits';
+import { version } from '../../package.json';
+import { messageOf } from '../log';
+import type { ScanOptions } from './scan';
+
+// Each command is imported when it runs, so that `scan` does not wait for the server to load.
+
+const readDate = async (typed: string): Promise<string> =>
+  (await import('./typed-date')).parseTypedDate(typed);
+const readOptionalDate = async (typed?: string): Promise<string | undefined> =>
+  typed === undefined ? undefined : readDate(typed);
+
+const program = new Command('hedge-finder')
+  .description("Finds the cheapest put or collar that keeps a position's loss within a threshold.")
+  .version(version)
+  .configureOutput({ outputError: (message, write) => write(message.replace(/\n(?=.)/g, ' ')) });
+
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .option(
+    '--demo',
+    'print sign-in codes, accept test purchases and fall back on sample data',
+    false,
+  )
+  .action(async (options: { demo: boolean }) => (await import('./serve')).serve(options));
+
+program
+  .command('scan')
+  .description('run one scan, with no account or database')
+  .argument('[symbol]', 'a stock or ETF; with --chain it comes from the file')
+  .requiredOption('--shares <count>', 'shares held, 100 or more')
+  .option(
+    '--threshold <percent>',
+    `largest loss accepted, ${THRESHOLD_PCT.min} to ${THRESHOLD_PCT.max}`,
+    `${THRESHOLD_PCT.default}`,
+  )
+  .option(
+    '--cap <percent>',
+    `find a collar that keeps at least this rise, ${CAP_PCT.min} to ${CAP_PCT.max}`,
+  )
+  .option('--expiry <date>', 'only this end date')
+  .option('--cover-all', 'buy an extra contract for the odd shares')
+  .option('--split', 'spread the contracts over two strikes where that is cheaper')
+  .option('--chain <file>', "a saved chain: JSON, or Cboe's CSV")
+  .option('--json', "print the API's JSON")
+  .action(async (symbol: string | undefined, options: ScanOptions) =>
+    (await import('./scan')).scan(symbol, {
+      ...options,
+      expiry: await readOptionalDate(options.expiry),
+    }),
+  );
+
+const topNames = program.command('top-names').description('post and manage the daily list');
+
+topNames
+  .command('publish')
+  .description('post ten names from a CSV or JSON file')
+  .argument('<file>', 'with the columns rank, symbol and name')
+  .option('--date <date>', 'the trading day (default: today in New York)')
+  .option('--replace', "replace that date's list", false)
+  .option('--dry-run', 'show what would be posted', false)
+  .action(async (file: string, options: { date?: string; replace: boolean; dryRun: boolean }) =>
+    (await import('./top-names')).publishTopNames(file, {
+      ...options,
+      date: await readOptionalDate(options.date),
+    }),
+  );
+
+topNames
+  .command('show')
+  .description('show the list that subscribers see')
+  .option('--date <date>', "show this date's list instead")
+  .action(async ({ date }: { date?: string }) =>
+    (await import('./top-names')).showTopNames({ date: await readOptionalDate(date) }),
+  );
+
+topNames
+  .command('withdraw')
+  .description("take a date's list down")
+  .argument('<date>')
+  .action(async (date: string) =>
+    (await import('./top-names')).withdrawTopNames(await readDate(date)),
+  );
+
+program
+  .command('grant')
+  .description('give an existing user a subscription outside the stores')
+  .argument('<email>')
+  .argument('<product>', 'collars or topnames')
+  .requiredOption('--until <date>', 'its last day')
+  .action(async (email: string, product: string, { until }: { until: string }) =>
+    (await import('./grant')).grant(email, product, await readDate(until)),
+  );
+
+program
+  .command('backup')
+  .description('copy the embedded database, also while the server runs')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./backup')).backup(file));
+
+// A reader such as `head` may leave before the output ends.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
+async function run(): Promise<void> {
+  if (existsSync('.env')) process.loadEnvFile();
+  await program.parseAsync();
+}
+
+run().catch((error: unknown) => {
+  console.error(`error: ${messageOf(error)}`);
+  process.exitCode = 1;
+});

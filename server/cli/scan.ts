@@ -1,0 +1,91 @@
+import type * as z from 'zod';
+import { SYMBOL_NOT_FOUND, TOO_FEW_SHARES } from '../../common/api/errors';
+import { capField, sharesField, symbolField, thresholdField } from '../../common/api/fields';
+import { conflictIn, type ScanReport, type ScanTerms } from '../../common/api/scans';
+import { SHARES_PER_CONTRACT } from '../../common/limits';
+import { typedNumber } from '../../common/typed-number';
+import { describeScan } from '../../common/wording/describe-scan';
+import { createLog } from '../log';
+import { readChainFile } from '../market/chain-file';
+import { reportScan, scanMarket, termsOf } from '../scans/scan-report';
+import { scanText } from './scan-text';
+
+export interface ScanOptions {
+  shares: string;
+  threshold: string;
+  cap?: string;
+  expiry?: string;
+  coverAll?: boolean;
+  split?: boolean;
+  chain?: string;
+  json?: boolean;
+}
+
+type TermsFor = (symbol: string) => ScanTerms;
+
+export async function scan(typedSymbol: string | undefined, options: ScanOptions): Promise<void> {
+  const symbol = typedSymbol === undefined ? undefined : read('Symbol', symbolField, typedSymbol);
+  const termsFor = readTerms(options);
+  const report =
+    options.chain === undefined
+      ? await scanSource(symbol, termsFor)
+      : await scanFile(options.chain, symbol, termsFor);
+
+  if (options.json) console.log(JSON.stringify(report, null, 2));
+  if (options.json && report.status !== 'error') return;
+  const wording = describeScan(report, Date.now());
+  if (wording.status === 'error') throw new Error(`${wording.heading}. ${wording.explanation}`);
+  console.log(scanText(wording));
+}
+
+function read<Value>(name: string, rule: z.ZodType<Value>, typed: string): Value {
+  const result = rule.safeParse(typed);
+  if (result.success) return result.data;
+  throw new Error(`${name} ${JSON.stringify(typed)}: ${result.error.issues[0]?.message}`);
+}
+
+function readTerms({ cap, expiry, coverAll, split, ...options }: ScanOptions): TermsFor {
+  const shares = read('--shares', typedNumber(sharesField), options.shares);
+  if (shares < SHARES_PER_CONTRACT) throw new Error(TOO_FEW_SHARES);
+  const thresholdPct = read('--threshold', typedNumber(thresholdField), options.threshold);
+  const capPct = cap === undefined ? null : read('--cap', typedNumber(capField), cap);
+  const choice = {
+    kind: capPct === null ? 'put' : 'collar',
+    capPct,
+    expiry,
+    coverAll,
+    split,
+  } as const;
+  const conflict = conflictIn(choice);
+  if (conflict) throw new Error(conflict);
+  return (symbol) => termsOf({ symbol, shares, thresholdPct }, choice);
+}
+
+async function scanFile(
+  file: string,
+  symbol: string | undefined,
+  termsFor: TermsFor,
+): Promise<ScanReport> {
+  const chain = await readChainFile(file);
+  if (symbol && symbol !== chain.quote.symbol) {
+    throw new Error(`${file} holds ${chain.quote.symbol}'s chain, not ${symbol}'s.`);
+  }
+  return reportScan(chain, termsFor(chain.quote.symbol), 'saved', Date.now());
+}
+
+async function scanSource(symbol: string | undefined, termsFor: TermsFor): Promise<ScanReport> {
+  if (!symbol) throw new Error('Name a symbol, such as XYZ, or a file with --chain.');
+  const settings = (await import('../settings')).readSettings(process.env);
+  const demo = !settings.chainsDir && !settings.tradierToken;
+  const { openMarket } = await import('../market/open-market');
+  const market = openMarket({ ...settings, demo, now: Date.now, log: createLog() });
+
+  const report = await scanMarket(market, termsFor(symbol), Date.now);
+  if (report.errorCode === 'no_chain' && !(await market.getQuote(symbol))) {
+    const hint = demo
+      ? ' Only sample companies such as XYZ are known: for real prices, set TRADIER_TOKEN or use --chain.'
+      : '';
+    throw new Error(`${SYMBOL_NOT_FOUND}: ${symbol}.${hint}`);
+  }
+  return report;
+}

@@ -1,0 +1,100 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Scan, ScanHistoryQuery } from '../../common/api/scans';
+import type { Db, Tables } from '../db/tables';
+import { ApiError } from '../http/api-error';
+import { fromScanRow, toLegRows, toScanRow } from './scan-rows';
+import type { ScanRow } from './tables';
+
+/** Also the answer for another user's scan. */
+const scanNotFound = (): ApiError => new ApiError('not_found', 'Scan not found.');
+
+const scansOfUser = (db: Db, userId: string): SelectQueryBuilder<Tables, 'scans', ScanRow> =>
+  db
+    .selectFrom('scans')
+    .selectAll()
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('positions')
+          .select('positions.id')
+          .whereRef('positions.id', '=', 'scans.position_id')
+          .where('positions.user_id', '=', userId),
+      ),
+    );
+
+/** False, with nothing stored, if a scan has this id already. */
+export const insertScan = (db: Db, scan: Scan): Promise<boolean> =>
+  db.transaction().execute(async (trx) => {
+    const { numInsertedOrUpdatedRows } = await trx
+      .insertInto('scans')
+      .values(toScanRow(scan))
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .executeTakeFirstOrThrow();
+    if (!numInsertedOrUpdatedRows) return false;
+    if (scan.legs.length > 0) await trx.insertInto('hedge_legs').values(toLegRows(scan)).execute();
+    return true;
+  });
+
+async function withLegs(db: Db, rows: ScanRow[]): Promise<Scan[]> {
+  if (rows.length === 0) return [];
+  const ids = rows.map((row) => row.id);
+  const legs = await db
+    .selectFrom('hedge_legs')
+    .selectAll()
+    .where('scan_id', 'in', ids)
+    .orderBy('leg_number')
+    .execute();
+  return (
+    rows
+      .map((row) =>
+        fromScanRow(
+          row,
+          legs.filter((leg) => leg.scan_id === row.id),
+        ),
+      )
+      // A hedge without legs was deleted between the two reads.
+      .filter((scan) => scan.status !== 'found' || scan.legs.length > 0)
+  );
+}
+
+export async function getScan(db: Db, userId: string, id: string): Promise<Scan> {
+  const [scan] = await withLegs(db, await scansOfUser(db, userId).where('id', '=', id).execute());
+  if (!scan) throw scanNotFound();
+  return scan;
+}
+
+export async function setScanSaved(
+  db: Db,
+  userId: string,
+  id: string,
+  saved: boolean,
+): Promise<Scan> {
+  const scan = await getScan(db, userId, id);
+  await db
+    .updateTable('scans')
+    .set({ saved: Number(saved) })
+    .where('id', '=', scan.id)
+    .execute();
+  return { ...scan, saved };
+}
+
+export async function listScans(
+  db: Db,
+  userId: string,
+  positionId: string,
+  { before, limit, saved }: ScanHistoryQuery,
+): Promise<Scan[]> {
+  const history = scansOfUser(db, userId).where('position_id', '=', positionId);
+  let page = history.orderBy('created_at_us', 'desc').orderBy('id', 'desc').limit(limit);
+  // A literal, so that the planner can tell that the index of saved scans applies.
+  if (saved !== undefined) page = page.where('saved', '=', sql.lit(Number(saved)));
+  if (before !== undefined) {
+    const isTime = before.includes(':');
+    const last = isTime
+      ? { created_at_us: Date.parse(before) * 1000, id: '' }
+      : await history.where('id', '=', before).executeTakeFirstOrThrow(() => scanNotFound());
+    page = page.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('created_at_us', 'id'), '<', tuple(last.created_at_us, last.id)),
+    );
+  }
+  return withLegs(db, await page.execute());
+}
