@@ -1,0 +1,131 @@
+import { parseOptionSymbol } from '../../common/symbol';
+import { parseTypedNumber } from '../../common/typed-number';
+import { readTable, type Table, type TableRow } from '../files/read-table';
+import type { OptionContract } from '../hedge/contract';
+import { readCboeHeading } from './cboe-heading';
+import {
+  A_COUNT,
+  A_PRICE,
+  checkContractCount,
+  isCount,
+  isDate,
+  isPrice,
+  refuse,
+  refuseIndex,
+  stockSymbol,
+} from './chain-values';
+import type { Chain } from './market-data';
+
+/** The columns of the calls, on one side of Strike, or of the puts, on the other. */
+interface Side {
+  type: OptionContract['type'];
+  name: number;
+  bid: number;
+  ask: number;
+  openInterest: number | undefined;
+}
+
+type ReadNumber = (cell: string) => number | null;
+type NamedContract = Omit<OptionContract, 'symbol'> & { root: string };
+
+/** Roots of cash-settled index options, which protect no shares. */
+const INDEX_ROOTS = /^(SPXW?|XSP|NDXP?|XND|RUTW?|MRUT|DJX|OEX|XEO|VIXW?)$/;
+
+const isHeader = (columns: string[]): boolean =>
+  ['calls', 'strike', 'puts'].every((name) => columns.includes(name));
+
+function sideOf(columns: string[], type: Side['type']): Side {
+  const strike = columns.indexOf('strike');
+  const name = columns.indexOf(`${type}s`);
+  const find = (title: RegExp): number[] =>
+    columns.flatMap((column, at) =>
+      title.test(column) && at < strike === name < strike ? at : [],
+    );
+  const only = (title: string): number => {
+    const [column, ...others] = find(new RegExp(`^${title}$`, 'i'));
+    if (column !== undefined && others.length === 0) return column;
+    throw new Error(`The ${type}s must have one ${title} column on their side of Strike.`);
+  };
+  return { type, name, bid: only('Bid'), ask: only('Ask'), openInterest: find(/^open int/)[0] };
+}
+
+/** One price such as 0,05 shows that a spreadsheet wrote them all so, and that 1.234 is 1234. */
+function numberReader(rows: TableRow[], sides: Side[]): ReadNumber {
+  const hasDecimalCommas = rows.some(({ cells }) =>
+    sides.some(({ ask }) => /,\d\d?$/.test(cells[ask] ?? '')),
+  );
+  return (cell) => {
+    const text = hasDecimalCommas ? cell.replace(/[.,]/g, (c) => (c === ',' ? '.' : ',')) : cell;
+    return /^\d(\.\d+)?e[+-]?\d+$/i.test(text) ? Number(text) : parseTypedNumber(text);
+  };
+}
+
+/** Strike and expiry come from the contract's name, which no spreadsheet respells. */
+function readContract({ line, cells }: TableRow, side: Side, read: ReadNumber): NamedContract {
+  const name = cells[side.name] ?? '';
+  const parts = parseOptionSymbol(name);
+  if (parts?.type !== side.type || !isDate(parts.expiry)) {
+    refuse(`Line ${line}: the ${side.type}`, name, `a ${side.type}'s option symbol`);
+  }
+  const number = (
+    field: 'bid' | 'ask' | 'openInterest',
+    isValid: (value: unknown) => value is number,
+    expected: string,
+  ): number | null => {
+    const cell = cells[side[field] ?? -1];
+    if (!cell) return null;
+    const value = read(cell);
+    return isValid(value) ? value : refuse(`Line ${line}: ${name}'s ${field}`, cell, expected);
+  };
+  return {
+    ...parts,
+    bid: number('bid', isPrice, A_PRICE),
+    ask: number('ask', isPrice, A_PRICE),
+    openInterest: number('openInterest', isCount, A_COUNT),
+  };
+}
+
+/** A row that was cut short or has shifted would put another column's number in a price. */
+function checkWidth({ line, cells }: TableRow, { columns }: Table): void {
+  const width = columns.findLastIndex(Boolean) + 1;
+  if (cells.length < width || cells.slice(width).some(Boolean)) {
+    throw new Error(`Line ${line} has ${cells.length} cells, but the header has ${width}.`);
+  }
+}
+
+/** The commonest root, less the digit of an adjusted one. */
+function underlyingOf(contracts: NamedContract[]): string | undefined {
+  const counts = new Map<string, number>();
+  for (const { root } of contracts) {
+    const plain = root.replace(/\d+$/, '');
+    counts.set(plain, (counts.get(plain) ?? 0) + 1);
+  }
+  return [...counts].sort((a, b) => b[1] - a[1])[0]?.[0];
+}
+
+/** The CSV that a person saves from Cboe's delayed-quotes page: a call and a put on each row. */
+export function parseCboeChain(bytes: Buffer): Chain {
+  // Counted first, because parsing a file past the limit would take seconds.
+  checkContractCount(bytes.toString('latin1').match(/\d[CP]\d{8}/gi)?.length ?? 0);
+  const table = readTable(bytes, isHeader);
+  if (!table) {
+    throw new Error('The file is neither JSON nor a Cboe table with Calls, Strike and Puts.');
+  }
+  const sides = [sideOf(table.columns, 'call'), sideOf(table.columns, 'put')];
+  const readNumber = numberReader(table.rows, sides);
+  const heading = readCboeHeading(table.above, readNumber);
+  const named = table.rows.flatMap((row) => {
+    checkWidth(row, table);
+    return sides
+      .filter((side) => row.cells[side.name] || row.cells[side.ask])
+      .map((side) => readContract(row, side, readNumber));
+  });
+  if (named.length === 0) throw new Error('The table has no contracts.');
+  const symbol = stockSymbol('The symbol', heading.symbol ?? underlyingOf(named));
+  if (INDEX_ROOTS.test(symbol)) refuseIndex(symbol);
+  return {
+    quote: { ...heading, symbol, prevClose: null },
+    contracts: named.map((contract) => ({ symbol, ...contract })),
+    isReplay: true,
+  };
+}

@@ -1,0 +1,58 @@
+import { formatCount, formatMoney } from '../../common/format';
+import { MAX_CHAIN_ROWS, MAX_PRICE_DOLLARS } from '../../common/limits';
+import { toDollars, toUnits } from '../../common/money';
+import { isTicker, normalizeSymbol } from '../../common/symbol';
+
+// What a chain may hold, whichever source it comes from.
+
+const MAX_OPEN_INTEREST = 1_000_000_000;
+const LONGEST_VALUE_SHOWN = 60;
+
+/** For an LRU cache of chains or their parts: about 80 MB of rows, and no chain too big to keep. */
+export const CHAIN_CACHE_LIMITS = {
+  max: 2_000,
+  maxSize: 2 * MAX_CHAIN_ROWS,
+  sizeCalculation: ({ contracts }: { contracts: readonly unknown[] }): number =>
+    contracts.length + 1,
+};
+
+export const isPrice = (value: unknown): value is number =>
+  typeof value === 'number' && value >= 0 && value <= MAX_PRICE_DOLLARS;
+export const A_PRICE = `a number from 0 to ${formatMoney(MAX_PRICE_DOLLARS)}`;
+
+export const isCount = (value: unknown): value is number =>
+  typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= MAX_OPEN_INTEREST;
+export const A_COUNT = `a whole number from 0 to ${formatCount(MAX_OPEN_INTEREST)}`;
+
+/** A share's price, rounded to ten-thousandths; null unless that is a price above zero. */
+export function sharePrice(value: unknown): number | null {
+  return (isPrice(value) && toDollars(toUnits(value))) || null;
+}
+export const A_SHARE_PRICE = `a number from $0.0001 to ${formatMoney(MAX_PRICE_DOLLARS)}`;
+
+/** Date.parse alone would take February 30 for a day in March. */
+export const isDate = (text: string): boolean =>
+  /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.slice(0, 10) === text;
+
+/** Stops reading a file, saying where, what it holds there, and what belongs there. */
+export function refuse(place: string, found: unknown, expected: string): never {
+  const shown = JSON.stringify(found)?.slice(0, LONGEST_VALUE_SHOWN) ?? 'missing';
+  throw new Error(`${place} is ${shown}, but must be ${expected}.`);
+}
+
+export function refuseIndex(name: string): never {
+  throw new Error(`${name} is an index. Only a stock's or an ETF's options can protect shares.`);
+}
+
+/** A file's symbol in our spelling. */
+export function stockSymbol(place: string, written: unknown): string {
+  const symbol = typeof written === 'string' ? normalizeSymbol(written) : '';
+  if (/^\^\w{1,10}$/.test(symbol)) refuseIndex(symbol);
+  return isTicker(symbol) ? symbol : refuse(place, written, 'a stock or ETF symbol');
+}
+
+export function checkContractCount(count: number): void {
+  if (count > MAX_CHAIN_ROWS) {
+    throw new Error(`The chain is over the limit of ${formatCount(MAX_CHAIN_ROWS)} rows.`);
+  }
+}

@@ -1,0 +1,136 @@
+import * as z from 'zod';
+import type { CalendarDate } from '../../../common/dates';
+import { normalizeSymbol, parseOptionSymbol } from '../../../common/symbol';
+import { type OptionContract, standardContractsOf } from '../../hedge/contract';
+import { isCount, isPrice, sharePrice } from '../chain-values';
+import type { MarketQuote } from '../market-data';
+
+/** Tradier sends a list of one as its bare item, and an empty one as null or "null". */
+const isEmpty = (value: unknown): boolean => value === null || value === 'null';
+
+const listOf = <Item>(item: z.ZodType<Item>): z.ZodType<Item[]> =>
+  z.preprocess((value) => (isEmpty(value) ? [] : [value].flat()), z.array(item));
+
+/** `{outer: {inner: list}}`, where either level may be empty but neither may be missing. */
+const wrappedList = <Item>(
+  outer: string,
+  inner: string,
+  item: z.ZodType<Item>,
+): z.ZodType<Item[]> =>
+  z
+    .object({
+      [outer]: z.preprocess(
+        (value) => (isEmpty(value) ? { [inner]: null } : value),
+        z.object({ [inner]: listOf(item) }),
+      ),
+    })
+    .transform((reply) => reply[outer]?.[inner] ?? []);
+
+/** Epoch milliseconds, or text in older replies. 0 when missing. */
+const time = z
+  .union([z.int().min(0).max(4e12), z.iso.datetime({ offset: true }).transform(Date.parse)])
+  .nullish()
+  .transform((ms) => ms ?? 0);
+
+const price = z.number().refine(isPrice, 'Not a price');
+
+/** What Tradier says of a symbol: its quote, or why there is none. */
+export type QuoteAnswer = MarketQuote | 'unknown' | 'no_price' | 'index' | 'mutual_fund' | 'option';
+
+const unsupportedType = z.enum(['index', 'mutual_fund', 'option']);
+
+const pricedQuote = z.object({
+  description: z.string().nullish(),
+  last: price.nullish(),
+  prevclose: price.nullish().catch(null),
+  trade_date: time,
+});
+
+/** An odd quote costs only its own symbol a price, not the rest of the batch. */
+const quoteRow = z
+  .looseObject({ symbol: z.string().transform(normalizeSymbol) })
+  .transform((row): [string, QuoteAnswer] => {
+    const { symbol } = row;
+    const type = unsupportedType.safeParse(row.type).data;
+    const quote = pricedQuote.safeParse(row).data;
+    const last = sharePrice(quote?.last);
+    if (type || !last || !quote?.trade_date) return [symbol, type ?? 'no_price'];
+    const name = quote.description?.trim() || null;
+    const prevClose = sharePrice(quote.prevclose);
+    return [symbol, { symbol, name, price: last, prevClose, asOfMs: quote.trade_date }];
+  });
+
+export const quotesReply = z
+  .object({
+    quotes: z.preprocess(
+      (value) => (isEmpty(value) ? {} : value),
+      z.object({ quote: listOf(quoteRow).optional() }),
+    ),
+  })
+  .transform(({ quotes }) => new Map(quotes.quote));
+
+export const expirationsReply = wrappedList('expirations', 'date', z.iso.date());
+
+/** Older replies describe a contract by its option symbol alone. */
+function withSymbolParts(row: Record<string, unknown>): Record<string, unknown> {
+  const parts = parseOptionSymbol(String(row.symbol));
+  return {
+    ...row,
+    // Either of the two may show the digit that marks an adjusted contract.
+    root_symbol: /\d$/.test(parts?.root ?? '') ? parts?.root : (row.root_symbol ?? parts?.root),
+    option_type: row.option_type ?? parts?.type,
+    strike: row.strike ?? parts?.strike,
+    expiration_date: row.expiration_date ?? parts?.expiry,
+  };
+}
+
+/** A row that cannot be read fails its whole reply: left out, it might be the cheapest put. */
+const optionRow = z
+  .looseObject({})
+  .transform(withSymbolParts)
+  .pipe(
+    z.object({
+      root_symbol: z.string().min(1),
+      contract_size: z.number().positive().nullish(),
+      option_type: z.enum(['put', 'call']),
+      strike: price,
+      expiration_date: z.iso.date(),
+      bid: price.nullish(),
+      ask: price.nullish(),
+      open_interest: z.number().refine(isCount).nullish().catch(null),
+      bid_date: time.catch(0),
+      ask_date: time.catch(0),
+    }),
+  );
+
+const optionRows = wrappedList('options', 'option', optionRow);
+
+/** The contracts of one expiry, and when the latest standard one was priced (0 if unknown). */
+export interface ExpiryRows {
+  contracts: OptionContract[];
+  quotedAtMs: number;
+}
+
+export const chainReply = (symbol: string, expiry: CalendarDate): z.ZodType<ExpiryRows> =>
+  optionRows
+    .refine((rows) => rows.every((row) => row.expiration_date === expiry), 'Wrong expiry')
+    .transform((rows) => {
+      const isStandard = standardContractsOf(symbol);
+      let quotedAtMs = 0;
+      const contracts = rows.map((row) => {
+        const contract = {
+          symbol,
+          type: row.option_type,
+          strike: row.strike,
+          expiry,
+          bid: row.bid ?? null,
+          ask: row.ask ?? null,
+          openInterest: row.open_interest ?? null,
+          root: row.root_symbol,
+          contractSize: row.contract_size ?? undefined,
+        };
+        if (isStandard(contract)) quotedAtMs = Math.max(quotedAtMs, row.bid_date, row.ask_date);
+        return contract;
+      });
+      return { contracts, quotedAtMs };
+    });
