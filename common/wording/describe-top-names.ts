@@ -1,5 +1,5 @@
 import type { PriceStamp } from '../api/quotes';
-import type { PostedFigures, Protection, TopName, TopNamesList } from '../api/top-names';
+import type { Protection, TopName, TopNamesList } from '../api/top-names';
 import { formatDay, formatInstant, formatPercent } from '../format';
 import { TOP_NAMES_THRESHOLD_PCT } from '../limits';
 import { describePrices } from './price-label';
@@ -33,9 +33,14 @@ const oldestOf = (stamps: PriceStamp[]): PriceStamp | undefined =>
   stamps.sort((a, b) => Date.parse(a.asOf) - Date.parse(b.asOf))[0];
 
 /** The stamp of stored prices. They are a record, so the state of the market does not apply. */
-export const postedStampOf = (figures: readonly PostedFigures[]): PriceStamp | undefined =>
+export const postedStampOf = (items: readonly TopName[]): PriceStamp | undefined =>
   oldestOf(
-    figures.map(({ source, asOf }) => ({ source, asOf, delayed: false, marketOpensAt: null })),
+    items.map(({ posted: { source, asOf } }) => ({
+      source,
+      asOf,
+      delayed: false,
+      marketOpensAt: null,
+    })),
   );
 
 /** Costs have a time and source of their own, which can differ from the current prices'. */
@@ -49,23 +54,32 @@ function costsNote(stamp: PriceStamp): string {
 }
 
 interface ListDescription {
+  lead: string;
   /** Of the prices in the rows: the current ones, or else those stored at posting. */
   stamp: PriceStamp | undefined;
   hasCurrentPrices: boolean;
-  smallPrint: string[];
+  smallPrint: string;
 }
 
-export function describeList({ items, previousListDate }: TopNamesList): ListDescription {
+export function describeList({ items, isSample, previousListDate }: TopNamesList): ListDescription {
   const current = oldestOf(items.flatMap(({ quote }) => quote ?? []));
-  const posted = postedStampOf(items.map((item) => item.posted));
+  const posted = postedStampOf(items);
+  const lead = [
+    isSample
+      ? 'A sample list of made-up companies.'
+      : 'The publisher’s ranking, with no promise of returns.',
+    current ? 'Tap a name to hedge it.' : 'Prices are from when it was posted.',
+  ];
+  const smallPrint = [
+    posted && costsNote(posted),
+    previousListDate && `Arrows count places moved since ${formatDay(previousListDate)}.`,
+    isSample && 'A real list is the publisher’s ranking, with no promise of returns.',
+    'This is information, not advice.',
+  ];
   return {
+    lead: lead.join(' '),
     stamp: current ?? posted,
     hasCurrentPrices: current !== undefined,
-    smallPrint: [
-      posted && costsNote(posted),
-      previousListDate &&
-        `Arrows count the places moved since the list of ${formatDay(previousListDate)}.`,
-      'This is the publisher’s ranking. It promises no returns, and is information, not advice.',
-    ].filter((paragraph) => typeof paragraph === 'string'),
+    smallPrint: smallPrint.filter(Boolean).join(' '),
   };
 }

@@ -1,0 +1,139 @@
+import { existsSync } from 'node:fs';
+import { type CalendarDate, newYorkDate } from '../../common/dates';
+import { formatDate } from '../../common/format';
+import { commandDatabase, type DatabaseLocation, serverDatabase } from '../db/location';
+import type { Db } from '../db/tables';
+import { withDatabase } from '../db/with-database';
+import { createLog } from '../log';
+import { openMarket } from '../market/open-market';
+import { readSettings, type Settings } from '../settings';
+import { readListFile } from '../top-names/list-file';
+import {
+  endList,
+  listsPostedFor,
+  liveListsUpTo,
+  scheduledDates,
+  storeList,
+} from '../top-names/list-store';
+import { listText, recordText } from '../top-names/list-text';
+import { prepareList } from '../top-names/prepare-list';
+
+interface PublishOptions {
+  date?: CalendarDate | undefined;
+  replace: boolean;
+  dryRun: boolean;
+}
+
+const today = (): CalendarDate => newYorkDate(Date.now());
+
+/** A terminal gets one line that counts up, and a log gets one line in all. */
+function showProgress(done: number, total: number): void {
+  if (process.stderr.isTTY) {
+    process.stderr.write(`\rPriced ${done} of ${total} names${done === total ? '\n' : ''}`);
+  } else if (done === 0) {
+    console.error(`Pricing ${total} names…`);
+  }
+}
+
+/** Only a demo database may get sample prices. Before its first `serve`, its file name tells. */
+async function isDemo(
+  db: Db | null,
+  location: DatabaseLocation,
+  settings: Settings,
+): Promise<boolean> {
+  const mark = await db?.selectFrom('database_mode').select('mode').executeTakeFirst();
+  if (mark) return mark.mode === 'demo';
+  const demo = serverDatabase(settings, 'demo');
+  return 'file' in location && 'file' in demo && location.file === demo.file;
+}
+
+/** Who will see a list of this date, and when. */
+async function audienceOf(db: Db, listDate: CalendarDate): Promise<string> {
+  if (listDate > today()) return 'It stays hidden until that day begins in New York.';
+  const [latest] = await liveListsUpTo(db, today(), 1);
+  return latest && latest.listDate > listDate
+    ? `Subscribers still see the newer list of ${formatDate(latest.listDate)} first.`
+    : 'Subscribers see it now.';
+}
+
+export async function publishTopNames(file: string, options: PublishOptions): Promise<void> {
+  const { date: listDate = today(), replace, dryRun } = options;
+  const settings = readSettings(process.env);
+  const location = commandDatabase(settings, { create: true });
+  const entries = await readListFile(file);
+
+  async function publish(db: Db | null): Promise<void> {
+    const lists = db ? await liveListsUpTo(db, listDate, 2) : [];
+    const hasList = lists[0]?.listDate === listDate;
+    const previous = lists.find((list) => list.listDate < listDate);
+
+    const now = Date.now;
+    const demo = await isDemo(db, location, settings);
+    const { names, failures } = await prepareList({
+      entries,
+      listDate,
+      isDateTaken: hasList && !replace,
+      market: openMarket({ ...settings, demo, now, log: createLog() }),
+      now,
+      onPriced: showProgress,
+    });
+
+    const day = formatDate(listDate);
+    let outcome = `Dry run: nothing was posted. This would ${hasList ? 'replace' : 'be'} the list for ${day}.`;
+    if (db && !dryRun) {
+      const { replaced } = await storeList(db, { listDate, names }, { replace, nowMs: now() });
+      outcome = `${replaced ? 'Replaced' : 'Posted'} the list for ${day}. ${await audienceOf(db, listDate)}`;
+    }
+    console.log(`${listText({ listDate, names }, previous)}\n${outcome}`);
+    if (failures.length > 0) {
+      const advice = dryRun ? '' : ' To try again, publish with --replace.';
+      console.error(
+        [
+          `The price source failed, so these have no cost of protection.${advice}`,
+          ...failures,
+        ].join('\n  '),
+      );
+    }
+  }
+
+  const wouldCreateFile = 'file' in location && !existsSync(location.file);
+  await (dryRun && wouldCreateFile ? publish(null) : withDatabase(publish, { create: true }));
+}
+
+async function showLatest(db: Db): Promise<void> {
+  const [latest] = await liveListsUpTo(db, today(), 1);
+  if (latest) await showDate(db, latest.listDate);
+  else console.log('No posted list is on show to subscribers.');
+
+  const scheduled = await scheduledDates(db, today());
+  if (scheduled.length > 0) console.log(`Waiting for their day: ${scheduled.join(', ')}.`);
+}
+
+async function showDate(db: Db, date: CalendarDate): Promise<void> {
+  const record = await listsPostedFor(db, date);
+  if (record.length === 0) throw new Error(`No list was ever posted for ${date}.`);
+
+  const [list, previous] = await liveListsUpTo(db, date, 2);
+  if (list?.listDate === date) {
+    console.log(`Top Names for ${formatDate(date)}. ${await audienceOf(db, date)}\n`);
+    console.log(listText(list, previous));
+  } else {
+    console.log(`The list for ${formatDate(date)} was withdrawn.`);
+  }
+  console.log(record.map(recordText).join('\n'));
+}
+
+export const showTopNames = ({ date }: { date?: CalendarDate | undefined }): Promise<void> =>
+  withDatabase((db) => (date ? showDate(db, date) : showLatest(db)));
+
+export const withdrawTopNames = (date: CalendarDate): Promise<void> =>
+  withDatabase(async (db) => {
+    if (!(await endList(db, date, 'withdrawn', Date.now()))) {
+      throw new Error(`There is no list for ${date} to withdraw.`);
+    }
+    const [latest] = await liveListsUpTo(db, today(), 1);
+    const onShow = latest
+      ? `Subscribers see the list of ${formatDate(latest.listDate)}.`
+      : 'No posted list is on show to subscribers.';
+    console.log(`Withdrew the list for ${formatDate(date)}. ${onShow}`);
+  });

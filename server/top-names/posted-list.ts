@@ -1,0 +1,42 @@
+import type { TopName, TopNamesList } from '../../common/api/top-names';
+import type { CalendarDate } from '../../common/dates';
+
+export type PostedName = Pick<TopName, 'rank' | 'symbol' | 'name' | 'posted'>;
+
+/** A list as it was posted, with its names in rank order. */
+export interface PostedList {
+  id: string;
+  listDate: CalendarDate;
+  names: PostedName[];
+}
+
+export type DatedNames = Omit<PostedList, 'id'>;
+
+function moveSince(
+  previous: DatedNames | undefined,
+  { symbol, rank }: PostedName,
+): Pick<TopName, 'move' | 'previousRank'> {
+  if (!previous) return { move: null, previousRank: null };
+  const previousRank = previous.names.find((name) => name.symbol === symbol)?.rank;
+  if (previousRank === undefined) return { move: 'new', previousRank: null };
+  if (previousRank === rank) return { move: 'same', previousRank };
+  return { move: rank < previousRank ? 'up' : 'down', previousRank };
+}
+
+/** Moves are never stored, because withdrawing a list changes those of the next. */
+export const withMoves = ({ names }: DatedNames, previous: DatedNames | undefined): TopName[] =>
+  names.map((name) => ({ ...name, ...moveSince(previous, name), quote: null }));
+
+/** A list as subscribers get it, before current quotes are added. */
+export const presentList = (
+  list: PostedList,
+  previous: DatedNames | undefined,
+  today: CalendarDate,
+): TopNamesList => ({
+  id: list.id,
+  listDate: list.listDate,
+  isToday: list.listDate === today,
+  isSample: false,
+  previousListDate: previous?.listDate ?? null,
+  items: withMoves(list, previous),
+});

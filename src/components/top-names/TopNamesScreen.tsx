@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import type { TopNamesList } from '../../../common/api/top-names';
+import { newYorkDate } from '../../../common/dates';
+import { formatDate, formatDay } from '../../../common/format';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/States';
+import { useToday } from '../../hooks/useToday';
+import { useLatestList, useRecentLists } from '../../hooks/useTopNames';
+import { messageOf } from '../../utils/api-problem';
+import { showToast } from '../../utils/toast';
+import { EarlierLists } from './EarlierLists';
+import { ListNotLoaded } from './ListNotLoaded';
+import { RankedList } from './RankedList';
+import { SubscribersOnly } from './SubscribersOnly';
+
+const TAB = { frame: 'tab', title: 'Top Names' } as const;
+
+export const TopNamesScreen = (): ReactElement => (
+  <SubscribersOnly {...TAB}>
+    <SubscriberTab />
+  </SubscribersOnly>
+);
+
+function SubscriberTab(): ReactElement {
+  const { data: list, dataUpdatedAt, error, isFetching, refetch } = useLatestList();
+  const recent = useRecentLists();
+
+  async function refresh(): Promise<void> {
+    const [latest] = await Promise.all([refetch(), recent.refetch()]);
+    if (latest.isRefetchError) showToast(messageOf(latest.error), 'error');
+  }
+
+  return (
+    <Screen
+      {...TAB}
+      onRefresh={refresh}
+      // For a browser, which has no pull to refresh, and for those who cannot make the gesture.
+      titleAction={list && <IconButton icon="refresh-cw" label="Refresh" onPress={refresh} />}
+    >
+      {list === undefined && <ListNotLoaded error={error} onRetry={refresh} />}
+      {list === null && (
+        <EmptyState
+          icon="award"
+          title="No list yet"
+          message="The publisher posts ten names each trading day. The next list will appear here."
+        >
+          <Button label="Check again" variant="soft" busy={isFetching} onPress={refresh} />
+        </EmptyState>
+      )}
+      {list && <LatestList list={list} fetchedAtMs={dataUpdatedAt} />}
+      {list && <EarlierLists before={list.listDate} lists={recent} />}
+    </Screen>
+  );
+}
+
+interface LatestListProps {
+  list: TopNamesList;
+  fetchedAtMs: number;
+}
+
+function LatestList({ list, fetchedAtMs }: LatestListProps): ReactElement {
+  const today = useToday();
+  // The server's word holds for the day on which it was given, and a cached list outlives that.
+  const isToday = list.isToday && newYorkDate(fetchedAtMs) >= today;
+  const isThisYear = list.listDate.slice(0, 4) === today.slice(0, 4);
+  const date = isThisYear ? formatDay(list.listDate) : formatDate(list.listDate);
+
+  return isToday ? (
+    <RankedList list={list} heading={`Today, ${date}`} />
+  ) : (
+    <RankedList
+      list={list}
+      heading={`Latest list: ${date}`}
+      note="Lists are posted on trading days."
+    />
+  );
+}
