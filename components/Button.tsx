@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { singlePress } from './single-press';
 import { Text } from './Text';
 import { type ColorName, opacity, radius, size, spacing, useTheme } from './theme';
 
@@ -40,7 +41,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={singlePress(onPress)}
       style={({ pressed }) => [
         styles.button,
         fill && { backgroundColor: colors[fill], minHeight: size.control },

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
+import { singlePress } from './single-press';
 import { size, spacing, useTheme } from './theme';
 
 interface PressedCell extends Pick<
@@ -26,7 +27,7 @@ export function Cell({ children, ...props }: CellProps): ReactElement {
     <Pressable
       role="button"
       {...pressable}
-      onPress={() => onPress()}
+      onPress={singlePress(onPress)}
       style={({ pressed }) => [
         styles.cell,
         { backgroundColor: pressed ? colors.pressed : colors.surface },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { singlePress } from './single-press';
 import { radius, size, useTheme } from './theme';
 
 interface IconButtonProps {
@@ -17,7 +18,7 @@ export function IconButton({ icon, label, onPress }: IconButtonProps): ReactElem
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={singlePress(onPress)}
       style={({ pressed }) => [styles.button, pressed && { backgroundColor: colors.pressed }]}
     >
       <Icon name={icon} color="accent" size={24} />

@@ -4,6 +4,7 @@ import { type Edge, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Inline } from './Stack';
 import { Text } from './Text';
 import { column, spacing, useTheme } from './theme';
+import { usePullToRefresh } from './usePullToRefresh';
 
 const EDGES = {
   /** Under the navigator's header. */
@@ -46,11 +47,7 @@ export function Screen({
   const root = useRef<View>(null);
   const [windowTop, setWindowTop] = useState(0);
 
-  const [refreshing, setRefreshing] = useState(false);
-  const refresh = (): void => {
-    setRefreshing(true);
-    void onRefresh?.().finally(() => setRefreshing(false));
-  };
+  const refresh = usePullToRefresh(onRefresh);
 
   return (
     <View
@@ -75,15 +72,7 @@ export function Screen({
             styles.content,
             { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
           ]}
-          refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={refreshing}
-                onRefresh={refresh}
-                tintColor={colors.textMuted}
-              />
-            )
-          }
+          refreshControl={onRefresh && <RefreshControl {...refresh} />}
         >
           {title !== undefined && (
             <Inline spread>

@@ -35,8 +35,9 @@ function unhedgedShares(scan: FoundScan): Caution | null {
   const text =
     `${countOf(count, 'share')}, worth ${worth}, ${count === 1 ? 'is' : 'are'} not protected. ` +
     `If ${scan.symbol} fell to zero, the whole position would ${result}.`;
-  if (scan.kind === 'collar') return { text };
+  if (scan.kind === 'collar') return { topic: 'unhedged', text };
   return {
+    topic: 'unhedged',
     text,
     remedy: {
       label: `Protect all ${countOf(scan.shares, 'share')}`,
@@ -49,6 +50,7 @@ function spareCover({ symbol, shares, legs: [put] }: FoundScan): Caution | null 
   const spare = put.contracts * SHARES_PER_CONTRACT - shares;
   if (spare <= 0) return null;
   return {
+    topic: 'spare',
     text:
       `These puts cover ${formatCount(spare)} more ${spare === 1 ? 'share' : 'shares'} than you own. If ${symbol} is below ` +
       `${formatStrike(put.strike)} near ${formatDay(put.expiry)}, sell the extra contract, or you could end up owing shares.`,
@@ -57,13 +59,14 @@ function spareCover({ symbol, shares, legs: [put] }: FoundScan): Caution | null 
 
 const shortCover = ({ legs: [put] }: FoundScan, days: number): Caution | null =>
   days < SHORT_COVER_DAYS
-    ? { text: `After ${formatDay(put.expiry)} your shares are unprotected again.` }
+    ? { topic: 'short', text: `After ${formatDay(put.expiry)} your shares are unprotected again.` }
     : null;
 
 function strikeAboveToday({ legs, spot }: FoundScan): Caution | null {
   const puts = legs.filter((leg) => leg.type === 'put');
   if (legs[0].strike <= spot) return null;
   return {
+    topic: 'strike',
     text: puts.every((put) => put.strike > spot)
       ? `At today's price, ${puts.length > 1 ? 'these puts' : 'this put'} would sell your shares on that date.`
       : `At today's price, the ${formatStrike(legs[0].strike)} put would sell its shares on that date.`,
@@ -75,11 +78,15 @@ function thinMarket({ legs }: FoundScan): Caution | null {
   if (thin.length === 0) return null;
   const names = thin.map((leg) => `the ${formatStrike(leg.strike)} ${leg.type}`).join(' or ');
   return {
+    topic: 'thin',
     text: `Few people trade ${legs.length === 1 ? 'this contract' : names}. Use a limit order.`,
   };
 }
 
 const leavingEarly = ({ kind }: FoundScan): Caution | null =>
   kind === 'collar'
-    ? { text: 'These figures hold if you keep the collar to the end. Leaving early can cost more.' }
+    ? {
+        topic: 'early',
+        text: 'These figures hold if you keep the collar to the end. Leaving early can cost more.',
+      }
     : null;

@@ -16,8 +16,9 @@ export function describeFailure(code: ScanErrorCode, symbol: string): Failure {
       };
     case 'offline':
       return {
-        heading: "You're offline",
-        explanation: 'A scan needs a connection to get current prices.',
+        heading: 'No connection',
+        explanation:
+          'The app is offline or cannot reach its server, and a scan needs current prices.',
       };
     case 'unavailable':
       return {
@@ -27,3 +28,9 @@ export function describeFailure(code: ScanErrorCode, symbol: string): Failure {
       };
   }
 }
+
+/** For a scan that the server turned down, with the reason that it gave. */
+export const describeRefusal = (reason: string): Failure => ({
+  heading: 'The scan did not run',
+  explanation: reason,
+});

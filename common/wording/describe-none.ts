@@ -1,25 +1,25 @@
+import type { PriceStamp } from '../api/quotes';
 import type { ScanReport } from '../api/scans';
 import { formatDate, formatInstant, formatPercent } from '../format';
 import { CAP_PCT, THRESHOLD_PCT } from '../limits';
 import { endDatesOf } from './end-dates';
 import { choiceOf } from './phrases';
-import type { PriceLabel } from './price-label';
-import type { FollowUp, NoneWording } from './scan-wording';
+import type { Answer, FollowUp, NoneWording } from './scan-wording';
 
 export function describeNone(
   scan: ScanReport,
-  prices: PriceLabel,
+  stamp: PriceStamp,
   nowMs: number,
-): Omit<NoneWording, 'subject' | 'scannedAt'> {
+): Omit<NoneWording, keyof Answer> {
   return {
     status: 'none',
-    prices,
+    stamp,
     heading: 'No optimal protection available at this threshold',
     explanation: explanationOf(scan),
     advice: adviceOf(scan, nowMs),
     needsLowerCap: scan.noneReason === 'no_call_to_sell' && (scan.capPct ?? 0) > CAP_PCT.min,
     followUps: followUpsOf(scan),
-    endDates: endDatesOf(scan),
+    endDates: endDatesOf(scan, nowMs),
   };
 }
 

@@ -1,13 +1,14 @@
 import type { ExpiryResult, ScanReport } from '../api/scans';
 import { addDays, type CalendarDate, daysBetween } from '../dates';
 import { formatDate, formatMoney, formatPercent } from '../format';
-import { choiceOf, DAYS_PER_MONTH, termOf } from './phrases';
+import { isOpenToScan } from './expiry';
+import { choiceOf, costOrCredit, DAYS_PER_MONTH, termOf } from './phrases';
 import type { EndDate, EndDates } from './scan-wording';
 
 const HIGHLIGHT_MONTHS = [1, 3, 6, 12];
 
 /** Every end date of the chain, or null if there is no other to offer. */
-export function endDatesOf(scan: ScanReport): EndDates | null {
+export function endDatesOf(scan: ScanReport, nowMs: number): EndDates | null {
   const [first] = scan.byExpiry;
   const expiries = [
     ...scan.byExpiry.map(({ expiry }) => expiry),
@@ -24,6 +25,7 @@ export function endDatesOf(scan: ScanReport): EndDates | null {
     return expiries.reduce((a, b) => (distance(b) < distance(a) ? b : a));
   });
   const results = new Map(scan.byExpiry.map((result) => [result.expiry, result]));
+  const isOpen = isOpenToScan(scan, nowMs);
 
   const allLonger = scan.kind === 'put' && highlights.every((expiry) => expiry >= (current ?? ''));
   return {
@@ -32,8 +34,10 @@ export function endDatesOf(scan: ScanReport): EndDates | null {
       date: formatDate(expiry),
       term: termOf(daysTo(expiry)),
       ...costOf(results.get(expiry), scan.thresholdPct),
+      hasHedge: results.has(expiry),
       isHighlight: highlights.includes(expiry),
       isCurrent: expiry === current,
+      isOpen: isOpen(expiry),
       choice: choiceOf(scan, { expiry }),
     })),
   };
@@ -45,10 +49,9 @@ function costOf(
 ): Pick<EndDate, 'cost' | 'costPerMonth'> {
   if (!result) return { cost: `No hedge at ${formatPercent(thresholdPct)}`, costPerMonth: null };
   const { totalCost, days } = result;
-  if (totalCost < 0) return { cost: `You receive ${formatMoney(-totalCost)}`, costPerMonth: null };
   const monthly = Math.ceil((totalCost * DAYS_PER_MONTH) / days);
   return {
-    cost: formatMoney(totalCost),
-    costPerMonth: monthly ? `${formatMoney(monthly)} a month` : null,
+    cost: costOrCredit(totalCost),
+    costPerMonth: monthly > 0 ? `${formatMoney(monthly)} a month` : null,
   };
 }

@@ -1,10 +1,10 @@
 import type { HedgeLeg } from '../api/scans';
-import { countOf, formatDate, formatExactPrice, formatStrike } from '../format';
+import { countOf, formatCount, formatDate, formatExactPrice, formatStrike } from '../format';
 import { SHARES_PER_CONTRACT } from '../limits';
 import { toDollars, toUnits } from '../money';
 import { callOf, type FoundScan } from './found-scan';
 import type { PriceLabel } from './price-label';
-import type { Order } from './scan-wording';
+import type { Fact, Order } from './scan-wording';
 
 const verbOf = (leg: HedgeLeg): string => (leg.side === 'buy' ? 'Buy' : 'Sell');
 
@@ -17,9 +17,28 @@ export function orderOf(leg: HedgeLeg): Order {
       leg.type === 'put'
         ? `This gives you the right to sell ${shares} at ${strike} each until then.`
         : `You are paid now for a promise to sell ${shares} at ${strike} each, if asked, until then.`,
-    limitPrice: `${formatExactPrice(leg.price)} a share`,
-    optionSymbol: leg.optionSymbol,
   };
+}
+
+export function ticketOf(scan: FoundScan): Fact[] {
+  const contract = (leg: HedgeLeg): Fact => ({
+    label: `${verbOf(leg)} to open ${formatCount(leg.contracts)}`,
+    value: leg.optionSymbol,
+  });
+  const price = (label: string, leg: HedgeLeg): Fact => ({
+    label,
+    value: `${formatExactPrice(leg.price)} a share`,
+  });
+  const call = callOf(scan);
+  if (!call) return scan.legs.flatMap((leg) => [contract(leg), price('Limit price', leg)]);
+  const [put] = scan.legs;
+  return [
+    contract(put),
+    price('Put price', put),
+    contract(call),
+    price('Call price', call),
+    { label: 'Limit price, as one order', value: netLimit(put, call) },
+  ];
 }
 
 /** It ends with the price label, because the text will be read far from the screen that warned. */

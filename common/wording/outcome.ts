@@ -8,13 +8,33 @@ import {
   formatStrike,
 } from '../format';
 import { callOf, coveredSharesOf, type FoundScan } from './found-scan';
-import { gainInDollars, lossInDollars, termOf } from './phrases';
+import { gainInDollars, lossInDollars } from './phrases';
 import type { Fact } from './scan-wording';
 
 export const headlineOf = ({ totalCost }: FoundScan): Fact => ({
   label: totalCost < 0 ? 'You receive' : 'You pay',
   value: formatMoney(Math.abs(totalCost)),
 });
+
+/** `daysLeft` is null once the contracts have expired. */
+export function keyFiguresOf(scan: FoundScan, daysLeft: number | null): Fact[] {
+  const { worstLoss, bestGain } = scan;
+  const detail = `on ${countOf(coveredSharesOf(scan), 'share')}`;
+  const worst =
+    worstLoss < 0
+      ? { label: 'Worst case: a gain of', value: gainInDollars(-worstLoss), detail }
+      : { label: 'Most you can lose', value: lossInDollars(worstLoss), detail };
+  const until = {
+    label: daysLeft === null ? 'Ended' : 'Until',
+    value: formatDate(scan.legs[0].expiry),
+  };
+  if (bestGain === null) return [worst, until];
+  const best =
+    bestGain < 0
+      ? { label: 'Best case: a loss of', value: lossInDollars(-bestGain), detail }
+      : { label: 'Most you can gain', value: gainInDollars(bestGain), detail };
+  return [worst, best, until];
+}
 
 export function outcomeOf(scan: FoundScan): string {
   const call = callOf(scan);
@@ -64,42 +84,3 @@ export function givenUpBy(scan: FoundScan): string | null {
     'just before a dividend, and that may be taxed as a sale.'
   );
 }
-
-/** `daysLeft` is null once the contracts have expired. */
-export function factsOf(scan: FoundScan, daysLeft: number | null): Fact[] {
-  const date = formatDate(scan.legs[0].expiry);
-  return [
-    costFact(scan),
-    worstCaseFact(scan),
-    ...(scan.bestGain === null ? [] : [bestCaseFact(scan.bestGain)]),
-    daysLeft === null
-      ? { label: 'Protection ended', value: date }
-      : {
-          label: 'Protection ends',
-          value: daysLeft === 0 ? 'today' : `in ${termOf(daysLeft)}`,
-          detail: date,
-        },
-    { label: 'Shares left unhedged', value: formatCount(scan.unhedgedShares) },
-  ];
-}
-
-function costFact({ kind, totalCost, costPct }: FoundScan): Fact {
-  const costLabel = kind === 'collar' ? 'Net cost' : 'Cost';
-  return {
-    label: totalCost < 0 ? 'Net credit' : costLabel,
-    value: formatMoney(Math.abs(totalCost)),
-    detail: `${formatPercent(Math.abs(costPct))} of your position`,
-  };
-}
-
-function worstCaseFact(scan: FoundScan): Fact {
-  const detail = `${formatPercent(Math.abs(scan.worstLossPct))} on ${countOf(coveredSharesOf(scan), 'share')}`;
-  return scan.worstLoss < 0
-    ? { label: 'Worst case', value: `a gain of ${gainInDollars(-scan.worstLoss)}`, detail }
-    : { label: 'Worst-case loss', value: lossInDollars(scan.worstLoss), detail };
-}
-
-const bestCaseFact = (bestGain: number): Fact =>
-  bestGain < 0
-    ? { label: 'Best case', value: `a loss of ${lossInDollars(-bestGain)}` }
-    : { label: 'Best-case gain', value: gainInDollars(bestGain) };

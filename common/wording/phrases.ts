@@ -1,5 +1,5 @@
 import type { ScanTerms } from '../api/scans';
-import { countOf, formatMoney } from '../format';
+import { countOf, formatCount, formatMoney, formatPercent } from '../format';
 import type { ScanChoice } from './scan-wording';
 
 export const DAYS_PER_MONTH = 365.25 / 12;
@@ -14,6 +14,16 @@ export function termOf(days: number): string {
   const months = Math.round(days / DAYS_PER_MONTH);
   return months < 24 ? `${months} months` : `${Number((months / 12).toFixed(1))} years`;
 }
+
+/** "250 MSFT, 20% threshold, 10% cap" */
+export function subjectOf({ shares, symbol, thresholdPct, capPct }: ScanTerms): string {
+  const cap = capPct === null ? '' : `, ${formatPercent(capPct)} cap`;
+  return `${formatCount(shares)} ${symbol}, ${formatPercent(thresholdPct)} threshold${cap}`;
+}
+
+/** A cost as it stands alone in a list. A credit is never a negative cost. */
+export const costOrCredit = (totalCost: number): string =>
+  totalCost < 0 ? `You receive ${formatMoney(-totalCost)}` : formatMoney(totalCost);
 
 /** The request that repeats a scan, with some of its terms changed. */
 export const choiceOf = (scan: ScanTerms, changes: Partial<ScanChoice> = {}): ScanChoice => ({

@@ -1,5 +1,5 @@
+import type { PriceStamp } from '../api/quotes';
 import type { ScanRequest } from '../api/scans';
-import type { PriceLabel } from './price-label';
 
 /** What a follow-up scan asks of the same position. */
 export type ScanChoice = Omit<ScanRequest, 'id' | 'positionId'>;
@@ -18,12 +18,25 @@ export interface Fact {
 export interface Order {
   instruction: string;
   explanation: string;
-  limitPrice: string;
-  optionSymbol: string;
+}
+
+/** How the position's shares divide, with a caption for each part that has any. */
+export interface Cover {
+  protectedFraction: number;
+  protectedLabel: string;
+  unprotectedLabel: string | null;
+}
+
+/** Another hedge worth a look, and the scan that shows it, if there is one. */
+export interface Alternative {
+  heading: string;
+  text: string;
+  followUp?: FollowUp;
 }
 
 /** Something that the hedge does not do, with the scan that would mend it, if there is one. */
 export interface Caution {
+  topic: 'unhedged' | 'spare' | 'short' | 'strike' | 'thin' | 'early';
   text: string;
   remedy?: FollowUp;
 }
@@ -35,9 +48,12 @@ export interface EndDate {
   /** "$1,250", "You receive $300", or that there is no hedge. */
   cost: string;
   costPerMonth: string | null;
+  hasHedge: boolean;
   /** One of the dates nearest to 1, 3, 6 and 12 months. */
   isHighlight: boolean;
   isCurrent: boolean;
+  /** False once the date is too near to scan for. */
+  isOpen: boolean;
   choice: ScanChoice;
 }
 
@@ -46,30 +62,37 @@ export interface EndDates {
   dates: EndDate[];
 }
 
-interface Answer {
+export interface Answer {
   /** "250 MSFT, 20% threshold" */
   subject: string;
   /** "Scanned Jul 14, 2026, 3:56 PM ET" */
   scannedAt: string;
+  /** The same scan on the prices of now. */
+  rerun: ScanChoice;
 }
 
 export interface FoundWording extends Answer {
   status: 'found';
-  prices: PriceLabel;
+  stamp: PriceStamp;
   /** To be read before the outcome: that it has expired, or ties the shares up for years. */
   alert: string | null;
   /** "You pay", "$16" */
   headline: Fact;
+  /** The outcome's other figures, for reading at a glance. */
+  keyFigures: Fact[];
   outcome: string;
   /** Collar: the rise that is sold. It stands at the same size as the outcome. */
   givenUp: string | null;
+  ordersHeading: string;
   orders: Order[];
+  /** What a broker's order form asks for. */
+  ticket: Fact[];
   facts: Fact[];
+  cover: Cover;
   cautions: Caution[];
-  /** Collar: what the put alone costs. */
-  comparison: string | null;
   endDates: EndDates | null;
-  payLess: (FollowUp & { text: string }) | null;
+  /** Two strikes for a put; the put alone for a collar. */
+  alternative: Alternative | null;
   /** The text to give a broker; null once the contracts have expired. */
   brokerOrder: string | null;
   smallPrint: string[];
@@ -77,7 +100,7 @@ export interface FoundWording extends Answer {
 
 export interface NoneWording extends Answer {
   status: 'none';
-  prices: PriceLabel;
+  stamp: PriceStamp;
   heading: string;
   explanation: string;
   advice: string | null;

@@ -1,3 +1,4 @@
+import { describePrices } from '../../common/wording/price-label';
 import type {
   EndDates,
   FollowUp,
@@ -10,8 +11,9 @@ type Line = string | null | undefined | false;
 
 /** A scan's wording laid out for a terminal, with options in place of the app's buttons. */
 export function scanText(wording: FoundWording | NoneWording): string {
+  const prices = describePrices(wording.stamp);
   const sections: Line[][] = [
-    [wording.subject, wording.prices.time, wording.prices.warning],
+    [wording.subject, prices.time, prices.warning],
     ...(wording.status === 'found' ? foundSections(wording) : noneSections(wording)),
   ];
   return sections
@@ -31,9 +33,11 @@ const foundSections = (found: FoundWording): Line[][] => [
     `- ${text}`,
     remedy && `  ${followUpText(remedy)}`,
   ]),
-  [found.comparison],
   endDateLines(found.endDates),
-  found.payLess ? [found.payLess.text, followUpText(found.payLess)] : [],
+  [
+    found.alternative?.text,
+    found.alternative?.followUp && followUpText(found.alternative.followUp),
+  ],
   [found.brokerOrder && `For your broker:\n${found.brokerOrder.replace(/^/gm, '  ')}`],
   found.smallPrint,
 ];

@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+import { capField } from '../../../common/api/fields';
+import type { PriceStamp } from '../../../common/api/quotes';
+import { CAP_PCT } from '../../../common/limits';
+import { typedNumber } from '../../../common/typed-number';
+import { describeCap } from '../../../common/wording/around-scan';
+import { Button } from '../../../components/Button';
+import { PercentSlider } from '../../../components/PercentSlider';
+import { Sheet } from '../../../components/Sheet';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { requireOnline } from '../../utils/require-online';
+import { PriceLabel } from '../positions/PriceLabel';
+
+const typedCap = typedNumber(capField);
+
+interface CollarSheetProps {
+  /** The share's price, which turns the cap into dollars. */
+  quote: (PriceStamp & { price: number }) | null;
+  startingCapPct: number;
+  onSubmit: (capPct: number) => void;
+  onClose: () => void;
+}
+
+/** Collar Input: asks for the upside cap. */
+export function CollarSheet({
+  quote,
+  startingCapPct,
+  onSubmit,
+  onClose,
+}: CollarSheetProps): ReactElement {
+  const [typed, setTyped] = useState(String(startingCapPct));
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const { data: capPct, error } = typedCap.safeParse(typed);
+  // An empty field is on its way to another number, until the user says that it is final.
+  const showsError = wasSubmitted || typed.trim() !== '';
+
+  const submit = (): void => {
+    setWasSubmitted(true);
+    if (capPct === undefined || !requireOnline()) return;
+    onClose();
+    onSubmit(capPct);
+  };
+
+  return (
+    <Sheet title="Set your cap" onClose={onClose}>
+      <Text variant="detail" color="textMuted">
+        A collar pays for your protection by giving up any rise past a cap. A lower cap pays more.
+      </Text>
+      <PercentSlider
+        label="Upside cap"
+        value={typed}
+        onChangeText={setTyped}
+        percent={capPct ?? null}
+        range={CAP_PCT}
+        error={showsError ? error?.issues[0]?.message : undefined}
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      {capPct !== undefined && (
+        <Stack gap="sm">
+          <Text variant="headline">{describeCap(capPct, quote?.price ?? null)}</Text>
+          {quote && <PriceLabel stamp={quote} />}
+        </Stack>
+      )}
+      <Button label="Find collar" onPress={submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import type { Position } from '../../../common/api/positions';
+import { describeNewThreshold } from '../../../common/wording/around-scan';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { useSavePosition } from '../../hooks/useSavePosition';
+import { messageOf } from '../../utils/api-problem';
+import { hapticTap } from '../../utils/haptics';
+import { requireOnline } from '../../utils/require-online';
+import { showToast } from '../../utils/toast';
+
+interface KeepThresholdProps {
+  position: Position;
+  thresholdPct: number;
+}
+
+/** Offers to make a scan's wider threshold the position's own. */
+export function KeepThreshold({ position, thresholdPct }: KeepThresholdProps): ReactElement {
+  const { mutateAsync, isPending } = useSavePosition(position.id);
+  const { text, label, confirmation } = describeNewThreshold(thresholdPct, position.thresholdPct);
+
+  const keep = async (): Promise<void> => {
+    if (!requireOnline()) return;
+    try {
+      await mutateAsync({ thresholdPct });
+      hapticTap();
+      showToast(confirmation, 'success');
+    } catch (error) {
+      showToast(messageOf(error));
+    }
+  };
+
+  return (
+    <Notice tone="accent" icon="sliders" message={text}>
+      <Button variant="plain" label={label} busy={isPending} onPress={keep} />
+    </Notice>
+  );
+}

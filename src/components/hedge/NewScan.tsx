@@ -1,0 +1,57 @@
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import type { Position } from '../../../common/api/positions';
+import { describeProgress } from '../../../common/wording/around-scan';
+import { describeFailure, describeRefusal } from '../../../common/wording/describe-failure';
+import type { ScanChoice } from '../../../common/wording/scan-wording';
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { EmptyState, LoadingState } from '../../../components/States';
+import { useCollarPaywall } from '../../hooks/useCollarPaywall';
+import { useRunScan } from '../../hooks/useRunScan';
+import { ApiProblem, isRefusal, messageOf } from '../../utils/api-problem';
+import { ScanFailure } from './ScanFailure';
+import { ScanResult } from './ScanResult';
+
+interface NewScanProps {
+  position: Position;
+  choice: ScanChoice;
+}
+
+/** Runs a scan, and shows its progress, its answer or why it has none. */
+export function NewScan({ position, choice }: NewScanProps): ReactElement {
+  const { scan, error, runAgain } = useRunScan(position.id, choice);
+
+  if (isRefusal(error, 'subscription_required')) return <CollarsLocked onUnlocked={runAgain} />;
+  if (error) {
+    const failure =
+      error instanceof ApiProblem && error.kind !== 'refused'
+        ? describeFailure(error.kind, position.symbol)
+        : describeRefusal(messageOf(error));
+    return <ScanFailure failure={failure} onRetry={runAgain} />;
+  }
+  if (scan) return <ScanResult scan={scan} position={position} isEarlier={false} />;
+  return (
+    <Screen>
+      <LoadingState label={describeProgress(choice.kind, position.symbol)} />
+    </Screen>
+  );
+}
+
+/** Opens the Paywall at once, and is what remains if the user comes back without subscribing. */
+function CollarsLocked({ onUnlocked }: { onUnlocked: () => void }): ReactElement {
+  const openPaywall = useCollarPaywall(onUnlocked);
+  const onShown = useEffectEvent(openPaywall);
+  useEffect(() => onShown(), []);
+
+  return (
+    <Screen>
+      <EmptyState
+        icon="lock"
+        title="Collars need a subscription"
+        message="Your earlier collar results stay readable, and put scans are always free."
+      >
+        <Button label="See plans" onPress={openPaywall} />
+      </EmptyState>
+    </Screen>
+  );
+}

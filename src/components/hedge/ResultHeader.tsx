@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import type { FoundWording, NoneWording } from '../../../common/wording/scan-wording';
+import { Notice } from '../../../components/Notice';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { PriceLabel } from '../positions/PriceLabel';
+
+/** What was asked, on which prices, and anything to know before reading on. */
+export const ResultHeader = ({
+  wording,
+}: {
+  wording: FoundWording | NoneWording;
+}): ReactElement => (
+  <Stack>
+    <Stack gap="xs">
+      <Text variant="headline" heading={2}>
+        {wording.subject}
+      </Text>
+      <PriceLabel stamp={wording.stamp} />
+    </Stack>
+    {wording.status === 'found' && wording.alert !== null && (
+      <Notice tone="caution" icon="calendar" message={wording.alert} />
+    )}
+  </Stack>
+);

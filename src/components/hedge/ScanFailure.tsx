@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Failure } from '../../../common/wording/scan-wording';
+import { Screen } from '../../../components/Screen';
+import { ErrorState } from '../../../components/States';
+import { requireOnline } from '../../utils/require-online';
+
+interface ScanFailureProps {
+  failure: Failure;
+  onRetry: () => void;
+  /** Stands above the failure. */
+  children?: ReactNode;
+}
+
+export const ScanFailure = ({ failure, onRetry, children }: ScanFailureProps): ReactElement => (
+  <Screen>
+    {children}
+    <ErrorState
+      title={failure.heading}
+      message={failure.explanation}
+      onRetry={() => requireOnline() && onRetry()}
+    />
+  </Screen>
+);

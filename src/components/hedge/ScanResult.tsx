@@ -1,0 +1,91 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Position } from '../../../common/api/positions';
+import type { Scan } from '../../../common/api/scans';
+import { describeChangeSince } from '../../../common/wording/around-scan';
+import { describeScan } from '../../../common/wording/describe-scan';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import { useOpenScan } from '../../hooks/useOpenScan';
+import { useShareImage } from '../../hooks/useShareImage';
+import { FoundResult } from './FoundResult';
+import { NoResult } from './NoResult';
+import { ResultActions } from './ResultActions';
+import { ResultHeader } from './ResultHeader';
+import { ScanFailure } from './ScanFailure';
+import { ShareCard } from './ShareCard';
+
+interface ScanResultProps {
+  scan: Scan;
+  position: Position;
+  /** It was opened from the position's history, and not run just now. */
+  isEarlier: boolean;
+}
+
+/** A finished scan, whatever its status. */
+export function ScanResult({ scan, position, isEarlier }: ScanResultProps): ReactElement {
+  const nowMs = useNow();
+  const wording = useMemo(() => describeScan(scan, nowMs), [scan, nowMs]);
+  const openScan = useOpenScan(position.id);
+  const sharing = useShareImage(`${scan.symbol}-${scan.kind}-hedge`);
+  const runAgain = (): void => openScan(wording.rerun, 'replace');
+
+  if (wording.status === 'error') {
+    return (
+      <ScanFailure failure={wording} onRetry={runAgain}>
+        <Text variant="detail" color="textMuted" align="center">
+          {`${wording.subject}\n${wording.scannedAt}`}
+        </Text>
+      </ScanFailure>
+    );
+  }
+
+  // A result for other shares must not be traded: its calls might outnumber the shares now held.
+  const change = describeChangeSince(scan, position);
+  const order = wording.status === 'found' && !change ? wording.brokerOrder : null;
+  const isOutdated = change !== null || (isEarlier && wording.status === 'found' && !order);
+  const followUp = isOutdated ? undefined : openScan;
+
+  return (
+    <View style={styles.fill}>
+      {sharing.isPreparing && <ShareCard wording={wording} onDrawn={sharing.capture} />}
+      <Screen
+        footer={
+          <ResultActions
+            scan={scan}
+            order={order}
+            isSharing={sharing.isPreparing}
+            onShare={sharing.start}
+          />
+        }
+      >
+        <Stack>
+          <ResultHeader wording={wording} />
+          {change !== null && <Notice tone="caution" message={change} />}
+          {(isEarlier || change !== null) && (
+            <Notice icon="clock" message={wording.scannedAt}>
+              <Button variant="soft" icon="refresh-cw" label="Run again" onPress={runAgain} />
+            </Notice>
+          )}
+        </Stack>
+        {wording.status === 'found' ? (
+          <FoundResult
+            wording={wording}
+            scan={scan}
+            position={position}
+            isEarlier={isEarlier}
+            openScan={followUp}
+          />
+        ) : (
+          <NoResult wording={wording} scan={scan} position={position} openScan={followUp} />
+        )}
+      </Screen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Scan } from '../../../common/api/scans';
+import { summarizeScan } from '../../../common/wording/summarize-scan';
+import { Badge } from '../../../components/Badge';
+import { Cell } from '../../../components/Cell';
+import { Inline } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+
+interface ScanRowProps {
+  scan: Scan;
+  nowMs: number;
+}
+
+// Memoized, so that a new scan draws its own row and not the whole list under the result.
+export const ScanRow = memo(function ScanRow({ scan, nowMs }: ScanRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { title, cost, subject, time, isExpired } = summarizeScan(scan, nowMs);
+  return (
+    <Cell
+      accessibilityLabel={[title, cost, subject, time, isExpired && 'Expired']
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() =>
+        navigation.navigate('HedgeResult', { positionId: scan.positionId, scanId: scan.id })
+      }
+    >
+      <Inline spread gap="lg">
+        <Text style={styles.text}>{title}</Text>
+        {cost !== null && (
+          <Text strong style={styles.text}>
+            {cost}
+          </Text>
+        )}
+      </Inline>
+      <Inline spread>
+        <Text variant="caption" color="textMuted" style={styles.text}>
+          {`${subject}\n${time}`}
+        </Text>
+        {isExpired && <Badge tone="caution" label="Expired" />}
+      </Inline>
+    </Cell>
+  );
+});
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

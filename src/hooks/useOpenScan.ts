@@ -1,0 +1,16 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ScanChoice } from '../../common/wording/scan-wording';
+import { requireOnline } from '../utils/require-online';
+
+/** With `replace`, going back skips the screen that asked. */
+export type OpenScan = (request: ScanChoice, how?: 'push' | 'replace') => void;
+
+/** Opens Hedge Result on a new scan, unless the device is offline. */
+export function useOpenScan(positionId: string): OpenScan {
+  const navigation = useNavigation();
+  return (request, how = 'push') => {
+    // The first of two quick taps has already taken the focus away.
+    if (!navigation.isFocused() || !requireOnline()) return;
+    navigation.dispatch(StackActions[how]('HedgeResult', { positionId, request }));
+  };
+}

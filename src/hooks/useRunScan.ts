@@ -1,0 +1,59 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { type Scan, scanSchema } from '../../common/api/scans';
+import type { ScanChoice } from '../../common/wording/scan-wording';
+import { useApi } from '../context/api-context';
+import { ApiProblem, gotNoReply, isRefusal } from '../utils/api-problem';
+import { reportError } from '../utils/crash-reports';
+import { hapticTap } from '../utils/haptics';
+import { newId } from '../utils/new-id';
+import { queryKeys } from '../utils/query-keys';
+import { cacheScan } from '../utils/scan-cache';
+
+interface ScanRun {
+  /** The server's answer, whatever its status. While the scan runs, this and `error` are unset. */
+  scan: Scan | undefined;
+  error: Error | null;
+  runAgain: () => void;
+}
+
+/** Only the cause is reported: a symbol or a share count would tell what the user holds. */
+const reportFailure = (cause: string): void => reportError(new Error(`Scan failed: ${cause}`));
+
+/** Runs a scan as soon as the screen opens. */
+export function useRunScan(positionId: string, choices: ScanChoice): ScanRun {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const unansweredId = useRef<string | null>(null);
+
+  const { mutate, data, error } = useMutation({
+    mutationFn: () => {
+      unansweredId.current ??= newId();
+      return api.request('POST', '/scans', {
+        body: { ...choices, id: unansweredId.current, positionId },
+        schema: scanSchema,
+      });
+    },
+    onSuccess: (scan) => {
+      unansweredId.current = null;
+      cacheScan(queryClient, scan);
+      if (scan.errorCode) reportFailure(scan.errorCode);
+      else hapticTap();
+    },
+    onError: (problem) => {
+      if (gotNoReply(problem)) {
+        // The server may have stored it all the same.
+        void queryClient.invalidateQueries({ queryKey: queryKeys.scans(positionId) });
+      } else {
+        unansweredId.current = null;
+      }
+      if (!isRefusal(problem, 'subscription_required')) {
+        reportFailure(problem instanceof ApiProblem ? (problem.code ?? problem.kind) : 'unknown');
+      }
+    },
+  });
+
+  useEffect(() => mutate(), [mutate]);
+
+  return { scan: data, error, runAgain: () => mutate() };
+}

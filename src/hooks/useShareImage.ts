@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import type { View } from 'react-native';
+import { reportError } from '../utils/crash-reports';
+import { shareImage } from '../utils/share-image';
+import { showToast } from '../utils/toast';
+
+interface ImageSharing {
+  start: () => void;
+  /** While this holds, draw the card and hand it to `capture`. */
+  isPreparing: boolean;
+  capture: (card: View) => void;
+}
+
+export function useShareImage(name: string): ImageSharing {
+  const [isPreparing, setIsPreparing] = useState(false);
+  return {
+    start: () => setIsPreparing(true),
+    isPreparing,
+    capture: (card) => {
+      shareImage(card, name)
+        .catch(() => {
+          // The library's own message could hold the file's name, and so the symbol.
+          reportError(new Error('Sharing an image failed'));
+          showToast('The image could not be shared. Try again.');
+        })
+        .finally(() => setIsPreparing(false));
+    },
+  };
+}

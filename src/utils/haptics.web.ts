@@ -1,0 +1,2 @@
+// A browser can only buzz, which is no tap.
+export function hapticTap(): void {}

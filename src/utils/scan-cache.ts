@@ -1,0 +1,65 @@
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Scan } from '../../common/api/scans';
+import { queryKeys } from './query-keys';
+
+// A position's scans are cached as two paged lists, newest first: the saved ones and the others.
+
+export interface ScanPage {
+  scans: Scan[];
+  /** What to send as `before` for the next page; null on the last. */
+  next: string | null;
+}
+
+type ScanList = InfiniteData<ScanPage>;
+
+export const scanListKey = (positionId: string, saved: boolean): QueryKey => [
+  ...queryKeys.scans(positionId),
+  { saved },
+];
+
+export const scansIn = (list: ScanList | undefined): Scan[] =>
+  list?.pages.flatMap((page) => page.scans) ?? [];
+
+export const findCachedScan = (
+  client: QueryClient,
+  positionId: string,
+  scanId: string,
+): Scan | undefined =>
+  [true, false]
+    .flatMap((saved) => scansIn(client.getQueryData(scanListKey(positionId, saved))))
+    .find(({ id }) => id === scanId);
+
+const without = (pages: ScanPage[], scanId: string): ScanPage[] =>
+  pages.map((page) => ({ ...page, scans: page.scans.filter(({ id }) => id !== scanId) }));
+
+/** A scan that is older than every page loaded so far is left for a later page to bring. */
+function including(pages: ScanPage[], scan: Scan): ScanPage[] {
+  const isOlder = (other: Scan): boolean => other.createdAt <= scan.createdAt;
+  const home = pages.find((page) => page.next === null || page.scans.some(isOlder));
+  return pages.map((page) =>
+    page === home
+      ? {
+          ...page,
+          scans: [...page.scans.filter((s) => !isOlder(s)), scan, ...page.scans.filter(isOlder)],
+        }
+      : page,
+  );
+}
+
+/** Puts the server's reply into the list that it belongs to, and takes it out of the other. */
+export function cacheScan(client: QueryClient, scan: Scan): void {
+  for (const saved of [true, false]) {
+    const queryKey = scanListKey(scan.positionId, saved);
+    const state = client.getQueryState<ScanList>(queryKey);
+    if (state?.data) {
+      const others = without(state.data.pages, scan.id);
+      const pages = scan.saved === saved ? including(others, scan) : others;
+      // One fresh scan does not make the rest of the list any fresher.
+      client.setQueryData(queryKey, { ...state.data, pages }, { updatedAt: state.dataUpdatedAt });
+    }
+    // A read that is under way may have missed this change, and would overwrite it.
+    if (state?.fetchStatus === 'fetching' || state?.status === 'error') {
+      void client.cancelQueries({ queryKey }).then(() => client.invalidateQueries({ queryKey }));
+    }
+  }
+}
