@@ -1,14 +1,14 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Scan, ScanHistoryQuery } from '../../common/api/scans';
-import type { Db, Tables } from '../db/tables';
+import type { Db } from '../db/tables';
 import { ApiError } from '../http/api-error';
 import { fromScanRow, toLegRows, toScanRow } from './scan-rows';
-import type { ScanRow } from './tables';
+import type { ScanRow, ScanTables } from './tables';
 
 /** Also the answer for another user's scan. */
 const scanNotFound = (): ApiError => new ApiError('not_found', 'Scan not found.');
 
-const scansOfUser = (db: Db, userId: string): SelectQueryBuilder<Tables, 'scans', ScanRow> =>
+const scansOfUser = (db: Db, userId: string): SelectQueryBuilder<ScanTables, 'scans', ScanRow> =>
   db
     .selectFrom('scans')
     .selectAll()

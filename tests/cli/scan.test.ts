@@ -1,0 +1,82 @@
+import path from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { parseTypedDate } from '../../server/cli/typed-date';
+import { runCli } from '../support/server-process';
+
+const chain = (name: string) => ['--chain', path.resolve(`tests/fixtures/chains/${name}.json`)];
+const scan = (...args: string[]) => runCli(['scan', ...args]);
+
+describe.concurrent('hedge-finder scan', () => {
+  test("answers in the app's words", async () => {
+    const { code, stdout } = await scan(...chain('one-put-qualifies'), '--shares', '250');
+    expect(code).toBe(0);
+    expect(stdout).toContain('Buy 2 contracts of the put expiring Mar 19, 2027 with strike $85.');
+    expect(stdout).toContain('Saved prices from Jan 5, 2027');
+    expect(stdout).toContain('50 shares, worth $5,000, are not protected.');
+  });
+
+  test('takes values as people type them, and prints JSON', async () => {
+    const typed = [
+      '--shares',
+      '1,000',
+      '--threshold',
+      '20%',
+      '--cap',
+      '10',
+      '--expiry',
+      'Mar 19, 2027',
+    ];
+    const { stdout } = await scan('xyz', ...chain('collar-at-cap'), ...typed, '--json');
+    expect(JSON.parse(stdout)).toMatchObject({
+      kind: 'collar',
+      expiry: '2027-03-19',
+      source: 'saved',
+      totalCost: -1100,
+    });
+  });
+
+  test('exits 0 with no result, and says what would work', async () => {
+    const { code, stdout } = await scan(...chain('none-qualifies'), '--shares', '250');
+    expect(code).toBe(0);
+    expect(stdout).toContain('No optimal protection available at this threshold');
+    expect(stdout).toContain('--threshold 22');
+  });
+
+  test('labels sample prices where no source is set', async () => {
+    expect((await scan('XYZ', '--shares', '100')).stdout).toContain('Sample prices, not real');
+  });
+
+  test.each([
+    [['XYZ', '--shares', '60'], 'Hedging needs at least 100 shares.'],
+    [['XYZ', '--shares', '100.5'], 'whole number'],
+    [['XYZ', '--shares', '100', '--threshold', '51'], 'between 1% and 50%'],
+    [['XYZ', '--shares', '250', '--cap', '10', '--cover-all'], 'A collar cannot'],
+    [['XYZ', '--shares', '100', '--treshold', '5'], '--threshold'],
+    [['XYZ'], '--shares'],
+    [['--shares', '100'], 'Name a symbol'],
+    [['NOSUCH', '--shares', '100'], 'Symbol not found'],
+    [['ABC', '--shares', '100', ...chain('cents')], "XYZ's chain, not ABC's"],
+    [['--shares', '100', '--chain', 'missing.json'], 'missing.json'],
+  ])('%j fails in one line', async (args, cause) => {
+    const { code, stdout, stderr } = await scan(...args);
+    expect({ code, stdout }).toEqual({ code: 1, stdout: '' });
+    expect(stderr.trim().split('\n')).toEqual([expect.stringContaining(cause)]);
+  });
+});
+
+describe('a typed date', () => {
+  test.each([
+    '2027/1/15',
+    '1/15/2027',
+    '15.01.2027',
+    'jan 15, 2027',
+    '15 January 2027',
+    '20270115',
+  ])('%s is read', async (typed) => expect(await parseTypedDate(typed)).toBe('2027-01-15'));
+
+  test.each([
+    ['1/2/2027', 'could be 2027-01-02 or 2027-02-01'],
+    ['2027-02-30', 'not a date'],
+    ['1/15/27', 'not a date'],
+  ])('%s is refused', (typed, message) => expect(parseTypedDate(typed)).rejects.toThrow(message));
+});

@@ -1,0 +1,188 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { readChainFile } from '../../server/market/chain-file';
+import { type MarketData, MarketError } from '../../server/market/market-data';
+import { sampleMarket } from '../../server/market/sample-market';
+import { serverForTest, TEST_NOW } from '../support/test-server';
+
+const marketWith = (getChain: MarketData['getChain']) => ({
+  ...sampleMarket(() => TEST_NOW),
+  getChain,
+});
+const fixture = (name: string) =>
+  marketWith(() => readChainFile(`tests/fixtures/chains/${name}.json`));
+
+async function investor(market?: MarketData, fields = {}) {
+  const server = await serverForTest({ market });
+  const user = await server.signIn();
+  const position = await user.addPosition(fields);
+  return {
+    server,
+    user,
+    position,
+    scan: (request = {}) =>
+      user.post('/scans', { positionId: position.id, kind: 'put', ...request }),
+    history: async (query = '') => (await user.get(`/positions/${position.id}/scans${query}`)).body,
+    subscribe: () =>
+      user.post('/entitlements/verify', {
+        store: 'local',
+        product: 'collars',
+        transactionId: randomUUID(),
+      }),
+  };
+}
+
+const idsOf = (scans: { id: string }[]) => scans.map(({ id }) => id);
+
+describe('POST /scans', () => {
+  test('finds the one put that qualifies', async () => {
+    const { scan } = await investor(fixture('one-put-qualifies'));
+    // Spot 100, strike 85, ask 2: 200 shares lose at most 200 × (15 + 2).
+    expect(await scan()).toMatchObject({
+      status: 201,
+      body: {
+        status: 'found',
+        symbol: 'XYZ',
+        shares: 250,
+        thresholdPct: 20,
+        spot: 100,
+        totalCost: 400,
+        worstLoss: 3400,
+        unhedgedShares: 50,
+        legs: [{ strike: 85, contracts: 2, optionSymbol: 'XYZ270319P00085000' }],
+      },
+    });
+  });
+
+  test('stores every kind of scan exactly as it was answered', async () => {
+    const { scan, history, subscribe } = await investor(undefined, { shares: 9_999_950 });
+    await subscribe();
+    const answers = [];
+    for (const request of [
+      {},
+      { thresholdPct: 1 },
+      { thresholdPct: 12.345, coverAll: true },
+      { thresholdPct: 7, split: true },
+      { expiry: '2031-01-01' },
+      { kind: 'collar' },
+      { kind: 'collar', thresholdPct: 3, capPct: 100 },
+    ]) {
+      answers.unshift((await scan(request)).body);
+    }
+    expect(new Set(answers.map(({ status }) => status))).toEqual(new Set(['found', 'none']));
+    expect(await history()).toEqual(answers);
+  });
+
+  test('leaves a stored scan alone when the position is edited', async () => {
+    const { scan, history, user, position } = await investor();
+    const { body } = await scan();
+    await user.patch(`/positions/${position.id}`, { shares: 900, thresholdPct: 5 });
+    expect(await history()).toEqual([body]);
+    expect((await scan()).body).toMatchObject({ shares: 900, thresholdPct: 5 });
+  });
+
+  test('refuses under 100 shares and an unpaid collar before fetching or storing anything', async () => {
+    let fetches = 0;
+    const market = marketWith(async () => Promise.reject(new Error(`fetch ${++fetches}`)));
+    const { scan, history, user, position } = await investor(market, { shares: 99 });
+    expect(await scan({ coverAll: true })).toMatchObject({
+      status: 422,
+      body: { code: 'too_few_shares', message: 'Hedging needs at least 100 shares.' },
+    });
+    await user.patch(`/positions/${position.id}`, { shares: 100 });
+    expect((await scan({ kind: 'collar' })).status).toBe(403);
+    expect(fetches).toBe(0);
+    expect(await history()).toEqual([]);
+  });
+
+  test.each([
+    [{ kind: 'collar', coverAll: true }, /collar/],
+    [{ kind: 'collar', split: true }, /collar/],
+    [{ coverAll: true, split: true }, /not both/],
+    [{ capPct: 10 }, /collars only/],
+    [{ thresholdPct: 50.01 }, /between 1% and 50%/],
+    [{ expiry: '2027-02-30' }, /YYYY-MM-DD/],
+    [{ threshold: 5 }, /threshold/],
+  ])('refuses %j', async (request, message) => {
+    const { scan } = await investor();
+    expect(await scan(request)).toMatchObject({
+      status: 400,
+      body: { message: expect.stringMatching(message) },
+    });
+  });
+
+  test.each(['timeout', 'no_chain', 'unavailable'] as const)(
+    'stores a %s as an error',
+    async (code) => {
+      const { scan, history } = await investor(
+        marketWith(() => Promise.reject(new MarketError(code, ''))),
+      );
+      const { status, body } = await scan();
+      expect(status).toBe(201);
+      expect(body).toMatchObject({ status: 'error', errorCode: code, legs: [], spot: null });
+      expect(await history()).toEqual([body]);
+    },
+  );
+
+  test('counts days from the new date once midnight passes in New York', async () => {
+    const chain = {
+      ...(await readChainFile('tests/fixtures/chains/seven-days.json')),
+      isReplay: false,
+    };
+    const { scan, server } = await investor(marketWith(async () => chain));
+    server.clock.set('2027-01-06T04:59:00Z');
+    expect((await scan()).body.legs[0].expiry).toBe('2027-01-12');
+    server.clock.set('2027-01-06T05:00:00Z');
+    expect((await scan()).body.legs[0].expiry).toBe('2027-03-19');
+  });
+
+  test('creates one scan from a repeated id, and never answers another question with it', async () => {
+    const { scan, history, server } = await investor();
+    const id = randomUUID();
+    const replies = await Promise.all([scan({ id }), scan({ id }), scan({ id })]);
+    expect(replies.map(({ status }) => status)).toEqual([201, 201, 201]);
+    expect(await history()).toEqual([replies[2].body]);
+    expect((await scan({ id, thresholdPct: 5 })).body.code).toBe('id_in_use');
+
+    const stranger = await server.signIn();
+    const { id: positionId } = await stranger.addPosition();
+    expect((await stranger.post('/scans', { id, positionId, kind: 'put' })).status).toBe(404);
+  });
+});
+
+describe('earlier scans', () => {
+  test('page newest first with no gap or repeat, also within one millisecond', async () => {
+    const { scan, history, server } = await investor();
+    const made = [];
+    for (let count = 0; count < 7; count++) {
+      if (count === 4) server.clock.advance(1000);
+      made.unshift((await scan()).body);
+    }
+    const first = await history('?limit=4');
+    const second = await history(`?limit=4&before=${first[3].id}`);
+    expect(idsOf([...first, ...second])).toEqual(idsOf(made));
+    expect(idsOf(await history(`?before=${made[0].createdAt}`))).toEqual(idsOf(made.slice(3)));
+  });
+
+  test('can be saved, listed apart and unsaved', async () => {
+    const { scan, history, user } = await investor();
+    const [kept, other] = [(await scan()).body, (await scan()).body];
+    expect((await user.patch(`/scans/${kept.id}`, { saved: true })).body).toEqual({
+      ...kept,
+      saved: true,
+    });
+    expect(idsOf(await history('?saved=true'))).toEqual([kept.id]);
+    expect(idsOf(await history('?saved=false'))).toEqual([other.id]);
+    await user.patch(`/scans/${kept.id}`, { saved: false });
+    expect((await user.get(`/scans/${kept.id}`)).body).toEqual(kept);
+  });
+
+  test('go with their position, legs included', async () => {
+    const { scan, user, position, server } = await investor();
+    expect((await scan()).body.legs).toHaveLength(1);
+    await user.delete(`/positions/${position.id}`);
+    for (const table of ['scans', 'hedge_legs'] as const) {
+      expect(await server.db.selectFrom(table).selectAll().execute()).toEqual([]);
+    }
+  });
+});
