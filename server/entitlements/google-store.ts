@@ -79,7 +79,9 @@ export function googleStore(config: GoogleConfig, now: () => number): StoreClien
   }
 
   return {
-    async lookUp({ product, transactionId, signal }) {
+    async lookUp({ product, transactionId, known, signal }) {
+      // Google can go on calling a token active after another has replaced it.
+      if (known?.next_check_at === null) return null;
       // The token becomes part of an address, where "/" or ".." would name something else.
       if (!/^[\w-][\w.-]*$/.test(transactionId)) return null;
       const reply = await request('GET', `/subscriptionsv2/tokens/${transactionId}`, signal);

@@ -1,5 +1,6 @@
 import { type Purchase, type Store, STORE_NAMES } from '../../common/api/entitlements';
 import { ApiError } from '../http/api-error';
+import { messageOf } from '../log';
 import type { Services } from '../services';
 import { updateTransaction } from './queries';
 import { endedStanding } from './rules';
@@ -24,7 +25,9 @@ export function askStore(
 }
 
 export function logStoreFailure({ log }: Services, store: string, error: unknown): void {
-  log.warn(`A subscription could not be checked with the store "${store}": ${String(error)}`);
+  // A failed fetch gives its reason only as the cause.
+  const reason = messageOf((error as Error).cause ?? error);
+  log.warn(`A subscription could not be checked with the store "${store}": ${reason}`);
 }
 
 /** What follows recording an answer. A failed acknowledgement is sent again at the next check. */

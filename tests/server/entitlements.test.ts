@@ -1,0 +1,137 @@
+import { generateKeyPairSync } from 'node:crypto';
+import { describe, expect, test, vi } from 'vitest';
+import { localTransactionId } from '../../common/api/entitlements';
+import { DAY_MS } from '../../common/dates';
+import { openStores } from '../../server/entitlements/stores';
+import { readSettings } from '../../server/settings';
+import type { ApiUser } from '../support/api-user';
+import { runCli } from '../support/server-process';
+import { startAppleStandIn } from '../support/stores/apple-stand-in';
+import { ACTIVE_COLLARS, openShop } from '../support/stores/shop';
+import { writeKeyFile } from '../support/stores/stand-in';
+import { serverForTest } from '../support/test-server';
+
+const buy = (user: ApiUser, product: string, transactionId = `${product}-1`, store = 'local') =>
+  user.post('/entitlements/verify', { store, product, transactionId });
+
+describe('the local store', () => {
+  test('unlocks each product on its own, and a refusal comes before any market data', async () => {
+    const server = await serverForTest();
+    const user = await server.signIn();
+    const { id: positionId } = await user.addPosition();
+    const scanCollar = () => user.post('/scans', { positionId, kind: 'collar' });
+    const getChain = vi.spyOn(server.services.market, 'getChain');
+    expect((await user.get('/entitlements')).body).toEqual([]);
+    expect((await user.get('/top-names/today')).status).toBe(403);
+
+    await buy(user, 'topnames');
+    expect(await scanCollar()).toMatchObject({
+      status: 403,
+      body: { code: 'subscription_required', message: 'This needs the Collars subscription.' },
+    });
+    expect(getChain).not.toHaveBeenCalled();
+    expect((await user.get('/top-names/today')).status).toBe(200);
+
+    await buy(user, 'collars');
+    expect((await scanCollar()).status).toBe(201);
+  });
+
+  test('renews on the same day each month, however often the purchase is verified', async () => {
+    const server = await serverForTest({ nowMs: Date.parse('2027-01-06T16:00:00Z') });
+    const user = await server.signIn();
+    const first = await buy(user, 'collars');
+    expect(first.body).toMatchObject([
+      { status: 'active', expiresAt: '2027-02-06T16:00:00.000Z', willRenew: true, isTest: true },
+    ]);
+    server.clock.advance(10 * DAY_MS);
+    expect((await buy(user, 'collars')).body).toEqual(first.body);
+
+    server.clock.set('2027-05-20T00:00:00Z');
+    expect((await (await server.signIn(user.email)).get('/entitlements')).body).toMatchObject([
+      { status: 'active', expiresAt: '2027-06-06T15:00:00.000Z' },
+    ]);
+  });
+
+  test('gives a transaction to one account and one product', async () => {
+    const server = await serverForTest();
+    const [owner, other] = [await server.signIn(), await server.signIn()];
+    await buy(owner, 'collars', 'once');
+    expect((await buy(other, 'collars', 'once')).status).toBe(409);
+    expect((await buy(owner, 'topnames', 'once')).status).toBe(422);
+    expect((await buy(other, 'collars', localTransactionId(owner.id, 'unsent'))).status).toBe(409);
+    expect((await other.get('/entitlements')).body).toEqual([]);
+  });
+});
+
+describe('accepted stores', () => {
+  test('a demo takes the local store alone, unless another is set', async () => {
+    const user = await (await serverForTest()).signIn();
+    expect((await user.get('/entitlements/stores')).body).toEqual(['local']);
+    expect(await buy(user, 'collars', '1', 'apple')).toMatchObject({
+      status: 422,
+      body: { message: 'This server does not accept purchases from the App Store.' },
+    });
+  });
+
+  test('production takes the stores that are set, and never the local one', async () => {
+    const { user } = await openShop('apple', startAppleStandIn);
+    expect((await user.get('/entitlements/stores')).body).toEqual(['apple']);
+    for (const store of ['local', 'google']) {
+      expect((await buy(user, 'collars', '1', store)).body.code).toBe('store_not_accepted');
+    }
+  });
+
+  test('half a set of settings, or the wrong key, stops the start and names the setting', () => {
+    const open = (env: Record<string, string>) => () =>
+      openStores(readSettings(env).stores, { demo: false, now: Date.now });
+    const apple = { APPLE_BUNDLE_ID: 'a', APPLE_ISSUER_ID: 'b', APPLE_KEY_ID: 'c' };
+    const { privateKey } = generateKeyPairSync('ed25519');
+    const wrongKey = writeKeyFile(privateKey.export({ type: 'pkcs8', format: 'pem' }) as string);
+
+    expect(open(apple)).toThrow('Set APPLE_KEY_FILE too');
+    expect(open({ ...apple, APPLE_KEY_FILE: wrongKey })).toThrow('APPLE_KEY_FILE must be');
+    expect(open({ GOOGLE_PACKAGE: 'a', GOOGLE_KEY_FILE: wrongKey })).toThrow(
+      'GOOGLE_KEY_FILE must',
+    );
+  });
+});
+
+describe('hedge-finder grant', () => {
+  test('lasts through its date in New York, beside a purchase of the same product', async () => {
+    const { server, store, user, verify, entitlements, collarStatus } = await openShop(
+      'apple',
+      startAppleStandIn,
+    );
+    const grant = (until: string) =>
+      runCli(['grant', user.email.toUpperCase(), 'Collars', '--until', until], { env: server.env });
+
+    expect(await grant('2099-07-01')).toMatchObject({
+      code: 0,
+      stdout: `Granted Collars to ${user.email} through Jul 1, 2099.\n`,
+    });
+    const granted = { source: 'grant', expiresAt: '2099-07-02T03:59:59.999Z', willRenew: false };
+    expect(await entitlements()).toMatchObject([granted]);
+
+    const sale = store.sell(ACTIVE_COLLARS);
+    expect((await verify(sale)).body).toMatchObject([{ source: 'apple', willRenew: true }]);
+    sale.state = 'expired';
+    server.clock.set(sale.endsAtMs);
+    expect(await entitlements()).toMatchObject([granted]);
+    expect(await collarStatus()).toBe(201);
+
+    expect((await grant('2020-01-01')).stdout).toContain('Ended the grant');
+    expect(await collarStatus()).toBe(403);
+  });
+
+  test('names an unknown account or product', async () => {
+    const { env } = await serverForTest();
+    const grant = (product: string) =>
+      runCli(['grant', 'nobody@example.com', product, '--until', '2099-01-01'], { env });
+    const [noAccount, noProduct] = await Promise.all([grant('top-names'), grant('puts')]);
+    expect(noAccount).toMatchObject({ code: 1, stderr: expect.stringContaining('No account has') });
+    expect(noProduct).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('use collars or topnames'),
+    });
+  });
+});

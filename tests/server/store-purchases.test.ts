@@ -1,0 +1,257 @@
+import { describe, expect, test, vi } from 'vitest';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../common/dates';
+import { startAppleStandIn } from '../support/stores/apple-stand-in';
+import { startGoogleStandIn } from '../support/stores/google-stand-in';
+import { ACTIVE_COLLARS, openShop, PERIOD_MS } from '../support/stores/shop';
+
+const iso = (instantMs: number) => new Date(instantMs).toISOString();
+
+describe.each([
+  ['apple', startAppleStandIn],
+  ['google', startGoogleStandIn],
+] as const)('a subscription from %s', (storeName, startStandIn) => {
+  async function withSale(fields = {}) {
+    const shop = await openShop<Awaited<ReturnType<typeof startStandIn>>>(storeName, startStandIn);
+    return {
+      ...shop,
+      clock: shop.server.clock,
+      sale: shop.store.sell({ ...ACTIVE_COLLARS, ...fields }),
+    };
+  }
+
+  async function subscribed(fields = {}) {
+    const shop = await withSale(fields);
+    expect((await shop.verify(shop.sale)).status).toBe(200);
+    return shop;
+  }
+
+  function holdReplies({ control }: { control: { holdUntil?: Promise<void> } }) {
+    let release!: () => void;
+    control.holdUntil = new Promise((resolve) => (release = resolve));
+    return release;
+  }
+
+  test('is recorded as the store describes it, and verifying it twice changes nothing', async () => {
+    const { sale, verify, collarStatus, server } = await withSale();
+    expect(await collarStatus()).toBe(403);
+    const expected = [
+      {
+        product: 'collars',
+        status: 'active',
+        expiresAt: iso(sale.endsAtMs),
+        willRenew: true,
+        source: storeName,
+        isTest: false,
+      },
+    ];
+    expect((await verify(sale)).body).toEqual(expected);
+    expect((await verify(sale)).body).toEqual(expected);
+    expect(await server.db.selectFrom('entitlements').select('product').execute()).toHaveLength(1);
+    expect(await collarStatus()).toBe(201);
+  });
+
+  test('goes from active through a renewal and grace to expired, and back when paid', async () => {
+    const { sale, clock, entitlements, collarStatus } = await subscribed();
+
+    clock.set(sale.endsAtMs);
+    sale.endsAtMs += PERIOD_MS;
+    expect(await collarStatus()).toBe(201);
+    expect(await entitlements()).toMatchObject([
+      { status: 'active', expiresAt: iso(sale.endsAtMs) },
+    ]);
+
+    clock.set(sale.endsAtMs);
+    Object.assign(sale, { state: 'grace', endsAtMs: sale.endsAtMs + 3 * DAY_MS });
+    expect(await collarStatus()).toBe(201);
+    expect(await entitlements()).toMatchObject([
+      { status: 'grace', expiresAt: iso(sale.endsAtMs) },
+    ]);
+
+    clock.set(sale.endsAtMs);
+    sale.state = 'retrying';
+    expect(await collarStatus()).toBe(403);
+    expect(await entitlements()).toMatchObject([{ status: 'expired', willRenew: false }]);
+
+    clock.advance(DAY_MS);
+    Object.assign(sale, { state: 'active', endsAtMs: clock.now() + PERIOD_MS });
+    expect(await collarStatus()).toBe(201);
+  });
+
+  test('runs to its last millisecond once cancelled, and its results stay readable', async () => {
+    const { sale, clock, user, entitlements, collarStatus } = await subscribed({
+      state: 'cancelled',
+    });
+    clock.set(sale.endsAtMs - 1);
+    expect(await entitlements()).toMatchObject([{ status: 'active', willRenew: false }]);
+    expect(await collarStatus()).toBe(201);
+    clock.advance(1);
+    expect(await collarStatus()).toBe(403);
+
+    const [position] = (await user.get('/positions')).body;
+    expect((await user.get(`/positions/${position.id}/scans`)).body).toMatchObject([
+      { kind: 'collar' },
+    ]);
+  });
+
+  test('is checked once a day, which is how a refund ends it', async () => {
+    const { sale, store, clock, entitlements, collarStatus } = await subscribed();
+    clock.advance(HOUR_MS);
+    await entitlements();
+    Object.assign(sale, { state: 'refunded', endsAtMs: clock.now() });
+    store.control.requests.length = 0;
+
+    clock.advance(HOUR_MS);
+    expect(await collarStatus()).toBe(201);
+    expect(store.control.requests).toEqual([]);
+
+    clock.advance(23 * HOUR_MS);
+    expect(await collarStatus()).toBe(403);
+    expect(await entitlements()).toMatchObject([
+      { status: 'expired', expiresAt: iso(sale.endsAtMs) },
+    ]);
+  });
+
+  test('asks the store once for many requests, and no more 60 days after it ended', async () => {
+    const { sale, store, server, user, clock, entitlements } = await subscribed();
+    const lookUps = () => store.control.requests.filter((line) => line.startsWith('GET')).length;
+    clock.advance(DAY_MS);
+    await Promise.all(Array.from({ length: 8 }, () => entitlements()));
+    expect(lookUps()).toBe(2);
+
+    sale.state = 'expired';
+    clock.set(sale.endsAtMs + 61 * DAY_MS);
+    const later = await server.signIn(user.email);
+    expect(await entitlements(later)).toMatchObject([{ status: 'expired' }]);
+    clock.advance(2 * DAY_MS);
+    await entitlements(later);
+    expect(lookUps()).toBe(3);
+  });
+
+  test.each([
+    ['an id that the store does not know', { id: '4242' }, {}],
+    ['an id that is part of an address', { id: '../4242' }, {}],
+    ['a purchase of the other product', { product: 'topnames' }, {}],
+    ["another app's purchase", {}, { app: 'com.example.other' }],
+  ])('refuses %s', async (_, sent, sold) => {
+    const { sale, verify, entitlements } = await withSale(sold);
+    expect(await verify({ ...sale, ...sent })).toMatchObject({
+      status: 422,
+      body: { code: 'purchase_not_valid' },
+    });
+    expect(await entitlements()).toEqual([]);
+  });
+
+  test('is accepted from a tester, and marked as a test', async () => {
+    const { sale, clock, entitlements } = await subscribed({ isTest: true });
+    clock.set(sale.endsAtMs);
+    sale.endsAtMs += PERIOD_MS;
+    expect(await entitlements()).toMatchObject([{ status: 'active', isTest: true }]);
+  });
+
+  describe('belongs to one account', () => {
+    test('when several claim it at once', async () => {
+      const { sale, server, verify, entitlements } = await withSale();
+      const rivals = [];
+      for (let count = 0; count < 6; count++) rivals.push(await server.signIn());
+      const replies = await Promise.all(rivals.map((rival) => verify(sale, rival)));
+      expect(replies.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409, 409, 409]);
+      expect((await Promise.all(rivals.map((rival) => entitlements(rival)))).flat()).toHaveLength(
+        1,
+      );
+    });
+
+    test('the one that the store names, even if another claims it first', async () => {
+      const { sale, server, user, verify } = await withSale();
+      sale.buyerId = user.id;
+      const refusal = await verify(sale, await server.signIn());
+      expect(refusal.body.code).toBe('purchase_owned_by_another_account');
+      expect((await verify(sale)).status).toBe(200);
+    });
+
+    test('and moves when the store names a new buyer', async () => {
+      const { sale, server, user, clock, verify, entitlements, collarStatus } = await subscribed();
+      const next = await server.signIn();
+      sale.buyerId = next.id;
+      expect((await verify(sale, next)).status).toBe(200);
+      expect(await collarStatus()).toBe(403);
+
+      sale.buyerId = user.id;
+      clock.advance(DAY_MS);
+      expect(await entitlements(next)).toEqual([]);
+      expect(await collarStatus()).toBe(201);
+    });
+
+    test('and can be restored to a new account once the first is deleted', async () => {
+      const { sale, server, user, verify } = await subscribed();
+      sale.buyerId = user.id;
+      await user.delete('/account');
+      const reply = await verify(sale, await server.signIn(user.email));
+      expect(reply.body).toMatchObject([{ status: 'active' }]);
+    });
+  });
+
+  describe('while the store is down', () => {
+    test.each([
+      [500, { errorCode: 5000000 }],
+      [429, { errorCode: 4290000 }],
+      [200, '<html>Maintenance</html>'],
+    ])('cannot be verified, and no token is logged (HTTP %i)', async (status, body) => {
+      const { sale, store, server, verify, entitlements } = await withSale();
+      store.control.failWith = [status, body];
+      expect(await verify(sale)).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+      expect(await entitlements()).toEqual([]);
+      expect(server.logs.join()).toContain(`store "${storeName}"`);
+      expect(server.logs.join()).not.toContain(sale.id);
+    });
+
+    test('lasts for the paid period, then three days more, and returns with the store', async () => {
+      const { sale, store, clock, entitlements, collarStatus } = await subscribed();
+      store.control.failWith = [503];
+      for (const _day of [1, 2, 3, 4, 5, 6]) {
+        clock.advance(DAY_MS);
+        expect(await entitlements()).toMatchObject([{ status: 'active' }]);
+      }
+      clock.set(sale.endsAtMs);
+      const limitMs = clock.now() + 3 * DAY_MS;
+      expect(await entitlements()).toMatchObject([{ status: 'grace', expiresAt: iso(limitMs) }]);
+      clock.set(limitMs - 1);
+      expect(await collarStatus()).toBe(201);
+      clock.set(limitMs);
+      expect(await collarStatus()).toBe(403);
+
+      store.control.failWith = undefined;
+      sale.endsAtMs += PERIOD_MS;
+      clock.advance(5 * MINUTE_MS);
+      expect(await entitlements()).toMatchObject([{ status: 'active' }]);
+    });
+
+    test('works for a subscriber who returns long after a renewal', async () => {
+      const { sale, store, clock, collarStatus } = await subscribed();
+      clock.set(sale.endsAtMs + 6 * DAY_MS);
+      store.control.failWith = [503];
+      expect(await collarStatus()).toBe(201);
+    });
+
+    test('ends on its date if it was cancelled', async () => {
+      const { sale, store, clock, collarStatus } = await subscribed({ state: 'cancelled' });
+      store.control.failWith = [503];
+      clock.set(sale.endsAtMs);
+      expect(await collarStatus()).toBe(403);
+    });
+  });
+
+  test('does not keep a scan waiting for a slow store, and records the late answer', async () => {
+    const { sale, store, clock, entitlements, collarStatus } = await subscribed();
+    clock.set(sale.endsAtMs);
+    sale.endsAtMs += PERIOD_MS;
+    const release = holdReplies(store);
+    expect(await collarStatus()).toBe(201);
+    expect(await entitlements()).toMatchObject([{ status: 'grace' }]);
+
+    release();
+    await vi.waitFor(
+      async () => expect(await entitlements()).toMatchObject([{ status: 'active' }]),
+      { timeout: 10_000 },
+    );
+  });
+});
