@@ -2,7 +2,7 @@ import { rmSync } from 'node:fs';
 import { buildSync } from 'esbuild';
 import { dependencies } from '../package.json';
 
-const OUTPUT = 'dist/cli';
+const OUTPUT = process.argv[2] ?? 'dist/cli';
 
 // Loading these file by file would take longer than a scan does.
 const BUNDLED = ['commander', 'zod', 'fastify-type-provider-zod'];
