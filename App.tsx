@@ -1,3 +1,5 @@
+// First, because it must run before any schema is built.
+import './src/utils/configure-zod';
 import { onlineManager } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';

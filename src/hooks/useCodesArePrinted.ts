@@ -8,7 +8,7 @@ export function useCodesArePrinted(): boolean {
   const [arePrinted, setArePrinted] = useState(false);
   useEffect(() => {
     api.request('GET', '/health', { schema: healthSchema }).then(
-      (health) => setArePrinted(health.codesArePrinted),
+      (health) => setArePrinted(health.codesInTerminal),
       () => {},
     );
   }, [api]);

@@ -23,14 +23,6 @@ export function useSavePosition(
     api.request('PATCH', `/positions/${id}`, { body, schema: positionSchema });
 
   async function add(fields: PositionChange): Promise<Position> {
-    // An add that got no reply may have been stored, and the form may have changed since.
-    if (unansweredId.current) {
-      try {
-        return await change(unansweredId.current, fields);
-      } catch (error) {
-        if (!isRefusal(error, 'not_found')) throw error;
-      }
-    }
     const id = unansweredId.current ?? newId();
     try {
       return await api.request('POST', '/positions', {
@@ -38,6 +30,9 @@ export function useSavePosition(
         schema: positionSchema,
       });
     } catch (error) {
+      // The try that got no reply was stored, and the form has been changed since.
+      if (isRefusal(error, 'id_in_use')) return change(id, fields);
+      // A later refusal says nothing of that try, so its id is kept until a save succeeds.
       if (gotNoReply(error)) unansweredId.current = id;
       throw error;
     }

@@ -6,11 +6,6 @@ import { AppState } from 'react-native';
 export function watchConnectivity(): void {
   // NetInfo would otherwise poll a Google address. Our own requests show what can be reached.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
-  );
-  focusManager.setEventListener((setFocused) => {
-    const listener = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
-    return () => listener.remove();
-  });
+  NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false));
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 }

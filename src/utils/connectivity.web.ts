@@ -1,6 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 
-/** TanStack Query follows the browser's events by itself, but assumes that it starts online. */
+/** TanStack Query's own listener assumes a connection at the start, and is deaf while signed out. */
 export function watchConnectivity(): void {
-  onlineManager.setOnline(navigator.onLine);
+  const update = (): void => onlineManager.setOnline(navigator.onLine);
+  update();
+  addEventListener('online', update);
+  addEventListener('offline', update);
 }

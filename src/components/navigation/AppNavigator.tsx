@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useForgetDeletedScans } from '../../hooks/useForgetDeletedScans';
+import { useForgetLapsedLists } from '../../hooks/useTopNames';
 import type { StackRoutes } from '../../utils/routes';
 import { PasswordScreen } from '../account/PasswordScreen';
 import { HedgeResultScreen } from '../hedge/HedgeResultScreen';
@@ -18,6 +19,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** Every screen of a signed-in user. None is a modal: on iOS, toasts would appear under it. */
 export function AppNavigator(): ReactElement {
   useForgetDeletedScans();
+  useForgetLapsedLists();
   return (
     <NavigationRoot>
       <Stack.Navigator

@@ -1,0 +1,21 @@
+// Expo replaces fetch with a native one, of which Jest has only a stub.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const onPlatform = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/tests/app'],
+  testMatch: ['**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.ts'],
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@bugsnag|@gorhom|react-error-boundary)',
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+});
+
+module.exports = { projects: ['ios', 'android'].map(onPlatform), testTimeout: 120_000 };
