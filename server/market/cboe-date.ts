@@ -31,7 +31,8 @@ function parseInstant(text: string): number | undefined {
   const clock = half
     ? DateTime.fromFormat(`${time} ${half}m`, 'h:mm a', { locale: 'en', zone: 'utc' })
     : DateTime.fromFormat(time, 'H:mm', { locale: 'en', zone: 'utc' });
-  if (!zone || !clock.isValid) return undefined;
+  const isAtOdds = half && clock.hour < 12 !== (half.toLowerCase() === 'a');
+  if (!zone || !clock.isValid || isAtOdds) return undefined;
   for (const locale of LANGUAGES) {
     for (const format of DAY_FORMATS) {
       const date = DateTime.fromFormat(day.replaceAll('.', ''), format, { locale, zone });

@@ -25,8 +25,10 @@ export class ChainFolder {
   private files = new Map<string, SavedFile>();
   /** Usable files by option root, newest first. */
   private byRoot = new Map<string, SavedFile[]>();
-  private changes = 0;
-  private listed = { changes: -1, atMs: 0 };
+  private changesSeen = 0;
+  private updatesAsked = 0;
+  /** The two counts as they stood when the present listing began. */
+  private listed = { changesSeen: -1, updatesAsked: 0, atMs: 0 };
   private listing: Promise<void> | undefined;
 
   constructor(
@@ -34,37 +36,35 @@ export class ChainFolder {
     private readonly log: Pick<Log, 'warn'>,
   ) {
     const unwatched = (): void =>
-      log.warn(`CHAINS_DIR cannot be watched: a replaced file takes 10 seconds to be noticed.`);
+      log.warn(
+        'CHAINS_DIR cannot be watched, so a replaced file takes some seconds to be noticed.',
+      );
     try {
-      watch(folder, { persistent: false }, () => this.suspectChange()).on('error', unwatched);
+      watch(folder, { persistent: false }, () => (this.changesSeen += 1)).on('error', unwatched);
     } catch {
       unwatched();
     }
   }
 
   get isCurrent(): boolean {
-    const { changes, atMs } = this.listed;
-    return changes === this.changes && performance.now() - atMs < LISTING_TRUSTED_MS;
+    const { changesSeen, atMs } = this.listed;
+    return changesSeen === this.changesSeen && performance.now() - atMs < LISTING_TRUSTED_MS;
   }
 
-  suspectChange(): void {
-    this.changes += 1;
-  }
-
-  /** Resolves once the listing holds every change known at the time of the call. */
+  /** Resolves after a listing that began no earlier than this call. Callers share listings. */
   async update(): Promise<void> {
-    const wanted = this.changes;
-    do {
+    const turn = (this.updatesAsked += 1);
+    while (this.listed.updatesAsked < turn) {
       await (this.listing ??= this.list().finally(() => (this.listing = undefined)));
-    } while (this.listed.changes < wanted);
+    }
   }
 
-  /** Cboe's current layout gives only the root, so BRK.B is also found in a file of BRKB. */
+  /** Cboe's current layout gives only the root, so BRK.B is also found in a CSV of BRKB. */
   newest(symbol: string): SavedFile | undefined {
-    const root = symbol.includes('.') ? optionRoot(symbol) : symbol;
-    return this.byRoot
-      .get(root)
-      ?.find(({ quote }) => quote?.symbol === symbol || quote?.symbol === root);
+    const root = optionRoot(symbol);
+    const holdsSymbol = ({ quote, path }: SavedFile): boolean =>
+      quote?.symbol === symbol || (quote?.symbol === root && !/\.json$/i.test(path));
+    return this.byRoot.get(root)?.find(holdsSymbol);
   }
 
   /** Leaves a file out until it changes. */
@@ -74,7 +74,7 @@ export class ChainFolder {
   }
 
   private async list(): Promise<void> {
-    const { changes } = this;
+    const { changesSeen, updatesAsked } = this;
     const names = await readdir(this.folder).catch((error: Error) => {
       this.log.warn(`CHAINS_DIR cannot be read (${error.message}). Restore the folder.`);
       throw new MarketError('unavailable', 'The saved prices cannot be read.');
@@ -86,7 +86,7 @@ export class ChainFolder {
     const files = await pLimit(FILES_AT_ONCE).map(paths, (file) => this.lookAt(file));
     this.files = new Map(files.map((file) => [file.path, file]));
     this.byRoot = newestFirstByRoot(files);
-    this.listed = { changes, atMs: performance.now() };
+    this.listed = { changesSeen, updatesAsked, atMs: performance.now() };
   }
 
   private async lookAt(filePath: string): Promise<SavedFile> {
@@ -111,7 +111,9 @@ function newestFirstByRoot(files: SavedFile[]): Map<string, SavedFile[]> {
   for (const file of [...files].sort((a, b) => timeOf(b) - timeOf(a))) {
     if (!file.quote) continue;
     const root = optionRoot(file.quote.symbol);
-    if (!byRoot.get(root)?.push(file)) byRoot.set(root, [file]);
+    const sameRoot = byRoot.get(root) ?? [];
+    sameRoot.push(file);
+    byRoot.set(root, sameRoot);
   }
   return byRoot;
 }

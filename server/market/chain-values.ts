@@ -36,8 +36,8 @@ export const isDate = (text: string): boolean =>
 
 /** Stops reading a file, saying where, what it holds there, and what belongs there. */
 export function refuse(place: string, found: unknown, expected: string): never {
-  const shown = JSON.stringify(found)?.slice(0, LONGEST_VALUE_SHOWN) ?? 'missing';
-  throw new Error(`${place} is ${shown}, but must be ${expected}.`);
+  const shown = typeof found === 'number' ? String(found) : (JSON.stringify(found) ?? 'missing');
+  throw new Error(`${place} is ${shown.slice(0, LONGEST_VALUE_SHOWN)}, but must be ${expected}.`);
 }
 
 export function refuseIndex(name: string): never {

@@ -49,7 +49,7 @@ const ROWS: Row[] = [
   ['WAFFLE', 'Unreal Waffle Holdings', 164.9, 166.45, listing(0.27, 5)],
   ['STEADY', 'Made-Up Steady Bond Fund', 92.14, 92.06, listing(0.12, 1, { strikeRange: [0.7, 1.08] })],
   ['PEANUT', 'Mythical Peanut Cinemas', 2.06, 2.14, listing(0.95, 0.5, { strikeRange: [0.2, 3] })],
-  ['SLEEPY', 'Sleepy Fable Savings Bank', 58.4, 58.4, listing(0.3, 5, { market: 'thin', dayRange: [45, 110] })],
+  ['SLEEPY', 'Sleepy Fable Savings Bank', 58.4, 58.4, listing(0.26, 5, { market: 'thin', dayRange: [45, 110] })],
   ['SOARED', 'Tall-Tale Mining', 41.5, 24.2, listing(0.6, 2.5, { strikeRange: [0.2, 0.75] })],
   ['POTION', 'Legendary Potion Trials', 18.35, 19.9, listing(1.7, 2.5, { strikeRange: [0.2, 2.5], dayRange: [60, 250] })],
   ['UNSEEN', 'Unseen Phantom Ferries', 33.7, 33.55, listing(0.35, 2.5, { market: 'dark' })],

@@ -35,9 +35,7 @@ function strikesOf({ strikeStep, strikeRange }: SampleListing, price: number): n
   return Array.from({ length: last - first + 1 }, (_, step) => (first + step) * strikeStep);
 }
 
-/** Close to the normal distribution, with the fatter tails that real quotes show. */
-const chanceBelow = (deviations: number): number => 1 / (1 + Math.exp(-1.6 * deviations));
-
+/** The logistic model: no price in it contradicts another, and its tails are as fat as real ones. */
 function fairValues(
   price: number,
   strike: number,
@@ -45,19 +43,18 @@ function fairValues(
   volatility: number,
 ): Record<OptionContract['type'], number> {
   const strikeToday = strike * Math.exp(-INTEREST_RATE * years);
-  const swing = volatility * Math.sqrt(years);
-  const distance = Math.log(price / strikeToday) / swing;
-  const call =
-    price * chanceBelow(distance + swing / 2) - strikeToday * chanceBelow(distance - swing / 2);
-  return { call, put: Math.max(call - price + strikeToday, strike - price) };
+  const atTheMoneyPremium = Math.tanh(0.4 * volatility * Math.sqrt(years));
+  const width = Math.log2(1 + atTheMoneyPremium);
+  const shareWithPut = price * (1 + (strikeToday / price) ** (1 / width)) ** width;
+  return { call: shareWithPut - strikeToday, put: Math.max(shareWithPut, strike) - price };
 }
 
 /** A bid and an ask around a value, on the exchanges' ticks, which widen from $3. */
 function quoteAround(value: number, { market }: SampleListing): { bid: number; ask: number } {
   if (market === 'dark') return { bid: 0, ask: 0 };
-  const cents = Math.max(0, value * 100);
+  const cents = value * 100;
   const [smallTick, largeTick] = market === 'busy' ? [1, 5] : [5, 10];
-  const halfSpread = market === 'busy' ? 1 + cents * 0.015 : 25 + cents * 0.25;
+  const halfSpread = market === 'busy' ? 1 + cents * 0.015 : 30 + cents * 0.3;
   const onTick = (amount: number, round: (ticks: number) => number): number => {
     const tick = amount < 300 ? smallTick : largeTick;
     return (Math.max(0, round(amount / tick)) * tick) / 100;

@@ -27,8 +27,8 @@ export function savedMarket({ chainsDir, demo, now, log }: SavedMarketOptions): 
 
   /** An unknown symbol's file may have arrived this instant, so the folder is looked at again. */
   async function find(symbol: string): Promise<SavedFile | undefined> {
-    if (!folder.newest(symbol)) folder.suspectChange();
-    if (!folder.isCurrent) await within(MARKET_TIMEOUT_MS, folder.update());
+    if (!folder.isCurrent || !folder.newest(symbol))
+      await within(MARKET_TIMEOUT_MS, folder.update());
     return folder.newest(symbol);
   }
 
@@ -41,7 +41,7 @@ export function savedMarket({ chainsDir, demo, now, log }: SavedMarketOptions): 
     if (!saved || saved.quote.symbol !== file.quote?.symbol) {
       // The file was removed or replaced after it was listed.
       file.quote = null;
-      folder.suspectChange();
+      await folder.update();
       return newestChain(symbol);
     }
     const chain = { ...saved, quote: { ...saved.quote, symbol }, isReplay: demo, file };

@@ -1,0 +1,154 @@
+import { describe, expect, test } from 'vitest';
+import { readChainFile } from '../../server/market/chain-file';
+import { hasReferenceData, referencePath } from '../support/reference-data';
+import { CBOE_CSV, CBOE_DATE } from './cboe-sample';
+import { scanOf, scratchFolder } from './support';
+
+const read = (content: string | Buffer) =>
+  readChainFile(scratchFolder().write('quotedata.csv', content));
+
+const withSeparator = (separator: string) =>
+  CBOE_CSV.replace(/"[^"]*"|,/g, (found) => (found === ',' ? separator : found));
+
+/** Changes the table's data rows and leaves the lines above them alone. */
+const inRows = (csv: string, change: (row: string) => string) => csv.replace(/^Fri.*/gm, change);
+const decimalCommas = inRows(withSeparator(';'), (row) => row.replaceAll('.', ','));
+
+test('each row gives a call and a put, and the symbol comes from their names', async () => {
+  const { quote, contracts } = await read(CBOE_CSV);
+  expect(quote).toEqual({
+    symbol: 'ABC',
+    name: 'Alphabet Soup, Inc.',
+    price: 100.25,
+    prevClose: null,
+    asOfMs: Date.parse('2027-01-05T20:00:00Z'),
+  });
+  const march = { symbol: 'ABC', root: 'ABC', expiry: '2027-03-19', strike: 85 };
+  expect(contracts.slice(0, 2)).toEqual([
+    { ...march, type: 'call', bid: 16.1, ask: 16.4, openInterest: 7 },
+    { ...march, type: 'put', bid: 0.95, ask: 1.05, openInterest: 1200 },
+  ]);
+  expect(contracts.slice(4).map((row) => row.root)).toEqual(['ABC1', 'ABC1']);
+});
+
+test('the older layout names its symbol', async () => {
+  const heading =
+    'ABC (Alphabet Soup),100.25,-0.5\r\nJan 05 2027 @ 15:00 ET,Bid,100.2,Ask,100.3\r\n';
+  const older =
+    heading + CBOE_CSV.slice(CBOE_CSV.indexOf('Expiration')).replaceAll('Interest', 'Int');
+  const current = await read(CBOE_CSV);
+  expect(await read(older)).toEqual({
+    ...current,
+    quote: { ...current.quote, name: 'Alphabet Soup' },
+  });
+});
+
+test.each([
+  ['a byte-order mark and CRLF', `\uFEFF${CBOE_CSV.replaceAll('\n', '\r\n')}`],
+  ['old Mac line ends', CBOE_CSV.replaceAll('\n', '\r')],
+  ['tabs', withSeparator('\t')],
+  ['spaces after separators', withSeparator(', ')],
+  ['semicolons under a sep line', `sep=;${withSeparator(';')}`],
+  ['decimal commas and thousands points', decimalCommas.replace(';1200', ';1.200')],
+  [
+    'thousands commas and dollar signs',
+    CBOE_CSV.replace(',1200', ',"1,200"').replace('1.05', '$1.05'),
+  ],
+  ['padded and empty rows', CBOE_CSV.replaceAll('\n', ',,\n,,,\n')],
+  ['a title', `My hedge (draft),2027\n${CBOE_CSV}`],
+  ['respelled expiries', CBOE_CSV.replaceAll('Fri Mar 19 2027', '19/03/27')],
+  ['a header in capitals', CBOE_CSV.replace(/^Expiration.*/m, (header) => header.toUpperCase())],
+  [
+    'the puts on the left',
+    CBOE_CSV.replace(/^(Fri|Exp).*/gm, (row) => row.split(',').reverse().join()),
+  ],
+])('reads the same with %s', async (_, csv) => {
+  expect(await read(csv)).toEqual(await read(CBOE_CSV));
+});
+
+describe('the date line', () => {
+  const dated = (date: string) => read(CBOE_CSV.replace(CBOE_DATE, date));
+
+  test.each([
+    'January 5, 2027 at 3:00\u202FPM EST',
+    'January 5, 2027 at 3:00 p.m. EST',
+    'January 5, 2027, 12:00 PM PST',
+    'January 6, 2027 at 1:30 AM GMT+5:30',
+    '5 January 2027 at 20:00 GMT',
+    '6 January 2027 at 12:00 am GMT+4',
+    '6 January 2027 at 7:00 am AEDT',
+    '5 janvier 2027 à 15:00 UTC−5',
+    '5. Januar 2027 um 15:00 GMT-5',
+    '5 de enero de 2027, 15:00 GMT-5',
+    '5 gennaio 2027 alle ore 21:00 CET',
+  ])('%s', async (date) => {
+    expect((await dated(date)).quote.asOfMs).toBe(Date.parse('2027-01-05T20:00:00Z'));
+  });
+
+  test.each([
+    '01/05/2027 15:00 EST',
+    'January 5, 2027 at 3:00 PM',
+    'January 5, 2027 at 3:00 PM IST',
+    'January 5, 2027 at 15:00 AM EST',
+    'January 5, 27 at 3:00 PM EST',
+    'February 30, 2027 at 3:00 PM EST',
+    '2027年1月5日 GMT-5 15:00',
+  ])('%s is refused by name', async (date) => {
+    await expect(dated(date)).rejects.toThrow(`Line 3: the date is "${date}"`);
+  });
+});
+
+test.each([
+  ['an index’s root', CBOE_CSV.replaceAll('ABC', 'XSP'), /XSP is an index/],
+  [
+    'an index that is not on our list',
+    CBOE_CSV.replace('Soup, Inc.', 'Index').replace('1,234,567', '0'),
+    /Alphabet Index is an index/,
+  ],
+  ['a download cut short', CBOE_CSV.slice(0, -14), /Line 7 has 17 cells, but the header has 22/],
+  ['a shifted row', CBOE_CSV.replace('0.95', '0,95'), /Line 5 has 23 cells/],
+  [
+    'a price turned into a date',
+    CBOE_CSV.replace('1.05', '01. Mai'),
+    /Line 5: .* ask is "01. Mai"/,
+  ],
+  ['a negative price', CBOE_CSV.replace('0.95', '-0.95'), /Line 5: .* bid is "-0.95"/],
+  ['a call among the puts', CBOE_CSV.replace('P00112500', 'C00112500'), /Line 6: the put is/],
+  ['a put without its name', CBOE_CSV.replace('ABC270319P00085000', ''), /Line 5: the put is ""/],
+  ['a missing column', CBOE_CSV.replace('Ask,', 'Offer,'), /calls must have one Ask column/],
+  ['no last price', CBOE_CSV.replace('Last: 100.25', 'Last: 0'), /Line 2: the last price is "0"/],
+  ['no heading', CBOE_CSV.slice(CBOE_CSV.indexOf('Expiration')), /"Last:" price .* is missing/],
+  ['no date', CBOE_CSV.replace(/^"Date.*/m, ''), /"Date:" line .* is missing/],
+  ['no rows', inRows(CBOE_CSV, () => ''), /no contracts/],
+  ['another table', 'rank,symbol\n1,ABC\n', /neither JSON nor a Cboe table/],
+  ['UTF-16', Buffer.from(`\uFEFF${CBOE_CSV}`, 'utf16le'), /not UTF-8/],
+  ['too many rows', CBOE_CSV + 'ABC270319P00085000\n'.repeat(250_000), /limit of 250,000 rows/],
+])('refuses %s', async (_, csv, cause) => {
+  await expect(read(csv)).rejects.toThrow(cause);
+});
+
+describe.skipIf(!hasReferenceData)('real downloads', () => {
+  const download = (name: string) => readChainFile(referencePath('vendors', 'cboe', `${name}.csv`));
+
+  test.each([
+    ['AAPL-2019-08-25', '2019-08-25T10:55-04:00'],
+    ['NVDA-2025-01-06', '2025-01-06T21:30-05:00'],
+    ['TSLA-2023-11-10', '2023-11-10T18:55-05:00'],
+  ])('%s is read with its symbol and time', async (name, time) => {
+    const chain = await download(name);
+    expect(chain.quote).toMatchObject({ symbol: name.slice(0, 4), asOfMs: Date.parse(time) });
+    expect(scanOf(chain).status).toBe('found');
+  });
+
+  test('AMD scans as its JSON twin does', async () => {
+    const csv = await download('AMD-2023-08-20');
+    const json = await readChainFile(referencePath('chains', 'AMD-2023-08-20.json'));
+    for (const request of [{}, { thresholdPct: 1 }, { split: true }, { kind: 'collar' }]) {
+      expect(scanOf(csv, request)).toEqual(scanOf(json, request));
+    }
+  });
+
+  test('SPX is refused', async () => {
+    await expect(download('SPX-2023-09-14')).rejects.toThrow(/is an index/);
+  });
+});

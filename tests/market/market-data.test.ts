@@ -1,0 +1,100 @@
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { MarketError } from '../../server/market/market-data';
+import { openMarket } from '../../server/market/open-market';
+import { sampleMarket } from '../../server/market/sample-market';
+import { startTradierStandIn } from '../support/tradier-stand-in';
+import { chainJson, OPEN_NOW, recordedLog, scanOf, scratchFolder } from './support';
+
+const now = () => OPEN_NOW;
+const base = { demo: false, now, log: recordedLog().log };
+
+// The same three companies go into each source. CORNER has no options.
+const sample = sampleMarket(now);
+const xyz = await sample.getChain('XYZ');
+const noodle = await sample.getChain('NOODLE');
+const corner = { quote: (await sample.getQuote('CORNER'))!, contracts: [], isReplay: false };
+const chains = [xyz, noodle, corner];
+
+const SOURCES = {
+  sample: async () => openMarket({ ...base, demo: true }),
+  async saved() {
+    const { folder, write } = scratchFolder();
+    for (const chain of chains) write(`${chain.quote.symbol}.json`, chainJson(chain));
+    return openMarket({ ...base, chainsDir: folder });
+  },
+  async market() {
+    const tradier = await startTradierStandIn({ listings: chains });
+    onTestFinished(tradier.close);
+    return openMarket({ ...base, tradierToken: tradier.token, tradierUrl: tradier.url });
+  },
+};
+
+describe.each(Object.entries(SOURCES))('the %s source', (source, open) => {
+  test('names itself', async () => {
+    expect((await open()).source).toBe(source);
+  });
+
+  test('quotes a symbol, and gives null for an unknown one', async () => {
+    const market = await open();
+    expect(await market.getQuote('XYZ')).toEqual({
+      symbol: 'XYZ',
+      name: 'XYZ Sample Company',
+      price: 100,
+      prevClose: 99.5,
+      asOfMs: OPEN_NOW,
+    });
+    expect(await market.getQuote('NOPE')).toBeNull();
+  });
+
+  test('quotes a batch, leaving out what it does not know', async () => {
+    const market = await open();
+    expect(Object.fromEntries(await market.getQuotes(['XYZ', 'NOPE', 'CORNER', 'XYZ']))).toEqual({
+      XYZ: xyz.quote,
+      CORNER: corner.quote,
+    });
+    expect((await market.getQuotes([])).size).toBe(0);
+  });
+
+  test('gives a chain that scans alike, as one object while it is fresh', async () => {
+    const market = await open();
+    const [chain, twin] = await Promise.all([market.getChain('XYZ'), market.getChain('XYZ')]);
+    expect(chain.quote).toEqual(xyz.quote);
+    expect(chain.isReplay).toBe(false);
+    expect(scanOf(chain)).toEqual(scanOf(xyz));
+    expect(scanOf(chain, { kind: 'collar' })).toEqual(scanOf(xyz, { kind: 'collar' }));
+    expect(twin).toBe(chain);
+    expect(await market.getChain('XYZ')).toBe(chain);
+  });
+
+  test('gives the expiry nearest to a number of days, whole', async () => {
+    const { chain, expiry } = await (await open()).getExpiryNear('NOODLE', 182);
+    expect(expiry).toBe('2027-07-16');
+    expect(scanOf(chain, { expiry }).legs).toEqual(scanOf(noodle, { expiry }).legs);
+  });
+
+  test.each(['CORNER', 'NOPE'])('has no chain for %s', async (symbol) => {
+    const market = await open();
+    await expect(market.getChain(symbol)).rejects.toBeInstanceOf(MarketError);
+    await expect(market.getChain(symbol)).rejects.toMatchObject({ code: 'no_chain' });
+    await expect(market.getExpiryNear(symbol, 182)).rejects.toMatchObject({ code: 'no_chain' });
+  });
+});
+
+describe('choosing a source', () => {
+  const tradierUrl = 'http://127.0.0.1:9/v1';
+
+  test('Tradier comes before a folder, and a folder before the sample', () => {
+    const options = { ...base, demo: true, chainsDir: scratchFolder().folder, tradierUrl };
+    expect(openMarket({ ...options, tradierToken: 'token' }).source).toBe('market');
+    expect(openMarket(options).source).toBe('saved');
+  });
+
+  test('what is missing or wrong is named', () => {
+    expect(() => openMarket(base)).toThrow(/TRADIER_TOKEN or CHAINS_DIR/);
+    const chainsDir = `${scratchFolder().folder}/missing`;
+    expect(() => openMarket({ ...base, chainsDir })).toThrow(/CHAINS_DIR .*missing/);
+    expect(() => openMarket({ ...base, tradierUrl, tradierToken: 'Bearer secret' })).toThrow(
+      /^TRADIER_TOKEN (?!.*secret)/,
+    );
+  });
+});

@@ -1,0 +1,173 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { describe, expect, test } from 'vitest';
+import { HOUR_MS } from '../../common/dates';
+import { standardContractsOf } from '../../server/hedge/contract';
+import { readChainFile } from '../../server/market/chain-file';
+import { hasReferenceData, referencePath } from '../support/reference-data';
+import { OPEN_NOW, scanOf, smallChain, tradierForTest } from './support';
+
+describe('quotes', () => {
+  test('a batch is one request, with class shares in Tradier’s spelling', async () => {
+    const { market, tradier } = await tradierForTest({
+      listings: [smallChain('ABC'), smallChain('BRK.B'), { ...smallChain('VIX'), type: 'index' }],
+    });
+    const quotes = await market.getQuotes(['ABC', 'BRK.B', 'VIX', 'NOPE']);
+    expect([...quotes.keys()]).toEqual(['ABC', 'BRK.B']);
+    expect(tradier.requests.map((request) => request.symbol)).toEqual(['ABC,BRK/B,VIX,NOPE']);
+  });
+
+  test('a thousand symbols take two requests', async () => {
+    const listings = Array.from({ length: 1000 }, (_, count) => smallChain(`SYM${count}.A`, 0));
+    const { market, tradier } = await tradierForTest({ listings });
+    expect((await market.getQuotes(listings.map(({ quote }) => quote.symbol))).size).toBe(1000);
+    expect(tradier.requests).toHaveLength(2);
+  });
+
+  test.each([
+    ['index', 'ABC is an index'],
+    ['mutual_fund', 'ABC is a mutual fund'],
+    ['option', 'ABC is an option contract'],
+  ] as const)('%s is refused by name, and no chain is asked for', async (type, words) => {
+    const { market, asked } = await tradierForTest({ listings: [{ ...smallChain('ABC'), type }] });
+    const refusal = { code: 'unsupported_symbol', message: expect.stringContaining(words) };
+    await expect(market.getQuote('ABC')).rejects.toMatchObject(refusal);
+    await expect(market.getChain('ABC')).rejects.toMatchObject(refusal);
+    expect(asked('options/expirations')).toEqual([]);
+  });
+
+  test.each([{ last: null }, { last: 0 }, { last: 'n/a' }, { last: 2e7 }, { trade_date: 0 }])(
+    'a quote with %o is neither a price nor an unknown symbol, and spoils no other',
+    async (oddity) => {
+      const listings = [smallChain('ABC'), smallChain('DEF')];
+      const { market, tradier } = await tradierForTest({ listings });
+      tradier.fail({}, { edit: (reply) => Object.assign(reply.quotes.quote[0], oddity) });
+      expect([...(await market.getQuotes(['ABC', 'DEF'])).keys()]).toEqual(['DEF']);
+      await expect(market.getQuote('ABC')).rejects.toMatchObject({ code: 'unavailable' });
+    },
+  );
+});
+
+describe('chains', () => {
+  const secondExpiry = { expiration: '2027-01-22' };
+
+  test('expiries under 7 days away are not asked for', async () => {
+    const { market, asked } = await tradierForTest({ nowMs: Date.parse('2027-01-15T16:00:00Z') });
+    await market.getChain('ABC');
+    const expiries = asked('options/chains').map((request) => request.expiration);
+    expect(expiries.sort()).toEqual(['2027-01-22', '2027-01-29']);
+  });
+
+  test('a single expiry with a single contract arrives without lists', async () => {
+    const { market } = await tradierForTest({ listings: [smallChain('BRK.B', 1)] });
+    expect(scanOf(await market.getChain('BRK.B'))).toMatchObject({ totalCost: 220 });
+  });
+
+  test.each(['{"options":null}', '{"options":"null"}', '{"options":{"option":null}}'])(
+    '%s is an expiry with no contracts',
+    async (body) => {
+      const { market, tradier } = await tradierForTest();
+      tradier.fail(secondExpiry, { body });
+      expect((await market.getChain('ABC')).contracts).toHaveLength(2);
+      expect((await market.getExpiryNear('ABC', 16)).expiry).toBe('2027-01-29');
+    },
+  );
+
+  test.each([
+    { root_symbol: 'ABC1' },
+    { symbol: 'ABC1270122P00085000' },
+    { contract_size: 10 },
+    { bid: null, ask: null },
+  ])('a cheap row with %o does not win', async (oddity) => {
+    const { market, tradier } = await tradierForTest();
+    const edit = (reply: any) => Object.assign(reply.options.option, { bid: 0, ask: 0.05 }, oddity);
+    tradier.fail(secondExpiry, { edit });
+    expect(scanOf(await market.getChain('ABC')).totalCost).toBe(220);
+  });
+
+  test.each([
+    { ask: 'n/a' },
+    { ask: -1 },
+    { strike: 2e7 },
+    { option_type: 'straddle' },
+    { expiration_date: '2027-01-15' },
+    { symbol: null, root_symbol: null },
+    { contract_size: 0 },
+  ])('a row with %o fails the chain, since it might be the cheapest', async (oddity) => {
+    const { market, tradier, warnings } = await tradierForTest();
+    tradier.fail(secondExpiry, { edit: (reply) => Object.assign(reply.options.option, oddity) });
+    await expect(market.getChain('ABC')).rejects.toMatchObject({ code: 'unavailable' });
+    expect(warnings).toEqual([expect.stringContaining('could not be used')]);
+  });
+
+  test('an oddity that no price depends on is let through', async () => {
+    const { market, tradier } = await tradierForTest();
+    const oddity = { open_interest: 'n/a', bid_date: 'never', strike: null };
+    tradier.fail(secondExpiry, { edit: (reply) => Object.assign(reply.options.option, oddity) });
+    expect((await market.getChain('ABC')).contracts[1]).toMatchObject({ strike: 85, ask: 1.11 });
+  });
+
+  test.each([
+    ['options', { ...smallChain('ABC'), optionsAsOfMs: OPEN_NOW - HOUR_MS }],
+    ['quote', { ...smallChain('ABC', 3, { asOfMs: OPEN_NOW - HOUR_MS }), optionsAsOfMs: OPEN_NOW }],
+  ])('stopped prices of the %s make the chain that old', async (_, listing) => {
+    const { market } = await tradierForTest({ listings: [listing] });
+    expect(scanOf(await market.getChain('ABC'), {}, OPEN_NOW)).toMatchObject({
+      asOf: '2027-01-06T15:00:00.000Z',
+      delayed: true,
+    });
+  });
+});
+
+describe.skipIf(!hasReferenceData)('real data', () => {
+  const recorded = (name: string) => ({
+    body: readFileSync(referencePath('vendors', 'tradier', name), 'utf8'),
+  });
+
+  test.each([
+    ['quotes-array-2013.json', ['AAPL', 'MSFT']],
+    ['quotes-array-SPY-and-put-2024-03-08.json', ['SPY']],
+    ['quotes-single-object-AAPL-2013.json', ['AAPL']],
+    ['quotes-single-object-PLTR-2024-06-14.json', ['PLTR']],
+    ['quotes-single-object-VIX-2018.json', []],
+    ['unverified/quotes-unmatched-mixed.json', ['AAPL']],
+    ['unverified/quotes-unmatched.json', []],
+  ])('%s holds quotes for %j', async (name, symbols) => {
+    const { market, tradier } = await tradierForTest();
+    tradier.fail({}, recorded(name));
+    const quotes = await market.getQuotes(['AAPL', 'MSFT', 'SPY', 'PLTR', 'VIX', 'SEFDF']);
+    expect([...quotes.keys()]).toEqual(symbols);
+  });
+
+  test.each([
+    ['SPY', '2018-03-28', 7, 'expirations-SPY-2018.json', 'chain-SPY-exp-2018-04-04.json', false],
+    [
+      'AAPL',
+      '2013-06-10',
+      600,
+      'expirations-AAPL-2013.json',
+      'chain-AAPL-with-minis-2013.json',
+      true,
+    ],
+  ])('every recorded row of %s is read', async (symbol, today, days, dates, rows, hasMinis) => {
+    const nowMs = Date.parse(`${today}T16:00:00Z`);
+    const { market, tradier } = await tradierForTest({ listings: [smallChain(symbol)], nowMs });
+    tradier.fail({ route: 'options/expirations' }, recorded(dates));
+    tradier.fail({ route: 'options/chains' }, recorded(rows));
+    const { contracts } = (await market.getExpiryNear(symbol, days)).chain;
+    expect(contracts).toHaveLength(JSON.parse(recorded(rows).body).options.option.length);
+    expect(contracts.every(standardContractsOf(symbol))).toBe(!hasMinis);
+  });
+
+  test('every real chain scans through the stand-in as from its file', async () => {
+    const names = readdirSync(referencePath('chains')).filter((name) => name.endsWith('.json'));
+    expect(names.length).toBeGreaterThan(10);
+    for (const name of names) {
+      const saved = await readChainFile(referencePath('chains', name));
+      const { market } = await tradierForTest({ listings: [saved], nowMs: saved.quote.asOfMs });
+      const fetched = await market.getChain(saved.quote.symbol);
+      for (const request of [{}, { thresholdPct: 3 }, { kind: 'collar' }]) {
+        expect(scanOf(fetched, request), name).toEqual(scanOf(saved, request));
+      }
+    }
+  });
+});
