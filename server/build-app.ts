@@ -9,7 +9,7 @@ import { ApiError } from './http/api-error';
 import { applyBrowserPolicy } from './http/browser-policy';
 import { errorHandler } from './http/error-handler';
 import { healthRoutes } from './http/health-routes';
-import { describeApi } from './http/openapi';
+import { describeApi, openApiRoutes } from './http/openapi';
 import { findWebBuild, serveWebBuild } from './http/web-app';
 import { positionRoutes } from './positions/routes';
 import { quoteRoutes } from './quotes/routes';
@@ -20,6 +20,7 @@ import { topNameRoutes } from './top-names/routes';
 
 const SUBJECTS = [
   healthRoutes,
+  openApiRoutes,
   authRoutes,
   accountRoutes,
   quoteRoutes,

@@ -1,4 +1,4 @@
-import { isIPv6 } from 'node:net';
+import { type AddressInfo, isIPv6 } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { HOUR_MS } from '../../common/dates';
 import { REQUEST_TIMEOUT_MS } from '../../common/limits';
@@ -18,7 +18,7 @@ async function listen(app: FastifyInstance, { host, port }: Settings): Promise<s
     const reason = cause.code === 'EADDRINUSE' ? 'it is in use' : cause.message;
     throw new Error(`Cannot listen on ${host}:${port}: ${reason}. Set another HOST or PORT.`);
   });
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${app.addresses()[0]?.port}`;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
 }
 
 function announce(url: string, settings: Settings, mode: Mode, { market, mailer }: Services): void {

@@ -1,13 +1,13 @@
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { type FastifyPluginAsyncZod, jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { apiErrorSchema } from '../../common/api/errors';
 import { version } from '../../package.json';
 
 export const NO_CONTENT = { 204: z.undefined().describe('Done') };
 
-/** Serves /openapi.json, made from the schemas of the routes that are added after this. */
+/** Gathers an OpenAPI document from the schemas of the routes that are added after this. */
 export function describeApi(app: FastifyInstance): void {
   app.register(swagger, {
     openapi: {
@@ -26,7 +26,10 @@ export function describeApi(app: FastifyInstance): void {
         },
       }),
   });
-  app.get('/openapi.json', { schema: { hide: true }, config: { public: true } }, () =>
-    app.swagger(),
-  );
 }
+
+export const openApiRoutes = (): FastifyPluginAsyncZod => async (api) => {
+  api.get('/openapi.json', { config: { public: true }, schema: { hide: true } }, () =>
+    api.swagger(),
+  );
+};

@@ -22,7 +22,7 @@ export function serveWebBuild(app: FastifyInstance, root: string): void {
     cacheControl: false,
     setHeaders(reply, file) {
       const isHashed = HASHED_NAME.test(path.basename(file));
-      reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-store');
     },
   });
 }

@@ -53,3 +53,17 @@ export async function signInWith(
 }
 
 export type ApiUser = Awaited<ReturnType<typeof signInWith>>;
+
+/** A code that is certain to be wrong. */
+export const otherThan = (code: string) => (code === '000000' ? '000001' : '000000');
+
+/** How many replies had each status: `{200: 1, 401: 3}`. */
+export function countStatuses(replies: { status: number }[]) {
+  const counts: Record<number, number> = {};
+  for (const { status } of replies) counts[status] = (counts[status] ?? 0) + 1;
+  return counts;
+}
+
+/** Makes several attempts at once. */
+export const times = <Result>(count: number, attempt: (index: number) => Promise<Result>) =>
+  Promise.all(Array.from({ length: count }, (_, index) => attempt(index)));

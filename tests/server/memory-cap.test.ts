@@ -1,0 +1,88 @@
+import { once } from 'node:events';
+import { truncateSync, writeFileSync } from 'node:fs';
+import http from 'node:http';
+import path from 'node:path';
+import { expect, it } from 'vitest';
+import { addDays } from '../../common/dates';
+import { countStatuses, times } from '../support/api-user';
+import { withBuiltCommand } from '../support/built-command';
+import { databaseForTest } from '../support/test-database';
+import { folderForTest } from '../support/test-folder';
+
+const { serve } = withBuiltCommand();
+
+const MEGABYTE = 1024 * 1024;
+
+/** Puts on a $100 share, of which the $82 strike is the cheapest that holds a loss to 20%. */
+function chainText(symbol: string, rows: number) {
+  const contracts = Array.from({ length: rows }, (_, row) => {
+    const strike = (row % 500) + 1;
+    const ask = Math.max(0, strike - 100) + strike / 50;
+    const expiry = addDays('2027-02-01', Math.floor(row / 500));
+    return { symbol, type: 'put', strike, expiry, bid: 0, ask, openInterest: 1 };
+  });
+  const quote = { symbol, price: 100, prevClose: 100, asOf: '2027-01-06T16:00:00Z' };
+  return JSON.stringify({ quote, contracts });
+}
+
+/** Keeps sending until the server answers or hangs up. Returns the megabytes that it let in. */
+async function sendEndlessBody(url: string) {
+  const headers = { 'content-type': 'application/json' };
+  const request = http.request(url, { method: 'POST', headers, agent: false });
+  const refused = once(request, 'response').catch(() => 'hung up');
+  const chunk = Buffer.alloc(MEGABYTE, ' ');
+  let sent = 0;
+  while (sent < 1000) {
+    const written = new Promise((resolve) => request.write(chunk, () => resolve(null)));
+    if (await Promise.race([refused, written])) break;
+    sent++;
+  }
+  request.on('error', () => {}).destroy();
+  return sent;
+}
+
+it('works at every limit, and refuses what is past one, in a heap of 256 MB', async () => {
+  const CHAINS_DIR = folderForTest();
+  const save = (name: string, text: string) => writeFileSync(path.join(CHAINS_DIR, name), text);
+  save('most.json', chainText('MOST', 250_000));
+  save('long.json', chainText('LONG', 250_001));
+  save('huge.json', chainText('HUGE', 1));
+  truncateSync(path.join(CHAINS_DIR, 'huge.json'), 1000 * MEGABYTE);
+
+  const NODE_OPTIONS = '--max-old-space-size=256';
+  const server = await serve({ ...(await databaseForTest()), CHAINS_DIR, NODE_OPTIONS });
+  const user = await server.signIn();
+
+  const most = { symbol: 'MOST', shares: 10_000_000, costBasis: 10_000_000 };
+  const { id: positionId } = await user.addPosition(most);
+  for (const { body } of await times(20, () => user.post('/scans', { positionId, kind: 'put' }))) {
+    expect(body).toMatchObject({ totalCost: 16_400_000, legs: [{ strike: 82 }] });
+  }
+  expect((await user.get('/quotes/LONG')).status).toBe(404);
+  expect((await user.get('/quotes/HUGE')).status).toBe(404);
+  expect(server.output.stderr).toMatch(/long\.json.*250,000/);
+  expect(server.output.stderr).toMatch(/huge\.json.*50 MB/);
+
+  const adds = [];
+  for (let batch = 0; batch < 50; batch++) {
+    adds.push(...(await times(20, () => user.post('/positions', most))));
+  }
+  expect(countStatuses(adds)).toEqual({ 201: 999, 422: 1 });
+  for (const { body } of await times(20, () => user.get('/positions'))) {
+    expect(body).toHaveLength(1000);
+  }
+
+  const accepted = await times(10, () => sendEndlessBody(`${server.url}/auth/code`));
+  expect(Math.max(...accepted)).toBeLessThan(100);
+
+  const list = path.join(CHAINS_DIR, 'list.txt');
+  writeFileSync(list, 'rank,symbol,name\n');
+  truncateSync(list, 1000 * MEGABYTE);
+  expect(await server.cli('top-names', 'publish', list, '--date', '2027-01-06')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('1 MB'),
+  });
+
+  expect((await user.get('/health')).status).toBe(200);
+  expect((await server.stop()).code).toBe(0);
+});

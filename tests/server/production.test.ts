@@ -1,0 +1,114 @@
+import { existsSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { describe, expect, it } from 'vitest';
+import { readSettings } from '../../server/settings';
+import { otherThan, signInWith } from '../support/api-user';
+import { withBuiltCommand } from '../support/built-command';
+import { startSmtpServer } from '../support/smtp-stand-in';
+import { databaseForTest } from '../support/test-database';
+import { folderForTest } from '../support/test-folder';
+
+const { run, serve } = withBuiltCommand();
+
+describe('settings', () => {
+  it('default to loopback, trust no proxy, and read a blank as unset', () => {
+    expect(readSettings({ PORT: ' ', DATABASE_URL: '' })).toMatchObject({
+      host: '127.0.0.1',
+      port: 8787,
+      databaseUrl: undefined,
+      rateLimitPerMinute: 300,
+      trustProxy: [],
+    });
+  });
+
+  it('that are wrong are all named in one line, without their values, and nothing is created', async () => {
+    const DATA_DIR = path.join(folderForTest(), 'data');
+    const wrong = {
+      PORT: 'eighty',
+      DATABASE_URL: 'mysql://root:hunter2@localhost/db',
+      RATE_LIMIT_PER_MINUTE: '0',
+      TRUST_PROXY: 'true',
+      CORS_ORIGINS: 'anywhere',
+      CHAINS_DIR: path.join(DATA_DIR, 'missing'),
+    };
+    const { code, stderr } = await run(['serve'], { ...wrong, DATA_DIR, GOOGLE_PACKAGE: 'a.b' });
+    expect(code).toBe(1);
+    expect(stderr.trim().split('\n')).toHaveLength(1);
+    for (const name of [...Object.keys(wrong), 'SMTP_URL', 'GOOGLE_KEY_FILE']) {
+      expect(stderr).toContain(name);
+    }
+    expect(stderr).not.toContain('hunter2');
+    expect(existsSync(DATA_DIR)).toBe(false);
+  });
+
+  it('must name mail and a source of prices outside demo mode', async () => {
+    expect(await run(['serve'], { PORT: '0' })).toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(/SMTP_URL and MAIL_FROM.*TRADIER_TOKEN or CHAINS_DIR/),
+    });
+  });
+
+  it('that name a busy port or a file as DATA_DIR stop the start with the cause', async () => {
+    const PORT = new URL((await serve()).url).port;
+    expect(await run(['serve', '--demo'], { PORT })).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining(`127.0.0.1:${PORT}: it is in use`),
+    });
+    const DATA_DIR = path.join(folderForTest(), 'file');
+    writeFileSync(DATA_DIR, '');
+    expect(await run(['serve', '--demo'], { PORT: '0', DATA_DIR })).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining(`Cannot use the database ${DATA_DIR}`),
+    });
+  });
+});
+
+describe('outside demo mode', () => {
+  async function productionServer(env = {}) {
+    const smtp = await startSmtpServer();
+    const settings = { ...(await databaseForTest()), ...smtp.env, CHAINS_DIR: folderForTest() };
+    return { smtp, server: await serve({ ...settings, ...env }, { demo: false }) };
+  }
+
+  it('a code travels by SMTP, and no code, token or address is logged', async () => {
+    const { smtp, server } = await productionServer();
+    const user = await signInWith(server.request, smtp.lastCode, 'ada@example.com');
+    const code = smtp.lastCode();
+    expect(smtp.mails).toMatchObject([{ from: 'codes@example.com', to: ['ada@example.com'] }]);
+    expect((await user.get('/positions')).status).toBe(200);
+    expect((await user.get('/health')).body).toEqual({
+      status: 'ok',
+      demo: false,
+      codesInTerminal: false,
+    });
+
+    await user.post('/auth/verify', { email: user.email, code: otherThan(code) });
+    expect(await user.post('/auth/code', { email: 'ada@refused.example' })).toMatchObject({
+      status: 503,
+      body: { message: 'The code could not be sent. Check the address and try again.' },
+    });
+
+    const { stdout, stderr } = await server.stop();
+    expect(stderr).toMatch(/Check SMTP_URL.*<\[e-mail\]> is unknown/);
+    for (const secret of [code, user.token, 'ada@', 'secret']) {
+      expect(stdout + stderr).not.toContain(secret);
+    }
+  });
+
+  it("a mail server that refuses the login is logged, and does not use up a user's codes", async () => {
+    const { env } = await startSmtpServer();
+    const { server } = await productionServer({ SMTP_URL: env.SMTP_URL.replace('secret', 'x') });
+    for (let attempt = 0; attempt < 9; attempt++) {
+      const body = { email: 'ada@example.com' };
+      expect((await server.request('POST', '/auth/code', { body })).status).toBe(503);
+    }
+    expect((await server.stop()).stderr).toContain('Bad login');
+  });
+});
+
+it('in demo mode with mail set, a code is mailed and not printed', async () => {
+  const smtp = await startSmtpServer();
+  const server = await serve(smtp.env);
+  await signInWith(server.request, smtp.lastCode, 'ada@example.com');
+  expect((await server.stop()).stdout).not.toMatch(/Sign-in code|printed here/);
+});

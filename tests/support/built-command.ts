@@ -1,0 +1,34 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { runCli, startServerProcess } from './server-process';
+import { removeFolder } from './temp-folder';
+
+type Env = Record<string, string | undefined>;
+
+/** Builds the command as it ships, once for the calling test file. It starts far sooner than the source. */
+export function withBuiltCommand() {
+  // Inside the project, where its packages resolve.
+  const folder = path.resolve('dist', `test-${randomUUID()}`);
+  beforeAll(() => {
+    mkdirSync(folder, { recursive: true });
+    symlinkSync(path.resolve('server'), path.join(folder, 'server'));
+    const script = path.resolve('scripts/build-cli.ts');
+    execFileSync(process.execPath, ['--import', 'tsx', script], { cwd: folder });
+  });
+  afterAll(() => removeFolder(folder));
+  const command = [process.execPath, path.join(folder, 'dist/cli/main.mjs')];
+
+  return {
+    command,
+    run: (args: string[], env: Env) => runCli(args, { env, command }),
+    /** A server that is killed, if it still runs, when the test ends. */
+    async serve(env: Env = {}, options: { demo?: boolean; command?: string[] } = {}) {
+      const server = await startServerProcess({ env, command, ...options });
+      onTestFinished(async () => void (await server.stop('SIGKILL')));
+      return server;
+    },
+  };
+}
