@@ -14,13 +14,28 @@ interface PressedCell extends Pick<
   chevron?: boolean;
 }
 
-type CellProps = { children: ReactNode } & (PressedCell | { onPress?: undefined });
+interface StillCell {
+  onPress?: undefined;
+  /** Ticks the line, where its neighbours have their chevrons. */
+  checked?: boolean;
+}
+
+type CellProps = { children: ReactNode } & (PressedCell | StillCell);
+
+const MARK_SIZE = 18;
 
 /** One line of a Group, with any content. Row is the usual one. */
 export function Cell({ children, ...props }: CellProps): ReactElement {
   const { colors } = useTheme();
   const content = <View style={styles.content}>{children}</View>;
-  if (!props.onPress) return <View style={styles.cell}>{content}</View>;
+  if (!props.onPress) {
+    return (
+      <View style={styles.cell}>
+        {content}
+        {props.checked && <Icon name="check" color="accent" size={MARK_SIZE} />}
+      </View>
+    );
+  }
 
   const { onPress, chevron = true, ...pressable } = props;
   return (
@@ -34,7 +49,7 @@ export function Cell({ children, ...props }: CellProps): ReactElement {
       ]}
     >
       {content}
-      {chevron && <Icon name="chevron-right" color="outline" size={18} />}
+      {chevron && <Icon name="chevron-right" color="outline" size={MARK_SIZE} />}
     </Pressable>
   );
 }

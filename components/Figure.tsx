@@ -4,8 +4,12 @@ import { Text } from './Text';
 import { useTextScale } from './text-scale';
 import { type ColorName, typeScale } from './theme';
 
-/** The width of a bold tabular digit in the widest system typeface, in ems. */
+/** In ems, of bold type in the widest system typeface. */
 const DIGIT_WIDTH = 0.66;
+const MARK_WIDTH = 0.33;
+
+const widthInEms = (figure: string): number =>
+  [...figure].reduce((sum, glyph) => sum + (/[.,]/.test(glyph) ? MARK_WIDTH : DIGIT_WIDTH), 0);
 
 interface FigureProps {
   children: string;
@@ -25,7 +29,7 @@ export function Figure({ children, variant = 'figure', color }: FigureProps): Re
       // A new number is measured afresh.
       key={children.length}
       onLayout={({ nativeEvent: { layout } }) => {
-        const fitting = layout.width / (children.length * DIGIT_WIDTH);
+        const fitting = layout.width / widthInEms(children);
         if (layout.width > 0) setFittedSize(fitting < fullSize ? fitting : Infinity);
       }}
     >

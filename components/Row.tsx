@@ -18,6 +18,8 @@ interface RowProps {
   action?: Extract<ColorName, 'accent' | 'loss'>;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
+  /** Ticks a row that cannot be pressed because it is the one chosen. */
+  checked?: boolean;
 }
 
 /** A label and its value, which share a line and stack when they do not fit. */
@@ -30,6 +32,7 @@ export function Row({
   onPress,
   action,
   busy = false,
+  checked,
 }: RowProps): ReactElement {
   const { colors } = useTheme();
   const content = (
@@ -56,7 +59,7 @@ export function Row({
       {busy && <ActivityIndicator color={colors.textMuted} aria-hidden />}
     </View>
   );
-  if (!onPress) return <Cell>{content}</Cell>;
+  if (!onPress) return <Cell checked={checked}>{content}</Cell>;
 
   return (
     <Cell

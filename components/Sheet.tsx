@@ -40,7 +40,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       aria-label={title}
       onRequestClose={close}
     >
-      <GestureHandlerRootView>
+      {/* Takes a browser's first focus, which would otherwise scroll to the still rising sheet. */}
+      <GestureHandlerRootView tabIndex={-1} style={styles.root}>
         <BottomSheet
           ref={sheet}
           onClose={onClose}
@@ -102,6 +103,7 @@ function Handle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  root: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   untouchable: { pointerEvents: 'none' },
   background: {
     ...column,
@@ -117,6 +119,11 @@ const styles = StyleSheet.create({
     borderRadius: spacing.xs,
   },
   content: { ...column, gap: spacing.lg, paddingHorizontal: spacing.lg },
-  titleLine: { flexDirection: 'row', alignItems: 'center', marginBottom: -spacing.sm },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -spacing.sm,
+    marginRight: -spacing.sm,
+  },
   title: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { radius, size, spacing, useTheme } from './theme';
+import { column, radius, size, spacing, useTheme } from './theme';
 
 interface ToastMessageProps extends ToastConfigParams<unknown> {
   icon: IconName;
@@ -15,11 +15,13 @@ function ToastMessage({ icon, text1, isVisible }: ToastMessageProps): ReactEleme
   // A hidden toast is only moved off the screen, where a screen reader would still find it.
   if (!isVisible) return null;
   return (
-    <View style={[styles.toast, { backgroundColor: colors.text }]}>
-      <Icon name={icon} color="ground" />
-      <Text variant="detail" color="ground" strong announced style={styles.message}>
-        {text1}
-      </Text>
+    <View style={styles.margins}>
+      <View style={[styles.toast, { backgroundColor: colors.text }]}>
+        <Icon name={icon} color="ground" />
+        <Text variant="detail" color="ground" strong announced style={styles.message}>
+          {text1}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -38,12 +40,11 @@ export function Toasts(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  margins: { ...column, paddingHorizontal: spacing.lg },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    width: '92%',
-    maxWidth: size.column - 2 * spacing.lg,
     minHeight: size.control,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -8,7 +8,6 @@ import { radius, size, spacing, useTheme } from './theme';
 
 /** From this text size on, a caption would crowd out the button beside it. */
 const ICON_ONLY_FROM_SCALE = 1.3;
-const ICON_SIZE = 20;
 
 interface ToolButtonProps {
   icon: IconName;
@@ -44,7 +43,7 @@ export function ToolButton({
       {busy ? (
         <ActivityIndicator color={colors.accent} aria-hidden />
       ) : (
-        <Icon name={icon} color="accent" size={ICON_SIZE} />
+        <Icon name={icon} color="accent" size={hasCaption ? 20 : 28} />
       )}
       {hasCaption && (
         <Text variant="caption" color="accent" strong>

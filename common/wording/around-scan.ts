@@ -1,10 +1,9 @@
-import type { ScanKind, ScanTerms } from '../api/scans';
+import type { Position } from '../api/positions';
+import type { ScanKind, ScanReport } from '../api/scans';
 import { formatCount, formatPercent, formatPrice } from '../format';
 import { priceAtCap, toBasisPoints, toDollars, toUnits } from '../money';
 
 // What the app says before a scan has an answer, and about an answer beside the position of today.
-
-type Holding = Pick<ScanTerms, 'symbol' | 'shares'>;
 
 export function describeCap(capPct: number, spot: number | null): string {
   if (spot === null) return `You keep any rise up to at least ${formatPercent(capPct)}`;
@@ -16,7 +15,9 @@ export const describeProgress = (kind: ScanKind, symbol: string): string =>
   `Checking every ${kind} on ${symbol}…`;
 
 /** Null while the position is still the one that was scanned. */
-export function describeChangeSince(scan: Holding, position: Holding): string | null {
+export function describeChangeSince(scan: ScanReport, position: Position): string | null {
+  // The scan is the newer of the two when the position was edited on another device.
+  if (position.updatedAt < scan.createdAt) return null;
   if (scan.symbol === position.symbol && scan.shares === position.shares) return null;
   return `Your position is now ${formatCount(position.shares)} ${position.symbol}, so this result no longer fits it.`;
 }

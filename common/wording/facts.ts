@@ -1,4 +1,11 @@
-import { formatCount, formatDate, formatMoney, formatPercent, formatStrike } from '../format';
+import {
+  countOf,
+  formatCount,
+  formatDate,
+  formatMoney,
+  formatPercent,
+  formatStrike,
+} from '../format';
 import { callOf, coveredSharesOf, type FoundScan } from './found-scan';
 import { termOf } from './phrases';
 import type { Cover, Fact } from './scan-wording';
@@ -47,7 +54,7 @@ export function coverOf(scan: FoundScan): Cover {
   const isWhole = scan.unhedgedShares === 0;
   return {
     protectedFraction: covered / scan.shares,
-    protectedLabel: `${isWhole ? 'All ' : ''}${formatCount(covered)} protected`,
+    protectedLabel: `${isWhole ? 'All ' : ''}${countOf(covered, 'share')} protected`,
     unprotectedLabel: isWhole ? null : `${formatCount(scan.unhedgedShares)} not protected`,
   };
 }

@@ -20,24 +20,18 @@ export function orderOf(leg: HedgeLeg): Order {
   };
 }
 
-export function ticketOf(scan: FoundScan): Fact[] {
-  const contract = (leg: HedgeLeg): Fact => ({
-    label: `${verbOf(leg)} to open ${formatCount(leg.contracts)}`,
-    value: leg.optionSymbol,
-  });
-  const price = (label: string, leg: HedgeLeg): Fact => ({
-    label,
-    value: `${formatExactPrice(leg.price)} a share`,
-  });
+export function ticketOf(scan: FoundScan): Fact[][] {
   const call = callOf(scan);
-  if (!call) return scan.legs.flatMap((leg) => [contract(leg), price('Limit price', leg)]);
-  const [put] = scan.legs;
+  const contracts = scan.legs.map((leg) => [
+    { label: 'Action', value: `${verbOf(leg)} to open` },
+    { label: 'Contracts', value: formatCount(leg.contracts) },
+    { label: call ? 'Price' : 'Limit price', value: formatExactPrice(leg.price) },
+    { label: 'Option symbol', value: leg.optionSymbol },
+  ]);
+  if (!call) return contracts;
   return [
-    contract(put),
-    price('Put price', put),
-    contract(call),
-    price('Call price', call),
-    { label: 'Limit price, as one order', value: netLimit(put, call) },
+    ...contracts,
+    [{ label: 'Limit price, as one order', value: netLimit(scan.legs[0], call) }],
   ];
 }
 

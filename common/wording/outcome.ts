@@ -8,7 +8,7 @@ import {
   formatStrike,
 } from '../format';
 import { callOf, coveredSharesOf, type FoundScan } from './found-scan';
-import { gainInDollars, lossInDollars } from './phrases';
+import { gainInDollars, lossInDollars, termOf } from './phrases';
 import type { Fact } from './scan-wording';
 
 export const headlineOf = ({ totalCost }: FoundScan): Fact => ({
@@ -24,10 +24,15 @@ export function keyFiguresOf(scan: FoundScan, daysLeft: number | null): Fact[] {
     worstLoss < 0
       ? { label: 'Worst case: a gain of', value: gainInDollars(-worstLoss), detail }
       : { label: 'Most you can lose', value: lossInDollars(worstLoss), detail };
-  const until = {
-    label: daysLeft === null ? 'Ended' : 'Until',
-    value: formatDate(scan.legs[0].expiry),
-  };
+  const date = formatDate(scan.legs[0].expiry);
+  const until =
+    daysLeft === null
+      ? { label: 'Ended', value: date }
+      : {
+          label: 'Until',
+          value: date,
+          detail: daysLeft === 0 ? 'today' : `${termOf(daysLeft)} from now`,
+        };
   if (bestGain === null) return [worst, until];
   const best =
     bestGain < 0

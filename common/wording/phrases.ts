@@ -23,7 +23,7 @@ export function subjectOf({ shares, symbol, thresholdPct, capPct }: ScanTerms): 
 
 /** A cost as it stands alone in a list. A credit is never a negative cost. */
 export const costOrCredit = (totalCost: number): string =>
-  totalCost < 0 ? `You receive ${formatMoney(-totalCost)}` : formatMoney(totalCost);
+  totalCost < 0 ? `${formatMoney(-totalCost)} credit` : formatMoney(totalCost);
 
 /** The request that repeats a scan, with some of its terms changed. */
 export const choiceOf = (scan: ScanTerms, changes: Partial<ScanChoice> = {}): ScanChoice => ({

@@ -45,7 +45,7 @@ export interface EndDate {
   date: string;
   /** "6 months" */
   term: string;
-  /** "$1,250", "You receive $300", or that there is no hedge. */
+  /** "$1,250", "$300 credit", or that there is no hedge. */
   cost: string;
   costPerMonth: string | null;
   hasHedge: boolean;
@@ -85,8 +85,8 @@ export interface FoundWording extends Answer {
   givenUp: string | null;
   ordersHeading: string;
   orders: Order[];
-  /** What a broker's order form asks for. */
-  ticket: Fact[];
+  /** What a broker's order form asks for: a set of fields for each contract, then any for the whole. */
+  ticket: Fact[][];
   facts: Fact[];
   cover: Cover;
   cautions: Caution[];

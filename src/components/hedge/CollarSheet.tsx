@@ -43,10 +43,7 @@ export function CollarSheet({
   };
 
   return (
-    <Sheet title="Set your cap" onClose={onClose}>
-      <Text variant="detail" color="textMuted">
-        A collar pays for your protection by giving up any rise past a cap. A lower cap pays more.
-      </Text>
+    <Sheet title="Cap your gain" onClose={onClose}>
       <PercentSlider
         label="Upside cap"
         value={typed}
@@ -57,13 +54,16 @@ export function CollarSheet({
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-      {capPct !== undefined && (
-        <Stack gap="sm">
-          <Text variant="headline">{describeCap(capPct, quote?.price ?? null)}</Text>
-          {quote && <PriceLabel stamp={quote} />}
-        </Stack>
-      )}
+      {capPct !== undefined && <Text strong>{describeCap(capPct, quote?.price ?? null)}</Text>}
       <Button label="Find collar" onPress={submit} />
+      {/* Last, so that everything above fits over a small phone's keyboard. */}
+      <Stack gap="sm">
+        <Text variant="caption" color="textMuted">
+          A collar pays for your protection by giving up any rise past the cap. The lower the cap,
+          the less protection costs.
+        </Text>
+        {quote && <PriceLabel stamp={quote} />}
+      </Stack>
     </Sheet>
   );
 }

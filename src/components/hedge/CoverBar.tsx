@@ -10,25 +10,25 @@ export function CoverBar({ cover }: { cover: Cover }): ReactElement {
   const { colors } = useTheme();
   const { protectedFraction, protectedLabel, unprotectedLabel } = cover;
   return (
-    <Stack gap="sm" accessible style={styles.cover}>
+    <Stack gap="sm" accessible>
       <View style={styles.bar}>
-        <View style={[styles.part, { flex: protectedFraction, backgroundColor: colors.accent }]} />
+        <View style={[styles.part, { flex: protectedFraction, backgroundColor: colors.onPanel }]} />
         {unprotectedLabel !== null && (
           <View
             style={[
               styles.part,
               styles.empty,
-              { flex: 1 - protectedFraction, borderColor: colors.outline },
+              { flex: 1 - protectedFraction, borderColor: colors.onPanelMuted },
             ]}
           />
         )}
       </View>
       <Inline spread>
-        <Text variant="caption" color="accent" strong>
+        <Text variant="caption" color="onPanel" strong>
           {protectedLabel}
         </Text>
         {unprotectedLabel !== null && (
-          <Text variant="caption" color="textMuted" strong>
+          <Text variant="caption" color="onPanel" strong>
             {unprotectedLabel}
           </Text>
         )}
@@ -38,9 +38,8 @@ export function CoverBar({ cover }: { cover: Cover }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cover: { paddingTop: spacing.xs },
   bar: { flexDirection: 'row', gap: spacing.xs },
   // One bare share in a million still shows.
-  part: { minWidth: spacing.sm, height: spacing.md, borderRadius: spacing.xs },
-  empty: { borderWidth: 1.5 },
+  part: { minWidth: spacing.sm, height: spacing.sm, borderRadius: spacing.xs },
+  empty: { borderWidth: 1 },
 });

@@ -18,9 +18,10 @@ export function EndDateList({ endDates, onChoose }: EndDateListProps): ReactElem
     <Row
       key={date}
       label={date}
-      detail={end.isCurrent ? `${term}, this result` : term}
+      detail={end.isCurrent ? 'This result' : term}
       value={end.hasHedge ? cost : undefined}
       valueDetail={end.hasHedge ? (end.costPerMonth ?? undefined) : cost}
+      checked={end.isCurrent}
       onPress={onChoose && end.isOpen && !end.isCurrent ? () => onChoose(choice) : undefined}
     />
   );

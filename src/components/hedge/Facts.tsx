@@ -1,17 +1,12 @@
 import type { ReactElement } from 'react';
 import type { FoundWording } from '../../../common/wording/scan-wording';
-import { Cell } from '../../../components/Cell';
 import { Group } from '../../../components/Group';
 import { Row } from '../../../components/Row';
-import { CoverBar } from './CoverBar';
 
 export const Facts = ({ wording }: { wording: FoundWording }): ReactElement => (
   <Group title="The facts">
     {wording.facts.map(({ label, value, detail }) => (
       <Row key={label} label={label} value={value} valueDetail={detail} />
     ))}
-    <Cell>
-      <CoverBar cover={wording.cover} />
-    </Cell>
   </Group>
 );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Position } from '../../../common/api/positions';
 import type { Scan } from '../../../common/api/scans';
 import type { FoundWording } from '../../../common/wording/scan-wording';
@@ -6,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { Group } from '../../../components/Group';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { spacing } from '../../../components/theme';
 import type { OpenScan } from '../../hooks/useOpenScan';
 import { Cautions } from './Cautions';
 import { EndDateList } from './EndDateList';
@@ -64,9 +66,11 @@ export function FoundResult({
           )}
         </Group>
       )}
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" style={styles.smallPrint}>
         {wording.smallPrint.join(' ')}
       </Text>
     </>
   );
 }
+
+const styles = StyleSheet.create({ smallPrint: { paddingHorizontal: spacing.xs } });

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FoundWording } from '../../../common/wording/scan-wording';
 import { Group } from '../../../components/Group';
 import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { spacing, useTheme } from '../../../components/theme';
+import { opacity, spacing, useTheme } from '../../../components/theme';
 
 /** The order in words, and on its stub what a broker's form asks for. */
 export const OrderTicket = ({ wording }: { wording: FoundWording }): ReactElement => (
@@ -17,19 +17,23 @@ export const OrderTicket = ({ wording }: { wording: FoundWording }): ReactElemen
         </Text>
       </Stack>
     ))}
-    <TearLine />
-    <Stack gap="sm">
-      {wording.ticket.map(({ label, value }, line) => (
-        <Inline key={line} spread gap="md" accessible style={styles.field}>
-          <Text variant="detail" color="textMuted" style={styles.part}>
-            {label}
-          </Text>
-          <Text variant="detail" strong selectable style={styles.part}>
-            {value}
-          </Text>
+    {wording.ticket.map((fields, line) => (
+      <Fragment key={line}>
+        <TearLine />
+        <Inline gap="md" style={styles.fields}>
+          {fields.map(({ label, value }) => (
+            <View key={label} accessible style={styles.field}>
+              <Text variant="caption" color="textMuted">
+                {label}
+              </Text>
+              <Text variant="detail" strong selectable>
+                {value}
+              </Text>
+            </View>
+          ))}
         </Inline>
-      ))}
-    </Stack>
+      </Fragment>
+    ))}
   </Group>
 );
 
@@ -40,7 +44,7 @@ function TearLine(): ReactElement {
     <View style={styles.tearLine}>
       {notch}
       <View style={styles.dashWindow}>
-        <View style={[styles.dashes, { borderColor: colors.separator }]} />
+        <View style={[styles.dashes, { borderColor: colors.outline }]} />
       </View>
       {notch}
     </View>
@@ -50,8 +54,8 @@ function TearLine(): ReactElement {
 const NOTCH_SIZE = spacing.lg;
 
 const styles = StyleSheet.create({
-  field: { rowGap: 0 },
-  part: { flexShrink: 1, maxWidth: '100%' },
+  fields: { rowGap: spacing.sm },
+  field: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   // Reaches past the group's edges, which cut each notch in half.
   tearLine: {
     flexDirection: 'row',
@@ -63,5 +67,5 @@ const styles = StyleSheet.create({
   notch: { width: NOTCH_SIZE, height: NOTCH_SIZE, borderRadius: NOTCH_SIZE / 2 },
   // iOS dashes only a border that goes all the way round, so just its top edge is let through.
   dashWindow: { flex: 1, height: 1, overflow: 'hidden' },
-  dashes: { height: spacing.xs, borderWidth: 1, borderStyle: 'dashed' },
+  dashes: { height: spacing.xs, borderWidth: 1, borderStyle: 'dashed', opacity: opacity.disabled },
 });

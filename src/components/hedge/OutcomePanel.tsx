@@ -4,7 +4,8 @@ import type { Fact, FoundWording } from '../../../common/wording/scan-wording';
 import { Figure } from '../../../components/Figure';
 import { Inline, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { opacity, radius, spacing, useTheme } from '../../../components/theme';
+import { radius, spacing, useTheme } from '../../../components/theme';
+import { CoverBar } from './CoverBar';
 
 interface OutcomePanelProps {
   wording: FoundWording;
@@ -15,7 +16,7 @@ interface OutcomePanelProps {
 /** The whole answer at a glance, and then as a sentence. */
 export function OutcomePanel({ wording, announced }: OutcomePanelProps): ReactElement {
   const { colors } = useTheme();
-  const { headline, keyFigures, outcome, givenUp } = wording;
+  const { headline, keyFigures, cover, outcome, givenUp } = wording;
   return (
     <Stack gap="lg" style={[styles.panel, { backgroundColor: colors.panel }]}>
       <View accessible>
@@ -29,7 +30,7 @@ export function OutcomePanel({ wording, announced }: OutcomePanelProps): ReactEl
           <KeyFigure key={figure.label} {...figure} />
         ))}
       </Stack>
-      <View style={[styles.rule, { backgroundColor: colors.onPanelMuted }]} />
+      <CoverBar cover={cover} />
       <Stack gap="sm">
         <Text variant="detail" color="onPanelMuted" announced={announced}>
           {outcome}
@@ -45,24 +46,25 @@ export function OutcomePanel({ wording, announced }: OutcomePanelProps): ReactEl
 }
 
 const KeyFigure = ({ label, value, detail }: Fact): ReactElement => (
-  <Inline spread gap="md" accessible style={styles.keyFigure}>
-    <View style={styles.part}>
-      <Text color="onPanel">{label}</Text>
-      {detail !== undefined && (
-        <Text variant="caption" color="onPanelMuted">
-          {detail}
-        </Text>
-      )}
-    </View>
-    <Text variant="title" color="onPanel" style={styles.part}>
-      {value}
-    </Text>
-  </Inline>
+  <View accessible>
+    <Inline spread gap="md" style={styles.keyFigure}>
+      <Text color="onPanel" style={styles.part}>
+        {label}
+      </Text>
+      <Text variant="title" color="onPanel" style={styles.part}>
+        {value}
+      </Text>
+    </Inline>
+    {detail !== undefined && (
+      <Text variant="caption" color="onPanelMuted">
+        {detail}
+      </Text>
+    )}
+  </View>
 );
 
 const styles = StyleSheet.create({
   panel: { padding: spacing.lg, borderRadius: radius.group },
-  rule: { height: StyleSheet.hairlineWidth, opacity: opacity.disabled },
   keyFigure: { alignItems: 'baseline', rowGap: 0 },
   part: { flexShrink: 1 },
 });
