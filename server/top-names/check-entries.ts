@@ -8,6 +8,7 @@ import { quoted } from './plain-text';
 const MAX_NAME_LENGTH = 200;
 /** What a spreadsheet leaves in a cell whose lookup failed. */
 const FORMULA_ERROR = /^#(N\/A|(REF|VALUE|FIELD|ERROR)!|NAME\?)$/;
+const STRAY_CELLS = 'there are more cells than headings (put a name that has a comma in quotes)';
 const ALL_RANKS = Array.from({ length: TOP_NAMES_COUNT }, (_, index) => index + 1);
 
 /** A row of the file. A rank or symbol is null where the row's problems say why. */
@@ -20,8 +21,9 @@ export interface CheckedEntry {
 }
 
 function readRank(cell: string, problems: string[]): number | null {
-  const rank = parseTypedNumber(cell.replace(/^#|(st|nd|rd|th)$/gi, ''));
-  if (rank !== null && ALL_RANKS.includes(rank)) return rank;
+  const digits = cell.normalize('NFKC').replace(/^#|(st|nd|rd|th)$/gi, '');
+  const rank = parseTypedNumber(digits) ?? Number(digits);
+  if (ALL_RANKS.includes(rank)) return rank;
   problems.push(
     cell === ''
       ? 'the rank is missing'
@@ -50,7 +52,7 @@ function readName(cell: string, problems: string[]): string | null {
 export function checkEntries(entries: readonly FileEntry[]): CheckedEntry[] {
   const checked: CheckedEntry[] = [];
   for (const entry of entries) {
-    const problems: string[] = [];
+    const problems = entry.hasStrayCells ? [STRAY_CELLS] : [];
     const rank = readRank(entry.rank, problems);
     const symbol = readSymbol(entry.symbol, problems);
     const name = readName(entry.name, problems);
@@ -72,7 +74,7 @@ export const wrongCount = (count: number): string =>
 export function problemsIn(entries: readonly CheckedEntry[]): string[] {
   const sentences = entries
     .filter(({ problems }) => problems.length > 0)
-    .map(({ place, problems }) => `On ${place}, ${problems.join(', and ')}.`);
+    .map(({ place, problems }) => `On ${place}, ${problems.join('; ')}.`);
   if (entries.length === TOP_NAMES_COUNT) return sentences;
 
   const unused = ALL_RANKS.filter((rank) => !entries.some((entry) => entry.rank === rank));

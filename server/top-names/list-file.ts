@@ -6,45 +6,59 @@ import { readTable } from '../files/read-table';
 import { messageOf } from '../log';
 import { plainText } from './plain-text';
 
-/** The headings that each column goes by, in order of preference. */
+/** The headings that each column goes by, in order of preference and without punctuation. */
 const HEADINGS = {
-  rank: ['rank', 'ranking', '#', 'no', 'no.'],
-  symbol: ['symbol', 'ticker', 'ticker symbol', 'stock symbol'],
-  name: ['name', 'company', 'company name'],
+  rank: ['rank', 'ranking', '#', 'no'],
+  symbol: ['symbol', 'ticker', 'tickersymbol', 'stocksymbol'],
+  name: ['name', 'company', 'companyname'],
 };
 type Column = keyof typeof HEADINGS;
 
-/** One name as the file has it, unchecked. `place` finds it for the publisher: "line 4". */
-export type FileEntry = Record<Column | 'place', string>;
-
-function indexOf(column: Column, headings: string[]): number {
-  const heading = HEADINGS[column].find((candidate) => headings.includes(candidate));
-  if (heading === undefined) return -1;
-  if (headings.indexOf(heading) !== headings.lastIndexOf(heading)) {
-    throw new Error(`Two columns are headed "${heading}". Remove or rename one.`);
-  }
-  return headings.indexOf(heading);
+/** One name as the file has it, unchecked. */
+export interface FileEntry extends Record<Column, string> {
+  /** Where the publisher finds it: "line 4". */
+  place: string;
+  /** Text stands past the last heading, so a cell may have been cut in two. */
+  hasStrayCells?: boolean;
 }
 
-function toEntry(place: string, headings: string[], cells: string[]): FileEntry {
-  const words = headings.map((heading) => heading.toLowerCase().replaceAll('_', ' ').trim());
-  const cell = (column: Column): string => plainText(cells[indexOf(column, words)] ?? '');
+/** Each column's position, or -1. */
+function findColumns(headings: string[]): Record<Column, number> {
+  const words = headings.map((heading) => heading.toLowerCase().replace(/[\s_.:-]/g, ''));
+  function find(column: Column): number {
+    const word = HEADINGS[column].find((candidate) => words.includes(candidate));
+    if (word === undefined) return -1;
+    if (words.indexOf(word) !== words.lastIndexOf(word)) {
+      throw new Error(`Two columns are headed "${word}". Remove or rename one.`);
+    }
+    return words.indexOf(word);
+  }
+  return { rank: find('rank'), symbol: find('symbol'), name: find('name') };
+}
+
+function toEntry(place: string, columns: Record<Column, number>, cells: string[]): FileEntry {
+  const cell = (column: Column): string => plainText(cells[columns[column]] ?? '');
   return { place, rank: cell('rank'), symbol: cell('symbol'), name: cell('name') };
 }
 
-/** A note under the table has neither a symbol nor anything like a rank. */
-const isNote = ({ rank, symbol }: FileEntry): boolean => symbol === '' && !/^#?\d/.test(rank);
+/** A note under the table has no symbol, no name and nothing like a rank. */
+const isNote = ({ rank, symbol, name }: FileEntry): boolean =>
+  symbol === '' && name === '' && !/^#?\d/.test(rank);
 
 function readCsv(bytes: Uint8Array): FileEntry[] {
-  const table = readTable(
-    bytes,
-    (columns) => indexOf('rank', columns) >= 0 && indexOf('symbol', columns) >= 0,
-  );
+  const table = readTable(bytes, (headings) => {
+    const { rank, symbol } = findColumns(headings);
+    return rank >= 0 && symbol >= 0;
+  });
   if (!table) {
     throw new Error('No row has the headings rank and symbol. Start with "rank,symbol,name".');
   }
+  const columns = findColumns(table.columns);
   return table.rows
-    .map(({ line, cells }) => toEntry(`line ${line}`, table.columns, cells))
+    .map(({ line, cells }) => ({
+      ...toEntry(`line ${line}`, columns, cells),
+      hasStrayCells: cells.slice(table.columns.length).some(Boolean),
+    }))
     .filter((entry) => !isNote(entry));
 }
 
@@ -63,17 +77,18 @@ function readJson(text: string): FileEntry[] {
     throw new Error('The JSON must be an array of {rank, symbol, name}, or have one as "items".');
   }
   return items.map((item, index) =>
-    toEntry(`item ${index + 1}`, Object.keys(item), Object.values(item).map(cellOf)),
+    toEntry(`item ${index + 1}`, findColumns(Object.keys(item)), Object.values(item).map(cellOf)),
   );
 }
 
-/** The names in a publisher's CSV or JSON file, whatever its extension. */
+/** The names in a publisher's CSV or JSON file, which may be a pipe with no extension. */
 export async function readListFile(path: string): Promise<FileEntry[]> {
   const bytes = await readLimited(path, MAX_TOP_NAMES_BYTES);
   try {
     const text = decodeText(bytes);
     if (text.trim() === '') throw new Error('The file is empty.');
-    return /^\s*(\{|\[\s*[{["\]])/.test(text) ? readJson(text) : readCsv(bytes);
+    const isJson = /\.json$/i.test(path) || /^\s*(\{|\[\s*[{["\]])/.test(text);
+    return isJson ? readJson(text) : readCsv(bytes);
   } catch (cause) {
     const reason = `${cause instanceof SyntaxError ? 'It is not valid JSON. ' : ''}${messageOf(cause)}`;
     // A parser's message can quote the file.

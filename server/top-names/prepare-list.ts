@@ -56,8 +56,12 @@ async function lookUp(
       if (quote) quotes.set(symbol, quote);
       else problems.push(`the symbol ${symbol} ${NOT_FOUND_IN[market.source]}`);
     } catch (error) {
-      if (!(error instanceof MarketError && error.code === 'unsupported_symbol')) throw error;
-      problems.push(`${symbol} is not a stock or ETF`);
+      if (!(error instanceof MarketError)) throw error;
+      problems.push(
+        error.code === 'unsupported_symbol'
+          ? `${symbol} is not a stock or ETF`
+          : `${symbol} could not be checked (${plainText(error.message)})`,
+      );
     }
   }
   return quotes;
