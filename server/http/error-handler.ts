@@ -24,12 +24,9 @@ const DATABASE_REFUSALS: Record<DatabaseProblem, ApiError> = {
   ),
 };
 
-/** Our schemas' messages are whole sentences. Zod's own are not, and need the field's name. */
-function describeIssue(
-  { message = '', instancePath }: FastifySchemaValidationError,
-  part = '',
-): string {
-  return message.endsWith('.') ? message : `${instancePath.slice(1) || part}: ${message}.`;
+function describeIssue({ message = '', instancePath }: FastifySchemaValidationError): string {
+  const field = instancePath.slice(1);
+  return `${field && `${field}: `}${message.replace(/\.?$/, '.')}`;
 }
 
 function refusalFor(error: FastifyError): ApiError | null {
@@ -40,8 +37,7 @@ function refusalFor(error: FastifyError): ApiError | null {
     return new ApiError(code, error.message);
   }
   if (error.validation) {
-    const issues = error.validation.map((issue) => describeIssue(issue, error.validationContext));
-    return new ApiError('invalid_request', [...new Set(issues)].join(' '));
+    return new ApiError('invalid_request', error.validation.map(describeIssue).join(' '));
   }
 
   const { statusCode = 500 } = error;

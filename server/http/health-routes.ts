@@ -3,7 +3,7 @@ import { healthSchema } from '../../common/api/health';
 import type { Services } from '../services';
 
 export const healthRoutes =
-  ({ db, demo, mailer }: Services): FastifyPluginAsyncZod =>
+  ({ db, demo, mailer, market }: Services): FastifyPluginAsyncZod =>
   async (api) => {
     api.get(
       '/health',
@@ -13,7 +13,12 @@ export const healthRoutes =
       },
       async () => {
         await db.selectFrom('database_mode').select('mode').execute();
-        return { status: 'ok' as const, demo, codesInTerminal: mailer.printsCodes };
+        return {
+          status: 'ok' as const,
+          demo,
+          codesInTerminal: mailer.printsCodes,
+          priceSource: market.source,
+        };
       },
     );
   };

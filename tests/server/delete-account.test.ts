@@ -6,7 +6,7 @@ import { dumpTables } from '../support/test-database';
 import { serverForTest, type TestServer } from '../support/test-server';
 
 /** Gives the user a row in every table that can hold one. Returns a position's id. */
-async function useEverything(server: TestServer, user: ApiUser) {
+async function fillEveryTable(server: TestServer, user: ApiUser) {
   const { id: positionId } = await user.addPosition();
   const purchase = { store: 'local', product: 'collars', transactionId: randomUUID() };
   expectStatus(await user.post('/entitlements/verify', purchase), 200);
@@ -22,10 +22,10 @@ async function useEverything(server: TestServer, user: ApiUser) {
 async function serverInUse() {
   const source = scriptedMarket();
   const server = await serverForTest({ market: source.market });
-  await useEverything(server, await server.signIn());
+  await fillEveryTable(server, await server.signIn());
   const before = await dumpTables(server.db);
   const user = await server.signIn();
-  return { source, server, before, user, positionId: await useEverything(server, user) };
+  return { source, server, before, user, positionId: await fillEveryTable(server, user) };
 }
 
 it('leaves every table as it was before the account existed', async () => {

@@ -50,7 +50,7 @@ it('needs 15 characters, and keeps the code when there are fewer', async () => {
   const code = await freshCode();
   expect(await user.put('/account/password', { password: 'fourteen chars', code })).toMatchObject({
     status: 400,
-    body: { message: 'Use 15 characters or more.' },
+    body: { message: 'password: Use 15 characters or more.' },
   });
   expect((await user.put('/account/password', { password: 'fifteen letters', code })).status).toBe(
     204,

@@ -80,6 +80,7 @@ describe('outside demo mode', () => {
       status: 'ok',
       demo: false,
       codesInTerminal: false,
+      priceSource: 'saved',
     });
 
     await user.post('/auth/verify', { email: user.email, code: otherThan(code) });

@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdirSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { runCli, startServerProcess } from './server-process';
@@ -13,13 +12,10 @@ export function withBuiltCommand() {
   // Inside the project, where its packages resolve.
   const folder = path.resolve('dist', `test-${randomUUID()}`);
   beforeAll(() => {
-    mkdirSync(folder, { recursive: true });
-    symlinkSync(path.resolve('server'), path.join(folder, 'server'));
-    const script = path.resolve('scripts/build-cli.ts');
-    execFileSync(process.execPath, ['--import', 'tsx', script], { cwd: folder });
+    execFileSync(process.execPath, ['--import', 'tsx', 'scripts/build-cli.ts', folder]);
   });
   afterAll(() => removeFolder(folder));
-  const command = [process.execPath, path.join(folder, 'dist/cli/main.mjs')];
+  const command = [process.execPath, path.join(folder, 'main.mjs')];
 
   return {
     command,

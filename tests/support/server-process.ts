@@ -29,10 +29,10 @@ const WAIT_MS = 60_000;
 function launch(args: string[], { env, command = COMMAND_FROM_SOURCE }: CommandOptions) {
   const cwd = makeTempFolder();
   // Nothing else is inherited, so that a developer's own settings never reach a test.
-  const { PATH, TMPDIR, SystemRoot } = process.env;
+  const inherited = { PATH: process.env.PATH, SystemRoot: process.env.SystemRoot };
   const child: ChildProcess = spawn(command[0]!, [...command.slice(1), ...args], {
     cwd,
-    env: { PATH, TMPDIR, SystemRoot, ...env } as unknown as NodeJS.ProcessEnv,
+    env: { ...inherited, ...env } as unknown as NodeJS.ProcessEnv,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const output = { stdout: '', stderr: '' };

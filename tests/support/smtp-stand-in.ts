@@ -7,6 +7,7 @@ import { onTestFinished } from 'vitest';
 export async function startSmtpServer() {
   const mails: { from: string; to: string[]; raw: string }[] = [];
   const smtp = new SMTPServer({
+    logger: false,
     allowInsecureAuth: true,
     disableReverseLookup: true,
     onAuth: ({ username, password }, _session, done) =>
