@@ -93,3 +93,38 @@ describe.each(Object.entries(REQUESTS))('%s', (_name, request) => {
     );
   });
 });
+
+test('a split of a huge position costs what the best pair of strikes does', () => {
+  let compared = 0;
+  fc.assert(
+    fc.property(
+      anyChain,
+      anyRequest({ kind: 'put', split: true, maxShares: 1e7 }),
+      (chain, terms) => {
+        const index = indexChain(chain.quote, chain.contracts, TODAY);
+        const scan = index && scanChain(index, terms);
+        if (scan?.status !== 'found') return;
+
+        // Too many contracts to try each count, so the most that fit is worked out for every pair.
+        const { spot, rows } = bruteClean(chain, TODAY)!;
+        const puts = rows.filter((row) => row.type === 'put' && row.expiry === scan.legs[0].expiry);
+        const contracts = BigInt(terms.shares) / 100n;
+        const allowed = (contracts * spot * BigInt(Math.round(terms.thresholdPct * 100))) / 10_000n;
+        const lossOf = (put: (typeof puts)[0]) => spot - put.strike + put.ask;
+        const costs = puts.flatMap((dear) =>
+          puts.flatMap((cheap) => {
+            const room = allowed - contracts * lossOf(dear);
+            if (room < 0n) return [];
+            const extra = lossOf(cheap) - lossOf(dear);
+            const count = extra * contracts <= room ? contracts : room / extra;
+            return Number((contracts - count) * dear.ask + count * cheap.ask) / 100;
+          }),
+        );
+        expect(scan.totalCost).toBe(Math.min(...costs));
+        compared++;
+      },
+    ),
+    runs,
+  );
+  expect(compared).toBeGreaterThan(50);
+});
