@@ -1,4 +1,4 @@
-import { type Options, parse } from 'csv-parse/sync';
+import { CsvError, type Options, parse } from 'csv-parse/sync';
 import { decodeText } from './decode-text';
 
 export interface TableRow {
@@ -18,24 +18,31 @@ export interface Table {
 }
 
 const SEPARATORS = [',', ';', '\t'];
-const HEADER_WITHIN_ROWS = 50;
+const HEADER_WITHIN_CHARACTERS = 8 * 1024;
 
-function parseRows(text: string, options: Pick<Options, 'delimiter' | 'to'>): TableRow[] {
+function parseRows(text: string, options: Options): TableRow[] {
   const rows: TableRow[] = [];
-  parse(text, {
+  const settings: Options = {
     ...options,
     record_delimiter: '\n',
     ltrim: true,
     relax_column_count: true,
     relax_quotes: true,
+    skip_empty_lines: true,
     skip_records_with_empty_values: true,
-    // With this, a separator that is not the file's own finds no header and is no error.
-    skip_records_with_error: options.to !== undefined,
     on_record: (record, { lines }) => {
       rows.push({ line: lines, cells: record.map((cell) => cell.replace(/\s+/g, ' ').trim()) });
       return [];
     },
-  });
+  };
+  try {
+    parse(text, settings);
+  } catch (cause) {
+    if (!(cause instanceof CsvError) || cause.code !== 'CSV_QUOTE_NOT_CLOSED') throw cause;
+    // The library names the file's last line, which is no help in finding the mark.
+    const line = rows.at(-1)?.line ?? Number(options.from_line) - 1;
+    throw new Error(`A quote mark (") in the row after line ${line} is never closed.`, { cause });
+  }
   return rows;
 }
 
@@ -50,15 +57,16 @@ export function readTable(
   isHeader: (columns: string[]) => boolean,
 ): Table | null {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const start = text.slice(0, HEADER_WITHIN_CHARACTERS);
   for (const delimiter of SEPARATORS) {
-    const top = parseRows(text, { delimiter, to: HEADER_WITHIN_ROWS });
+    // Errors are skipped here because a separator that is not the file's own causes some.
+    const top = parseRows(start, { delimiter, skip_records_with_error: true });
     const header = top.find((row) => isHeader(asColumns(row)));
     if (!header) continue;
-    const rows = parseRows(text, { delimiter });
     return {
-      above: rows.filter(({ line }) => line < header.line),
+      above: top.slice(0, top.indexOf(header)),
       columns: asColumns(header),
-      rows: rows.filter(({ line }) => line > header.line),
+      rows: parseRows(text, { delimiter, from_line: header.line + 1 }),
     };
   }
   return null;

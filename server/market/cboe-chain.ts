@@ -4,14 +4,13 @@ import { readTable, type Table, type TableRow } from '../files/read-table';
 import type { OptionContract } from '../hedge/contract';
 import { readCboeHeading } from './cboe-heading';
 import {
-  A_COUNT,
-  A_PRICE,
   checkContractCount,
-  isCount,
+  COUNT,
   isDate,
-  isPrice,
+  PRICE,
   refuse,
   refuseIndex,
+  type Rule,
   stockSymbol,
 } from './chain-values';
 import type { Chain } from './market-data';
@@ -31,16 +30,17 @@ type NamedContract = Omit<OptionContract, 'symbol'> & { root: string };
 /** Roots of cash-settled index options, which protect no shares. */
 const INDEX_ROOTS = /^(SPXW?|XSP|NDXP?|XND|RUTW?|MRUT|DJX|OEX|XEO|VIXW?)$/;
 
+const LINES_BEFORE_ROWS = 3;
+
 const isHeader = (columns: string[]): boolean =>
   ['calls', 'strike', 'puts'].every((name) => columns.includes(name));
 
 function sideOf(columns: string[], type: Side['type']): Side {
   const strike = columns.indexOf('strike');
   const name = columns.indexOf(`${type}s`);
+  const isOnThisSide = (at: number): boolean => Math.sign(at - strike) === Math.sign(name - strike);
   const find = (title: RegExp): number[] =>
-    columns.flatMap((column, at) =>
-      title.test(column) && at < strike === name < strike ? at : [],
-    );
+    columns.flatMap((column, at) => (title.test(column) && isOnThisSide(at) ? at : []));
   const only = (title: string): number => {
     const [column, ...others] = find(new RegExp(`^${title}$`, 'i'));
     if (column !== undefined && others.length === 0) return column;
@@ -52,7 +52,7 @@ function sideOf(columns: string[], type: Side['type']): Side {
 /** One price such as 0,05 shows that a spreadsheet wrote them all so, and that 1.234 is 1234. */
 function numberReader(rows: TableRow[], sides: Side[]): ReadNumber {
   const hasDecimalCommas = rows.some(({ cells }) =>
-    sides.some(({ ask }) => /,\d\d?$/.test(cells[ask] ?? '')),
+    sides.some(({ ask }) => /^0,|,\d\d?$/.test(cells[ask] ?? '')),
   );
   return (cell) => {
     const text = hasDecimalCommas ? cell.replace(/[.,]/g, (c) => (c === ',' ? '.' : ',')) : cell;
@@ -69,27 +69,38 @@ function readContract({ line, cells }: TableRow, side: Side, read: ReadNumber): 
   }
   const number = (
     field: 'bid' | 'ask' | 'openInterest',
-    isValid: (value: unknown) => value is number,
-    expected: string,
+    { accepts, expected }: Rule<number>,
   ): number | null => {
     const cell = cells[side[field] ?? -1];
     if (!cell) return null;
     const value = read(cell);
-    return isValid(value) ? value : refuse(`Line ${line}: ${name}'s ${field}`, cell, expected);
+    return accepts(value) ? value : refuse(`Line ${line}: ${name}'s ${field}`, cell, expected);
   };
   return {
     ...parts,
-    bid: number('bid', isPrice, A_PRICE),
-    ask: number('ask', isPrice, A_PRICE),
-    openInterest: number('openInterest', isCount, A_COUNT),
+    bid: number('bid', PRICE),
+    ask: number('ask', PRICE),
+    openInterest: number('openInterest', COUNT),
   };
 }
 
 /** A row that was cut short or has shifted would put another column's number in a price. */
-function checkWidth({ line, cells }: TableRow, { columns }: Table): void {
+function checkRow({ line, cells }: TableRow, { columns }: Table): void {
+  if (!cells.some(parseOptionSymbol)) {
+    throw new Error(`Line ${line} names no contract. If it is a note or a total, remove it.`);
+  }
   const width = columns.findLastIndex(Boolean) + 1;
   if (cells.length < width || cells.slice(width).some(Boolean)) {
     throw new Error(`Line ${line} has ${cells.length} cells, but the header has ${width}.`);
+  }
+}
+
+/** Counts lines before anything is parsed, which for a file past the limit would take seconds. */
+function checkLength(bytes: Buffer): void {
+  const text = bytes.toString('latin1');
+  const filledLine = /\w.*/g;
+  for (let rows = 1 - LINES_BEFORE_ROWS; filledLine.test(text); rows += 1) {
+    checkContractCount(2 * rows);
   }
 }
 
@@ -105,8 +116,7 @@ function underlyingOf(contracts: NamedContract[]): string | undefined {
 
 /** The CSV that a person saves from Cboe's delayed-quotes page: a call and a put on each row. */
 export function parseCboeChain(bytes: Buffer): Chain {
-  // Counted first, because parsing a file past the limit would take seconds.
-  checkContractCount(bytes.toString('latin1').match(/\d[CP]\d{8}/gi)?.length ?? 0);
+  checkLength(bytes);
   const table = readTable(bytes, isHeader);
   if (!table) {
     throw new Error('The file is neither JSON nor a Cboe table with Calls, Strike and Puts.');
@@ -115,7 +125,7 @@ export function parseCboeChain(bytes: Buffer): Chain {
   const readNumber = numberReader(table.rows, sides);
   const heading = readCboeHeading(table.above, readNumber);
   const named = table.rows.flatMap((row) => {
-    checkWidth(row, table);
+    checkRow(row, table);
     return sides
       .filter((side) => row.cells[side.name] || row.cells[side.ask])
       .map((side) => readContract(row, side, readNumber));

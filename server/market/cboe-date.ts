@@ -31,7 +31,8 @@ function parseInstant(text: string): number | undefined {
   const clock = half
     ? DateTime.fromFormat(`${time} ${half}m`, 'h:mm a', { locale: 'en', zone: 'utc' })
     : DateTime.fromFormat(time, 'H:mm', { locale: 'en', zone: 'utc' });
-  const isAtOdds = half && clock.hour < 12 !== (half.toLowerCase() === 'a');
+  // Luxon would take "15:00 AM" for the afternoon.
+  const isAtOdds = half?.toLowerCase() === 'a' && clock.hour >= 12;
   if (!zone || !clock.isValid || isAtOdds) return undefined;
   for (const locale of LANGUAGES) {
     for (const format of DAY_FORMATS) {

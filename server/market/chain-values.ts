@@ -16,13 +16,25 @@ export const CHAIN_CACHE_LIMITS = {
     contracts.length + 1,
 };
 
+/** What a value must be, as a test and in words. */
+export interface Rule<Value> {
+  accepts: (value: unknown) => value is Value;
+  expected: string;
+}
+
 export const isPrice = (value: unknown): value is number =>
   typeof value === 'number' && value >= 0 && value <= MAX_PRICE_DOLLARS;
-export const A_PRICE = `a number from 0 to ${formatMoney(MAX_PRICE_DOLLARS)}`;
+export const PRICE: Rule<number> = {
+  accepts: isPrice,
+  expected: `a number from 0 to ${formatMoney(MAX_PRICE_DOLLARS)}`,
+};
 
 export const isCount = (value: unknown): value is number =>
   typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= MAX_OPEN_INTEREST;
-export const A_COUNT = `a whole number from 0 to ${formatCount(MAX_OPEN_INTEREST)}`;
+export const COUNT: Rule<number> = {
+  accepts: isCount,
+  expected: `a whole number from 0 to ${formatCount(MAX_OPEN_INTEREST)}`,
+};
 
 /** A share's price, rounded to ten-thousandths; null unless that is a price above zero. */
 export function sharePrice(value: unknown): number | null {

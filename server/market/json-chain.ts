@@ -1,25 +1,40 @@
 import type { CalendarDate } from '../../common/dates';
 import type { OptionContract } from '../hedge/contract';
 import {
-  A_COUNT,
-  A_PRICE,
   A_SHARE_PRICE,
   checkContractCount,
+  COUNT,
   isCount,
   isDate,
   isPrice,
+  PRICE,
   refuse,
+  type Rule,
   sharePrice,
   stockSymbol,
 } from './chain-values';
 import type { Chain, MarketQuote } from './market-data';
 
-// Checked without zod, which takes longer to load than a whole `scan --chain` takes to run.
+// Checked without zod: in a process that has just started, it takes longer than the scan itself.
 
 type Fields = Record<string, unknown>;
 
 const NUMBER_AS_TEXT = /^\s*\d+(\.\d+)?\s*$/;
 const INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[+-]\d\d:?\d\d)$/i;
+
+// A garbled name would pass for another company's, and its row would drop out unnoticed.
+const NAME: Rule<string> = {
+  accepts: (value): value is string => typeof value === 'string' && /^[ -~]+$/.test(value),
+  expected: 'a symbol',
+};
+const TYPE: Rule<OptionContract['type']> = {
+  accepts: (value) => value === 'put' || value === 'call',
+  expected: '"put" or "call"',
+};
+const EXPIRY: Rule<CalendarDate> = {
+  accepts: (value): value is CalendarDate => isDate(String(value)),
+  expected: 'a date written as YYYY-MM-DD',
+};
 
 const isFields = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -40,7 +55,7 @@ function readInstant(value: unknown): number {
 function readQuote(quote: unknown): MarketQuote {
   if (!isFields(quote)) refuse('quote', quote, 'an object with symbol, price and asOf');
   const prevClose = isAbsent(quote.prevClose) ? 0 : numeric(quote.prevClose);
-  if (!isPrice(prevClose)) refuse('quote.prevClose', prevClose, A_PRICE);
+  if (!isPrice(prevClose)) refuse('quote.prevClose', prevClose, PRICE.expected);
   return {
     symbol: stockSymbol('quote.symbol', quote.symbol),
     name: (typeof quote.name === 'string' && quote.name.trim()) || null,
@@ -50,58 +65,61 @@ function readQuote(quote: unknown): MarketQuote {
   };
 }
 
+/** Takes the spellings that people and other programs use, and names what it cannot take. */
+function readContract(row: unknown, place: string): OptionContract {
+  if (!isFields(row)) refuse(place, row, 'an object');
+  const field = <Value>(key: string, value: unknown, rule: Rule<Value>): Value =>
+    rule.accepts(value) ? value : refuse(`${place}.${key}`, row[key], rule.expected);
+  const optional = <Value>(key: string, value: unknown, rule: Rule<Value>): Value | undefined =>
+    isAbsent(value) ? undefined : field(key, value, rule);
+  return {
+    symbol: field('symbol', row.symbol, NAME),
+    type: field('type', String(row.type).trim().toLowerCase(), TYPE),
+    strike: field('strike', numeric(row.strike), PRICE),
+    expiry: field('expiry', String(row.expiry).trim(), EXPIRY),
+    bid: optional('bid', numeric(row.bid), PRICE) ?? null,
+    ask: optional('ask', numeric(row.ask), PRICE) ?? null,
+    openInterest: optional('openInterest', numeric(row.openInterest), COUNT) ?? null,
+    root: optional('root', row.root, NAME),
+    contractSize: optional('contractSize', numeric(row.contractSize), COUNT),
+  };
+}
+
+/** Most rows differ from the one before only in type and numbers, and need no more than this. */
+function followOn(row: unknown, before: OptionContract): OptionContract | null {
+  const { symbol, type, strike, expiry, bid, ask, openInterest, root, contractSize } = (row ??
+    {}) as Fields;
+  const isPlain =
+    symbol === before.symbol &&
+    expiry === before.expiry &&
+    root === before.root &&
+    contractSize === before.contractSize &&
+    (type === 'put' || type === 'call') &&
+    isPrice(strike) &&
+    (bid === null || isPrice(bid)) &&
+    (ask === null || isPrice(ask)) &&
+    (openInterest === null || isCount(openInterest));
+  if (!isPlain) return null;
+  return {
+    symbol,
+    type,
+    strike,
+    expiry,
+    bid,
+    ask,
+    openInterest,
+    root,
+    contractSize,
+  } as OptionContract;
+}
+
 function readContracts(rows: unknown): OptionContract[] {
   if (!Array.isArray(rows)) refuse('contracts', rows, 'a list');
   checkContractCount(rows.length);
-  const knownDates = new Set<unknown>();
-  let index = 0;
-
-  const wrong = (field: string, value: unknown, expected: string): never =>
-    refuse(`contracts[${index}].${field}`, value, expected);
-
-  function price(field: string, value: unknown): number {
-    const number = numeric(value);
-    return isPrice(number) ? number : wrong(field, value, A_PRICE);
-  }
-
-  function count(field: string, value: unknown): number {
-    const number = numeric(value);
-    return isCount(number) ? number : wrong(field, value, A_COUNT);
-  }
-
-  // A garbled name would pass for another company's, and its row would drop out unnoticed.
-  const name = (field: string, value: unknown): string =>
-    typeof value === 'string' && /^[ -~]+$/.test(value) ? value : wrong(field, value, 'a symbol');
-
-  function type(value: unknown): OptionContract['type'] {
-    if (value === 'put' || value === 'call') return value;
-    const word = String(value).trim().toLowerCase();
-    return word === 'put' || word === 'call' ? word : wrong('type', value, '"put" or "call"');
-  }
-
-  function expiry(value: unknown): CalendarDate {
-    if (knownDates.has(value)) return value as CalendarDate;
-    const date = typeof value === 'string' ? value.trim() : '';
-    if (!isDate(date)) wrong('expiry', value, 'a date written as YYYY-MM-DD');
-    knownDates.add(date);
-    return date;
-  }
-
-  return rows.map((row: unknown, position) => {
-    index = position;
-    if (!isFields(row)) refuse(`contracts[${index}]`, row, 'an object');
-    const { bid, ask, openInterest, root, contractSize } = row;
-    return {
-      symbol: name('symbol', row.symbol),
-      type: type(row.type),
-      strike: price('strike', row.strike),
-      expiry: expiry(row.expiry),
-      bid: isAbsent(bid) ? null : price('bid', bid),
-      ask: isAbsent(ask) ? null : price('ask', ask),
-      openInterest: isAbsent(openInterest) ? null : count('openInterest', openInterest),
-      root: isAbsent(root) ? undefined : name('root', root),
-      contractSize: isAbsent(contractSize) ? undefined : count('contractSize', contractSize),
-    };
+  let last: OptionContract | undefined;
+  return rows.map((row: unknown, index) => {
+    last = (last && followOn(row, last)) ?? readContract(row, `contracts[${index}]`);
+    return last;
   });
 }
 

@@ -34,6 +34,6 @@ test('a file without the header is no table', () => {
 });
 
 test('an open quote or another encoding is an error, not lost or garbled rows', () => {
-  expect(() => read('rank,symbol\n1,"ABC\n2,DEF\n')).toThrow(/quote/i);
+  expect(() => read('rank,symbol\n1,"ABC\n2,DEF\n')).toThrow(/after line 1 is never closed/);
   expect(() => read('symbol,name\nABC,Café\n', 'latin1')).toThrow(/not UTF-8/);
 });
