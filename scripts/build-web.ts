@@ -26,6 +26,8 @@ function filesIn(place: string): string[] {
 }
 
 if (existsSync('.env')) process.loadEnvFile();
+// This build calls the server that serves it. The address is a setting for phones.
+process.env.EXPO_PUBLIC_API_URL = '';
 const appSettings = JSON.stringify(
   Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
 );
@@ -45,7 +47,13 @@ if (
   const { status } = spawnSync(`npx expo export --platform web --clear --output-dir ${OUTPUT}`, {
     shell: true,
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_DOTENV: '1',
+      CI: '1',
+    },
   });
   if (status !== 0) process.exit(status ?? 1);
 

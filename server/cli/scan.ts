@@ -3,6 +3,7 @@ import { SYMBOL_NOT_FOUND, TOO_FEW_SHARES } from '../../common/api/errors';
 import { capField, sharesField, symbolField, thresholdField } from '../../common/api/fields';
 import { conflictIn, type ScanReport, type ScanTerms } from '../../common/api/scans';
 import { SHARES_PER_CONTRACT } from '../../common/limits';
+import { optionRoot } from '../../common/symbol';
 import { typedNumber } from '../../common/typed-number';
 import { describeScan } from '../../common/wording/describe-scan';
 import { createLog } from '../log';
@@ -67,10 +68,11 @@ async function scanFile(
   termsFor: TermsFor,
 ): Promise<ScanReport> {
   const chain = await readChainFile(file);
-  if (symbol && symbol !== chain.quote.symbol) {
+  // Cboe's file knows BRK.B only as BRKB.
+  if (symbol && optionRoot(symbol) !== optionRoot(chain.quote.symbol)) {
     throw new Error(`${file} holds ${chain.quote.symbol}'s chain, not ${symbol}'s.`);
   }
-  return reportScan(chain, termsFor(chain.quote.symbol), 'saved', Date.now());
+  return reportScan(chain, termsFor(symbol ?? chain.quote.symbol), 'saved', Date.now());
 }
 
 async function scanSource(symbol: string | undefined, termsFor: TermsFor): Promise<ScanReport> {
