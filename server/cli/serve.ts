@@ -32,11 +32,12 @@ function announce(url: string, settings: Settings, mode: Mode, { market, mailer 
   console.log(lines.filter(Boolean).join('\n'));
 }
 
-function sweepHourly({ db, now, log }: Services): NodeJS.Timeout {
+async function sweepHourly({ db, now, log }: Services): Promise<NodeJS.Timeout> {
   const sweep = (): Promise<void> =>
     deleteExpiredRows(db, now()).catch((error: unknown) =>
       log.warn(`Expired sign-ins were not cleared: ${messageOf(error)}`),
     );
+  await sweep();
   return setInterval(sweep, HOUR_MS).unref();
 }
 
@@ -59,7 +60,7 @@ export async function serve({ demo }: { demo?: boolean }): Promise<void> {
   const mode = demo ? 'demo' : 'production';
   const { settings, problems } = checkSettings(process.env);
   const services = await openServices(settings, mode, problems);
-  const sweeper = sweepHourly(services);
+  const sweeper = await sweepHourly(services);
   try {
     const app = buildApp(services, settings);
     const url = await listen(app, settings);

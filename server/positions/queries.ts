@@ -8,7 +8,7 @@ import type { PositionTables } from './tables';
 export type PositionRow = PositionTables['positions'];
 
 /** Also the answer for another user's position. */
-export const positionNotFound = (): ApiError => new ApiError('not_found', 'Position not found.');
+const positionNotFound = (): ApiError => new ApiError('not_found', 'Position not found.');
 
 export const listPositions = (db: Db, userId: string): Promise<PositionRow[]> =>
   db

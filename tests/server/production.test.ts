@@ -96,6 +96,17 @@ describe('outside demo mode', () => {
     }
   });
 
+  it('a code is not sent to a host that is not loopback without trusted TLS', async () => {
+    const { env, mails } = await startSmtpServer();
+    // Another name for this machine, where the certificate is self-signed.
+    const SMTP_URL = env.SMTP_URL.replace('127.0.0.1', '0.0.0.0');
+    const { server } = await productionServer({ SMTP_URL });
+    const body = { email: 'ada@example.com' };
+    expect((await server.request('POST', '/auth/code', { body })).status).toBe(503);
+    expect(mails).toEqual([]);
+    expect((await server.stop()).stderr).toContain('certificate');
+  });
+
   it("a mail server that refuses the login is logged, and does not use up a user's codes", async () => {
     const { env } = await startSmtpServer();
     const { server } = await productionServer({ SMTP_URL: env.SMTP_URL.replace('secret', 'x') });
