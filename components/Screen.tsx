@@ -67,6 +67,8 @@ export function Screen({
         style={styles.fill}
       >
         <ScrollView
+          // With its buttons in the footer, the content may hold nothing else for a keyboard to scroll by.
+          tabIndex={footer ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,

@@ -36,7 +36,7 @@ const LOOKS: ToastConfig = {
 export function Toasts(): ReactElement {
   const insets = useSafeAreaInsets();
   // Below the header, so that Back stays within reach.
-  return <Toast config={LOOKS} topOffset={insets.top + size.row + spacing.md} />;
+  return <Toast config={LOOKS} topOffset={insets.top + size.row} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,125 @@
+import { expect } from './support/app';
+import { stubTest as test } from './support/hedging';
+
+test('Acceptance check 7: Collar scan', async ({ app, page, hedging }) => {
+  await hedging.openCollarSheet('PAIR');
+  await expect(app.field('Upside cap')).toHaveValue('10');
+  await expect(app.text('You keep any rise up to at least $110.00 a share')).toBeVisible();
+  await app.expectAccessible();
+  await app.press('Find collar');
+
+  // The $105 call bids more but is under the cap. 200 × (1.40 − 2.50) is a credit of $220.
+  for (const words of [
+    'Buy 2 contracts of the put expiring Mar 19, 2027 with strike $80.',
+    'Sell 2 contracts of the call expiring Mar 19, 2027 with strike $110.',
+    'You receive $220 now. Counting that money, you could still lose $3,780, or gain at most $2,220.',
+    'On 200 shares you give up any rise past $110 a share (10% above today).',
+    'Leaving early can cost more.',
+    'A put alone for this date costs $400.',
+  ]) {
+    await expect(app.text(words)).toBeVisible();
+  }
+  await expect(app.button(/^Protect all/)).toBeHidden();
+  await app.expectAccessible();
+
+  await app.press('Copy order');
+  await expect(app.text('Order copied.')).toBeVisible();
+  expect((await page.evaluate(() => navigator.clipboard.readText())).split('\n')).toEqual([
+    'One order of two legs, limit $1.10 net credit:',
+    'Buy to open 2 PAIR Mar 19, 2027 $80 put (PAIR270319P00080000)',
+    'Sell to open 2 PAIR Mar 19, 2027 $110 call (PAIR270319C00110000)',
+    'Prices as of Jan 5, 2027, 3:00 PM ET. Saved prices from Jan 5, 2027',
+  ]);
+
+  await app.press('See the put alone');
+  await expect(app.text('Pay $400, and until Mar 19, 2027')).toBeVisible();
+});
+
+test('the cap follows the slider and the field, and a bad one runs no scan', async ({
+  app,
+  page,
+  hedging,
+}) => {
+  await hedging.openCollarSheet('PAIR');
+  const slider = page.getByRole('slider', { name: 'Upside cap slider' });
+  await slider.hover({ position: { x: 40, y: 20 } });
+  await page.mouse.down();
+  await page.mouse.move(389, (await slider.boundingBox())!.y + 20, { steps: 5 });
+  await expect(app.text('at least $200.00 a share')).toBeVisible();
+  await page.mouse.up();
+  await expect(app.field('Upside cap')).toHaveValue('100');
+
+  for (const typed of ['', '101', '0', 'ten']) {
+    await app.field('Upside cap').fill(typed);
+    await app.press('Find collar');
+    await expect(app.text('The cap must be between 1% and 100%.')).toBeVisible();
+  }
+  expect(await hedging.storedScans()).toEqual([]);
+
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await app.press('Find optimal collar');
+  await app.field('Upside cap').fill('12,5 %');
+  await expect(app.text('at least $112.50 a share')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(app.text('with strike $115.')).toBeVisible();
+  await expect(app.text('You pay $200 now.')).toBeVisible();
+});
+
+test('the sheet works in the height that a keyboard leaves on a small phone', async ({
+  app,
+  page,
+  hedging,
+}) => {
+  await page.setViewportSize({ width: 320, height: 380 });
+  await hedging.openCollarSheet('PAIR');
+  await expect(app.button('Find collar')).toBeInViewport({ ratio: 1 });
+  await expect(app.field('Upside cap')).toBeInViewport({ ratio: 1 });
+  await app.press('Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('with no call to sell, a lower cap or a put is one step away', async ({ app, hedging }) => {
+  await hedging.openCollarSheet('PAIR');
+  await app.field('Upside cap').fill('40');
+  await app.press('Find collar');
+  await expect(app.text("Nobody is bidding for calls that far above today's price.")).toBeVisible();
+  await app.expectAccessible();
+
+  await app.press('Try a lower cap');
+  await expect(app.field('Upside cap')).toHaveValue('20');
+  await app.press('Find collar');
+  await expect(app.text('250 PAIR, 20% threshold, 20% cap')).toBeVisible();
+
+  await app.press('Find cheapest puts');
+  await expect(app.text('Pay $400, and until Mar 19, 2027')).toBeVisible();
+});
+
+test('after a lapse a collar stays readable, and carries on once subscribed again', async ({
+  app,
+  user,
+  server,
+  hedging,
+}) => {
+  await hedging.openCollarSheet('PAIR');
+  await app.press('Find collar');
+  await app.press('Save');
+  await expect(app.button(/^Saved\./)).toBeVisible();
+  await server.cli('grant', user.email, 'collars', '--until', '2020-01-01');
+
+  await app.open(user);
+  await app.openPosition('PAIR');
+  await app.press(/^Collar until Mar 19, 2027, \$220 credit/);
+  await expect(app.text('You receive $220 now.')).toBeVisible();
+
+  await app.press('Run again');
+  await expect(app.button('Subscribe to Collars')).toBeVisible();
+  await app.press('Back');
+  await expect(app.text('Collars need a subscription')).toBeVisible();
+  expect(await hedging.storedScans()).toHaveLength(1);
+
+  await app.press('See plans');
+  await app.press('Subscribe to Collars');
+  await expect(app.text('You receive $220 now.')).toBeVisible();
+  expect(await hedging.storedScans()).toHaveLength(2);
+});

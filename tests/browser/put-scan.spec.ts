@@ -1,0 +1,197 @@
+import { expect } from './support/app';
+import { stubTest as test } from './support/hedging';
+
+const NO_PROTECTION = 'No optimal protection available at this threshold';
+
+test('Acceptance check 4: Put scan found', async ({ app, page, hedging }) => {
+  await hedging.findPuts('ONE');
+
+  await expect(
+    app.text('Buy 2 contracts of the put expiring Mar 19, 2027 with strike $85.'),
+  ).toBeVisible();
+  await expect(
+    app.text(
+      'Pay $400, and until Mar 19, 2027 the most you can lose on 200 shares is $3,400, including this cost.',
+    ),
+  ).toBeVisible();
+  await expect(app.text(/^Shares left unhedged50$/).first()).toBeVisible();
+  await expect(app.text('1.6% of your position')).toBeVisible();
+  await expect(app.text('Saved prices from Jan 5, 2027')).toBeVisible();
+  await app.expectAccessible();
+
+  await app.press('Copy order');
+  await expect(app.text('Order copied.')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    'Buy to open 2 ONE Mar 19, 2027 $85 put, limit $2.00 (ONE270319P00085000)\n' +
+      'Prices as of Jan 5, 2027, 3:00 PM ET. Saved prices from Jan 5, 2027',
+  );
+});
+
+test('Acceptance check 5: Put scan none', async ({ app, user, hedging }) => {
+  const thresholdOfPosition = async () => (await user.get('/positions')).body[0].thresholdPct;
+  await hedging.findPuts('NONE');
+
+  await expect(app.text(NO_PROTECTION)).toBeVisible();
+  await expect(app.text('No put keeps your loss within 20% today.')).toBeVisible();
+  await expect(app.text('The lowest threshold that works is 22%.')).toBeVisible();
+  await expect(app.button('Copy order')).toBeHidden();
+  expect(await hedging.storedScans()).toMatchObject([{ status: 'none' }]);
+  await app.expectAccessible();
+
+  await app.press('Scan at 22%');
+  await expect(app.text('with strike $80.')).toBeVisible();
+  expect(await thresholdOfPosition()).toBe(20);
+  await app.expectAccessible();
+
+  await app.press('Keep 22% for this position');
+  await expect(app.text('The threshold is now 22%.')).toBeVisible();
+  await expect(app.button('Keep 22% for this position')).toBeHidden();
+  expect(await thresholdOfPosition()).toBe(22);
+
+  await app.press('Back');
+  await expect(app.button(/^No optimal put, /)).toBeVisible();
+});
+
+test('a put that costs more than it protects leads to the threshold that works', async ({
+  app,
+  hedging,
+}) => {
+  await hedging.findPuts('COSTLY', { thresholdPct: 5 });
+  await expect(app.text('would cost more than the 5% you are willing to lose.')).toBeVisible();
+  await app.press('Scan at 14%');
+  await expect(app.button('Copy order')).toBeVisible();
+});
+
+test('with no prices there is no advice to raise the threshold', async ({ app, hedging }) => {
+  await hedging.findPuts('NIGHT');
+  await expect(app.text('There are no usable option prices right now.')).toBeVisible();
+  await expect(app.text(/lowest threshold|Scan at|Not even/)).toBeHidden();
+  await app.press('Back to the position');
+  await expect(app.button('Find cheapest puts')).toBeVisible();
+});
+
+test('Protect all covers the odd shares, and warns of the extra contract', async ({
+  app,
+  hedging,
+}) => {
+  await hedging.findPuts('DATES');
+  await expect(app.text(/^50 not protected$/)).toBeVisible();
+  await expect(app.text('the whole position would lose 34.48%.')).toBeVisible();
+  await expect(app.text('After Jan 15 your shares are unprotected again.')).toBeVisible();
+
+  await app.press('Protect all 250 shares');
+  await expect(app.text('Buy 3 contracts of the put')).toBeVisible();
+  await expect(app.text('All 250 shares protected')).toBeVisible();
+  await expect(app.text('These puts cover 50 more shares than you own.')).toBeVisible();
+
+  await app.press('Back');
+  await expect(app.text('Buy 2 contracts of the put')).toBeVisible();
+  expect(await hedging.storedScans()).toHaveLength(2);
+});
+
+test('end dates and Pay less each scan, and Back returns to the first result', async ({
+  app,
+  hedging,
+}) => {
+  await hedging.findPuts('DATES');
+  await expect(app.text('Protect for longer')).toBeVisible();
+  await expect(app.button('Feb 5, 2027, $160, 31 days, $158 a month')).toBeVisible();
+  await expect(app.button(/^Feb 19, 2027/)).toBeHidden();
+  await app.press('All end dates');
+  await app.press(/^Feb 19, 2027, \$240/);
+  await expect(app.text('Pay $240, and until Feb 19, 2027')).toBeVisible();
+
+  await app.press('Jul 16, 2027, 6 months, No hedge at 20%');
+  await app.press('Scan at 24%');
+  await expect(app.text('Pay $800, and until Jul 16, 2027')).toBeVisible();
+
+  await app.press('Back');
+  await expect(app.text('Pay $20, and until Jan 15, 2027')).toBeVisible();
+
+  await app.press(/^Apr 16, 2027, \$600/);
+  await expect(app.text(/save \$150\..* goes from \$3,600 to \$3,950/)).toBeVisible();
+  await app.press('Pay $150 less');
+  await expect(app.text('the right to sell 100 shares at $85 each')).toBeVisible();
+  await expect(app.text('the right to sell 100 shares at $80 each')).toBeVisible();
+  await expect(app.text(/^Pay \$450, .* is \$3,950/)).toBeVisible();
+  await app.expectAccessible();
+});
+
+test('a scan shows progress at once, and a double tap makes one request in all', async ({
+  app,
+  page,
+  hedging,
+}) => {
+  await hedging.openPosition('ONE');
+  await expect(app.text('None yet.')).toBeVisible();
+  let sendReply = () => {};
+  const mayReply = new Promise<void>((resolve) => (sendReply = resolve));
+  await page.route('**/scans', (route) => mayReply.then(() => route.continue()));
+  const requests: string[] = [];
+  page.on('request', (request) => {
+    if (request.resourceType() === 'fetch') requests.push(new URL(request.url()).pathname);
+  });
+
+  await app.button('Find cheapest puts').dblclick();
+  await expect(app.text('Checking every put on ONE…')).toBeVisible();
+  await app.expectAccessible();
+  sendReply();
+  await expect(app.button('Copy order')).toBeVisible();
+
+  await app.press('Back');
+  await expect(app.button(/^Put until Mar 19, 2027, \$400/)).toHaveCount(1);
+  expect(requests).toEqual(['/scans']);
+});
+
+test('after 15 seconds a scan times out, and trying again stores no second one', async ({
+  app,
+  page,
+  hedging,
+}) => {
+  await page.route('**/scans', (route) => void route.fetch(), { times: 1 });
+  await hedging.findPuts('ONE');
+  await expect.poll(hedging.storedScans).toHaveLength(1);
+
+  await page.clock.fastForward(15_000);
+  await expect(app.text('The scan took too long')).toBeVisible();
+  await app.expectAccessible();
+
+  await app.press('Try again');
+  await expect(app.button('Copy order')).toBeVisible();
+  expect(await hedging.storedScans()).toHaveLength(1);
+});
+
+test('each failure is named in plain words, with Try again', async ({ app, page, hedging }) => {
+  const answerOnce = (answer: Parameters<typeof page.route>[1]) =>
+    page.route('**/scans', answer, { times: 1 });
+  const failWith = (errorCode: string) =>
+    answerOnce(async (route) => {
+      const scan = await (await route.fetch()).json();
+      await route.fulfill({ json: { ...scan, status: 'error', errorCode, asOf: null } });
+    });
+
+  await answerOnce((route) => route.abort());
+  await hedging.findPuts('ONE');
+  await expect(app.text('No connection')).toBeVisible();
+
+  await answerOnce((route) =>
+    route.fulfill({ status: 429, json: { code: 'rate_limited', message: 'Wait a minute.' } }),
+  );
+  await app.press('Try again');
+  await expect(app.text('Wait a minute.')).toBeVisible();
+
+  for (const [errorCode, heading] of [
+    ['unavailable', 'Prices are unavailable'],
+    ['timeout', 'The scan took too long'],
+    ['no_chain', 'No options found'],
+  ]) {
+    await failWith(errorCode!);
+    await app.press('Try again');
+    await expect(app.text(heading!)).toBeVisible();
+  }
+
+  await app.press('Try again');
+  await expect(app.button('Copy order')).toBeVisible();
+  await app.press('Back');
+  await expect(app.button('Find cheapest puts')).toBeVisible();
+});

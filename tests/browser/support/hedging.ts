@@ -1,0 +1,54 @@
+import { STUB_TIME, writeStubChains } from '../../support/stub-chains';
+import { removeFolder } from '../../support/temp-folder';
+import { test as base } from './app';
+
+interface Hedging {
+  /** Adds a position, 250 shares at 20% unless told otherwise, and opens its Position Detail. */
+  openPosition: (symbol: string, fields?: object) => Promise<void>;
+  findPuts: (symbol: string, fields?: object) => Promise<void>;
+  /** As a subscriber, up to the open sheet. */
+  openCollarSheet: (symbol: string, fields?: object) => Promise<void>;
+  /** What the server holds for the position, newest first. */
+  storedScans: () => Promise<any[]>;
+}
+
+const hedgingTest = base.extend<{ hedging: Hedging }>({
+  hedging: async ({ app, user, server }, provide) => {
+    let positionId: string;
+    const openPosition: Hedging['openPosition'] = async (symbol, fields) => {
+      positionId = (await user.addPosition({ symbol, ...fields })).id;
+      await app.open(user);
+      await app.openPosition(symbol);
+    };
+    await provide({
+      openPosition,
+      async findPuts(symbol, fields) {
+        await openPosition(symbol, fields);
+        await app.press('Find cheapest puts');
+      },
+      async openCollarSheet(symbol, fields) {
+        await server.cli('grant', user.email, 'collars', '--until', '2099-01-01');
+        await openPosition(symbol, fields);
+        await app.press('Find optimal collar');
+      },
+      storedScans: async () => (await user.get(`/positions/${positionId}/scans`)).body,
+    });
+  },
+});
+
+/** On the stub chains, with the browser's clock set to the day they were saved. */
+export const stubTest = hedgingTest.extend({
+  serverEnv: [
+    async ({}, provide) => {
+      const CHAINS_DIR = writeStubChains();
+      await provide({ CHAINS_DIR });
+      removeFolder(CHAINS_DIR);
+    },
+    { scope: 'worker' },
+  ],
+  page: async ({ page }, provide) => {
+    await page.clock.install({ time: STUB_TIME });
+    await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await provide(page);
+  },
+});
