@@ -39,6 +39,8 @@ export function restoreSession(): void {
   }
 }
 
+secretStorage.watch(STORAGE_KEY, restoreSession);
+
 export function startSession(session: Session): void {
   setSession(session);
   void store(session);

@@ -1,9 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { confirm } from '../utils/confirm';
+import { guardUnload } from '../utils/unload-guard';
 
 /** Asks before any way out of the screen, the back gesture and button included, loses typing. */
 export function useDiscardGuard(hasUnsavedInput: boolean): void {
   const navigation = useNavigation();
+  useEffect(() => (hasUnsavedInput ? guardUnload() : undefined), [hasUnsavedInput]);
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     const discard = await confirm({
       title: 'Discard your changes?',

@@ -1,6 +1,5 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { type Quote, quoteSchema } from '../../common/api/quotes';
-import { MINUTE_MS } from '../../common/dates';
 import { useApi } from '../context/api-context';
 import { queryKeys } from '../utils/query-keys';
 
@@ -12,6 +11,6 @@ export function useQuote(symbol: string | null): UseQueryResult<Quote> {
     queryFn: symbol
       ? () => api.request('GET', `/quotes/${encodeURIComponent(symbol)}`, { schema: quoteSchema })
       : skipToken,
-    gcTime: MINUTE_MS,
+    gcTime: 0,
   });
 }

@@ -3,6 +3,8 @@ import Bugsnag, { type Event } from '@bugsnag/expo';
 /** An error's message is free text that no list of redacted keys covers. */
 function hidePersonalData(event: Event): void {
   for (const error of event.errors) {
+    // A later line of the message can be mistaken for a frame of the stack.
+    error.stacktrace = error.stacktrace.filter(({ file }) => !error.errorMessage.includes(file));
     error.errorMessage = error.errorMessage
       .replace(/[^\s@]+@[^\s@]+/g, '[e-mail]')
       .replace(/https?:\/\/\S+/g, '[address]')
@@ -22,6 +24,8 @@ export function startCrashReports(): void {
     autoTrackSessions: false,
     // The other kinds would hold symbols from request URLs, and whatever is logged.
     enabledBreadcrumbTypes: ['state'],
+    // Where Bugsnag puts a thrown value that is not an Error.
+    redactedKeys: ['non-error parameter', 'error cause'],
     onError: hidePersonalData,
     logger: null,
   });

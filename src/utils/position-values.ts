@@ -16,7 +16,7 @@ export const moveOfShares = (shares: number, fromPrice: number, toPrice: number)
 export interface Holdings {
   value: number;
   /** Null unless every price has a previous close: a part would pass for the whole. */
-  sinceLastClose: Move | null;
+  sincePreviousClose: Move | null;
   /** Its label holds for the total. */
   oldestQuote: Quote;
   unpricedCount: number;
@@ -36,7 +36,7 @@ export function totalHoldings(positions: Position[]): Holdings | null {
   );
   return {
     value,
-    sinceLastClose:
+    sincePreviousClose:
       closes.length === priced.length ? { from: sumDollars(closes), to: value } : null,
     oldestQuote: priced
       .map(({ quote }) => quote)

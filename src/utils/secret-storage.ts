@@ -4,6 +4,8 @@ export interface SecretStorage {
   getItem: (key: string) => string | null;
   setItem: (key: string, value: string) => void;
   removeItem: (key: string) => void | Promise<void>;
+  /** Calls back when another copy of the app, as in a second browser tab, changes this item. */
+  watch: (key: string, onChange: () => void) => void;
 }
 
 // Kept out of backups, so that a restored copy of the phone starts signed out.
@@ -13,4 +15,5 @@ export const secretStorage: SecretStorage = {
   getItem: (key) => SecureStore.getItem(key, OPTIONS),
   setItem: (key, value) => SecureStore.setItem(key, value, OPTIONS),
   removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+  watch: () => {},
 };

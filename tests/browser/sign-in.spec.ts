@@ -37,13 +37,18 @@ test('Sign-in works by keyboard, and names a wrong code and being offline', asyn
   await expect(app.text('Add your first position')).toBeVisible();
 });
 
-test('signing out leaves nothing in the browser', async ({ app, user }) => {
+test('signing out leaves nothing in the browser, in any tab', async ({ app, page, user }) => {
   await user.addPosition();
   await app.open(user);
   await app.waitUntilStored('XYZ');
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(page.url());
+  await expect(otherTab.getByText('Total value')).toBeVisible();
+
   await app.openTab('Account');
   await app.press('Sign out');
   await expect(app.button('Send code')).toBeVisible();
+  await expect(otherTab.getByText('Send code')).toBeVisible();
   await expect.poll(app.storedText).toBe('');
   await expect.poll(async () => (await user.get('/positions')).status).toBe(401);
 });

@@ -16,7 +16,12 @@ export function ConfirmDialog(): ReactElement | null {
   return (
     <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.centred}>
-        <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+        <View
+          style={[
+            styles.dialog,
+            { backgroundColor: colors.surface, borderColor: colors.separator },
+          ]}
+        >
           <Stack gap="sm">
             <Text variant="title" heading={2} align="center">
               {title}
@@ -36,7 +41,7 @@ export function ConfirmDialog(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.5)' },
+  backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.6)' },
   centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   dialog: {
     width: '100%',
@@ -44,6 +49,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.xl,
     paddingBottom: spacing.lg,
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: radius.group,
   },
 });

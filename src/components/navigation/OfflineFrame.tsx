@@ -24,7 +24,7 @@ export function OfflineFrame({ hasHeader, children }: OfflineFrameProps): ReactE
       {hasLine && (
         <View style={[styles.line, { backgroundColor: colors.cautionSoft, paddingTop }]}>
           <Text variant="caption" color="caution" align="center" strong announced>
-            {`${isOnline ? 'The server is not answering' : 'Offline'}. Showing saved data.`}
+            {`${isOnline ? 'The server is not answering' : 'Offline'}. Showing what was last loaded.`}
           </Text>
         </View>
       )}

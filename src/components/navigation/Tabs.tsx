@@ -33,7 +33,11 @@ export function Tabs(): ReactElement {
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: typeScale.caption.size, lineHeight: typeScale.caption.line },
+        tabBarLabelStyle: {
+          fontFamily: 'System',
+          fontSize: typeScale.caption.size,
+          lineHeight: typeScale.caption.line,
+        },
         tabBarStyle: {
           backgroundColor: colors.surface,
           height: size.row + spacing.sm + insets.bottom,

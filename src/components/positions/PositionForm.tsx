@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
+import { SYMBOL_NOT_FOUND } from '../../../common/api/errors';
 import { sharesField, thresholdField } from '../../../common/api/fields';
-import { formatMoney, formatPercent, formatPrice } from '../../../common/format';
+import { formatMoney, formatPrice } from '../../../common/format';
 import { SHARES_PER_CONTRACT, THRESHOLD_PCT } from '../../../common/limits';
 import { valueOfShares } from '../../../common/money';
 import { parseTypedNumber, typedNumber } from '../../../common/typed-number';
@@ -11,20 +12,17 @@ import { Group } from '../../../components/Group';
 import { Notice } from '../../../components/Notice';
 import { PercentSlider } from '../../../components/PercentSlider';
 import { Screen } from '../../../components/Screen';
-import { Stack } from '../../../components/Stack';
 import { type PositionFormOptions, usePositionForm } from '../../hooks/usePositionForm';
+import { useServerInfo } from '../../hooks/useServerInfo';
 import { useSymbolCheck } from '../../hooks/useSymbolCheck';
 import { PriceLabel } from './PriceLabel';
-
-const THRESHOLD_MEANS = 'The largest drop in value that you accept.';
 
 function thresholdHint(typedShares: string, typedThreshold: string, price?: number): string {
   const shares = typedNumber(sharesField).safeParse(typedShares).data;
   const thresholdPct = typedNumber(thresholdField).safeParse(typedThreshold).data;
-  if (!shares || !thresholdPct || !price) return THRESHOLD_MEANS;
-  const value = valueOfShares(shares, price);
-  const drop = formatMoney((value * thresholdPct) / 100);
-  return `${THRESHOLD_MEANS} ${formatPercent(thresholdPct)} of ${formatMoney(value)} is ${drop}.`;
+  if (!shares || !thresholdPct || !price) return 'The largest drop that you accept.';
+  const drop = (valueOfShares(shares, price) * thresholdPct) / 100;
+  return `The largest drop that you accept: ${formatMoney(drop)}.`;
 }
 
 export function PositionForm(props: PositionFormOptions): ReactElement {
@@ -34,6 +32,7 @@ export function PositionForm(props: PositionFormOptions): ReactElement {
     name: ['symbol', 'shares', 'thresholdPct'],
   });
   const { quote, problem, hint } = useSymbolCheck(symbol);
+  const hasSamplePrices = useServerInfo()?.priceSource === 'sample';
 
   const footer = (
     <>
@@ -44,23 +43,23 @@ export function PositionForm(props: PositionFormOptions): ReactElement {
   return (
     <Screen footer={footer}>
       <Group padded>
-        <Stack gap="sm">
-          <FormField
-            control={control}
-            name="symbol"
-            label="Symbol"
-            hint={quote ? `${quote.name ?? quote.symbol} · ${formatPrice(quote.price)}` : hint}
-            error={problem}
-            autoFocus={!props.position && !props.symbol}
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('shares')}
-          />
-          {quote && <PriceLabel stamp={quote} />}
-        </Stack>
+        <FormField
+          control={control}
+          name="symbol"
+          label="Symbol"
+          hint={quote ? `${quote.name ?? quote.symbol} · ${formatPrice(quote.price)}` : hint}
+          error={problem}
+          autoFocus={!props.position && !props.symbol}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('shares')}
+        />
+        {problem === SYMBOL_NOT_FOUND && hasSamplePrices && (
+          <Notice message="This demo has only made-up companies. Try XYZ, WIDGET or ROCKET." />
+        )}
         <FormField
           control={control}
           name="shares"
@@ -94,6 +93,8 @@ export function PositionForm(props: PositionFormOptions): ReactElement {
           onSubmitEditing={submit}
         />
       </Group>
+      {/* Below the fields, so that they do not move under a finger when the quote arrives. */}
+      {quote && <PriceLabel stamp={quote} />}
     </Screen>
   );
 }

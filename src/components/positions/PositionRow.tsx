@@ -24,7 +24,7 @@ export const PositionRow = memo(function PositionRow({
 
   return (
     <SwipeToDelete
-      rowLabel={[symbol, holding, value, threshold].join(', ')}
+      rowLabel={[symbol, value, holding, threshold].join(', ')}
       deleteLabel={`Delete ${symbol}`}
       onPress={() => navigation.navigate('PositionDetail', { positionId: id })}
       onDelete={() => onDelete(position)}

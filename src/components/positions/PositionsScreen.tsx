@@ -34,7 +34,7 @@ export function PositionsScreen(): ReactElement {
         <EmptyState
           icon="shield"
           title="Add your first position"
-          message="Enter a stock or ETF that you own, and find the cheapest way to limit your loss on it."
+          message="Start with a stock or ETF that you own."
         >
           <Button label="Add" accessibilityLabel="Add position" icon="plus" onPress={add} />
         </EmptyState>

@@ -17,7 +17,7 @@ function DayMove({ from, to }: Move): ReactElement {
           {`${amount} (${formatChange(from, to)})`}
         </Text>
       )}
-      {' since last close'}
+      {' since previous close'}
     </Text>
   );
 }
@@ -29,7 +29,7 @@ interface ValueSummaryProps {
 
 /** The large number that a screen of positions leads with. */
 export function ValueSummary({ label, holdings }: ValueSummaryProps): ReactElement {
-  const { value, sinceLastClose, oldestQuote, unpricedCount } = holdings;
+  const { value, sincePreviousClose, oldestQuote, unpricedCount } = holdings;
   return (
     <Stack gap="sm">
       <Stack gap="xs">
@@ -39,7 +39,7 @@ export function ValueSummary({ label, holdings }: ValueSummaryProps): ReactEleme
             : label}
         </Text>
         <Figure>{formatPrice(value)}</Figure>
-        {sinceLastClose && <DayMove {...sinceLastClose} />}
+        {sincePreviousClose && <DayMove {...sincePreviousClose} />}
       </Stack>
       <PriceLabel stamp={oldestQuote} />
     </Stack>

@@ -56,7 +56,7 @@ export function SignInScreen({
           Hedge Finder
         </Text>
         <Text color="textMuted">
-          Say how far your shares may fall. We find the cheapest way to stop the loss there.
+          Choose the most you are willing to lose on your shares. We find the cheapest protection.
         </Text>
       </Stack>
       {expired && <Notice announced message="You have been signed out. Sign in again." />}

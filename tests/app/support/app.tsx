@@ -9,7 +9,7 @@ import {
 } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 import App from '../../../App';
-import { restoreSession } from '../../../src/context/session-store';
+import { restoreSession, useSession } from '../../../src/context/session-store';
 import type { ApiUser } from '../../support/api-user';
 import { type ServerProcess, startServerProcess } from '../../support/server-process';
 import { keychain, setConnected } from './phone';
@@ -25,9 +25,15 @@ export function withServer(env: Record<string, string> = {}) {
   afterAll(() => server.stop());
 }
 
+/** Closing a real app also ends a write of the cache that was waiting its turn. */
+export async function closeApp() {
+  await cleanupAsync();
+  useSession.setState({ session: null });
+}
+
 /** A cold start: the app has only what the keychain and AsyncStorage hold. */
 export async function launchApp() {
-  await cleanupAsync();
+  await closeApp();
   restoreSession();
   render(<App />);
 }

@@ -39,6 +39,7 @@ const hedgingTest = base.extend<{ hedging: Hedging }>({
 /** On the stub chains, with the browser's clock set to the day they were saved. */
 export const stubTest = hedgingTest.extend({
   serverEnv: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from here.
     async ({}, provide) => {
       const CHAINS_DIR = writeStubChains();
       await provide({ CHAINS_DIR });

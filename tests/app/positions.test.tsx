@@ -1,0 +1,208 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Alert, DeviceEventEmitter, Platform, RefreshControl } from 'react-native';
+import { countRows } from '../support/stored-rows';
+import {
+  addPosition,
+  answerAlert,
+  launchAs,
+  openPosition,
+  press,
+  server,
+  storedText,
+  type,
+  waitUntilStored,
+  withServer,
+} from './support/app';
+import { network } from './support/phone';
+
+withServer();
+
+const findRow = (name: string | RegExp) => screen.findByRole('button', { name });
+
+test('Acceptance check 2: Add a position', async () => {
+  const user = await server.signIn();
+  await launchAs(user);
+  await press('Add position');
+  await type('Symbol', 'XYZ');
+  await type('Shares', '250');
+  expect(screen.getByLabelText('Threshold')).toHaveDisplayValue('20');
+  expect(await screen.findByText('XYZ Sample Company · $100.00')).toBeOnTheScreen();
+  expect(screen.getByText('The largest drop that you accept: $5,000.')).toBeOnTheScreen();
+  await press('Save');
+
+  await findRow('XYZ, $25,000.00, 250 shares at $100.00, 20% threshold');
+  expect(screen.getByText('Sample prices, not real')).toBeOnTheScreen();
+  expect(Alert.alert).not.toHaveBeenCalled();
+  expect((await user.get('/positions')).body).toMatchObject([
+    { symbol: 'XYZ', shares: 250, thresholdPct: 20, costBasis: null },
+  ]);
+});
+
+test('Acceptance check 3: Too few shares', async () => {
+  const user = await server.signIn();
+  await launchAs(user);
+  const paths: string[] = [];
+  network.intercept = ({ path }, send) => (paths.push(path), send());
+  await addPosition('XYZ', '60');
+  await openPosition('XYZ');
+  await press('Find cheapest puts');
+
+  expect(await screen.findByText('Hedging needs at least 100 shares.')).toBeOnTheScreen();
+  expect(paths).toContain('/positions');
+  expect(paths).not.toContain('/scans');
+});
+
+test('Acceptance check 11: Delete position', async () => {
+  const user = await server.signIn();
+  await user.addPosition({ symbol: 'WIDGET' });
+  const { id } = await user.addPosition();
+  const scan = (await user.post('/scans', { positionId: id, kind: 'put' })).body;
+  await launchAs(user);
+  await openPosition('XYZ');
+  await waitUntilStored(scan.id);
+
+  await press('Delete position');
+  await answerAlert('Cancel');
+  expect(countRows(server, id)).toEqual({ positions: 1, scans: 1 });
+
+  await press('Delete position');
+  expect((await answerAlert('Delete')).title).toBe('Delete XYZ?');
+  await findRow(/^WIDGET, /);
+  expect(screen.queryByRole('button', { name: /^XYZ, / })).toBeNull();
+  expect(countRows(server, id)).toEqual({ positions: 0, scans: 0 });
+  await waitFor(async () => expect(await storedText()).not.toContain(id));
+});
+
+test('a screen reader deletes from the list with no swipe', async () => {
+  const user = await server.signIn();
+  await user.addPosition();
+  await launchAs(user);
+  fireEvent(await findRow(/^XYZ, /), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+  await answerAlert('Delete');
+  expect(await screen.findByText('Add your first position')).toBeOnTheScreen();
+});
+
+test('bad input is named beside its field and stores nothing; what people type works', async () => {
+  const user = await server.signIn();
+  await launchAs(user);
+  await press('Add position');
+  await type('Shares', '1.5');
+  await type('Threshold', '51');
+  await type('Cost basis (optional)', 'a lot');
+  await press('Save');
+  await screen.findByText('Enter a stock or ETF symbol, such as MSFT.');
+  screen.getByText('Enter a whole number of shares.');
+  screen.getByText('The threshold must be between 1% and 50%.');
+  screen.getByText('Enter what you paid per share, such as 85.50.');
+
+  await type('Symbol', 'NOPE');
+  await type('Shares', '1,000');
+  await type('Threshold', '12,5 %');
+  await type('Cost basis (optional)', '$42.10');
+  await press('Save');
+  await screen.findByText('Symbol not found');
+  await screen.findByText(/only made-up companies/);
+  expect((await user.get('/positions')).body).toEqual([]);
+
+  await type('Symbol', ' xyz ');
+  await press('Save');
+  await findRow('XYZ, $100,000.00, 1,000 shares at $100.00, 12.5% threshold');
+  expect((await user.get('/positions')).body).toMatchObject([{ costBasis: 42.1 }]);
+});
+
+test('a cost basis shows as a gain or a loss, and an edit can change or clear it', async () => {
+  const user = await server.signIn();
+  await user.addPosition({ costBasis: 85.5 });
+  await launchAs(user);
+  await openPosition('XYZ');
+  // 250 × (100 − 85.50)
+  for (const text of ['Gain so far', '$3,625.00', '+16.96%']) await screen.findByText(text);
+
+  await press('Edit position');
+  await type('Shares', '300');
+  await type('Cost basis (optional)', '125');
+  await press('Save');
+  await press(/^XYZ, \$30,000.00, 300 shares/);
+  for (const text of ['Loss so far', '$7,500.00', '−20.00%']) await screen.findByText(text);
+
+  await press('Edit position');
+  await type('Cost basis (optional)', '');
+  await press('Save');
+  await findRow(/^XYZ, /);
+  expect((await user.get('/positions')).body).toMatchObject([{ shares: 300, costBasis: null }]);
+});
+
+test.each(['250', '400'])(
+  'a save whose reply was lost, tried again with %s shares, makes one position',
+  async (shares) => {
+    const user = await server.signIn();
+    await launchAs(user);
+    const ids: string[] = [];
+    network.intercept = async ({ method, body }, send) => {
+      const reply = await send();
+      if (method === 'POST' && ids.push(body.id) === 1) throw new TypeError('Connection lost');
+      return reply;
+    };
+    await addPosition('XYZ', '250');
+    await screen.findByText(/The server cannot be reached/);
+
+    await type('Shares', shares);
+    await press('Save');
+    await findRow(new RegExp(`^XYZ, .* ${shares} shares`));
+    expect((await user.get('/positions')).body).toMatchObject([
+      { id: ids[0], shares: Number(shares) },
+    ]);
+
+    await addPosition('WIDGET', '100');
+    await findRow(/^WIDGET, /);
+    expect(ids[1]).toBe(ids[0]);
+    expect(ids[2]).not.toBe(ids[0]);
+  },
+);
+
+test('a refusal stays on the form, with what was typed', async () => {
+  await launchAs(await server.signIn());
+  const refusal = { code: 'storage_full', message: 'The server has no room left.' };
+  network.intercept = async ({ method }, send) =>
+    method === 'POST' ? Response.json(refusal, { status: 507 }) : send();
+  await addPosition('XYZ', '250');
+  expect(await screen.findByText(refusal.message)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Shares')).toHaveDisplayValue('250');
+});
+
+test('pulling the list shows what another device changed', async () => {
+  const user = await server.signIn();
+  const { id } = await user.addPosition();
+  await launchAs(user);
+  await findRow(/^XYZ, /);
+  await user.addPosition({ symbol: 'WIDGET', shares: 100 });
+  await user.patch(`/positions/${id}`, { shares: 100 });
+
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  // 100 × 100 + 100 × 212.40, against closes of 99.50 and 209.85
+  expect(await screen.findByText('$31,240.00')).toBeOnTheScreen();
+  expect(screen.getByText('+$305.00 (+0.99%)')).toBeOnTheScreen();
+});
+
+test('going back from a form asks before typed text is lost', async () => {
+  const goBack = () =>
+    act(async () => {
+      if (Platform.OS === 'android') return DeviceEventEmitter.emit('hardwareBackPress');
+      fireEvent(screen.getByLabelText('Symbol'), 'nativeDismissCancelled', {
+        nativeEvent: { dismissCount: 1 },
+      });
+    });
+  await launchAs(await server.signIn());
+  await press('Add position');
+  await type('Symbol', 'XYZ');
+
+  await goBack();
+  await answerAlert('Keep editing');
+  expect(screen.getByLabelText('Symbol')).toHaveDisplayValue('XYZ');
+
+  await goBack();
+  await answerAlert('Discard');
+  expect(await screen.findByText('Add your first position')).toBeOnTheScreen();
+});

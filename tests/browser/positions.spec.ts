@@ -1,0 +1,135 @@
+import type { Locator, Page } from '@playwright/test';
+import { MAX_POSITIONS_PER_USER } from '../../common/limits';
+import { countRows } from '../support/stored-rows';
+import { expect, test } from './support/app';
+
+async function swipeLeft(page: Page, row: Locator, distance = 160) {
+  const { x, y, width, height } = (await row.boundingBox())!;
+  await page.mouse.move(x + width - 20, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 20 - distance, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+}
+
+test('Acceptance check 2: Add a position', async ({ app, user }) => {
+  await app.open(user);
+  await app.press('Add position');
+  await app.field('Symbol').fill('XYZ');
+  await app.field('Shares').fill('250');
+  await expect(app.field('Threshold')).toHaveValue('20');
+  await app.press('Save');
+
+  const { price } = (await user.get('/quotes/XYZ')).body;
+  await expect(app.positionRow('XYZ')).toContainText(`250 shares at $${price.toFixed(2)}`);
+  await expect(app.positionRow('XYZ')).toContainText('20% threshold');
+  await expect(app.text('Sample prices, not real')).toBeVisible();
+});
+
+test('Acceptance check 3: Too few shares', async ({ app, server, user }) => {
+  const { id } = await user.addPosition({ shares: 60 });
+  await app.open(user);
+  await app.openPosition('XYZ');
+  await app.press('Find cheapest puts');
+  await expect(app.text('Hedging needs at least 100 shares.')).toBeVisible();
+  expect(countRows(server, id)).toEqual({ positions: 1, scans: 0 });
+});
+
+test('Acceptance check 11: Delete position', async ({ app, page, server, user }) => {
+  await user.addPosition({ symbol: 'WIDGET' });
+  const { id } = await user.addPosition();
+  const scan = (await user.post('/scans', { positionId: id, kind: 'put' })).body;
+  await app.open(user);
+  await app.openPosition('XYZ');
+  await app.waitUntilStored(scan.id);
+  await app.press('Back');
+
+  await swipeLeft(page, app.positionRow('XYZ'));
+  await app.press('Delete XYZ');
+  await app.answer('Cancel');
+  await expect(app.button('Delete XYZ')).toBeHidden();
+  expect(countRows(server, id)).toEqual({ positions: 1, scans: 1 });
+
+  await swipeLeft(page, app.positionRow('XYZ'));
+  await app.press('Delete XYZ');
+  await app.answer('Delete');
+  await expect(app.positionRow('XYZ')).toBeHidden();
+  expect(countRows(server, id)).toEqual({ positions: 0, scans: 0 });
+  await expect.poll(app.storedText).not.toContain(id);
+
+  await app.openPosition('WIDGET');
+  await app.press('Delete position');
+  await app.answer('Delete');
+  await expect(app.text('Add your first position')).toBeVisible();
+});
+
+test("the browser's Back button goes back a screen, and asks before typing is lost", async ({
+  app,
+  page,
+  user,
+}) => {
+  await user.addPosition();
+  await app.open(user);
+  await app.openPosition('XYZ');
+  await app.press('Edit position');
+  await app.field('Shares').fill('300');
+
+  await page.goBack();
+  await app.answer('Keep editing');
+  await expect(app.field('Shares')).toHaveValue('300');
+  await page.goBack();
+  await app.answer('Discard');
+  await expect(app.button('Find cheapest puts')).toBeVisible();
+  await page.goBack();
+  await expect(app.positionRow('XYZ')).toContainText('250 shares');
+});
+
+test('a full list draws only the rows near the screen, and scrolls to its end', async ({
+  app,
+  page,
+  user,
+}) => {
+  await user.addPosition({ symbol: 'ZIPPER' });
+  for (let held = 1; held < MAX_POSITIONS_PER_USER; held += 9) {
+    await Promise.all(Array.from({ length: 9 }, () => user.addPosition()));
+  }
+  await app.open(user);
+  await app.positionRow('XYZ').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(app.positionRow('ZIPPER')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+  expect(await app.positionRow('XYZ').count()).toBeLessThan(150);
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`Sign-in and the position screens pass axe in ${colorScheme}, at 320 points with large text`, async ({
+    app,
+    page,
+    user,
+  }) => {
+    const check = async (name: string) => {
+      await app.screenshot(`${name}-${colorScheme}`);
+      await app.expectAccessible();
+    };
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.useLargeText();
+    await user.addPosition({ costBasis: 85.5 });
+
+    await app.open();
+    await check('sign-in');
+    await app.signIn(user.email);
+    await app.positionRow('XYZ').scrollIntoViewIfNeeded();
+    await check('positions');
+    await app.openPosition('XYZ');
+    await check('position-detail');
+    await app.press('Edit position');
+    await app.field('Shares').fill('0');
+    await app.press('Save');
+    await expect(app.text('Enter at least 1 share.')).toBeInViewport();
+    await check('position-form');
+    await app.press('Back');
+    await expect(app.button('Keep editing')).toBeFocused();
+    await check('discard');
+  });
+}
