@@ -42,7 +42,7 @@ const dark: Record<ColorName, string> = {
   loss: '#FF8A80',
 };
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Record<ColorName, string>;
 }

@@ -43,6 +43,7 @@ export function describeFound(
     brokerOrder: daysLeft === null ? null : brokerOrderOf(scan, describePrices(stamp)),
     smallPrint: [
       `Losses are counted from the price when scanned, ${formatPrice(scan.spot)} a share.`,
+      'Option prices are per share, and a contract covers 100 shares.',
       "No order has been placed. Costs exclude your broker's fees.",
       'A put that ends below its strike is normally exercised, which sells your shares.',
       'Hedging can affect your tax. This is information, not advice.',

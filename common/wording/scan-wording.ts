@@ -115,7 +115,7 @@ export interface Failure {
   explanation: string;
 }
 
-export interface ErrorWording extends Answer, Failure {
+interface ErrorWording extends Answer, Failure {
   status: 'error';
 }
 

@@ -4,7 +4,7 @@ import { daysLeftUntil } from './expiry';
 import { isFound } from './found-scan';
 import { costOrCredit, subjectOf } from './phrases';
 
-export interface ScanSummary {
+interface ScanSummary {
   /** "Put until Jul 24, 2026" */
   title: string;
   cost: string | null;

@@ -28,5 +28,7 @@ export function useScanList(
     },
     getNextPageParam: (page) => page.next,
     select: scansIn,
+    // It compares by index, so a new first scan would turn every other into a copy and redraw its row.
+    structuralSharing: false,
   });
 }

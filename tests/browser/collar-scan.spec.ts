@@ -112,7 +112,7 @@ test('after a lapse a collar stays readable, and carries on once subscribed agai
   await app.press(/^Collar until Mar 19, 2027, \$220 credit/);
   await expect(app.text('You receive $220 now.')).toBeVisible();
 
-  await app.press('Run again');
+  await app.press(/^Run again/);
   await expect(app.button('Subscribe to Collars')).toBeVisible();
   await app.press('Back');
   await expect(app.text('Collars need a subscription')).toBeVisible();

@@ -53,6 +53,28 @@ test('saved scans come first however old, and the rest come in pages', async ({
   await expect(scanRows(page).last()).toContainText('20% threshold');
 });
 
+test('a list that was read before a scan, and arrives after it, does not lose it', async ({
+  app,
+  page,
+  hedging,
+}) => {
+  await page.route(
+    /saved=false/,
+    async (route) => {
+      const response = await route.fetch();
+      await app.button('Copy order').waitFor();
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
+  await hedging.openPosition('ONE');
+  await expect(app.text('Loading…')).toBeVisible();
+  await app.press('Find cheapest puts');
+  await expect(app.button('Copy order')).toBeVisible();
+  await app.press('Back');
+  await expect(scanRows(page)).toHaveCount(1);
+});
+
 test('an earlier scan opens offline, where Save and Run again are blocked', async ({
   app,
   page,
@@ -69,7 +91,7 @@ test('an earlier scan opens offline, where Save and Run again are blocked', asyn
 
   await app.press('Save');
   await expect(app.text('You are offline. Connect and try again.')).toBeVisible();
-  await app.press('Run again');
+  await app.press(/^Run again/);
   await expect(app.button('Save')).toBeVisible();
   expect(await hedging.storedScans()).toMatchObject([{ saved: false }]);
 });
@@ -91,7 +113,7 @@ test('a result that expires, even while open, says so and loses Copy order', asy
   await app.press(/^Put until Jan 15, 2027, .*, Expired$/);
   await expect(app.button(/^Protect all/)).toBeHidden();
   await app.expectAccessible();
-  await app.press('Run again');
+  await app.press(/^Run again/);
   await expect.poll(hedging.storedScans).toHaveLength(2);
 });
 
@@ -113,7 +135,7 @@ test('a result for shares no longer held opens as it was, but cannot be ordered'
   await expect(app.text('Your position is now 100 ONE')).toBeVisible();
   await expect(app.button('Copy order')).toBeHidden();
 
-  await app.press('Run again');
+  await app.press(/^Run again/);
   await expect(app.text('Buy 1 contract of')).toBeVisible();
   await expect(app.button('Copy order')).toBeVisible();
 });

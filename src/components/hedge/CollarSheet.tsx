@@ -59,8 +59,8 @@ export function CollarSheet({
       {/* Last, so that everything above fits over a small phone's keyboard. */}
       <Stack gap="sm">
         <Text variant="caption" color="textMuted">
-          A collar pays for your protection by giving up any rise past the cap. The lower the cap,
-          the less protection costs.
+          A collar pays for your protection by giving up any rise past the cap. A lower cap makes it
+          cheaper.
         </Text>
         {quote && <PriceLabel stamp={quote} />}
       </Stack>

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import type { Position } from '../../../common/api/positions';
 import { describeNewThreshold } from '../../../common/wording/around-scan';
 import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
+import { Group } from '../../../components/Group';
+import { Text } from '../../../components/Text';
 import { useSavePosition } from '../../hooks/useSavePosition';
 import { messageOf } from '../../utils/api-problem';
 import { hapticTap } from '../../utils/haptics';
@@ -31,8 +32,9 @@ export function KeepThreshold({ position, thresholdPct }: KeepThresholdProps): R
   };
 
   return (
-    <Notice tone="accent" icon="sliders" message={text}>
-      <Button variant="plain" label={label} busy={isPending} onPress={keep} />
-    </Notice>
+    <Group padded>
+      <Text variant="detail">{text}</Text>
+      <Button variant="soft" label={label} busy={isPending} onPress={keep} />
+    </Group>
   );
 }

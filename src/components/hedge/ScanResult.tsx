@@ -4,8 +4,9 @@ import type { Position } from '../../../common/api/positions';
 import type { Scan } from '../../../common/api/scans';
 import { describeChangeSince } from '../../../common/wording/around-scan';
 import { describeScan } from '../../../common/wording/describe-scan';
-import { Button } from '../../../components/Button';
+import { Group } from '../../../components/Group';
 import { Notice } from '../../../components/Notice';
+import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -67,9 +68,15 @@ export function ScanResult({ scan, position, isEarlier }: ScanResultProps): Reac
           <ResultHeader wording={wording} />
           {change !== null && <Notice tone="caution" message={change} />}
           {(isEarlier || change !== null) && (
-            <Notice icon="clock" message={wording.scannedAt}>
-              <Button variant="soft" icon="refresh-cw" label="Run again" onPress={runAgain} />
-            </Notice>
+            <Group>
+              <Row
+                label="Run again"
+                detail={wording.scannedAt}
+                icon="refresh-cw"
+                action="accent"
+                onPress={runAgain}
+              />
+            </Group>
           )}
         </Stack>
         {wording.status === 'found' ? (
