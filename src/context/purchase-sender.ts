@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { entitlementsSchema, type Purchase } from '../../common/api/entitlements';
+import { type Entitlement, entitlementsSchema, type Purchase } from '../../common/api/entitlements';
 import type { ApiClient } from '../utils/api-client';
 import { ApiProblem, isRefusal } from '../utils/api-problem';
 import { reportError } from '../utils/crash-reports';
@@ -39,9 +39,13 @@ export function createPurchaseSender(
         body: purchase,
         schema: entitlementsSchema,
       });
-      // A read that is under way would undo the purchase with its older reply.
-      await queryClient.cancelQueries({ queryKey: queryKeys.entitlements, exact: true });
-      queryClient.setQueryData(queryKeys.entitlements, entitlements);
+      // Replies about two purchases can cross, so each speaks for its own product alone.
+      queryClient.setQueryData<Entitlement[]>(queryKeys.entitlements, (held = entitlements) => [
+        ...held.filter(({ product }) => product !== purchase.product),
+        ...entitlements.filter(({ product }) => product === purchase.product),
+      ]);
+      // Also replaces a read that was under way, whose reply would undo the purchase.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.entitlements, exact: true });
       return { kind: isUnlocked(entitlements, purchase.product) ? 'unlocked' : 'ended', purchase };
     } catch (error) {
       return { kind: isFinal(error) ? 'rejected' : 'unanswered', purchase, error };

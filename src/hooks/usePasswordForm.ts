@@ -14,6 +14,7 @@ import { useSignIn } from './useSignIn';
 type Proof = 'code' | 'currentPassword';
 
 const SCHEMAS = {
+  unchosen: z.object({ password: newPasswordField, proof: z.string() }),
   code: z.object({ password: newPasswordField, proof: codeField }),
   currentPassword: z.object({ password: newPasswordField, proof: passwordField }),
 };
@@ -38,16 +39,14 @@ export function usePasswordForm(email: string): PasswordForm {
   const { sendCode } = useSignIn();
   const [proof, setProof] = useState<Proof | null>(null);
   const [isSaved, setIsSaved] = useState(false);
-  const { control, handleSubmit, trigger, setError, clearErrors, resetField, formState } = useForm({
-    resolver: zodResolver(SCHEMAS[proof ?? 'code']),
+  const { control, handleSubmit, setError, getValues, reset, formState } = useForm({
+    resolver: zodResolver(SCHEMAS[proof ?? 'unchosen']),
     defaultValues: { password: '', proof: '' },
-    mode: 'onTouched',
   });
   const { errors, isDirty, isSubmitting } = formState;
 
   function askFor(chosen: Proof): void {
-    clearErrors('root');
-    resetField('proof');
+    reset({ password: getValues('password'), proof: '' }, { keepDefaultValues: true });
     setProof(chosen);
   }
 
@@ -65,9 +64,8 @@ export function usePasswordForm(email: string): PasswordForm {
     onError: showFailure,
   });
 
-  async function askForCode(): Promise<void> {
-    const isValid = await trigger('password', { shouldFocus: true });
-    if (isValid && !codeRequest.isPending && requireOnline()) codeRequest.mutate();
+  function requestCode(): void {
+    if (!codeRequest.isPending && requireOnline()) codeRequest.mutate();
   }
 
   const send = handleSubmit(async (values) => {
@@ -81,7 +79,7 @@ export function usePasswordForm(email: string): PasswordForm {
   return {
     control,
     proof,
-    askForCode,
+    askForCode: proof ? requestCode : () => void handleSubmit(requestCode)(),
     askForCurrentPassword: () => askFor('currentPassword'),
     save: () => void (isSubmitting || send()),
     failure: errors.root?.message,

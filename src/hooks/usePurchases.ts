@@ -31,7 +31,13 @@ function sayRestored(verdicts: Verdict[]): void {
   const restored = verdicts.filter(({ kind }) => kind === 'unlocked');
   const names = [...new Set(restored.map(({ purchase }) => PRODUCT_NAMES[purchase.product]))];
   if (names.length > 0) return showToast(`${names.join(' and ')} restored.`, 'success');
-  showToast(failures[0] ? messageOf(failures[0].error) : 'There are no purchases to restore.');
+  if (failures[0]) return showToast(messageOf(failures[0].error));
+
+  const held = useEntitlementStore.getState().entitlements ?? [];
+  if (held.some(({ status }) => status !== 'expired')) {
+    return showToast('There is nothing more to restore.', 'success');
+  }
+  showToast('There are no purchases to restore.');
 }
 
 async function runAlone(task: Task, storeFailure: string, run: () => Promise<void>): Promise<void> {

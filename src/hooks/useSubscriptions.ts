@@ -2,11 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { Entitlement, Product } from '../../common/api/entitlements';
-import { useEntitlementStore } from '../context/entitlement-store';
+import { isUnlocked, useEntitlementStore } from '../context/entitlement-store';
 import { queryKeys } from '../utils/query-keys';
 
 export interface Subscription {
   entitlement: Entitlement | undefined;
+  isHeld: boolean;
   /** Bought, but not yet recorded by the server. */
   isUnconfirmed: boolean;
 }
@@ -29,9 +30,13 @@ export function useSubscriptions(): Subscriptions {
   );
   useFocusEffect(useCallback(() => void refresh(), [refresh]));
 
-  const subscriptionTo = (product: Product): Subscription => ({
-    entitlement: entitlements?.find((held) => held.product === product),
-    isUnconfirmed: unsent.some((purchase) => purchase.product === product),
-  });
+  function subscriptionTo(product: Product): Subscription {
+    const isHeld = isUnlocked(entitlements, product);
+    return {
+      entitlement: entitlements?.find((held) => held.product === product),
+      isHeld,
+      isUnconfirmed: !isHeld && unsent.some((purchase) => purchase.product === product),
+    };
+  }
   return { subscriptionTo: entitlements && subscriptionTo, problem, refresh };
 }

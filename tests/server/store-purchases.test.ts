@@ -207,7 +207,7 @@ describe.each([
     test('lasts for the paid period, then three days more, and returns with the store', async () => {
       const { sale, store, clock, entitlements, collarStatus } = await subscribed();
       store.control.failWith = [503];
-      for (const _day of [1, 2, 3, 4, 5, 6]) {
+      for (let day = 1; day < 7; day++) {
         clock.advance(DAY_MS);
         expect(await entitlements()).toMatchObject([{ status: 'active' }]);
       }

@@ -10,17 +10,22 @@ interface Props extends Subscription {
 }
 
 /** A subscription that is not running leads to the Paywall. */
-export function SubscriptionRow({ product, entitlement, isUnconfirmed }: Props): ReactElement {
+export function SubscriptionRow({
+  product,
+  entitlement,
+  isHeld,
+  isUnconfirmed,
+}: Props): ReactElement {
   const navigation = useNavigation();
-  const isHeld = entitlement !== undefined && entitlement.status !== 'expired';
-  const { status, detail } =
-    isUnconfirmed && !isHeld ? { status: 'Not confirmed yet' } : describeEntitlement(entitlement);
+  const { status, detail } = isUnconfirmed
+    ? { status: 'Not confirmed yet' }
+    : describeEntitlement(entitlement);
   return (
     <Row
       label={PRODUCT_NAMES[product]}
       value={status}
       detail={detail}
-      valueDetail={isHeld && entitlement.isTest ? 'Test purchase' : undefined}
+      valueDetail={isHeld && entitlement?.isTest ? 'Test purchase' : undefined}
       onPress={isHeld ? undefined : () => navigation.navigate('Paywall', { product })}
     />
   );

@@ -30,7 +30,9 @@ export function Paywall({ product }: { product: Product }): ReactElement {
   return (
     <Stack gap="lg">
       {!isForSale && (
-        <Notice message="Subscriptions cannot be bought in this version of the app. If your account has one, it works here." />
+        <Notice message="Subscriptions cannot be bought in this version of the app. If your account has one, it works here.">
+          <Button label="Check again" variant="plain" busy={offer.isFetching} onPress={refresh} />
+        </Notice>
       )}
       {isForSale && store === 'local' && (
         <Notice tone="caution" message="These are test purchases. Nothing is charged." />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { type Product, PRODUCT_NAMES } from '../../../common/api/entitlements';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -14,11 +15,11 @@ import { describeEntitlement } from '../../utils/subscription-status';
 const PITCHES: Record<Product, { summary: string; points: string[] }> = {
   collars: {
     summary: 'Pay less for protection by giving up gains past a limit that you choose.',
-    points: ['The cheapest collar for any position', 'Your best and worst case, in dollars'],
+    points: ['Finds the cheapest collar', 'Shows best and worst case'],
   },
   topnames: {
     summary: "The publisher's top ten, each trading day. It is a ranking and promises no returns.",
-    points: ['Ten ranked names with their prices', 'What each one costs to protect'],
+    points: ['Ten names, with their prices', 'What each costs to protect'],
   },
 };
 
@@ -36,7 +37,7 @@ interface Props {
 export function PlanCard({
   product,
   plan,
-  subscription: { entitlement, isUnconfirmed },
+  subscription: { entitlement, isHeld, isUnconfirmed },
   isMain,
   isBuying,
   disabled,
@@ -45,7 +46,7 @@ export function PlanCard({
   const name = PRODUCT_NAMES[product];
   const { summary, points } = PITCHES[product];
   const { status, detail } = describeEntitlement(entitlement);
-  const isHeld = entitlement !== undefined && entitlement.status !== 'expired';
+  const canBuy = plan !== undefined && !isHeld;
 
   return (
     <Group padded>
@@ -55,18 +56,23 @@ export function PlanCard({
             {name}
           </Text>
           {entitlement && (
-            <Badge label={status} tone={entitlement.status === 'active' ? 'accent' : 'caution'} />
+            <Badge
+              label={isHeld ? status : (detail ?? status)}
+              tone={entitlement.status === 'active' ? 'accent' : 'caution'}
+            />
           )}
         </Inline>
         {plan && (
-          <Text variant={isMain ? 'figure' : 'title'}>
-            {plan.price}
-            <Text color="textMuted"> a {plan.period}</Text>
+          <Inline style={styles.price}>
+            <Text variant={isMain ? 'figure' : 'title'}>{plan.price}</Text>
+            <Text color="textMuted">a {plan.period}</Text>
+          </Inline>
+        )}
+        {(isHeld || canBuy) && (
+          <Text variant="detail" color="textMuted">
+            {isHeld ? detail : 'Renews until you cancel'}
           </Text>
         )}
-        <Text variant="detail" color="textMuted">
-          {detail ?? (plan ? 'Renews until you cancel' : 'Not for sale here')}
-        </Text>
       </Stack>
       <Text>{summary}</Text>
       <Stack gap="sm">
@@ -76,13 +82,13 @@ export function PlanCard({
           </IconText>
         ))}
       </Stack>
-      {plan && !isHeld && isUnconfirmed && (
+      {canBuy && isUnconfirmed && (
         <Notice
           tone="caution"
-          message="Your purchase is not confirmed yet. The app tries again each time it opens, and you will not pay twice."
+          message="Your purchase is not confirmed yet. You will not pay twice."
         />
       )}
-      {plan && !isHeld && (
+      {canBuy && (
         <Button
           label={isUnconfirmed ? 'Confirm purchase' : 'Subscribe'}
           accessibilityLabel={
@@ -97,3 +103,5 @@ export function PlanCard({
     </Group>
   );
 }
+
+const styles = StyleSheet.create({ price: { alignItems: 'baseline' } });

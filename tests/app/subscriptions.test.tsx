@@ -1,0 +1,208 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import type { Billing } from '../../src/utils/billing';
+import type { ApiUser } from '../support/api-user';
+import {
+  goOffline,
+  launchApp,
+  launchAs,
+  openPosition,
+  press,
+  server,
+  storedText,
+  waitUntilStored,
+  withServer,
+} from './support/app';
+import { network } from './support/phone';
+
+// The store outlives the app, as a real one does.
+let mockBilling: Billing;
+jest.mock('../../src/utils/local-billing', () => ({ createLocalBilling: () => mockBilling }));
+const newStore = jest.requireActual('../../src/utils/local-billing').createLocalBilling;
+
+withServer();
+
+let user: ApiUser;
+beforeEach(async () => {
+  mockBilling = newStore();
+  user = await server.signIn();
+});
+afterEach(() => jest.restoreAllMocks());
+
+const heldOnServer = async (holder = user) => (await holder.get('/entitlements')).body;
+
+async function openCollarPaywall(as = user) {
+  await launchAs(as);
+  await press(/^Account/);
+  await press(/^Collars, /);
+}
+
+const loseVerifications = () =>
+  (network.intercept = ({ path }, send) =>
+    path === '/entitlements/verify' ? Promise.reject(new TypeError('Lost')) : send());
+
+/** Has the server report this subscription, in states that the local store never reaches. */
+function reportEntitlement(fields: object) {
+  const held = { product: 'collars', status: 'active', willRenew: true, isTest: false };
+  const expiresAt = '2099-03-05T17:00:00.000Z';
+  network.intercept = async ({ path }, send) =>
+    path === '/entitlements'
+      ? Response.json([{ ...held, source: 'apple', expiresAt, ...fields }])
+      : send();
+}
+
+test('Acceptance check 6: Collar locked', async () => {
+  const position = await user.addPosition();
+  await launchAs(user);
+  await openPosition('XYZ');
+  await press(/^Find optimal collar/);
+
+  await screen.findByText('$4.99');
+  screen.getByText('$9.99');
+  screen.getByText('These are test purchases. Nothing is charged.');
+  screen.getByRole('button', { name: 'Restore Purchases' });
+  expect((await user.get(`/positions/${position.id}/scans`)).body).toEqual([]);
+
+  await press('Subscribe to Collars');
+  await screen.findByRole('button', { name: 'Find collar' });
+  expect(await heldOnServer()).toMatchObject([{ product: 'collars', status: 'active' }]);
+});
+
+test('Acceptance check 9: Restore purchases', async () => {
+  await mockBilling.purchase('collars', user.id);
+  await launchAs(user);
+  await press(/^Account/);
+  await screen.findByRole('button', { name: 'Collars, Not subscribed' });
+  expect(await heldOnServer()).toEqual([]);
+
+  await press('Restore Purchases');
+  await screen.findByText('Collars restored.');
+  await screen.findByText('Active');
+  expect(await heldOnServer()).toMatchObject([{ product: 'collars', status: 'active' }]);
+});
+
+test('Restore brings back both subscriptions, in whichever order the replies come', async () => {
+  await mockBilling.purchase('collars', user.id);
+  await mockBilling.purchase('topnames', user.id);
+  await launchAs(user);
+  await press(/^Account/);
+  await screen.findByRole('button', { name: 'Collars, Not subscribed' });
+
+  let olderReply: Promise<Response>;
+  network.intercept = async ({ body }, send) => {
+    if (!body) throw new TypeError('Lost');
+    if (body.product === 'topnames') return olderReply.then(send);
+    olderReply = send();
+    await screen.findAllByText('Active');
+    return olderReply;
+  };
+  await press('Restore Purchases');
+  await screen.findByText('Collars and Top Names restored.');
+  await waitFor(() => expect(screen.getAllByText('Active')).toHaveLength(2));
+});
+
+test('a purchase that is cancelled, fails or is tried offline changes nothing and says so', async () => {
+  const purchase = jest.spyOn(mockBilling, 'purchase');
+  await openCollarPaywall();
+
+  purchase.mockResolvedValueOnce(null);
+  await press('Subscribe to Collars');
+  await screen.findByText('The purchase was cancelled. Nothing has changed.');
+
+  purchase.mockRejectedValueOnce(new Error('The card was declined.'));
+  await press('Subscribe to Collars');
+  await screen.findByText('The purchase did not go through. Nothing has changed.');
+
+  await goOffline();
+  await press('Subscribe to Collars');
+  await screen.findByText('You are offline. Connect and try again.');
+  expect(purchase).toHaveBeenCalledTimes(2);
+  expect(await heldOnServer()).toEqual([]);
+});
+
+test("an unsent purchase is not bought twice, and goes at its own buyer's next launch", async () => {
+  const purchase = jest.spyOn(mockBilling, 'purchase');
+  loseVerifications();
+  await openCollarPaywall();
+  await press('Subscribe to Collars');
+  await press('Confirm purchase of Collars');
+  await screen.findByRole('button', { name: 'Confirm purchase of Collars', disabled: false });
+  expect(purchase).toHaveBeenCalledTimes(1);
+
+  network.intercept = null;
+  mockBilling = newStore();
+  const other = await server.signIn();
+  await launchAs(other);
+  await press(/^Account/);
+  await screen.findByRole('button', { name: 'Collars, Not subscribed' });
+  expect([await heldOnServer(), await heldOnServer(other)]).toEqual([[], []]);
+
+  await launchAs(user);
+  await waitFor(async () => expect(await heldOnServer()).toMatchObject([{ status: 'active' }]));
+  await waitFor(async () => expect(await storedText()).not.toContain('unsent-purchase'));
+});
+
+test("someone else's purchase cannot be restored, and does not stop a new one", async () => {
+  await mockBilling.purchase('collars', (await server.signIn()).id);
+  await openCollarPaywall();
+  await screen.findByText('$4.99');
+  await press('Restore Purchases');
+  await screen.findByText(/belongs to another account/);
+
+  await press('Subscribe to Collars');
+  await screen.findByText('You are subscribed to Collars.');
+  expect(await heldOnServer()).toHaveLength(1);
+});
+
+test("the Paywall has no dead button where the server does not accept the app's store", async () => {
+  mockBilling.store = 'apple';
+  await openCollarPaywall();
+  await screen.findByText(/cannot be bought in this version/);
+  expect(screen.queryByRole('button', { name: /Subscribe to|Restore/ })).toBeNull();
+});
+
+test('a refusal by the server locks the feature and opens the Paywall', async () => {
+  await user.addPosition();
+  await server.cli('grant', user.email, 'collars', '--until', '2099-01-01');
+  await launchAs(user);
+  await waitUntilStored('"source":"grant"');
+  await openPosition('XYZ');
+  await press(/^Find optimal collar/);
+  await server.cli('grant', user.email, 'collars', '--until', '2020-01-01');
+
+  await press('Find collar');
+  await screen.findByRole('button', { name: 'Subscribe to Collars' });
+  await screen.findByText('Ended Jan 1, 2020');
+});
+
+test('a subscription that reaches its date is locked offline too', async () => {
+  const expiresAt = new Date(Date.now() + 5_000).toISOString();
+  reportEntitlement({ expiresAt });
+  await launchAs(user);
+  await waitUntilStored(expiresAt);
+
+  await goOffline();
+  await launchApp();
+  await press(/^Account/);
+  await screen.findByRole('button', { name: /^Collars, Expired/ });
+});
+
+test('Account gives the date of each status, and opens the settings of the store that bills', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  for (const [fields, words] of [
+    [{}, 'Renews Mar 5, 2099'],
+    [{ willRenew: false }, 'Ends Mar 5, 2099'],
+    [{ status: 'grace', source: 'google' }, /^Works until Mar 5, 2099/],
+  ] as const) {
+    reportEntitlement(fields);
+    await launchAs(user);
+    await press(/^Account/);
+    await screen.findByText(words);
+    await press('Manage Subscriptions');
+  }
+  expect(openURL.mock.calls.map(([url]) => new URL(url).host)).toEqual([
+    'apps.apple.com',
+    'apps.apple.com',
+    'play.google.com',
+  ]);
+});
