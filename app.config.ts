@@ -27,6 +27,7 @@ const config: ExpoConfig = {
       backgroundColor: '#312A9E',
     },
     blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],

@@ -6,6 +6,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { opacity, spacing, useTheme } from './theme';
 
+/** By default the spring creeps on unseen for a second, and the row would ignore taps meanwhile. */
+const SLIDE = { energyThreshold: 1e-4 };
+
 interface SwipeToDeleteProps {
   children: ReactNode;
   /** What a screen reader says for the row, and for its delete action. */
@@ -53,6 +56,7 @@ export function SwipeToDelete({
     <Swipeable
       ref={swipeable}
       overshootRight={false}
+      animationOptions={SLIDE}
       renderRightActions={deleteButton}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableClose={() => setIsOpen(false)}

@@ -46,7 +46,6 @@ export function useDeletePosition(): DeletePosition {
       if (!confirmed) return false;
       try {
         await mutateAsync(id);
-        showToast(`${symbol} deleted`, 'success');
         return true;
       } catch (error) {
         showToast(messageOf(error));

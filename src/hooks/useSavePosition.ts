@@ -23,7 +23,8 @@ export function useSavePosition(
     api.request('PATCH', `/positions/${id}`, { body, schema: positionSchema });
 
   async function add(fields: PositionChange): Promise<Position> {
-    const id = unansweredId.current ?? newId();
+    const isRepeat = unansweredId.current !== null;
+    const id = (unansweredId.current ??= newId());
     try {
       return await api.request('POST', '/positions', {
         body: { id, ...fields },
@@ -32,8 +33,8 @@ export function useSavePosition(
     } catch (error) {
       // The try that got no reply was stored, and the form has been changed since.
       if (isRefusal(error, 'id_in_use')) return change(id, fields);
-      // A later refusal says nothing of that try, so its id is kept until a save succeeds.
-      if (gotNoReply(error)) unansweredId.current = id;
+      // The refusal of a repeat does not say what became of the first try.
+      if (!gotNoReply(error) && !isRepeat) unansweredId.current = null;
       throw error;
     }
   }

@@ -117,6 +117,28 @@ test.each([
   expect(await screen.findByRole('button', { name: /^XYZ, / })).toBeOnTheScreen();
 });
 
+let clock: jest.SpyInstance | undefined;
+afterEach(() => clock?.mockRestore());
+
+// If this fails after a change, raise CACHE_VERSION and replace the fixture with a new cache.
+test('the cache that release 1.0.0 wrote still opens', async () => {
+  const { user, storage } = require('../fixtures/app-cache-1.0.0.json');
+  await AsyncStorage.multiSet(Object.entries(storage));
+  const { timestamp } = JSON.parse(storage[`cache.${user.id}`]);
+  const [realNow, launchedAt] = [Date.now, Date.now()];
+  clock = jest.spyOn(Date, 'now').mockImplementation(() => timestamp + realNow() - launchedAt);
+  await goOffline();
+  await launchAs({ token: 'not-needed-offline', user });
+
+  await press('Top Names');
+  await screen.findByRole('button', { name: /^Rank 1, XYZ/ });
+  await press('Positions');
+  await press('XYZ, $25,000.00, 250 shares at $100.00, 20% threshold');
+  await screen.findByRole('button', { name: /^Collar until Mar 16, 2029, \$2,810 credit/ });
+  await press(/^Put until Jan 15, 2027, \$4,/);
+  await screen.findByText(/^Buy 2 contracts of the put expiring Jan 15, 2027/);
+});
+
 test("a full cache fits one of Android's rows, and keeps the positions and newest scans", async () => {
   const user = await server.signIn();
   const position = await user.addPosition();

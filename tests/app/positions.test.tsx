@@ -19,6 +19,10 @@ withServer();
 
 const findRow = (name: string | RegExp) => screen.findByRole('button', { name });
 
+/** On the screen in front, which is the last one drawn. */
+const pullToRefresh = () =>
+  act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.onRefresh());
+
 test('Acceptance check 2: Add a position', async () => {
   const user = await server.signIn();
   await launchAs(user);
@@ -180,10 +184,25 @@ test('pulling the list shows what another device changed', async () => {
   await user.addPosition({ symbol: 'WIDGET', shares: 100 });
   await user.patch(`/positions/${id}`, { shares: 100 });
 
-  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await pullToRefresh();
   // 100 × 100 + 100 × 212.40, against closes of 99.50 and 209.85
   expect(await screen.findByText('$31,240.00')).toBeOnTheScreen();
   expect(screen.getByText('+$305.00 (+0.99%)')).toBeOnTheScreen();
+});
+
+test('a position that another device deletes leaves its screen and the cache', async () => {
+  const user = await server.signIn();
+  const { id } = await user.addPosition();
+  const scan = (await user.post('/scans', { positionId: id, kind: 'put' })).body;
+  await launchAs(user);
+  await openPosition('XYZ');
+  await waitUntilStored(scan.id);
+
+  await user.delete(`/positions/${id}`);
+  await pullToRefresh();
+  await press('Back to Positions');
+  await screen.findByText('Add your first position');
+  await waitFor(async () => expect(await storedText()).not.toContain(id));
 });
 
 test('going back from a form asks before typed text is lost', async () => {

@@ -3,11 +3,11 @@ import { MAX_POSITIONS_PER_USER } from '../../common/limits';
 import { countRows } from '../support/stored-rows';
 import { expect, test } from './support/app';
 
-async function swipeLeft(page: Page, row: Locator, distance = 160) {
+async function swipeLeft(page: Page, row: Locator) {
   const { x, y, width, height } = (await row.boundingBox())!;
   await page.mouse.move(x + width - 20, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(x + width - 20 - distance, y + height / 2, { steps: 10 });
+  await page.mouse.move(x + width - 180, y + height / 2, { steps: 10 });
   await page.mouse.up();
 }
 
@@ -17,12 +17,13 @@ test('Acceptance check 2: Add a position', async ({ app, user }) => {
   await app.field('Symbol').fill('XYZ');
   await app.field('Shares').fill('250');
   await expect(app.field('Threshold')).toHaveValue('20');
-  await app.press('Save');
+  await app.button('Save').dblclick();
 
   const { price } = (await user.get('/quotes/XYZ')).body;
   await expect(app.positionRow('XYZ')).toContainText(`250 shares at $${price.toFixed(2)}`);
   await expect(app.positionRow('XYZ')).toContainText('20% threshold');
   await expect(app.text('Sample prices, not real')).toBeVisible();
+  expect((await user.get('/positions')).body).toHaveLength(1);
 });
 
 test('Acceptance check 3: Too few shares', async ({ app, server, user }) => {
@@ -81,6 +82,20 @@ test("the browser's Back button goes back a screen, and asks before typing is lo
   await expect(app.button('Find cheapest puts')).toBeVisible();
   await page.goBack();
   await expect(app.positionRow('XYZ')).toContainText('250 shares');
+});
+
+test('the keyboard goes from the rows to the tab bar, past nothing that is hidden', async ({
+  app,
+  page,
+  user,
+}) => {
+  await user.addPosition();
+  await app.open(user);
+  await app.openTab('Account');
+  await app.openTab('Positions');
+  await app.positionRow('XYZ').focus();
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('tab', { name: 'Positions' })).toBeFocused();
 });
 
 test('a full list draws only the rows near the screen, and scrolls to its end', async ({

@@ -73,6 +73,7 @@ export function EnterCodeScreen({
           autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"
+          returnKeyType="done"
           onSubmitEditing={submit}
         />
         {errors.root?.message && <Notice tone="error" message={errors.root.message} />}
