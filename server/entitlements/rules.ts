@@ -9,7 +9,7 @@ const OUTAGE_TOLERANCE_MS = 3 * DAY_MS;
 const REVIVAL_WINDOW_MS = 60 * DAY_MS;
 
 type Schedule = Pick<EntitlementRow, 'next_check_at' | 'trusted_until'>;
-export type Standing = Schedule & Pick<EntitlementRow, 'status' | 'expires_at' | 'will_renew'>;
+type Standing = Schedule & Pick<EntitlementRow, 'status' | 'expires_at' | 'will_renew'>;
 
 const isTrusted = (row: EntitlementRow, nowMs: number): boolean =>
   row.trusted_until !== null && row.trusted_until > nowMs;
