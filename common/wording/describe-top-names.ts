@@ -22,9 +22,9 @@ export function describeProtection(protection: Protection): string {
   }
 }
 
-/** "up 2", "down 1", "new" or "unchanged"; null where there is no previous list. */
+/** "up 2", "down 1" or "new"; null where the name has not moved or there is no previous list. */
 export function describeMove({ move, rank, previousRank }: TopName): string | null {
-  if (move === 'same') return 'unchanged';
+  if (move === 'same') return null;
   return previousRank === null ? move : `${move} ${Math.abs(previousRank - rank)}`;
 }
 
@@ -48,7 +48,7 @@ function costsNote(stamp: PriceStamp): string {
   const { warning } = describePrices(stamp);
   return (
     `Protection is the cheapest put that keeps a loss within ${TOP_NAMES_THRESHOLD_PCT}%. ` +
-    `Its cost is a share of the position’s value, as of ${formatInstant(stamp.asOf)}.` +
+    `Its cost is shown as a percentage of the shares’ value, as of ${formatInstant(stamp.asOf)}.` +
     (warning ? ` ${warning}.` : '')
   );
 }
@@ -65,16 +65,13 @@ export function describeList({ items, isSample, previousListDate }: TopNamesList
   const current = oldestOf(items.flatMap(({ quote }) => quote ?? []));
   const posted = postedStampOf(items);
   const lead = [
-    isSample
-      ? 'A sample list of made-up companies.'
-      : 'The publisher’s ranking, with no promise of returns.',
+    isSample ? 'A sample list of made-up companies.' : 'The publisher’s ranking.',
     current ? 'Tap a name to hedge it.' : 'Prices are from when it was posted.',
   ];
   const smallPrint = [
     posted && costsNote(posted),
-    previousListDate && `Arrows count places moved since ${formatDay(previousListDate)}.`,
-    isSample && 'A real list is the publisher’s ranking, with no promise of returns.',
-    'This is information, not advice.',
+    previousListDate && `Moves are since the list of ${formatDay(previousListDate)}.`,
+    'The publisher’s ranking promises no returns. It is information, not advice.',
   ];
   return {
     lead: lead.join(' '),

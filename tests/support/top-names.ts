@@ -37,7 +37,7 @@ export function clockFrom(instant: string) {
 
 /** A Wednesday with the market open, for tests that post a list for today. */
 export const onTradingDay = () => clockFrom('2026-03-11T15:00:00Z');
-export const DAY_BEFORE = '2026-03-10';
+const DAY_BEFORE = '2026-03-10';
 
 /** Runs a command beside the server, and fails unless it succeeds. */
 export async function command(server: ServerProcess, ...args: string[]) {
@@ -54,3 +54,16 @@ export async function newSubscriber(server: ServerProcess) {
 
 export const latestListOf = async (user: ApiUser) =>
   expectStatus(await user.get('/top-names/today'), 200);
+
+/** Posts the example for today and another list for the day before, with the real script. */
+export async function postTwoLists(server: ServerProcess) {
+  await Promise.all([
+    command(server, 'top-names', 'publish', DAY_BEFORE_LIST, '--date', DAY_BEFORE),
+    command(server, 'top-names', 'publish', EXAMPLE_LIST),
+  ]);
+}
+
+/** How the accessible names of the example's ten rows begin. */
+export const EXAMPLE_ROW_LABELS = EXAMPLE_ROWS.map(
+  ([rank, symbol, name]) => new RegExp(`^Rank ${rank}, ${symbol}, ([^,]+, )?${name}, `),
+);

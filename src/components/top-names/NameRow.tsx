@@ -12,13 +12,12 @@ import { type ColorName, spacing } from '../../../components/theme';
 import { RankMove } from './RankMove';
 
 const HELD = 'You hold this';
-const WHEN_POSTED = 'when posted';
-const RANK_COLUMN_WIDTH = 32;
+const RANK_WIDTH = 22;
 /** From this text size on, the words need the whole width of the row. */
 const STACKED_FROM_SCALE = 1.25;
 
-const colorOf = (change: string | null): ColorName =>
-  change?.startsWith('+') ? 'gain' : change?.startsWith('−') ? 'loss' : 'textMuted';
+const colorOf = (change: string): ColorName =>
+  change.startsWith('+') ? 'gain' : change.startsWith('−') ? 'loss' : 'textMuted';
 
 interface NameRowProps {
   item: TopName;
@@ -30,91 +29,83 @@ interface NameRowProps {
 
 export function NameRow({ item, isHeld, isPriceOlder, onPress }: NameRowProps): ReactElement {
   const scale = useTextScale();
+  const isStacked = scale >= STACKED_FROM_SCALE;
 
+  const { rank, symbol } = item;
   const { price, prevClose } = item.quote ?? item.posted;
-  const change = prevClose ? formatChange(prevClose, price) : null;
-  const priceNote = isPriceOlder ? WHEN_POSTED : change;
-  const name = item.name === item.symbol ? null : item.name;
+  const change = isPriceOlder ? 'when posted' : prevClose && formatChange(prevClose, price);
+  const name = item.name !== symbol && item.name;
   const protection = describeProtection(item.posted.protection);
-  const spoken = [
-    `Rank ${item.rank}`,
-    item.symbol,
-    name,
+  // What the row shows, in the same order, so that voice control finds it by those words.
+  const label = [
+    `Rank ${rank}`,
+    symbol,
     describeMove(item),
+    name,
     formatPrice(price),
-    isPriceOlder ? WHEN_POSTED : change && `${change} on the day`,
+    change,
     protection,
     isHeld && HELD,
   ];
 
-  const parts = {
-    rank: <Text variant="headline">{item.rank}</Text>,
-    move: <RankMove item={item} />,
-    symbol: <Text variant="headline">{item.symbol}</Text>,
-    held: isHeld && <Badge label={HELD} tone="accent" />,
-    price: <Text strong>{formatPrice(price)}</Text>,
-    change: priceNote !== null && (
-      <Text variant="detail" color={colorOf(priceNote)}>
-        {priceNote}
-      </Text>
-    ),
-    name: name !== null && (
-      <Text variant="detail" color="textMuted">
-        {name}
-      </Text>
-    ),
-    protection: <Text variant="caption">{protection}</Text>,
-  };
+  const rankText = (
+    <Text color="textMuted" strong style={{ minWidth: isStacked ? 0 : RANK_WIDTH * scale }}>
+      {rank}
+    </Text>
+  );
+  const Figures = isStacked ? Inline : View;
 
   return (
-    <Cell onPress={onPress} accessibilityLabel={spoken.filter(Boolean).join(', ')} chevron={false}>
-      {scale >= STACKED_FROM_SCALE ? (
-        <>
-          <Inline gap="md">
-            {parts.rank}
-            {parts.symbol}
-            {parts.move}
-          </Inline>
-          {parts.name}
-          <Inline gap="md">
-            {parts.price}
-            {parts.change}
-          </Inline>
-          {parts.protection}
-          {parts.held}
-        </>
-      ) : (
-        <View style={styles.columns}>
-          <View style={[styles.rank, { width: RANK_COLUMN_WIDTH * scale }]}>
-            {parts.rank}
-            {parts.move}
-          </View>
-          <View style={styles.body}>
-            <View style={styles.columns}>
-              <View style={styles.fill}>
-                <Inline>
-                  {parts.symbol}
-                  {parts.held}
-                </Inline>
-                {parts.name}
-              </View>
-              <View style={styles.figures}>
-                {parts.price}
-                {parts.change}
-              </View>
+    <Cell onPress={onPress} accessibilityLabel={label.filter(Boolean).join(', ')} chevron={false}>
+      <View style={styles.beside}>
+        {!isStacked && rankText}
+        <View style={[styles.fill, styles.lines]}>
+          <View style={isStacked ? styles.lines : styles.beside}>
+            <View style={!isStacked && styles.fill}>
+              <Inline>
+                {isStacked && rankText}
+                <Text variant="headline">{symbol}</Text>
+                <RankMove item={item} />
+              </Inline>
+              {name ? (
+                <Text variant="detail" color="textMuted" numberOfLines={isStacked ? 3 : 2}>
+                  {name}
+                </Text>
+              ) : null}
             </View>
-            {parts.protection}
+            <Figures style={!isStacked && styles.figures}>
+              <Text strong>{formatPrice(price)}</Text>
+              {change ? (
+                <Text variant="detail" color={colorOf(change)}>
+                  {change}
+                </Text>
+              ) : null}
+            </Figures>
           </View>
+          <ProtectionLine text={protection} />
+          {isHeld && <Badge label={HELD} tone="accent" />}
         </View>
-      )}
+      </View>
     </Cell>
   );
 }
 
+/** The cost, where there is one, stands out from the words that repeat on every row. */
+function ProtectionLine({ text }: { text: string }): ReactElement {
+  const [words, cost] = text.split(': ');
+  return (
+    <Text variant="caption" color="textMuted">
+      {cost === undefined ? words : `${words}: `}
+      <Text variant="caption" strong>
+        {cost}
+      </Text>
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.sm },
-  rank: { alignItems: 'center', marginLeft: -spacing.xs },
-  body: { flex: 1, gap: spacing.xs },
+  beside: { flexDirection: 'row', gap: spacing.sm },
+  lines: { gap: spacing.xs },
   fill: { flex: 1 },
   figures: { alignItems: 'flex-end' },
 });

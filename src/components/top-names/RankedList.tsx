@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { TopNamesList } from '../../../common/api/top-names';
 import { describeList } from '../../../common/wording/describe-top-names';
 import { Group } from '../../../components/Group';
@@ -12,12 +13,12 @@ import { NameRow } from './NameRow';
 interface RankedListProps {
   list: TopNamesList;
   heading: string;
-  /** Why this is the list on show. */
-  note?: string;
+  /** Stands beside the heading. */
+  action?: ReactNode;
 }
 
 /** A list's date, its ten names and the small print. A tap on a name starts its hedge. */
-export function RankedList({ list, heading, note }: RankedListProps): ReactElement {
+export function RankedList({ list, heading, action }: RankedListProps): ReactElement {
   const navigation = useNavigation();
   const held = new Set(usePositions().data?.map(({ symbol }) => symbol));
   const { lead, stamp, hasCurrentPrices, smallPrint } = describeList(list);
@@ -25,11 +26,14 @@ export function RankedList({ list, heading, note }: RankedListProps): ReactEleme
   return (
     <Stack gap="md">
       <Stack gap="xs">
-        <Text variant="title" heading={2}>
-          {heading}
-        </Text>
+        <View style={styles.headingLine}>
+          <Text variant="title" heading={2} style={styles.heading}>
+            {heading}
+          </Text>
+          {action}
+        </View>
         <Text variant="detail" color="textMuted">
-          {note === undefined ? lead : `${note} ${lead}`}
+          {lead}
         </Text>
       </Stack>
       {stamp && <PriceLabel stamp={stamp} />}
@@ -47,3 +51,8 @@ export function RankedList({ list, heading, note }: RankedListProps): ReactEleme
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  headingLine: { flexDirection: 'row', alignItems: 'center' },
+  heading: { flex: 1 },
+});

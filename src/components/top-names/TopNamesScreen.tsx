@@ -27,18 +27,14 @@ function SubscriberTab(): ReactElement {
   const { data: list, dataUpdatedAt, error, isFetching, refetch } = useLatestList();
   const recent = useRecentLists();
 
-  async function refresh(): Promise<void> {
+  async function refresh(): Promise<boolean> {
     const [latest] = await Promise.all([refetch(), recent.refetch()]);
     if (latest.isRefetchError) showToast(messageOf(latest.error), 'error');
+    return latest.isSuccess;
   }
 
   return (
-    <Screen
-      {...TAB}
-      onRefresh={refresh}
-      // For a browser, which has no pull to refresh, and for those who cannot make the gesture.
-      titleAction={list && <IconButton icon="refresh-cw" label="Refresh" onPress={refresh} />}
-    >
+    <Screen {...TAB} onRefresh={refresh}>
       {list === undefined && <ListNotLoaded error={error} onRetry={refresh} />}
       {list === null && (
         <EmptyState
@@ -49,7 +45,7 @@ function SubscriberTab(): ReactElement {
           <Button label="Check again" variant="soft" busy={isFetching} onPress={refresh} />
         </EmptyState>
       )}
-      {list && <LatestList list={list} fetchedAtMs={dataUpdatedAt} />}
+      {list && <LatestList list={list} fetchedAtMs={dataUpdatedAt} refresh={refresh} />}
       {list && <EarlierLists before={list.listDate} lists={recent} />}
     </Screen>
   );
@@ -58,22 +54,27 @@ function SubscriberTab(): ReactElement {
 interface LatestListProps {
   list: TopNamesList;
   fetchedAtMs: number;
+  /** Resolves to whether it worked. */
+  refresh: () => Promise<boolean>;
 }
 
-function LatestList({ list, fetchedAtMs }: LatestListProps): ReactElement {
+function LatestList({ list, fetchedAtMs, refresh }: LatestListProps): ReactElement {
   const today = useToday();
   // The server's word holds for the day on which it was given, and a cached list outlives that.
   const isToday = list.isToday && newYorkDate(fetchedAtMs) >= today;
   const isThisYear = list.listDate.slice(0, 4) === today.slice(0, 4);
   const date = isThisYear ? formatDay(list.listDate) : formatDate(list.listDate);
 
-  return isToday ? (
-    <RankedList list={list} heading={`Today, ${date}`} />
-  ) : (
+  async function refreshAndSaySo(): Promise<void> {
+    if (await refresh()) showToast('The list is up to date.', 'success');
+  }
+
+  return (
     <RankedList
       list={list}
-      heading={`Latest list: ${date}`}
-      note="Lists are posted on trading days."
+      heading={isToday ? `Today, ${date}` : `Latest list: ${date}`}
+      // For a browser, which has no pull to refresh, and for those who cannot make the gesture.
+      action={<IconButton icon="refresh-cw" label="Refresh" onPress={refreshAndSaySo} />}
     />
   );
 }
