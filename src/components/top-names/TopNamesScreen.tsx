@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
-import { useToday } from '../../hooks/useToday';
+import { useNow } from '../../hooks/useNow';
 import { useLatestList, useRecentLists } from '../../hooks/useTopNames';
 import { messageOf } from '../../utils/api-problem';
 import { showToast } from '../../utils/toast';
@@ -59,7 +59,7 @@ interface LatestListProps {
 }
 
 function LatestList({ list, fetchedAtMs, refresh }: LatestListProps): ReactElement {
-  const today = useToday();
+  const today = newYorkDate(useNow());
   // The server's word holds for the day on which it was given, and a cached list outlives that.
   const isToday = list.isToday && newYorkDate(fetchedAtMs) >= today;
   const isThisYear = list.listDate.slice(0, 4) === today.slice(0, 4);
