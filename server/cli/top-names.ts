@@ -24,6 +24,8 @@ interface PublishOptions {
   dryRun: boolean;
 }
 
+const NOTHING_ON_SHOW = 'No posted list is on show to subscribers.';
+
 const today = (): CalendarDate => newYorkDate(Date.now());
 
 /** A terminal gets one line that counts up, and a log gets one line in all. */
@@ -103,7 +105,7 @@ export async function publishTopNames(file: string, options: PublishOptions): Pr
 async function showLatest(db: Db): Promise<void> {
   const [latest] = await liveListsUpTo(db, today(), 1);
   if (latest) await showDate(db, latest.listDate);
-  else console.log('No posted list is on show to subscribers.');
+  else console.log(NOTHING_ON_SHOW);
 
   const scheduled = await scheduledDates(db, today());
   if (scheduled.length > 0) console.log(`Waiting for their day: ${scheduled.join(', ')}.`);
@@ -134,6 +136,6 @@ export const withdrawTopNames = (date: CalendarDate): Promise<void> =>
     const [latest] = await liveListsUpTo(db, today(), 1);
     const onShow = latest
       ? `Subscribers see the list of ${formatDate(latest.listDate)}.`
-      : 'No posted list is on show to subscribers.';
+      : NOTHING_ON_SHOW;
     console.log(`Withdrew the list for ${formatDate(date)}. ${onShow}`);
   });

@@ -18,7 +18,7 @@ const NOT_FOUND_IN = {
   sample: 'is not a sample company, and no market source is set',
 };
 
-export interface Posting {
+interface Posting {
   entries: FileEntry[];
   listDate: CalendarDate;
   /** The date has a list already, and the publisher did not ask to replace it. */
@@ -28,7 +28,7 @@ export interface Posting {
   onPriced: (done: number, total: number) => void;
 }
 
-export interface PreparedList {
+interface PreparedList {
   names: PostedName[];
   /** Why the source failed, for each name whose cost of protection is missing for that reason. */
   failures: string[];

@@ -29,15 +29,15 @@ function protectionAt(
   );
   if (totalCost !== null && costPct !== null)
     return { status: 'found', expiry, totalCost, costPct };
-  if (errorCode !== null) return failure(errorCode);
+  if (errorCode !== null) return withoutCost(errorCode);
   return noneReason === 'no_prices' ? { status: 'no_prices' } : { status: 'none', expiry };
 }
 
-const failure = (code: string): Protection => ({
+const withoutCost = (code: string): Protection => ({
   status: code === 'no_chain' ? 'no_chain' : 'unavailable',
 });
 
-export interface PricedName {
+interface PricedName {
   figures: PostedFigures;
   /** Why the market source failed, if it did. */
   failure: string | null;
@@ -66,7 +66,7 @@ export async function priceName(
   } catch (error) {
     if (!(error instanceof MarketError)) throw error;
     return {
-      figures: figuresOf(quote, failure(error.code)),
+      figures: figuresOf(quote, withoutCost(error.code)),
       failure: error.code === 'no_chain' ? null : error.message,
     };
   }

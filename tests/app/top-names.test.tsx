@@ -51,7 +51,11 @@ async function reopen() {
   await press('Top Names');
 }
 
-afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+/** Moves the phone's clock for the rest of the file: set back, it would stall the cache's writer. */
+function passDays(days: number) {
+  const { now } = Date;
+  Date.now = () => now() + days * DAY_MS;
+}
 
 describe('with posted lists', () => {
   withServer(onTradingDay());
@@ -81,6 +85,7 @@ describe('with posted lists', () => {
     await press('Find cheapest puts');
     expect(await screen.findByText(/^Buy 2 contracts of the put/)).toBeOnTheScreen();
 
+    await waitUntilStored('"shares":200');
     await reopen();
     expect(await within(await row('XYZ')).findByText('You hold this')).toBeOnTheScreen();
     expect(screen.getAllByText('You hold this')).toHaveLength(1);
@@ -123,25 +128,20 @@ describe('with posted lists', () => {
   });
 
   test('offline the list still reads, stops being today’s, and goes with the subscription', async () => {
-    // The clock starts in the past: set back after the test, it would stall the cache's writer.
-    const realNow = Date.now;
-    const setDaysAgo = (days: number) =>
-      jest.spyOn(Date, 'now').mockImplementation(() => realNow() - days * DAY_MS);
-    const expiresAt = new Date(realNow() - DAY_MS).toISOString();
+    const expiresAt = new Date(Date.now() + 3 * DAY_MS).toISOString();
     editReply('/entitlements', (held) => held.map((it) => ({ ...it, expiresAt })));
-    setDaysAgo(4);
     await openAs(subscriber);
     await heading(TODAY);
     await waitUntilStored('"latest"');
     await goOffline();
 
-    setDaysAgo(2);
+    passDays(2);
     await reopen();
     await heading(/^Latest list: Mar 11/);
     expect(rows()).toHaveLength(10);
     expect(screen.queryByText(/today/i)).toBeNull();
 
-    setDaysAgo(0);
+    passDays(2);
     await reopen();
     await heading(/^The plans/);
     expect(rows()).toEqual([]);

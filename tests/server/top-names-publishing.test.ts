@@ -176,7 +176,7 @@ describe('prices at posting', () => {
     await publish(ranked(EXAMPLE_SYMBOLS));
     const chainRequests = tradier.requests.filter(({ route }) => route === 'options/chains');
     expect(chainRequests.map(({ symbol }) => symbol).sort()).toEqual(EXAMPLE_SYMBOLS.toSorted());
-    expect(tradier.requests.length).toBeLessThanOrEqual(31);
+    expect(tradier.requests).toHaveLength(31);
 
     const { items } = await latest();
     expect(items.map(({ name }) => name)).toEqual(EXAMPLE_ROWS.map(([, , name]) => name));
