@@ -11,10 +11,21 @@ import { callOf, coveredSharesOf, type FoundScan } from './found-scan';
 import { gainInDollars, lossInDollars, termOf } from './phrases';
 import type { Fact } from './scan-wording';
 
-export const headlineOf = ({ totalCost }: FoundScan): Fact => ({
+const paymentOf = ({ totalCost }: FoundScan): Fact => ({
   label: totalCost < 0 ? 'You receive' : 'You pay',
   value: formatMoney(Math.abs(totalCost)),
 });
+
+/** A credit never stands alone, where it would read as profit. */
+export function headlineOf(scan: FoundScan): Fact {
+  const call = callOf(scan);
+  if (!call) return paymentOf(scan);
+  const link = scan.totalCost < 0 ? 'for giving up' : 'and give up';
+  return {
+    ...paymentOf(scan),
+    detail: `${link} any rise past ${formatStrike(call.strike)} a share`,
+  };
+}
 
 /** `daysLeft` is null once the contracts have expired. */
 export function keyFiguresOf(scan: FoundScan, daysLeft: number | null): Fact[] {
@@ -60,7 +71,7 @@ function collarOutcome(scan: FoundScan, call: HedgeLeg): string {
     put.strike === call.strike
       ? `at ${formatStrike(put.strike)}`
       : `between ${formatStrike(put.strike)} and ${formatStrike(call.strike)}`;
-  const { label, value } = headlineOf(scan);
+  const { label, value } = paymentOf(scan);
   const payment =
     scan.totalCost === 0
       ? 'It costs nothing now. From there,'

@@ -24,6 +24,11 @@ export function OutcomePanel({ wording, announced }: OutcomePanelProps): ReactEl
           {headline.label}
         </Text>
         <Figure color="onPanel">{headline.value}</Figure>
+        {headline.detail !== undefined && (
+          <Text color="onPanel" strong>
+            {headline.detail}
+          </Text>
+        )}
       </View>
       <Stack gap="sm">
         {keyFigures.map((figure) => (
