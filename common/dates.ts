@@ -12,14 +12,22 @@ export const addDays = (date: CalendarDate, days: number): CalendarDate =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
 export interface NewYorkTime {
-  date: CalendarDate;
-  minuteOfDay: number;
+  readonly date: CalendarDate;
+  readonly minuteOfDay: number;
 }
 
 let newYorkFormat: Intl.DateTimeFormat | undefined;
+let lastRead: { minute: number; time: NewYorkTime } | undefined;
 
 /** New York's wall clock at an instant, whatever the device's zone. */
 export function newYorkTime(instantMs: number): NewYorkTime {
+  const minute = Math.floor(instantMs / MINUTE_MS);
+  // Formatting costs more than a scan does, and most calls ask about the same minute.
+  if (lastRead?.minute !== minute) lastRead = { minute, time: readNewYorkClock(instantMs) };
+  return lastRead.time;
+}
+
+function readNewYorkClock(instantMs: number): NewYorkTime {
   newYorkFormat ??= new Intl.DateTimeFormat('en-US', {
     timeZone: 'America/New_York',
     year: 'numeric',

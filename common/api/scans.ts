@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { SCAN_PAGE_SIZE } from '../limits';
 import { capField, dateField, idField, instantField, thresholdField } from './fields';
 import { priceStampSchema } from './quotes';
+import { conflictIn } from './scan-conflicts';
 
 const scanKindSchema = z.enum(['put', 'collar']);
 export type ScanKind = z.infer<typeof scanKindSchema>;
@@ -93,19 +94,6 @@ export const scanSchema = z.object({
   saved: z.boolean(),
 });
 export type Scan = z.infer<typeof scanSchema>;
-
-type ScanChoices = Pick<ScanTerms, 'kind'> &
-  Partial<Pick<ScanTerms, 'capPct' | 'coverAll' | 'split'>>;
-
-/** Why these choices cannot go together, or null if they can. */
-export function conflictIn({ kind, capPct, coverAll, split }: ScanChoices): string | null {
-  if (kind === 'collar' && (coverAll || split)) {
-    return 'A collar cannot cover all shares or split strikes: every call sold needs 100 shares behind it.';
-  }
-  if (coverAll && split) return 'Choose either to cover all shares or to split strikes, not both.';
-  if (kind === 'put' && typeof capPct === 'number') return 'A cap applies to collars only.';
-  return null;
-}
 
 export const scanRequestSchema = z
   .strictObject({

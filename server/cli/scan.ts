@@ -1,7 +1,8 @@
 import type * as z from 'zod';
 import { SYMBOL_NOT_FOUND, TOO_FEW_SHARES } from '../../common/api/errors';
 import { capField, sharesField, symbolField, thresholdField } from '../../common/api/fields';
-import { conflictIn, type ScanReport, type ScanTerms } from '../../common/api/scans';
+import { conflictIn } from '../../common/api/scan-conflicts';
+import type { ScanReport, ScanTerms } from '../../common/api/scans';
 import { SHARES_PER_CONTRACT } from '../../common/limits';
 import { optionRoot } from '../../common/symbol';
 import { typedNumber } from '../../common/typed-number';

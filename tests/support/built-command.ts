@@ -15,7 +15,7 @@ export function withBuiltCommand() {
     execFileSync(process.execPath, ['--import', 'tsx', 'scripts/build-cli.ts', folder]);
   });
   afterAll(() => removeFolder(folder));
-  const command = [process.execPath, path.join(folder, 'main.mjs')];
+  const command = [process.execPath, path.join(folder, 'main.cjs')];
 
   return {
     command,
