@@ -1,5 +1,6 @@
-import { CsvError, type Options, parse } from 'csv-parse/sync';
-import { decodeText } from './decode-text';
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { CsvError, type Options, parse } from 'csv-parse';
 
 export interface TableRow {
   /** The line of the file on which the row ends, counted from 1. */
@@ -14,15 +15,29 @@ export interface Table {
   above: TableRow[];
   /** The header's cells, in lower case. */
   columns: string[];
-  rows: TableRow[];
+  /** Parsed as they are asked for, so a reader that refuses one does not wait for the rest. */
+  rows: AsyncIterable<TableRow>;
 }
 
 const SEPARATORS = [',', ';', '\t'];
 const HEADER_WITHIN_CHARACTERS = 8 * 1024;
+const BYTES_PER_TURN = 4 * 1024;
+/** A spreadsheet can save a million of these, and the parser is slow to skip them. */
+const EMPTY_ROW = /^[,;\t ]+$/gm;
 
-function parseRows(text: string, options: Options): TableRow[] {
-  const rows: TableRow[] = [];
-  const settings: Options = {
+/** A long file takes seconds to parse, and a server must go on answering meanwhile. */
+async function* inTurns(bytes: Buffer): AsyncGenerator<Buffer> {
+  for (let start = 0; start < bytes.length; start += BYTES_PER_TURN) {
+    yield bytes.subarray(start, start + BYTES_PER_TURN);
+    await nextTurn();
+  }
+}
+
+const tidy = (cell: string): string => (/\s/.test(cell) ? cell.replace(/\s+/g, ' ').trim() : cell);
+
+async function* parseRows(text: string, options: Options): AsyncGenerator<TableRow> {
+  let line = Number(options.from_line ?? 1) - 1;
+  const parser = parse({
     ...options,
     record_delimiter: '\n',
     ltrim: true,
@@ -30,44 +45,37 @@ function parseRows(text: string, options: Options): TableRow[] {
     relax_quotes: true,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
-    on_record: (record, { lines }) => {
-      rows.push({ line: lines, cells: record.map((cell) => cell.replace(/\s+/g, ' ').trim()) });
-      return [];
-    },
-  };
+    on_record: (record, { lines }) => ({ line: (line = lines), cells: record.map(tidy) }) as never,
+  });
   try {
-    parse(text, settings);
+    yield* Readable.from(inTurns(Buffer.from(text))).pipe(parser);
   } catch (cause) {
     if (!(cause instanceof CsvError) || cause.code !== 'CSV_QUOTE_NOT_CLOSED') throw cause;
     // The library names the file's last line, which is no help in finding the mark.
-    const line = rows.at(-1)?.line ?? Number(options.from_line) - 1;
     throw new Error(`A quote mark (") in the row after line ${line} is never closed.`, { cause });
   }
-  return rows;
 }
-
-const asColumns = ({ cells }: TableRow): string[] => cells.map((cell) => cell.toLowerCase());
 
 /**
  * Reads CSV as spreadsheets save it. The header is the first row that `isHeader` accepts, and the
  * separator is the one that reveals it. Null if there is no such row.
  */
-export function readTable(
-  bytes: Uint8Array,
+export async function readTable(
+  csv: string,
   isHeader: (columns: string[]) => boolean,
-): Table | null {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+): Promise<Table | null> {
+  const text = csv.replace(/\r\n?/g, '\n').replace(EMPTY_ROW, '');
   const start = text.slice(0, HEADER_WITHIN_CHARACTERS);
   for (const delimiter of SEPARATORS) {
+    const above: TableRow[] = [];
     // Errors are skipped here because a separator that is not the file's own causes some.
-    const top = parseRows(start, { delimiter, skip_records_with_error: true });
-    const header = top.find((row) => isHeader(asColumns(row)));
-    if (!header) continue;
-    return {
-      above: top.slice(0, top.indexOf(header)),
-      columns: asColumns(header),
-      rows: parseRows(text, { delimiter, from_line: header.line + 1 }),
-    };
+    for await (const row of parseRows(start, { delimiter, skip_records_with_error: true })) {
+      const columns = row.cells.map((cell) => cell.toLowerCase());
+      if (isHeader(columns)) {
+        return { above, columns, rows: parseRows(text, { delimiter, from_line: row.line + 1 }) };
+      }
+      above.push(row);
+    }
   }
   return null;
 }

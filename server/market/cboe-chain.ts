@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { parseOptionSymbol } from '../../common/symbol';
 import { parseTypedNumber } from '../../common/typed-number';
 import { readTable, type Table, type TableRow } from '../files/read-table';
@@ -15,22 +16,28 @@ import {
 } from './chain-values';
 import type { Chain } from './market-data';
 
-/** The columns of the calls, on one side of Strike, or of the puts, on the other. */
-interface Side {
+type NumberField = 'bid' | 'ask' | 'openInterest';
+
+/** The columns of the calls, on one side of Strike, or of the puts, on the other; -1 for none. */
+interface Side extends Record<'name' | NumberField, number> {
   type: OptionContract['type'];
-  name: number;
-  bid: number;
-  ask: number;
-  openInterest: number | undefined;
+}
+
+/** A contract's cells. Its numbers wait until the whole file has shown how it writes them. */
+interface WrittenContract extends Record<'name' | NumberField, string> {
+  line: number;
+  type: OptionContract['type'];
 }
 
 type ReadNumber = (cell: string) => number | null;
-type NamedContract = Omit<OptionContract, 'symbol'> & { root: string };
+type NamedContract = OptionContract & { root: string };
 
 /** Roots of cash-settled index options, which protect no shares. */
 const INDEX_ROOTS = /^(SPXW?|XSP|NDXP?|XND|RUTW?|MRUT|DJX|OEX|XEO|VIXW?)$/;
 
 const LINES_BEFORE_ROWS = 3;
+/** Between turns, a server answers its other requests. */
+const CONTRACTS_PER_TURN = 1_000;
 
 const isHeader = (columns: string[]): boolean =>
   ['calls', 'strike', 'puts'].every((name) => columns.includes(name));
@@ -46,38 +53,50 @@ function sideOf(columns: string[], type: Side['type']): Side {
     if (column !== undefined && others.length === 0) return column;
     throw new Error(`The ${type}s must have one ${title} column on their side of Strike.`);
   };
-  return { type, name, bid: only('Bid'), ask: only('Ask'), openInterest: find(/^open int/)[0] };
+  const [openInterest = -1] = find(/^open int/);
+  return { type, name, bid: only('Bid'), ask: only('Ask'), openInterest };
 }
 
 /** One price such as 0,05 shows that a spreadsheet wrote them all so, and that 1.234 is 1234. */
-function numberReader(rows: TableRow[], sides: Side[]): ReadNumber {
-  const hasDecimalCommas = rows.some(({ cells }) =>
-    sides.some(({ ask }) => /^0,|,\d\d?$/.test(cells[ask] ?? '')),
-  );
+function numberReader(written: WrittenContract[]): ReadNumber {
+  const hasDecimalCommas = written.some(({ ask }) => /^0,|,\d\d?$/.test(ask));
   return (cell) => {
     const text = hasDecimalCommas ? cell.replace(/[.,]/g, (c) => (c === ',' ? '.' : ',')) : cell;
-    return /^\d(\.\d+)?e[+-]?\d+$/i.test(text) ? Number(text) : parseTypedNumber(text);
+    return /^\d+(\.\d+)?(e[+-]?\d+)?$/i.test(text) ? Number(text) : parseTypedNumber(text);
+  };
+}
+
+function writtenOn({ line, cells }: TableRow, side: Side): WrittenContract {
+  const cell = (column: number): string => cells[column] ?? '';
+  return {
+    line,
+    type: side.type,
+    name: cell(side.name),
+    bid: cell(side.bid),
+    ask: cell(side.ask),
+    openInterest: cell(side.openInterest),
   };
 }
 
 /** Strike and expiry come from the contract's name, which no spreadsheet respells. */
-function readContract({ line, cells }: TableRow, side: Side, read: ReadNumber): NamedContract {
-  const name = cells[side.name] ?? '';
+function readContract(written: WrittenContract, read: ReadNumber): NamedContract {
+  const { line, type, name } = written;
   const parts = parseOptionSymbol(name);
-  if (parts?.type !== side.type || !isDate(parts.expiry)) {
-    refuse(`Line ${line}: the ${side.type}`, name, `a ${side.type}'s option symbol`);
+  if (parts?.type !== type || !isDate(parts.expiry)) {
+    refuse(`Line ${line}: the ${type}`, name, `a ${type}'s option symbol`);
   }
-  const number = (
-    field: 'bid' | 'ask' | 'openInterest',
-    { accepts, expected }: Rule<number>,
-  ): number | null => {
-    const cell = cells[side[field] ?? -1];
+  const number = (field: NumberField, { accepts, expected }: Rule<number>): number | null => {
+    const cell = written[field];
     if (!cell) return null;
     const value = read(cell);
     return accepts(value) ? value : refuse(`Line ${line}: ${name}'s ${field}`, cell, expected);
   };
   return {
-    ...parts,
+    symbol: parts.root,
+    root: parts.root,
+    type,
+    strike: parts.strike,
+    expiry: parts.expiry,
     bid: number('bid', PRICE),
     ask: number('ask', PRICE),
     openInterest: number('openInterest', COUNT),
@@ -96,9 +115,8 @@ function checkRow({ line, cells }: TableRow, { columns }: Table): void {
 }
 
 /** Counts lines before anything is parsed, which for a file past the limit would take seconds. */
-function checkLength(bytes: Buffer): void {
-  const text = bytes.toString('latin1');
-  const filledLine = /\w.*/g;
+function checkLength(text: string): void {
+  const filledLine = /[^\s,;].*/g;
   for (let rows = 1 - LINES_BEFORE_ROWS; filledLine.test(text); rows += 1) {
     checkContractCount(2 * rows);
   }
@@ -115,27 +133,30 @@ function underlyingOf(contracts: NamedContract[]): string | undefined {
 }
 
 /** The CSV that a person saves from Cboe's delayed-quotes page: a call and a put on each row. */
-export function parseCboeChain(bytes: Buffer): Chain {
-  checkLength(bytes);
-  const table = readTable(bytes, isHeader);
+export async function parseCboeChain(text: string): Promise<Chain> {
+  checkLength(text);
+  const table = await readTable(text, isHeader);
   if (!table) {
     throw new Error('The file is neither JSON nor a Cboe table with Calls, Strike and Puts.');
   }
   const sides = [sideOf(table.columns, 'call'), sideOf(table.columns, 'put')];
-  const readNumber = numberReader(table.rows, sides);
-  const heading = readCboeHeading(table.above, readNumber);
-  const named = table.rows.flatMap((row) => {
+  const written: WrittenContract[] = [];
+  for await (const row of table.rows) {
     checkRow(row, table);
-    return sides
-      .filter((side) => row.cells[side.name] || row.cells[side.ask])
-      .map((side) => readContract(row, side, readNumber));
-  });
-  if (named.length === 0) throw new Error('The table has no contracts.');
-  const symbol = stockSymbol('The symbol', heading.symbol ?? underlyingOf(named));
+    const pair = sides.map((side) => writtenOn(row, side));
+    written.push(...pair.filter(({ name, ask }) => name || ask));
+  }
+
+  const readNumber = numberReader(written);
+  const heading = readCboeHeading(table.above, readNumber);
+  const contracts: NamedContract[] = [];
+  for (const contract of written) {
+    contracts.push(readContract(contract, readNumber));
+    if (contracts.length % CONTRACTS_PER_TURN === 0) await nextTurn();
+  }
+  if (contracts.length === 0) throw new Error('The table has no contracts.');
+  const symbol = stockSymbol('The symbol', heading.symbol ?? underlyingOf(contracts));
   if (INDEX_ROOTS.test(symbol)) refuseIndex(symbol);
-  return {
-    quote: { ...heading, symbol, prevClose: null },
-    contracts: named.map((contract) => ({ symbol, ...contract })),
-    isReplay: true,
-  };
+  for (const contract of contracts) contract.symbol = symbol;
+  return { quote: { ...heading, symbol, prevClose: null }, contracts, isReplay: true };
 }

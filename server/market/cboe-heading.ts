@@ -5,7 +5,7 @@ import { A_SHARE_PRICE, refuse, refuseIndex, sharePrice } from './chain-values';
 import type { MarketQuote } from './market-data';
 
 /** What the lines above a Cboe table say. Only the older layout spells out the symbol. */
-export type CboeHeading = Pick<MarketQuote, 'name' | 'price' | 'asOfMs'> & { symbol?: string };
+type CboeHeading = Pick<MarketQuote, 'name' | 'price' | 'asOfMs'> & { symbol?: string };
 
 interface Found {
   row: TableRow;

@@ -15,7 +15,7 @@ export interface SavedFile {
   quote: MarketQuote | null;
 }
 
-const CHAIN_FILE_NAME = /^[^.~].*\.(json|csv|tsv|dat)$/i;
+const CHAIN_FILE_NAME = /^[^.~].*\.(json|csv|tsv|txt|dat)$/i;
 const FILES_AT_ONCE = 8;
 /** Network drives and some containers report no changes, so an old listing is not trusted. */
 const LISTING_TRUSTED_MS = 10_000;
@@ -30,6 +30,8 @@ export class ChainFolder {
   /** The two counts as they stood when the present listing began. */
   private listed = { changesSeen: -1, updatesAsked: 0, atMs: 0 };
   private listing: Promise<void> | undefined;
+  /** A file at the size limit takes over 100 MB to read. */
+  private readonly oneAtATime = pLimit(1);
 
   constructor(
     private readonly folder: string,
@@ -97,7 +99,7 @@ export class ChainFolder {
     const file: SavedFile = { path: filePath, version, quote: null };
     if (!stats?.isFile()) return file;
     try {
-      file.quote = (await readChainFile(filePath)).quote;
+      file.quote = (await this.oneAtATime(readChainFile, filePath)).quote;
     } catch (error) {
       this.skip(file, error);
     }

@@ -45,7 +45,7 @@ export interface MarketData {
 }
 
 /** `unsupported_symbol` is an index, mutual fund or option contract. */
-export type MarketErrorCode = 'no_chain' | 'timeout' | 'unavailable' | 'unsupported_symbol';
+type MarketErrorCode = 'no_chain' | 'timeout' | 'unavailable' | 'unsupported_symbol';
 
 /** The message is fit to show to a user. */
 export class MarketError extends Error {

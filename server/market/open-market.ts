@@ -7,7 +7,7 @@ import { savedMarket } from './saved-market';
 
 const TRADIER_PRODUCTION_URL = 'https://api.tradier.com/v1';
 
-export interface MarketOptions {
+interface MarketOptions {
   chainsDir?: string | undefined;
   tradierToken?: string | undefined;
   tradierUrl?: string | undefined;

@@ -9,7 +9,7 @@ import { expiryNearIn, noChain } from './expiries';
 import type { Chain, MarketData, MarketQuote } from './market-data';
 import { sharedWork } from './shared-work';
 
-export interface SavedMarketOptions {
+interface SavedMarketOptions {
   chainsDir: string;
   /** Chains are replayed as on the day they were saved. */
   demo: boolean;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { MAX_TOP_NAMES_BYTES } from '../../common/limits';
+import { formatCount } from '../../common/format';
+import { MAX_TOP_NAMES_BYTES, TOP_NAMES_COUNT } from '../../common/limits';
 import { decodeText } from '../files/decode-text';
 import { readLimited } from '../files/read-limited';
 import { readTable } from '../files/read-table';
@@ -13,6 +14,9 @@ const HEADINGS = {
   name: ['name', 'company', 'companyname'],
 };
 type Column = keyof typeof HEADINGS;
+
+/** Notes included. Parsing a megabyte of short, uneven rows would take many seconds. */
+const MAX_ROWS = 10_000;
 
 /** One name as the file has it, unchecked. */
 export interface FileEntry extends Record<Column, string> {
@@ -45,8 +49,8 @@ function toEntry(place: string, columns: Record<Column, number>, cells: string[]
 const isNote = ({ rank, symbol, name }: FileEntry): boolean =>
   symbol === '' && name === '' && !/^#?\d/.test(rank);
 
-function readCsv(bytes: Uint8Array): FileEntry[] {
-  const table = readTable(bytes, (headings) => {
+async function readCsv(text: string): Promise<FileEntry[]> {
+  const table = await readTable(text, (headings) => {
     const { rank, symbol } = findColumns(headings);
     return rank >= 0 && symbol >= 0;
   });
@@ -54,12 +58,17 @@ function readCsv(bytes: Uint8Array): FileEntry[] {
     throw new Error('No row has the headings rank and symbol. Start with "rank,symbol,name".');
   }
   const columns = findColumns(table.columns);
-  return table.rows
-    .map(({ line, cells }) => ({
-      ...toEntry(`line ${line}`, columns, cells),
-      hasStrayCells: cells.slice(table.columns.length).some(Boolean),
-    }))
-    .filter((entry) => !isNote(entry));
+  const entries: FileEntry[] = [];
+  for await (const { line, cells } of table.rows) {
+    if (entries.length === MAX_ROWS) {
+      throw new Error(
+        `It has over ${formatCount(MAX_ROWS)} rows, and a list needs ${TOP_NAMES_COUNT}.`,
+      );
+    }
+    const hasStrayCells = cells.slice(table.columns.length).some(Boolean);
+    entries.push({ ...toEntry(`line ${line}`, columns, cells), hasStrayCells });
+  }
+  return entries.filter((entry) => !isNote(entry));
 }
 
 const jsonItems = z.array(z.record(z.string(), z.unknown()));
@@ -88,7 +97,7 @@ export async function readListFile(path: string): Promise<FileEntry[]> {
     const text = decodeText(bytes);
     if (text.trim() === '') throw new Error('The file is empty.');
     const isJson = /\.json$/i.test(path) || /^\s*(\{|\[\s*[{["\]])/.test(text);
-    return isJson ? readJson(text) : readCsv(bytes);
+    return isJson ? readJson(text) : await readCsv(text);
   } catch (cause) {
     const reason = `${cause instanceof SyntaxError ? 'It is not valid JSON. ' : ''}${messageOf(cause)}`;
     // A parser's message can quote the file.

@@ -73,6 +73,8 @@ test.each(
     ['["XYZ"]', 'must be an array of {rank, symbol, name}'],
     [Buffer.from(csvOf(withFirstName('Société')), 'latin1'), 'not UTF-8'],
     [csvOf([...EXAMPLE_ROWS, ...Array(490).fill([1, 'XYZ'])]), 'The file has 500 names'],
+    [Buffer.from(`\ufeff${csvOf(EXAMPLE_ROWS)}`, 'utf16le'), '"CSV UTF-8" in Excel'],
+    [`${csvOf(EXAMPLE_ROWS)}${'\nx'.repeat(500_000)}`, 'over 10,000 rows'],
     [' '.repeat(MAX_TOP_NAMES_BYTES + 1), 'over the limit of 1 MB'],
   ].map(([list, cause]) => ({ list, cause })),
 )('a bad file gets one line: $cause', async ({ list, cause }) => {

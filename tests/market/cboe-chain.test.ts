@@ -59,6 +59,7 @@ test.each([
     decimalCommas.replace(/,\d\d?(?=;)/g, (part) => part.padEnd(4, '0')),
   ],
   ['padded and empty rows', CBOE_CSV.replaceAll('\n', ',,\n,,,\n')],
+  ['a whole sheet of empty rows', CBOE_CSV + ',,,\n'.repeat(1_000_000)],
   ['a title', `My hedge (draft),2027\n${CBOE_CSV}`],
   ['respelled expiries', CBOE_CSV.replaceAll('Fri Mar 19 2027', '19/03/27')],
   ['a header in capitals', CBOE_CSV.replace(/^Expiration.*/m, (header) => header.toUpperCase())],
@@ -111,6 +112,11 @@ test.each([
   ],
   ['a download cut short', CBOE_CSV.slice(0, -14), /Line 7 has 17 cells, but the header has 22/],
   ['a row of totals', `${CBOE_CSV}Total,,18`, /Line 8 names no contract/],
+  [
+    'a bad row before it parses the rest',
+    `${CBOE_CSV}${'x\n'.repeat(100_000)}"`,
+    /Line 8 names no/,
+  ],
   ['a shifted row', CBOE_CSV.replace('0.95', '0,95'), /Line 5 has 23 cells/],
   [
     'a price turned into a date',

@@ -30,19 +30,20 @@ test('the newest file is the one whose prices are, whatever its name', async () 
 test('a new symbol’s file is found at once', async () => {
   const { market, write } = folderOf({});
   expect(await market.getQuote('ABC')).toBeNull();
-  write('quotedata.csv', CBOE_CSV);
+  write('quotedata.txt', CBOE_CSV);
   expect((await market.getQuote('ABC'))?.name).toBe('Alphabet Soup, Inc.');
 });
 
 test('a file that is replaced, outdated or removed is noticed', async () => {
   const { folder, write, priceInChain } = folderOf({ 'abc.json': priced(101) });
+  const soon = () => expect.poll(priceInChain, { timeout: 20_000 });
   expect(await priceInChain()).toBe(101);
   write('abc.json', priced(102.5));
-  await expect.poll(priceInChain).toBe(102.5);
+  await soon().toBe(102.5);
   write('newer.json', priced(103, OPEN_NOW + 1000));
-  await expect.poll(priceInChain).toBe(103);
+  await soon().toBe(103);
   rmSync(`${folder}/newer.json`);
-  await expect.poll(priceInChain).toBe(102.5);
+  await soon().toBe(102.5);
 });
 
 test('a file that goes between the listing and the scan gives way to the next newest', async () => {

@@ -1,19 +1,18 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { onTestFinished } from 'vitest';
 import { addDays } from '../../common/dates';
 import type { Chain } from '../../server/market/market-data';
 import { tradierMarket } from '../../server/market/tradier/tradier-market';
 import { reportScan, termsOf } from '../../server/scans/scan-report';
+import { folderForTest } from '../support/test-folder';
 import { type StandInOptions, startTradierStandIn } from '../support/tradier-stand-in';
 
 /** Wednesday 2027-01-06, 11:00 in New York, with the market open. */
 export const OPEN_NOW = Date.parse('2027-01-06T16:00:00Z');
 
 export function scratchFolder() {
-  const folder = mkdtempSync(path.join(tmpdir(), 'hedge-finder-market-'));
-  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  const folder = folderForTest();
   const write = (name: string, content: string | Buffer) => {
     writeFileSync(path.join(folder, name), content);
     return path.join(folder, name);

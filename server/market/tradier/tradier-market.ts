@@ -5,7 +5,7 @@ import { type TradierAccess, TradierClient } from './client';
 import type { Errand } from './errand';
 import { TradierQuotes } from './quotes';
 
-export interface TradierOptions extends TradierAccess {
+interface TradierOptions extends TradierAccess {
   now: () => number;
   timeoutMs?: number;
 }
