@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
+import { isDeepStrictEqual } from 'node:util';
 import { type CalendarDate, newYorkDate } from '../../common/dates';
 import { formatDate } from '../../common/format';
 import { commandDatabase, type DatabaseLocation, serverDatabase } from '../db/location';
+import { servedMode } from '../db/open-database';
 import type { Db } from '../db/tables';
 import { withDatabase } from '../db/with-database';
 import { createLog } from '../log';
@@ -16,6 +18,7 @@ import {
   storeList,
 } from '../top-names/list-store';
 import { listText, recordText } from '../top-names/list-text';
+import type { PostedName } from '../top-names/posted-list';
 import { prepareList } from '../top-names/prepare-list';
 
 interface PublishOptions {
@@ -43,14 +46,15 @@ async function isDemo(
   location: DatabaseLocation,
   settings: Settings,
 ): Promise<boolean> {
-  const mark = await db?.selectFrom('database_mode').select('mode').executeTakeFirst();
-  if (mark) return mark.mode === 'demo';
-  const demo = serverDatabase(settings, 'demo');
-  return 'file' in location && 'file' in demo && location.file === demo.file;
+  const mode = db && (await servedMode(db));
+  if (mode) return mode === 'demo';
+  return 'file' in location && isDeepStrictEqual(location, serverDatabase(settings, 'demo'));
 }
 
 /** Who will see a list of this date, and when. */
 async function audienceOf(db: Db, listDate: CalendarDate): Promise<string> {
+  // The usual cause is a command run in another folder than the server.
+  if (!(await servedMode(db))) return 'Nobody sees it yet: no server has run on this database.';
   if (listDate > today()) return 'It stays hidden until that day begins in New York.';
   const [latest] = await liveListsUpTo(db, today(), 1);
   return latest && latest.listDate > listDate
@@ -63,13 +67,19 @@ export async function publishTopNames(file: string, options: PublishOptions): Pr
   const settings = readSettings(process.env);
   const location = commandDatabase(settings, { create: true });
   const entries = await readListFile(file);
+  const day = formatDate(listDate);
+  const now = Date.now;
+
+  async function post(db: Db, names: PostedName[]): Promise<string> {
+    const { replaced } = await storeList(db, { listDate, names }, { replace, nowMs: now() });
+    return `${replaced ? 'Replaced' : 'Posted'} the list for ${day}. ${await audienceOf(db, listDate)}`;
+  }
 
   async function publish(db: Db | null): Promise<void> {
     const lists = db ? await liveListsUpTo(db, listDate, 2) : [];
     const hasList = lists[0]?.listDate === listDate;
     const previous = lists.find((list) => list.listDate < listDate);
 
-    const now = Date.now;
     const demo = await isDemo(db, location, settings);
     const { names, failures } = await prepareList({
       entries,
@@ -80,12 +90,9 @@ export async function publishTopNames(file: string, options: PublishOptions): Pr
       onPriced: showProgress,
     });
 
-    const day = formatDate(listDate);
-    let outcome = `Dry run: nothing was posted. This would ${hasList ? 'replace' : 'be'} the list for ${day}.`;
-    if (db && !dryRun) {
-      const { replaced } = await storeList(db, { listDate, names }, { replace, nowMs: now() });
-      outcome = `${replaced ? 'Replaced' : 'Posted'} the list for ${day}. ${await audienceOf(db, listDate)}`;
-    }
+    const outcome = dryRun
+      ? `Dry run: nothing was posted. This would ${hasList ? 'replace' : 'be'} the list for ${day}.`
+      : await (db ? post(db, names) : withDatabase((made) => post(made, names), { create: true }));
     console.log(`${listText({ listDate, names }, previous)}\n${outcome}`);
     if (failures.length > 0) {
       const advice = dryRun ? '' : ' To try again, publish with --replace.';
@@ -98,8 +105,9 @@ export async function publishTopNames(file: string, options: PublishOptions): Pr
     }
   }
 
-  const wouldCreateFile = 'file' in location && !existsSync(location.file);
-  await (dryRun && wouldCreateFile ? publish(null) : withDatabase(publish, { create: true }));
+  // A refusal or a dry run must not leave a new database behind.
+  const isNew = 'file' in location && !existsSync(location.file);
+  await (isNew ? publish(null) : withDatabase(publish));
 }
 
 async function showLatest(db: Db): Promise<void> {

@@ -1,11 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Kysely, sql } from 'kysely';
 import { messageOf } from '../log';
 import type { Mode } from '../settings';
+import { DatabaseError } from './database-error';
 import { type DatabaseLocation, describeLocation } from './location';
 import { countMigrations, runMigrationsAfter } from './migrations';
 import type { Db } from './tables';
 
 const QUERY_TIMEOUT_MS = 5_000;
+const WAL_TRIES = 50;
 
 /** Loads only the driver that is used. */
 async function connect(location: DatabaseLocation, queryTimeoutMs?: number): Promise<Db> {
@@ -16,6 +19,10 @@ async function connect(location: DatabaseLocation, queryTimeoutMs?: number): Pro
   return new Kysely({ dialect });
 }
 
+/** The mode of the first `serve` on this database, if there has been one. */
+export const servedMode = async (db: Db): Promise<Mode | undefined> =>
+  (await db.selectFrom('database_mode').select('mode').executeTakeFirst())?.mode;
+
 /** Reads how far the database is migrated, and throws if it is not ours to use. */
 async function inspect(db: Db, isSqlite: boolean, mode: Mode | undefined): Promise<number> {
   const history = await (
@@ -24,13 +31,23 @@ async function inspect(db: Db, isSqlite: boolean, mode: Mode | undefined): Promi
       : sql`select 1 from pg_tables where schemaname = current_schema() and tablename = 'migrations'`
   ).execute(db);
   const migrated = await countMigrations(db, history.rows.length > 0);
-  if (mode && migrated > 0) {
-    const mark = await db.selectFrom('database_mode').select('mode').executeTakeFirst();
-    if (mark && mark.mode !== mode) {
-      throw new Error(`It is a ${mark.mode} database, and ${mode} mode needs one of its own.`);
-    }
+  const served = migrated > 0 && (await servedMode(db));
+  if (mode && served && served !== mode) {
+    throw new Error(`It is a ${served} database, and ${mode} mode needs one of its own.`);
   }
   return migrated;
+}
+
+/** SQLite waits for no lock here, and two processes that find the same new file do collide. */
+async function switchToWal(db: Db, triesLeft = WAL_TRIES): Promise<void> {
+  try {
+    await sql`pragma journal_mode = wal`.execute(db);
+  } catch (error) {
+    const mayPass = error instanceof DatabaseError && error.problem === 'unavailable';
+    if (!mayPass || triesLeft === 1) throw error;
+    await sleep(QUERY_TIMEOUT_MS / WAL_TRIES);
+    await switchToWal(db, triesLeft - 1);
+  }
 }
 
 /** One locked transaction, so that servers that start together take turns and a kill leaves no half. */
@@ -38,7 +55,7 @@ async function prepare(db: Db, isSqlite: boolean, mode: Mode | undefined): Promi
   if (isSqlite) {
     // The switch to WAL writes to the file, and a refused database must stay untouched.
     await inspect(db, isSqlite, mode);
-    await sql`pragma journal_mode = wal`.execute(db);
+    await switchToWal(db);
   }
   await db.transaction().execute(async (trx) => {
     if (!isSqlite) await sql`select pg_advisory_xact_lock(hashtext('hedge-finder'))`.execute(trx);

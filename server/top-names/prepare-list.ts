@@ -68,12 +68,8 @@ async function lookUp(
 }
 
 function refusal(problems: string[]): Error {
-  const [only, ...others] = problems;
-  return new Error(
-    others.length === 0
-      ? `Nothing was posted. ${only}`
-      : [`Nothing was posted, for ${problems.length} reasons:`, ...problems].join('\n  '),
-  );
+  const count = problems.length > 1 ? `, for ${problems.length} reasons` : '';
+  return new Error(`Nothing was posted${count}. ${problems.join(' ')}`);
 }
 
 /** Checks a list and prices its names, or throws one error that names every problem. */

@@ -42,6 +42,16 @@ test('beside a running demo with no market setting, a posting is seen at once', 
   expect((await latestListOf(subscriber)).isSample).toBe(true);
 });
 
+test('before any server has run, only a posting makes the database, and says that nobody sees it', async () => {
+  const env = { ...onTradingDay(), DATA_DIR: folderForTest() };
+  expect((await runCli([...PUBLISH, '--date', '2026-03-14'], { env })).code).toBe(1);
+  expect(readdirSync(env.DATA_DIR)).toEqual([]);
+
+  expect((await runCli(PUBLISH, { env })).stdout).toContain('no server has run on this database');
+  const subscriber = await newSubscriber(await serverWith(env));
+  expect(await latestListOf(subscriber)).toMatchObject({ isSample: false, isToday: true });
+});
+
 test.each([
   ['Friday night', '2027-01-16T04:58:00Z', 'Asia/Tokyo', 'the list for Jan 15, 2027'],
   ['Saturday', '2027-01-16T05:00:00Z', 'Pacific/Honolulu', '2027-01-16 is not a trading day'],

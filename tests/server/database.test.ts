@@ -68,6 +68,14 @@ describe.skipIf(POSTGRES_URL)('a database file', () => {
     expect(statSync(file).mode & 0o777).toBe(0o600);
   });
 
+  it('that another process is still setting up is waited for', async () => {
+    const file = path.join(folderForTest(), 'demo.db');
+    const other = new Sqlite(file).exec('begin immediate');
+    setTimeout(() => other.close(), 300);
+    const db = await open({ file }, 'demo');
+    expect((await dumpTables(db)).database_mode).toEqual([{ mode: 'demo' }]);
+  });
+
   it.each([
     ['from a newer version', 'newer version'],
     ['that is no database', 'not a database'],

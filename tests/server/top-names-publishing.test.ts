@@ -16,7 +16,7 @@ const reversed = ranked(EXAMPLE_SYMBOLS.toReversed());
 const statusesOf = ({ lists }) => lists.map(({ status }) => status);
 
 describe('refusals', () => {
-  test('every problem is named at once, and nothing changes', async () => {
+  test('every problem is named in one line, and nothing changes', async () => {
     const { refusal, stored } = await publisherForTest();
     const message = await refusal(
       [
@@ -32,8 +32,8 @@ describe('refusals', () => {
       ],
       { date: '2027-01-18' },
     );
-    expect(message.split('\n  ')).toEqual([
-      'Nothing was posted, for 10 reasons:',
+    const sentences = [
+      'Nothing was posted, for 10 reasons.',
       '2027-01-18 is not a trading day. For the next one, add --date 2027-01-19.',
       'On line 3, rank 1 repeats line 2.',
       'On line 4, XYZ repeats line 2.',
@@ -44,7 +44,8 @@ describe('refusals', () => {
       'On line 9, the name is longer than 200 characters.',
       'On line 10, the rank "11" is not a whole number from 1 to 10.',
       'The file has 9 names, and a list needs exactly 10. No row has rank 2, 5, 9, 10.',
-    ]);
+    ];
+    expect(message).toBe(sentences.join(' '));
     expect(await stored()).toEqual(NOTHING);
   });
 
@@ -222,7 +223,7 @@ describe('prices at posting', () => {
     tradier.list({ quote: { ...quote, symbol: 'FUNDX' }, type: 'mutual_fund' });
     tradier.list({ quote: { ...quote, symbol: 'HALT', price: 0 } });
     const message = await refusal(ranked(['FUNDX', 'HALT', 'NOPE', ...EXAMPLE_SYMBOLS.slice(3)]));
-    expect(message.split('\n  ').slice(1)).toEqual([
+    expect(message.split(/ (?=On line)/).slice(1)).toEqual([
       'On line 2, FUNDX is not a stock or ETF.',
       expect.stringContaining('On line 3, HALT could not be checked'),
       'On line 4, the symbol NOPE was not found.',
