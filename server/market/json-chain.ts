@@ -85,21 +85,32 @@ function readContract(row: unknown, place: string): OptionContract {
   };
 }
 
-/** Most rows differ from the one before only in type and numbers, and can be used as they are. */
-function followsOn(row: unknown, before: OptionContract): row is OptionContract {
-  if (!isFields(row)) return false;
-  const { type, bid, ask, openInterest } = row;
-  return (
-    row.symbol === before.symbol &&
-    row.expiry === before.expiry &&
-    row.root === before.root &&
-    row.contractSize === before.contractSize &&
+/** Most rows differ from the one before only in type and numbers, and need no more than this. */
+function followOn(row: unknown, before: OptionContract): OptionContract | null {
+  const { symbol, type, strike, expiry, bid, ask, openInterest, root, contractSize } = (row ??
+    {}) as Fields;
+  const isPlain =
+    symbol === before.symbol &&
+    expiry === before.expiry &&
+    root === before.root &&
+    contractSize === before.contractSize &&
     (type === 'put' || type === 'call') &&
-    isPrice(row.strike) &&
+    isPrice(strike) &&
     (bid === null || isPrice(bid)) &&
     (ask === null || isPrice(ask)) &&
-    (openInterest === null || isCount(openInterest))
-  );
+    (openInterest === null || isCount(openInterest));
+  if (!isPlain) return null;
+  return {
+    symbol,
+    type,
+    strike,
+    expiry,
+    bid,
+    ask,
+    openInterest,
+    root,
+    contractSize,
+  } as OptionContract;
 }
 
 function readContracts(rows: unknown): OptionContract[] {
@@ -107,7 +118,7 @@ function readContracts(rows: unknown): OptionContract[] {
   checkContractCount(rows.length);
   let last: OptionContract | undefined;
   return rows.map((row: unknown, index) => {
-    last = last && followsOn(row, last) ? row : readContract(row, `contracts[${index}]`);
+    last = (last && followOn(row, last)) ?? readContract(row, `contracts[${index}]`);
     return last;
   });
 }
