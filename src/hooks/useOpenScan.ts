@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ScanChoice } from '../../common/wording/scan-wording';
+import { newId } from '../utils/new-id';
 import { requireOnline } from '../utils/require-online';
 
 /** With `replace`, going back skips the screen that asked. */
@@ -11,6 +12,6 @@ export function useOpenScan(positionId: string): OpenScan {
   return (request, how = 'push') => {
     // The first of two quick taps has already taken the focus away.
     if (!navigation.isFocused() || !requireOnline()) return;
-    navigation.dispatch(StackActions[how]('HedgeResult', { positionId, request }));
+    navigation.dispatch(StackActions[how]('HedgeResult', { positionId, scanId: newId(), request }));
   };
 }

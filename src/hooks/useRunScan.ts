@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { type Scan, scanSchema } from '../../common/api/scans';
 import type { ScanChoice } from '../../common/wording/scan-wording';
 import { useApi } from '../context/api-context';
@@ -8,6 +9,7 @@ import { reportError } from '../utils/crash-reports';
 import { hapticTap } from '../utils/haptics';
 import { newId } from '../utils/new-id';
 import { queryKeys } from '../utils/query-keys';
+import type { ScreenProps } from '../utils/routes';
 import { cacheScan } from '../utils/scan-cache';
 
 interface ScanRun {
@@ -20,32 +22,24 @@ interface ScanRun {
 /** Only the cause is reported: a symbol or a share count would tell what the user holds. */
 const reportFailure = (cause: string): void => reportError(new Error(`Scan failed: ${cause}`));
 
-/** Runs a scan as soon as the screen opens. */
-export function useRunScan(positionId: string, choices: ScanChoice): ScanRun {
+/** Runs a scan as soon as the screen opens. Key the screen by `id`. */
+export function useRunScan(id: string, positionId: string, choice: ScanChoice): ScanRun {
   const api = useApi();
   const queryClient = useQueryClient();
-  const unansweredId = useRef<string | null>(null);
+  const navigation = useNavigation<ScreenProps<'HedgeResult'>['navigation']>();
 
   const { mutate, data, error } = useMutation({
-    mutationFn: () => {
-      unansweredId.current ??= newId();
-      return api.request('POST', '/scans', {
-        body: { ...choices, id: unansweredId.current, positionId },
-        schema: scanSchema,
-      });
-    },
+    mutationFn: () =>
+      api.request('POST', '/scans', { body: { ...choice, id, positionId }, schema: scanSchema }),
     onSuccess: (scan) => {
-      unansweredId.current = null;
       cacheScan(queryClient, scan);
       if (scan.errorCode) reportFailure(scan.errorCode);
       else hapticTap();
     },
     onError: (problem) => {
+      // The server may have stored it all the same.
       if (gotNoReply(problem)) {
-        // The server may have stored it all the same.
         void queryClient.invalidateQueries({ queryKey: queryKeys.scans(positionId) });
-      } else {
-        unansweredId.current = null;
       }
       if (!isRefusal(problem, 'subscription_required')) {
         reportFailure(problem instanceof ApiProblem ? (problem.code ?? problem.kind) : 'unknown');
@@ -55,5 +49,9 @@ export function useRunScan(positionId: string, choices: ScanChoice): ScanRun {
 
   useEffect(() => mutate(), [mutate]);
 
-  return { scan: data, error, runAgain: () => mutate() };
+  return {
+    scan: data,
+    error,
+    runAgain: () => (gotNoReply(error) ? mutate() : navigation.setParams({ scanId: newId() })),
+  };
 }

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Product } from '../../common/api/entitlements';
-import type { ScanRequest } from '../../common/api/scans';
+import type { ScanChoice } from '../../common/wording/scan-wording';
 
 export type SignInRoutes = {
   SignIn: undefined;
@@ -19,10 +19,8 @@ export type StackRoutes = {
   /** Edits `positionId`, or adds a position, with `symbol` filled in if it is given. */
   PositionForm: { positionId?: string; symbol?: string } | undefined;
   PositionDetail: { positionId: string };
-  /** Opens a stored scan, or runs a new one. */
-  HedgeResult:
-    | { positionId: string; scanId: string }
-    | { positionId: string; request: Omit<ScanRequest, 'id' | 'positionId'> };
+  /** Opens the scan with this id. If there is none yet, it runs `request` under that id. */
+  HedgeResult: { positionId: string; scanId: string; request?: ScanChoice };
   Paywall: { product: Product };
   Password: undefined;
   EarlierList: { listId: string };

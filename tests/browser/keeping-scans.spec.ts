@@ -75,6 +75,24 @@ test('a list that was read before a scan, and arrives after it, does not lose it
   await expect(scanRows(page)).toHaveCount(1);
 });
 
+test("the browser's Forward button reopens a scan, finished or not, and stores no second one", async ({
+  app,
+  page,
+  hedging,
+}) => {
+  await page.route('**/scans', (route) => void route.fetch(), { times: 1 });
+  await hedging.findPuts('ONE');
+  await expect.poll(hedging.storedScans).toHaveLength(1);
+
+  for (const shown of [app.button('Copy order'), app.button(/^Run again/)]) {
+    await page.goBack();
+    await expect(app.button('Find cheapest puts')).toBeVisible();
+    await page.goForward();
+    await expect(shown).toBeVisible();
+    expect(await hedging.storedScans()).toHaveLength(1);
+  }
+});
+
 test('an earlier scan opens offline, where Save and Run again are blocked', async ({
   app,
   page,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Position } from '../../../common/api/positions';
 import { usePosition } from '../../hooks/usePositions';
 import { useStoredScan } from '../../hooks/useStoredScan';
-import type { ScreenProps } from '../../utils/routes';
+import type { ScreenProps, StackRoutes } from '../../utils/routes';
 import { PositionGone } from '../positions/PositionGone';
 import { NewScan } from './NewScan';
 import { ScanResult } from './ScanResult';
@@ -10,15 +10,20 @@ import { ScanResult } from './ScanResult';
 export function HedgeResultScreen({ route: { params } }: ScreenProps<'HedgeResult'>): ReactElement {
   const position = usePosition(params.positionId);
   if (!position) return <PositionGone />;
-  return 'request' in params ? (
-    <NewScan position={position} choice={params.request} />
-  ) : (
-    <EarlierScan key={params.scanId} position={position} scanId={params.scanId} />
-  );
+  return <StoredOrNewScan key={params.scanId} position={position} params={params} />;
 }
 
-function EarlierScan({ position, scanId }: { position: Position; scanId: string }): ReactElement {
+interface StoredOrNewScanProps {
+  position: Position;
+  params: StackRoutes['HedgeResult'];
+}
+
+/** A browser's Forward button returns here with a request that has been run already. */
+function StoredOrNewScan({ position, params }: StoredOrNewScanProps): ReactElement {
+  const { scanId, request } = params;
   const scan = useStoredScan(position.id, scanId);
+  if (scan) return <ScanResult scan={scan} position={position} isEarlier />;
+  if (request) return <NewScan scanId={scanId} position={position} choice={request} />;
   // Scans leave the cache only with their position.
-  return scan ? <ScanResult scan={scan} position={position} isEarlier /> : <PositionGone />;
+  return <PositionGone />;
 }

@@ -13,13 +13,14 @@ import { ScanFailure } from './ScanFailure';
 import { ScanResult } from './ScanResult';
 
 interface NewScanProps {
+  scanId: string;
   position: Position;
   choice: ScanChoice;
 }
 
 /** Runs a scan, and shows its progress, its answer or why it has none. */
-export function NewScan({ position, choice }: NewScanProps): ReactElement {
-  const { scan, error, runAgain } = useRunScan(position.id, choice);
+export function NewScan({ scanId, position, choice }: NewScanProps): ReactElement {
+  const { scan, error, runAgain } = useRunScan(scanId, position.id, choice);
 
   if (isRefusal(error, 'subscription_required')) return <CollarsLocked onUnlocked={runAgain} />;
   if (error) {
