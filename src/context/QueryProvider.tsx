@@ -1,16 +1,27 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import type { Session } from '../../common/api/auth';
-import { isOutage } from '../utils/api-problem';
+import { isOutage, isRefusal } from '../utils/api-problem';
 import { offlineCacheOptions } from '../utils/offline-cache';
+import { queryKeys } from '../utils/query-keys';
 import { currentToken } from './session-store';
 
 const FRESH_FOR_MS = 15_000;
 const RETRY_OUTAGE_AFTER_MS = 10_000;
 
-const createQueryClient = (): QueryClient =>
-  new QueryClient({
+function createQueryClient(): QueryClient {
+  // Another device may have deleted the position. Its screens say so once the list shows it gone.
+  const checkPositions = (error: Error): void => {
+    if (!isRefusal(error, 'not_found')) return;
+    void client.invalidateQueries({ queryKey: queryKeys.positions }, { cancelRefetch: false });
+  };
+  const client: QueryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, { queryKey }) =>
+        queryKey[0] === queryKeys.allScans[0] && checkPositions(error),
+    }),
+    mutationCache: new MutationCache({ onError: checkPositions }),
     defaultOptions: {
       // Offline, a request fails at once with its reason: nothing waits and nothing is queued.
       queries: {
@@ -25,6 +36,8 @@ const createQueryClient = (): QueryClient =>
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  return client;
+}
 
 interface Props {
   session: Session;
@@ -38,7 +51,12 @@ export function QueryProvider({ session, children }: Props): ReactElement {
     offlineCacheOptions(session.user.id, () => currentToken() === session.token),
   );
   return (
-    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={client}
+      persistOptions={persistOptions}
+      // However recent it is, the cache may lack a change made just before the app was closed.
+      onSuccess={() => client.invalidateQueries({ refetchType: 'none' })}
+    >
       {children}
     </PersistQueryClientProvider>
   );

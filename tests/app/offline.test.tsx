@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
-import { Alert } from 'react-native';
+import { Alert, AppState } from 'react-native';
 import { createApiClient } from '../../src/utils/api-client';
 import { offlineCacheOptions } from '../../src/utils/offline-cache';
 import { queryKeys } from '../../src/utils/query-keys';
@@ -23,6 +23,11 @@ import {
 import { network } from './support/phone';
 
 withServer();
+
+// The app subscribed as it was loaded, and each test clears the record of that.
+const appStateListeners = jest
+  .mocked(AppState.addEventListener)
+  .mock.calls.flatMap(([event, listener]) => (event === 'change' ? listener : []));
 
 const OFFLINE_TOAST = 'You are offline. Connect and try again.';
 const OFFLINE_LINE = 'Offline. Showing what was last loaded.';
@@ -71,6 +76,42 @@ test('positions and scans survive one cold start after another with no connectio
     // The refreshes have failed, and the cache is written again.
     await waitFor(async () => expect(await storedText()).not.toContain(`:${lastWritten},"client`));
   }
+});
+
+test('a change that the cache missed shows at the next launch', async () => {
+  const { user } = await launchWithHistory();
+  await closeApp();
+  await user.addPosition({ symbol: 'WIDGET' });
+  await launchApp();
+  expect(await screen.findByRole('button', { name: /^WIDGET, / })).toBeOnTheScreen();
+});
+
+test('a scan made here reads offline, though its list never loaded', async () => {
+  const user = await server.signIn();
+  await user.addPosition();
+  network.intercept = ({ method, path }, send) =>
+    method === 'GET' && path.endsWith('/scans') ? Promise.reject(new TypeError('Lost')) : send();
+  await launchAs(user);
+  await openPosition('XYZ');
+  await screen.findByText(/^Earlier scans could not be loaded/);
+  await press('Find cheapest puts');
+  await waitUntilStored('optionSymbol');
+
+  await goOffline();
+  await launchApp();
+  await openPosition('XYZ');
+  await press(/^Put until/);
+  expect(await screen.findByText(/^Buy 2 contracts of the put/)).toBeOnTheScreen();
+});
+
+test('a connection that returned unannounced is found when the app comes to the front', async () => {
+  await launchWithHistory();
+  await goOffline();
+  await screen.findByText(OFFLINE_LINE);
+
+  network.isConnected = true;
+  await act(async () => appStateListeners.forEach((listener) => listener('active')));
+  await waitFor(() => expect(screen.queryByText(OFFLINE_LINE)).toBeNull());
 });
 
 test('offline, a save and a delete are blocked, and what was typed is saved later', async () => {
