@@ -173,4 +173,5 @@ test('a result is saved, copied and shared, and says so when one of these fails'
       expect.objectContaining({ mimeType: 'image/png' }),
     ),
   );
+  expect(jest.mocked(captureRef).mock.lastCall![1]).toMatchObject({ useRenderInContext: true });
 });
