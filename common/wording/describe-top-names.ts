@@ -1,4 +1,4 @@
-import type { PriceStamp } from '../api/quotes';
+import type { PriceSource, PriceStamp } from '../api/quotes';
 import type { Protection, TopName, TopNamesList } from '../api/top-names';
 import { formatDay, formatInstant, formatPercent } from '../format';
 import { TOP_NAMES_THRESHOLD_PCT } from '../limits';
@@ -61,12 +61,20 @@ interface ListDescription {
   smallPrint: string;
 }
 
-export function describeList({ items, isSample, previousListDate }: TopNamesList): ListDescription {
+/** `serverPrices` is the source that a scan would use, where that is known. */
+export function describeList(
+  { items, isSample, previousListDate }: TopNamesList,
+  serverPrices?: PriceSource,
+): ListDescription {
   const current = oldestOf(items.flatMap(({ quote }) => quote ?? []));
   const posted = postedStampOf(items);
+  const invitation =
+    isSample && serverPrices && serverPrices !== 'sample'
+      ? 'They cannot be hedged here, because this server uses real prices.'
+      : 'Tap a name to hedge it.';
   const lead = [
     isSample ? 'A sample list of made-up companies.' : 'The publisher’s ranking.',
-    current ? 'Tap a name to hedge it.' : 'Prices are from when it was posted.',
+    current ? invitation : 'Prices are from when it was posted.',
   ];
   const smallPrint = [
     posted && costsNote(posted),

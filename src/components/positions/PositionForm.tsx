@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { SYMBOL_NOT_FOUND } from '../../../common/api/errors';
 import { sharesField, thresholdField } from '../../../common/api/fields';
+import type { PriceSource } from '../../../common/api/quotes';
 import { formatMoney, formatPrice } from '../../../common/format';
 import { SHARES_PER_CONTRACT, THRESHOLD_PCT } from '../../../common/limits';
 import { valueOfShares } from '../../../common/money';
@@ -16,6 +17,12 @@ import { type PositionFormOptions, usePositionForm } from '../../hooks/usePositi
 import { useServerInfo } from '../../hooks/useServerInfo';
 import { useSymbolCheck } from '../../hooks/useSymbolCheck';
 import { PriceLabel } from './PriceLabel';
+
+/** Why a symbol may be unknown, where the server does not have the whole market. */
+const KNOWN_SYMBOLS: Partial<Record<PriceSource, string>> = {
+  sample: 'This demo has only made-up companies. Try XYZ, WIDGET or ROCKET.',
+  saved: 'This server knows only the symbols that it has saved prices for. Enter one of those.',
+};
 
 function thresholdHint(typedShares: string, typedThreshold: string, price?: number): string {
   const shares = typedNumber(sharesField).safeParse(typedShares).data;
@@ -32,7 +39,7 @@ export function PositionForm(props: PositionFormOptions): ReactElement {
     name: ['symbol', 'shares', 'thresholdPct'],
   });
   const { quote, problem, hint } = useSymbolCheck(symbol);
-  const hasSamplePrices = useServerInfo()?.priceSource === 'sample';
+  const knownSymbols = KNOWN_SYMBOLS[useServerInfo()?.priceSource ?? 'market'];
 
   const footer = (
     <>
@@ -57,9 +64,7 @@ export function PositionForm(props: PositionFormOptions): ReactElement {
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('shares')}
         />
-        {problem === SYMBOL_NOT_FOUND && hasSamplePrices && (
-          <Notice message="This demo has only made-up companies. Try XYZ, WIDGET or ROCKET." />
-        )}
+        {problem === SYMBOL_NOT_FOUND && knownSymbols && <Notice message={knownSymbols} />}
         <FormField
           control={control}
           name="shares"

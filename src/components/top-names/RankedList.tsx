@@ -7,6 +7,7 @@ import { Group } from '../../../components/Group';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { usePositions } from '../../hooks/usePositions';
+import { useServerInfo } from '../../hooks/useServerInfo';
 import { PriceLabel } from '../positions/PriceLabel';
 import { NameRow } from './NameRow';
 
@@ -21,7 +22,8 @@ interface RankedListProps {
 export function RankedList({ list, heading, action }: RankedListProps): ReactElement {
   const navigation = useNavigation();
   const held = new Set(usePositions().data?.map(({ symbol }) => symbol));
-  const { lead, stamp, hasCurrentPrices, smallPrint } = describeList(list);
+  const serverPrices = useServerInfo()?.priceSource;
+  const { lead, stamp, hasCurrentPrices, smallPrint } = describeList(list, serverPrices);
 
   return (
     <Stack gap="md">
