@@ -44,6 +44,7 @@ function Providers(): ReactElement {
           <BillingProvider billing={billing}>
             <AppNavigator />
           </BillingProvider>
+          <ConfirmDialog />
         </QueryProvider>
       ) : (
         <SignInNavigator />
@@ -60,7 +61,6 @@ export default function App(): ReactElement {
         <CrashBoundary>
           <Providers />
         </CrashBoundary>
-        <ConfirmDialog />
         <Toasts />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -63,6 +63,56 @@ test('Acceptance check 11: Delete position', async ({ app, page, server, user })
   await expect(app.text('Add your first position')).toBeVisible();
 });
 
+test('a scan of a position that another device deleted says so at once', async ({ app, user }) => {
+  const { id } = await user.addPosition();
+  await app.open(user);
+  await app.openPosition('XYZ');
+  await expect(app.text('None yet.')).toBeVisible();
+  await user.delete(`/positions/${id}`);
+
+  await app.press('Find cheapest puts');
+  await expect(app.text('This position was deleted')).toBeVisible();
+  await app.screenshot('position-gone');
+  await app.press('Back to Positions');
+  await expect(app.text('Add your first position')).toBeVisible();
+});
+
+test('with large text, a long symbol stays clear of Edit', async ({ app, page, user }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.useLargeText();
+  await user.addPosition({ symbol: 'WIDGET' });
+  await app.open(user);
+  await app.openPosition('WIDGET');
+  const title = (await page.getByRole('heading', { name: 'WIDGET' }).boundingBox())!;
+  const edit = (await app.button('Edit position').boundingBox())!;
+  expect(title.x + title.width).toBeLessThanOrEqual(edit.x + 0.5);
+  await app.screenshot('large-header');
+});
+
+test('a slow delete does not close the screen that the user has moved on to', async ({
+  app,
+  page,
+  user,
+}) => {
+  const { id } = await user.addPosition();
+  await user.addPosition({ symbol: 'WIDGET' });
+  await app.open(user);
+  await page.route(`**/positions/${id}`, async (route) => {
+    await page.getByRole('heading', { name: 'WIDGET' }).waitFor();
+    await route.continue();
+  });
+  await app.openPosition('XYZ');
+  await app.press('Delete position');
+  await app.answer('Delete');
+  await app.press('Back');
+  const listRefreshed = page.waitForResponse('**/positions');
+  await app.openPosition('WIDGET');
+
+  await listRefreshed;
+  await app.press('Find cheapest puts');
+  await expect(app.button('Copy order')).toBeVisible();
+});
+
 test("the browser's Back button goes back a screen, and asks before typing is lost", async ({
   app,
   page,

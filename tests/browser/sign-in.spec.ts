@@ -52,3 +52,24 @@ test('signing out leaves nothing in the browser, in any tab', async ({ app, page
   await expect.poll(app.storedText).toBe('');
   await expect.poll(async () => (await user.get('/positions')).status).toBe(401);
 });
+
+test('an open question closes when another tab changes the user', async ({
+  app,
+  page,
+  server,
+  user,
+}) => {
+  await app.open(user);
+  await app.openTab('Account');
+  await app.press('Delete account');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  const next = await server.signIn();
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(`${server.url}/health`);
+  const session = JSON.stringify({ token: next.token, user: next.user });
+  await otherTab.evaluate((json) => localStorage.setItem('session', json), session);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(app.text('Add your first position')).toBeVisible();
+});

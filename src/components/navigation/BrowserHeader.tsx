@@ -17,7 +17,7 @@ export function BrowserHeader({ navigation, options, back }: NativeStackHeaderPr
           {options.title}
         </Text>
       ) : null}
-      <View style={[styles.side, styles.right]}>
+      <View style={[styles.side, options.headerRight && styles.withButton]}>
         {options.headerRight?.({ canGoBack: Boolean(back) })}
       </View>
     </View>
@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   side: { flex: 1, minWidth: size.target },
-  right: { alignItems: 'flex-end' },
+  // With large text, the title moves off centre before it touches the button.
+  withButton: { minWidth: 'auto', alignItems: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Stack } from '../../../components/Stack';
@@ -10,6 +10,8 @@ import { useOpenQuestion } from '../../utils/confirm.web';
 export function ConfirmDialog(): ReactElement | null {
   const { colors } = useTheme();
   const question = useOpenQuestion();
+  // A question ends with its sign-in, or its answer would act on the next user's account.
+  useEffect(() => () => useOpenQuestion.getState()?.answer(false), []);
   if (!question) return null;
 
   const { title, message, confirmLabel, cancelLabel = 'Cancel', answer } = question;

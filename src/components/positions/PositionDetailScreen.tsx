@@ -43,7 +43,8 @@ export function PositionDetailScreen({
 
   const holdings = totalHoldings([position]);
   const remove = async (): Promise<void> => {
-    if (await askToDelete(position)) navigation.popToTop();
+    // The user may have moved on to another screen while the server was answering.
+    if ((await askToDelete(position)) && navigation.isFocused()) navigation.popToTop();
   };
   return (
     <Screen onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
