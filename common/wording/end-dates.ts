@@ -6,6 +6,8 @@ import { choiceOf, costOrCredit, DAYS_PER_MONTH, termOf } from './phrases';
 import type { EndDate, EndDates } from './scan-wording';
 
 const HIGHLIGHT_MONTHS = [1, 3, 6, 12];
+/** By the average month, "$36 for 30 days" would be "$37 a month". */
+const DAYS_PER_COSTED_MONTH = 30;
 
 /** Every end date of the chain, or null if there is no other to offer. */
 export function endDatesOf(scan: ScanReport, nowMs: number): EndDates | null {
@@ -49,7 +51,7 @@ function costOf(
 ): Pick<EndDate, 'cost' | 'costPerMonth'> {
   if (!result) return { cost: `No hedge at ${formatPercent(thresholdPct)}`, costPerMonth: null };
   const { totalCost, days } = result;
-  const monthly = Math.ceil((totalCost * DAYS_PER_MONTH) / days);
+  const monthly = Math.ceil((totalCost * DAYS_PER_COSTED_MONTH) / days);
   return {
     cost: costOrCredit(totalCost),
     costPerMonth: monthly > 0 ? `${formatMoney(monthly)} a month` : null,

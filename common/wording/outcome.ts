@@ -55,9 +55,14 @@ export function keyFiguresOf(scan: FoundScan, daysLeft: number | null): Fact[] {
 export function outcomeOf(scan: FoundScan): string {
   const call = callOf(scan);
   if (call) return collarOutcome(scan, call);
+  const whyBelowCost =
+    Math.ceil(scan.worstLoss) < scan.totalCost
+      ? " That is less than you pay, because you can sell at more than today's price."
+      : '';
   return (
     `Pay ${formatMoney(scan.totalCost)}, and until ${formatDate(scan.legs[0].expiry)} the most you can lose on ` +
-    `${countOf(coveredSharesOf(scan), 'share')} is ${lossInDollars(scan.worstLoss)}, including this cost.`
+    `${countOf(coveredSharesOf(scan), 'share')} is ${lossInDollars(scan.worstLoss)}, including this cost.` +
+    whyBelowCost
   );
 }
 

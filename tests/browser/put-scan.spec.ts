@@ -95,7 +95,7 @@ test('end dates and Pay less each scan, and Back returns to the first result', a
 }) => {
   await hedging.findPuts('DATES');
   await expect(app.text('Protect for longer')).toBeVisible();
-  await expect(app.button('Feb 5, 2027, $160, 31 days, $158 a month')).toBeVisible();
+  await expect(app.button('Feb 5, 2027, $160, 31 days, $155 a month')).toBeVisible();
   await expect(app.button(/^Feb 19, 2027/)).toBeHidden();
   await app.press('All end dates');
   await app.press(/^Feb 19, 2027, \$240/);

@@ -196,9 +196,11 @@ describe.skipIf(!hasReferenceData)('real chains', () => {
   });
 
   test("a strike above today's price would sell the shares", async () => {
-    expect(cautionsIn(read(await scanOf(real('AMC'), { shares: 1000 })))).toContain(
+    const wording = read(await scanOf(real('AMC'), { shares: 1000 }));
+    expect(cautionsIn(wording)).toContain(
       "At today's price, this put would sell your shares on that date.",
     );
+    expect(wording.outcome).toMatch(/^Pay \$340, .* is \$300, .* less than you pay, because/);
   });
 
   test('no answer holds a minus sign, a gap or jargon', async () => {
