@@ -13,14 +13,13 @@ const widthInEms = (figure: string): number =>
 
 interface FigureProps {
   children: string;
-  variant?: 'figure' | 'title';
   color?: ColorName;
 }
 
 /** A large number. Where it is too long for its line it shrinks, and is never wrapped or cut. */
-export function Figure({ children, variant = 'figure', color }: FigureProps): ReactElement {
+export function Figure({ children, color }: FigureProps): ReactElement {
   const [fittedSize, setFittedSize] = useState(Infinity);
-  const { size, line, maxScale } = typeScale[variant];
+  const { size, line, maxScale } = typeScale.figure;
   const fullSize = size * Math.min(useTextScale(), maxScale);
   const fontSize = Math.min(fullSize, fittedSize);
 
@@ -34,7 +33,7 @@ export function Figure({ children, variant = 'figure', color }: FigureProps): Re
       }}
     >
       <Text
-        variant={variant}
+        variant="figure"
         color={color}
         allowFontScaling={false}
         style={{ fontSize, lineHeight: (fontSize * line) / size }}

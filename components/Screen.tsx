@@ -1,7 +1,6 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { type Edge, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Inline } from './Stack';
 import { Text } from './Text';
 import { column, spacing, useTheme } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -21,8 +20,6 @@ interface ScreenProps {
   frame?: keyof typeof EDGES;
   /** A large title above the content. */
   title?: string;
-  /** Stands beside the title. */
-  titleAction?: ReactNode;
   /** Stays under the scrolling content and above the keyboard. */
   footer?: ReactNode;
   /** Turns on pull to refresh. The spinner shows until the promise settles. */
@@ -34,7 +31,6 @@ export function Screen({
   children,
   frame = 'stack',
   title,
-  titleAction,
   footer,
   onRefresh,
 }: ScreenProps): ReactElement {
@@ -77,12 +73,9 @@ export function Screen({
           refreshControl={onRefresh && <RefreshControl {...refresh} />}
         >
           {title !== undefined && (
-            <Inline spread>
-              <Text variant="largeTitle" heading={1} style={styles.title}>
-                {title}
-              </Text>
-              {titleAction}
-            </Inline>
+            <Text variant="largeTitle" heading={1}>
+              {title}
+            </Text>
           )}
           {children}
         </ScrollView>
@@ -101,7 +94,6 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { ...column, flexGrow: 1, gap: spacing.xl, padding: spacing.lg },
-  title: { flexShrink: 1 },
   footerBar: { borderTopWidth: StyleSheet.hairlineWidth },
   footer: { ...column, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

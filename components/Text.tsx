@@ -29,9 +29,9 @@ interface TextProps extends NativeProps {
   variant?: TextVariant;
   color?: ColorName;
   strong?: boolean;
-  align?: 'center' | 'right';
+  align?: 'center';
   /** Marks a heading of this level, for screen readers. */
-  heading?: 1 | 2 | 3;
+  heading?: 1 | 2;
   /** Screen readers say it as soon as it appears or changes. */
   announced?: boolean;
 }

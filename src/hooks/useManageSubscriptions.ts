@@ -19,6 +19,6 @@ export function useManageSubscriptions(): () => void {
       .map(({ source }) => SETTINGS_PAGES[source])
       .find((url) => url !== undefined);
     if (page) openLink(page);
-    else showToast('No store is billing you, so there is nothing to manage.', 'success');
+    else showToast('No store is billing you, so there is nothing to manage.', 'info');
   };
 }

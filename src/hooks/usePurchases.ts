@@ -16,7 +16,7 @@ interface Purchases {
 }
 
 function sayBought(verdict: Verdict | null): void {
-  if (!verdict) return showToast('The purchase was cancelled. Nothing has changed.');
+  if (!verdict) return showToast('The purchase was cancelled. Nothing has changed.', 'info');
   const name = PRODUCT_NAMES[verdict.purchase.product];
   if ('error' in verdict) return showToast(messageOf(verdict.error));
   if (verdict.kind === 'ended') return showToast(`The store says that ${name} is not active.`);
@@ -37,7 +37,7 @@ function sayRestored(verdicts: Verdict[]): void {
   if (held.some(({ status }) => status !== 'expired')) {
     return showToast('There is nothing more to restore.', 'success');
   }
-  showToast('There are no purchases to restore.');
+  showToast('There are no purchases to restore.', 'info');
 }
 
 async function runAlone(task: Task, storeFailure: string, run: () => Promise<void>): Promise<void> {

@@ -42,6 +42,8 @@ test('the cap follows the slider and the field, and a bad one runs no scan', asy
 }) => {
   await hedging.openCollarSheet('PAIR');
   const slider = page.getByRole('slider', { name: 'Upside cap slider' });
+  // A press on a sheet that is still rising would miss the slider.
+  await expect(page.getByRole('dialog').getByText(/^Prices as of/)).toBeInViewport({ ratio: 1 });
   await slider.hover({ position: { x: 40, y: 20 } });
   await page.mouse.down();
   await page.mouse.move(389, (await slider.boundingBox())!.y + 20, { steps: 5 });

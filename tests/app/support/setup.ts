@@ -45,6 +45,12 @@ jest.mock('react-native-view-shot', () => ({
 globalThis.fetch = throughPhone(globalThis.fetch);
 Alert.alert = jest.fn();
 
+// The sheet says this on every opening, because a view under Jest has no native handle.
+const { warn } = console;
+console.warn = (...parts) => {
+  if (!String(parts[0]).includes('scrollable node handle')) warn(...parts);
+};
+
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {
