@@ -21,6 +21,9 @@ const scansOfUser = (db: Db, userId: string): SelectQueryBuilder<ScanTables, 'sc
       ),
     );
 
+export const isScanStored = async (db: Db, id: string): Promise<boolean> =>
+  (await sql`select 1 from scans where id = ${id}`.execute(db)).rows.length > 0;
+
 /** False, with nothing stored, if a scan has this id already. */
 export const insertScan = (db: Db, scan: Scan): Promise<boolean> =>
   db.transaction().execute(async (trx) => {

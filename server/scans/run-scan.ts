@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { TOO_FEW_SHARES } from '../../common/api/errors';
 import type { Scan, ScanRequest } from '../../common/api/scans';
 import { SHARES_PER_CONTRACT } from '../../common/limits';
 import { toPercent } from '../../common/money';
+import type { Db } from '../db/tables';
 import { requireEntitlement } from '../entitlements/require-entitlement';
 import { ApiError } from '../http/api-error';
 import { getPosition } from '../positions/queries';
 import type { Services } from '../services';
-import { getScan, insertScan } from './queries';
+import { getScan, insertScan, isScanStored } from './queries';
 import { scanMarket, termsOf } from './scan-report';
 
 /** Scans a user's position and stores the result. A repeated id gives the scan stored under it. */
@@ -17,6 +19,9 @@ export async function runScan(
   request: ScanRequest,
 ): Promise<Scan> {
   const { db, market, now } = services;
+  if (request.id && (await isScanStored(db, request.id)))
+    return repeatOf(db, userId, request.id, request);
+
   const {
     id: positionId,
     symbol,
@@ -29,17 +34,14 @@ export async function runScan(
   const terms = termsOf({ symbol, shares, thresholdPct: toPercent(threshold_bp) }, request);
   const report = await scanMarket(market, terms, now, userId);
   const scan = { id: request.id ?? randomUUID(), positionId, ...report, saved: false };
-  if (await insertScan(db, scan)) return scan;
-
-  // Answering a different question with the earlier scan would be a wrong result.
-  const earlier = await getScan(db, userId, scan.id);
-  if (earlier.positionId !== positionId || !answers(earlier, request)) {
-    throw new ApiError('id_in_use', 'This id belongs to a different scan. Send a new one.');
-  }
-  return earlier;
+  // The repeat may have arrived while the first request was still waiting for prices.
+  return (await insertScan(db, scan)) ? scan : repeatOf(db, userId, scan.id, request);
 }
 
-function answers(scan: Scan, request: ScanRequest): boolean {
-  const asked = termsOf(scan, request);
-  return (Object.keys(asked) as (keyof typeof asked)[]).every((term) => asked[term] === scan[term]);
+/** Answering a different question with the earlier scan would be a wrong result. */
+async function repeatOf(db: Db, userId: string, id: string, request: ScanRequest): Promise<Scan> {
+  const earlier = await getScan(db, userId, id);
+  const asked = { positionId: request.positionId, ...termsOf(earlier, request) };
+  if (isDeepStrictEqual(earlier, { ...earlier, ...asked })) return earlier;
+  throw new ApiError('id_in_use', 'This id belongs to a different scan. Send a new one.');
 }

@@ -137,12 +137,14 @@ describe('POST /scans', () => {
   });
 
   test('creates one scan from a repeated id, and never answers another question with it', async () => {
-    const { scan, history, server } = await investor();
+    const { scan, history, server, user, position } = await investor();
     const id = randomUUID();
     const replies = await Promise.all([scan({ id }), scan({ id }), scan({ id })]);
     expect(replies.map(({ status }) => status)).toEqual([201, 201, 201]);
     expect(await history()).toEqual([replies[2].body]);
     expect((await scan({ id, thresholdPct: 5 })).body.code).toBe('id_in_use');
+    await user.patch(`/positions/${position.id}`, { shares: 60 });
+    expect((await scan({ id })).body).toEqual(replies[0].body);
 
     const stranger = await server.signIn();
     const { id: positionId } = await stranger.addPosition();
