@@ -22,5 +22,5 @@ function keepCache(): void {
   }
 }
 
-if (!isCached) process.once('exit', keepCache);
+if (!isCached || script.cachedDataRejected) process.once('exit', keepCache);
 script.runInThisContext()(require, bundle);

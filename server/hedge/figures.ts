@@ -14,7 +14,7 @@ export interface Hedge {
 }
 
 /** In units. With a large position these outgrow a double. */
-export interface Amounts {
+interface Amounts {
   cost: bigint;
   worstLoss: bigint;
 }

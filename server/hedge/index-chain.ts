@@ -11,7 +11,7 @@ export interface Put extends PricedOption {
   leastLossSoFar: Units;
 }
 
-export interface CallStrike {
+interface CallStrike {
   strike: Units;
   /** The call with the highest bid at this strike or above; of equals, the highest strike. */
   bestFromHere: PricedOption;
