@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { expect } from './support/app';
 import { stubTest as test } from './support/hedging';
@@ -58,19 +58,14 @@ test('a list that was read before a scan, and arrives after it, does not lose it
   page,
   hedging,
 }) => {
-  await page.route(
-    /saved=false/,
-    async (route) => {
-      const response = await route.fetch();
-      await app.button('Copy order').waitFor();
-      await route.fulfill({ response });
-    },
-    { times: 1 },
-  );
+  const heldBack = new Promise<Route>((hold) => void page.route(/saved=false/, hold, { times: 1 }));
   await hedging.openPosition('ONE');
+  const route = await heldBack;
+  const response = await route.fetch();
   await expect(app.text('Loading…')).toBeVisible();
   await app.press('Find cheapest puts');
   await expect(app.button('Copy order')).toBeVisible();
+  await route.fulfill({ response });
   await app.press('Back');
   await expect(scanRows(page)).toHaveCount(1);
 });
