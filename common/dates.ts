@@ -11,7 +11,7 @@ export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>
 export const addDays = (date: CalendarDate, days: number): CalendarDate =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
-export interface NewYorkTime {
+interface NewYorkTime {
   readonly date: CalendarDate;
   readonly minuteOfDay: number;
 }

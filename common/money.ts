@@ -3,7 +3,7 @@ export type Units = number;
 /** A percentage as a whole number of hundredths of a percent. */
 export type BasisPoints = number;
 
-export const UNITS_PER_DOLLAR = 10_000;
+const UNITS_PER_DOLLAR = 10_000;
 export const BASIS_POINTS_IN_WHOLE = 10_000;
 
 export const toUnits = (dollars: number): Units => Math.round(dollars * UNITS_PER_DOLLAR);

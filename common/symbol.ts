@@ -13,7 +13,7 @@ export const optionRoot = (symbol: string): string =>
 export const isTicker = (normalized: string): boolean =>
   /^[A-Z][A-Z0-9]{0,5}(\.[A-Z]{1,3})?$/.test(normalized);
 
-export interface OptionSymbolParts {
+interface OptionSymbolParts {
   root: string;
   expiry: string;
   type: 'put' | 'call';

@@ -29,7 +29,7 @@ export const newPasswordField = z
   )
   .max(PASSWORD_LENGTH.max, `A password has ${PASSWORD_LENGTH.max} characters at most.`);
 
-export const userSchema = z.object({ id: z.string(), email: z.string(), createdAt: instantField });
+const userSchema = z.object({ id: z.string(), email: z.string(), createdAt: instantField });
 export type User = z.infer<typeof userSchema>;
 
 export const codeRequestSchema = z.object({ email: emailField });

@@ -17,7 +17,7 @@ export const STORE_NAMES: Record<Store, string> = {
 
 export const acceptedStoresSchema = z.array(storeSchema);
 
-export const entitlementSchema = z.object({
+const entitlementSchema = z.object({
   product: productSchema,
   status: z.enum(['active', 'grace', 'expired']),
   expiresAt: instantField,

@@ -31,7 +31,6 @@ export const newPositionSchema = z.strictObject({
   thresholdPct: thresholdField.default(THRESHOLD_PCT.default),
   costBasis: costBasisField.nullish(),
 });
-export type NewPosition = z.input<typeof newPositionSchema>;
 
 export const positionChangeSchema = z.strictObject({
   symbol: symbolField.optional(),

@@ -2,7 +2,7 @@ import { SHARES_PER_CONTRACT } from '../../common/limits';
 import { BASIS_POINTS_IN_WHOLE, type BasisPoints, type Units } from '../../common/money';
 
 /** How many contracts a scan buys, and how many of the position's shares they cover. */
-export interface Cover {
+interface Cover {
   shares: number;
   contracts: number;
   coveredShares: number;

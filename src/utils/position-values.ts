@@ -8,11 +8,6 @@ export interface Move {
   to: number;
 }
 
-export const moveOfShares = (shares: number, fromPrice: number, toPrice: number): Move => ({
-  from: valueOfShares(shares, fromPrice),
-  to: valueOfShares(shares, toPrice),
-});
-
 export interface Holdings {
   value: number;
   /** Null unless every price has a previous close: a part would pass for the whole. */

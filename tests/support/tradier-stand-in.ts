@@ -185,5 +185,3 @@ export async function startTradierStandIn(options: StandInOptions = {}) {
     },
   };
 }
-
-export type TradierStandIn = Awaited<ReturnType<typeof startTradierStandIn>>;
