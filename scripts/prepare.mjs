@@ -1,6 +1,8 @@
-// npm runs `prepare` both after `npm ci` in a checkout, which needs no build, and when it installs
-// from a git URL, which has no other chance to build. Only the second starts outside the package.
+// npm runs `prepare` after `npm ci` in a checkout, which needs no build. It also runs it to install
+// from a git URL or a folder, which have no other chance to build.
 import { execSync } from 'node:child_process';
 
-const startedIn = process.env.INIT_CWD ?? process.cwd();
-if (!startedIn.startsWith(process.cwd())) execSync('npm run build', { stdio: 'inherit' });
+const { INIT_CWD = process.cwd(), npm_config_global } = process.env;
+if (npm_config_global === 'true' || !INIT_CWD.startsWith(process.cwd())) {
+  execSync('npm run build', { stdio: 'inherit' });
+}
