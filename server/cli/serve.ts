@@ -41,9 +41,17 @@ async function sweepHourly({ db, now, log }: Services): Promise<NodeJS.Timeout> 
   return setInterval(sweep, HOUR_MS).unref();
 }
 
-/** The handlers stay: under npm, one Ctrl-C arrives twice. */
-const stopSignal = (): Promise<unknown> =>
-  new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+const PARENT_CHECK_MS = 200;
+
+const stopSignal = (): Promise<void> =>
+  new Promise((stop) => {
+    // The handlers stay: under npm, one Ctrl-C arrives twice.
+    process.on('SIGTERM', () => stop()).on('SIGINT', () => stop());
+    // A signal sent to npm ends the shell that it ran us in, and goes no further.
+    if (!process.env.npm_lifecycle_script?.includes('server/cli/main.ts')) return;
+    const parent = process.ppid;
+    setInterval(() => process.ppid !== parent && stop(), PARENT_CHECK_MS).unref();
+  });
 
 /** Takes no new connection, and lets requests in flight finish for as long as the app would wait. */
 async function drain(app: FastifyInstance): Promise<void> {
