@@ -27,20 +27,42 @@ export function boundsOnSplit(
   let dear = single;
   let cheap = frontier[0]!;
   for (;;) {
-    const { ask, loss } = dear;
-    const slope = (ask - cheap.ask) / (cheap.loss - loss);
-    const surcharge = (put: Put): number => put.ask - ask + slope * (put.loss - loss);
-    const furthestBelow = frontier.reduce((a, b) => (surcharge(b) < surcharge(a) ? b : a));
-
-    if (surcharge(furthestBelow) >= -tolerance) {
-      const room = roomLeftBy(dear);
-      return {
-        lowest: contracts * ask - slope * room - 2 * contracts * tolerance,
-        highest: contracts * ask - Math.floor(room / (cheap.loss - loss)) * (ask - cheap.ask),
-        surcharge,
-      };
-    }
-    if (furthestBelow.loss <= maxLossPerShare) dear = furthestBelow;
-    else cheap = furthestBelow;
+    const below = furthestBelow(frontier, dear, slopeBetween(dear, cheap), tolerance);
+    if (!below) break;
+    if (below.loss <= maxLossPerShare) dear = below;
+    else cheap = below;
   }
+
+  const slope = slopeBetween(dear, cheap);
+  const room = roomLeftBy(dear);
+  const cheapCount = Math.floor(room / (cheap.loss - dear.loss));
+  return {
+    lowest: contracts * dear.ask - slope * room - 2 * contracts * tolerance,
+    highest: contracts * dear.ask - cheapCount * (dear.ask - cheap.ask),
+    surcharge: (put) => heightOf(put, dear, slope),
+  };
+}
+
+const slopeBetween = (dear: Put, cheap: Put): number =>
+  (dear.ask - cheap.ask) / (cheap.loss - dear.loss);
+
+const heightOf = (put: Put, onLine: Put, slope: number): number =>
+  put.ask - onLine.ask + slope * (put.loss - onLine.loss);
+
+function furthestBelow(
+  puts: readonly Put[],
+  onLine: Put,
+  slope: number,
+  tolerance: number,
+): Put | undefined {
+  let furthest: Put | undefined;
+  let leastHeight = -tolerance;
+  for (const put of puts) {
+    const height = heightOf(put, onLine, slope);
+    if (height < leastHeight) {
+      furthest = put;
+      leastHeight = height;
+    }
+  }
+  return furthest;
 }
