@@ -48,7 +48,7 @@ const stopSignal = (): Promise<void> =>
     // The handlers stay: under npm, one Ctrl-C arrives twice.
     process.on('SIGTERM', () => stop()).on('SIGINT', () => stop());
     // A signal sent to npm ends the shell that it ran us in, and goes no further.
-    if (!process.env.npm_lifecycle_script?.includes('server/cli/main.ts')) return;
+    if (!process.env.npm_lifecycle_script?.includes('cli/main.')) return;
     const parent = process.ppid;
     setInterval(() => process.ppid !== parent && stop(), PARENT_CHECK_MS).unref();
   });

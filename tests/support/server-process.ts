@@ -10,7 +10,7 @@ import { makeTempFolder, removeFolder } from './temp-folder';
 
 type Env = Record<string, string | undefined>;
 
-export const COMMAND_FROM_SOURCE = [
+const COMMAND_FROM_SOURCE = [
   process.execPath,
   '--import',
   pathToFileURL(path.resolve('node_modules/tsx/dist/loader.mjs')).href,
