@@ -2,7 +2,7 @@
 // from a git URL or a folder, which have no other chance to build.
 import { execSync } from 'node:child_process';
 
-const { INIT_CWD = process.cwd(), npm_config_global } = process.env;
-if (npm_config_global === 'true' || !INIT_CWD.startsWith(process.cwd())) {
+const startedIn = process.env.INIT_CWD ?? process.cwd();
+if (process.env.npm_config_global === 'true' || !startedIn.startsWith(process.cwd())) {
   execSync('npm run build', { stdio: 'inherit' });
 }
