@@ -22,18 +22,21 @@ const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
   from: PLACES.filter((place) => place !== target && !allowed.includes(place)),
 }));
 
-const onlyPackages = (regex, message) => ['error', { patterns: [{ regex, message }] }];
+const FAR_RELATIVE_IMPORT = { regex: '^\\.\\./\\.\\./', message: 'Import it as @/path.' };
+const restrictImports = (...patterns) => ['error', { patterns: [FAR_RELATIVE_IMPORT, ...patterns] }];
 
 export default defineConfig([
   { ignores: ['dist', 'data', '.expo', 'test-results', 'playwright-report'] },
   expo,
   typescript.configs.recommended,
   {
+    settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-restricted-paths': [
         'error',
         { zones: [...zones, { target: 'server/hedge', from: 'server', except: ['hedge'] }] },
       ],
+      'no-restricted-imports': restrictImports(),
       // The type check covers these, and they parse every package that is imported.
       'import/namespace': 'off',
       'import/named': 'off',
@@ -52,13 +55,13 @@ export default defineConfig([
   {
     files: ['common/**'],
     rules: {
-      'no-restricted-imports': onlyPackages('^(?!\\.|zod$)', 'common/ may import only zod.'),
+      'no-restricted-imports': restrictImports({ regex: '^(?!\\.|@/|zod$)', message: 'common/ may import only zod.' }),
     },
   },
   {
     files: ['server/hedge/**'],
     rules: {
-      'no-restricted-imports': onlyPackages('^(?!\\.)', 'The scan is pure: it imports no package.'),
+      'no-restricted-imports': restrictImports({ regex: '^(?!\\.|@/)', message: 'The scan is pure: it imports no package.' }),
       'no-restricted-globals': ['error', 'Date', 'fetch', 'process', 'performance'],
     },
   },

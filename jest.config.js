@@ -8,8 +8,9 @@ const onPlatform = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.ts'],
-  // The sources that Metro loads, in place of builds that need a phone's native modules.
   moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The sources that Metro loads, in place of builds that need a phone's native modules.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',

@@ -1,6 +1,6 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import { MAX_REQUEST_BYTES } from '../common/limits';
+import { MAX_REQUEST_BYTES } from '@/common/limits';
 import { accountRoutes } from './account/routes';
 import { requireSession } from './auth/require-session';
 import { authRoutes } from './auth/routes';

@@ -1,5 +1,5 @@
-import type { PasswordChange } from '../../common/api/auth';
-import { WRONG_CODE } from '../../common/api/errors';
+import type { PasswordChange } from '@/common/api/auth';
+import { WRONG_CODE } from '@/common/api/errors';
 import { proveByCode, proveByPassword } from '../auth/proofs';
 import { hashSecret } from '../auth/secrets';
 import { endOtherSessions, findSessionUserId } from '../auth/sessions';

@@ -1,5 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { passwordChangeSchema } from '../../common/api/auth';
+import { passwordChangeSchema } from '@/common/api/auth';
 import { NO_CONTENT } from '../http/openapi';
 import type { Services } from '../services';
 import { deleteAccount, setPassword } from './account';

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { MINUTE_MS } from '../../common/dates';
+import { MINUTE_MS } from '@/common/dates';
 import type { Db } from '../db/tables';
 import { hashSecret, matchesSecret } from './secrets';
 

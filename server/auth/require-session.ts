@@ -1,6 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
-import { MINUTE_MS } from '../../common/dates';
+import { MINUTE_MS } from '@/common/dates';
 import { signInRequired, tooManyRequests } from '../http/api-error';
 import type { Services } from '../services';
 import { findSessionUserId, hashToken } from './sessions';

@@ -1,5 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { codeRequestSchema, sessionSchema, verifyRequestSchema } from '../../common/api/auth';
+import { codeRequestSchema, sessionSchema, verifyRequestSchema } from '@/common/api/auth';
 import { NO_CONTENT } from '../http/openapi';
 import type { Services } from '../services';
 import { endSession } from './sessions';

@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import { DAY_MS } from '../../common/dates';
+import { DAY_MS } from '@/common/dates';
 import type { Db } from '../db/tables';
 
 const SESSION_LIFE_MS = 30 * DAY_MS;

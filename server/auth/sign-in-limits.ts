@@ -1,6 +1,6 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { sql } from 'kysely';
-import { DAY_MS, HOUR_MS } from '../../common/dates';
+import { DAY_MS, HOUR_MS } from '@/common/dates';
 import type { Db } from '../db/tables';
 import { tooManyRequests } from '../http/api-error';
 import { isLoopback } from '../http/loopback';

@@ -1,5 +1,5 @@
-import type { Session } from '../../common/api/auth';
-import { WRONG_CODE } from '../../common/api/errors';
+import type { Session } from '@/common/api/auth';
+import { WRONG_CODE } from '@/common/api/errors';
 import { ApiError } from '../http/api-error';
 import { messageOf } from '../log';
 import type { Services } from '../services';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import type { User } from '../../common/api/auth';
+import type { User } from '@/common/api/auth';
 import type { Db } from '../db/tables';
 import { signInRequired } from '../http/api-error';
 import type { AuthTables } from './tables';

@@ -1,7 +1,7 @@
-import { emailField } from '../../common/api/auth';
-import { PRODUCT_NAMES, productSchema } from '../../common/api/entitlements';
-import { addDays, type CalendarDate, newYorkInstant } from '../../common/dates';
-import { formatDate } from '../../common/format';
+import { emailField } from '@/common/api/auth';
+import { PRODUCT_NAMES, productSchema } from '@/common/api/entitlements';
+import { addDays, type CalendarDate, newYorkInstant } from '@/common/dates';
+import { formatDate } from '@/common/format';
 import { findUserByEmail } from '../auth/users';
 import { withDatabase } from '../db/with-database';
 import { saveEntitlement } from '../entitlements/queries';

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { Command } from 'commander';
-import { CAP_PCT, THRESHOLD_PCT } from '../../common/limits';
-import { version } from '../../package.json';
+import { CAP_PCT, THRESHOLD_PCT } from '@/common/limits';
+import { version } from '@/package.json';
 import { messageOf } from '../log';
 import type { ScanOptions } from './scan';
 

@@ -1,7 +1,7 @@
 import { type AddressInfo, isIPv6 } from 'node:net';
 import type { FastifyInstance } from 'fastify';
-import { HOUR_MS } from '../../common/dates';
-import { REQUEST_TIMEOUT_MS } from '../../common/limits';
+import { HOUR_MS } from '@/common/dates';
+import { REQUEST_TIMEOUT_MS } from '@/common/limits';
 import { deleteExpiredRows } from '../auth/expired-rows';
 import { buildApp } from '../build-app';
 import { describeLocation, serverDatabase } from '../db/location';

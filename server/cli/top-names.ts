@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
-import { type CalendarDate, newYorkDate } from '../../common/dates';
-import { formatDate } from '../../common/format';
+import { type CalendarDate, newYorkDate } from '@/common/dates';
+import { formatDate } from '@/common/format';
 import { commandDatabase, type DatabaseLocation, serverDatabase } from '../db/location';
 import { servedMode } from '../db/open-database';
 import type { Db } from '../db/tables';

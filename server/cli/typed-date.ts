@@ -1,5 +1,5 @@
-import { dateField } from '../../common/api/fields';
-import type { CalendarDate } from '../../common/dates';
+import { dateField } from '@/common/api/fields';
+import type { CalendarDate } from '@/common/dates';
 
 const SPELLINGS = [
   ['y-M-d', 'M-d-y', 'd-M-y'].map((order) => order.replace('y', 'yyyy')),

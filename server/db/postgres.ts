@@ -1,6 +1,6 @@
 import { type Dialect, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import { MINUTE_MS } from '../../common/dates';
+import { MINUTE_MS } from '@/common/dates';
 import { DatabaseError, type DatabaseProblem } from './database-error';
 
 const CONNECT_TIMEOUT_MS = 5_000;

@@ -1,7 +1,7 @@
 import type { KeyObject } from 'node:crypto';
 import { SignJWT } from 'jose';
 import * as z from 'zod';
-import type { Entitlement } from '../../common/api/entitlements';
+import type { Entitlement } from '@/common/api/entitlements';
 import { readAppleSigned } from './apple-signature';
 import {
   type StoreAnswer,

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Product } from '../../common/api/entitlements';
-import { MARKET_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from '../../common/limits';
+import type { Product } from '@/common/api/entitlements';
+import { MARKET_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from '@/common/limits';
 import type { Services } from '../services';
 import { findBuyer, findEntitlements, updateIfUnchanged } from './queries';
 import { answeredStanding, endedStanding, isDueForCheck, unansweredSchedule } from './rules';

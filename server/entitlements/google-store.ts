@@ -1,8 +1,8 @@
 import type { KeyObject } from 'node:crypto';
 import { SignJWT } from 'jose';
 import * as z from 'zod';
-import type { Entitlement } from '../../common/api/entitlements';
-import { MINUTE_MS } from '../../common/dates';
+import type { Entitlement } from '@/common/api/entitlements';
+import { MINUTE_MS } from '@/common/dates';
 import { ApiError } from '../http/api-error';
 import { type StoreClient, unexpectedReply } from './store-client';
 

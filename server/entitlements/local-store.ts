@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { buyerOfLocalTransaction } from '../../common/api/entitlements';
+import { buyerOfLocalTransaction } from '@/common/api/entitlements';
 import type { StoreClient } from './store-client';
 
 const monthAfter = (instantMs: number): number =>

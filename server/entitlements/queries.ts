@@ -1,4 +1,4 @@
-import type { Product } from '../../common/api/entitlements';
+import type { Product } from '@/common/api/entitlements';
 import type { Db } from '../db/tables';
 import type { EntitlementRow } from './tables';
 

@@ -1,4 +1,4 @@
-import { type Product, PRODUCT_NAMES } from '../../common/api/entitlements';
+import { type Product, PRODUCT_NAMES } from '@/common/api/entitlements';
 import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
 import { currentEntitlements } from './current-entitlements';

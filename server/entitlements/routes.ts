@@ -6,7 +6,7 @@ import {
   productSchema,
   purchaseSchema,
   storeSchema,
-} from '../../common/api/entitlements';
+} from '@/common/api/entitlements';
 import type { Services } from '../services';
 import { currentEntitlements } from './current-entitlements';
 import { findEntitlements } from './queries';

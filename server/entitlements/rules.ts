@@ -1,5 +1,5 @@
-import type { Entitlement } from '../../common/api/entitlements';
-import { DAY_MS, MINUTE_MS } from '../../common/dates';
+import type { Entitlement } from '@/common/api/entitlements';
+import { DAY_MS, MINUTE_MS } from '@/common/dates';
 import type { StoreAnswer } from './store-client';
 import type { EntitlementRow } from './tables';
 

@@ -1,4 +1,4 @@
-import { type Purchase, type Store, STORE_NAMES } from '../../common/api/entitlements';
+import { type Purchase, type Store, STORE_NAMES } from '@/common/api/entitlements';
 import { ApiError } from '../http/api-error';
 import { messageOf } from '../log';
 import type { Services } from '../services';

@@ -1,4 +1,4 @@
-import type { Entitlement, Product } from '../../common/api/entitlements';
+import type { Entitlement, Product } from '@/common/api/entitlements';
 import type { EntitlementRow } from './tables';
 
 export interface StoreQuestion {

@@ -1,7 +1,7 @@
 import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import * as z from 'zod';
-import type { Store } from '../../common/api/entitlements';
+import type { Store } from '@/common/api/entitlements';
 import { appleStore } from './apple-store';
 import { googleStore } from './google-store';
 import { localStore } from './local-store';

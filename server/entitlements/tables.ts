@@ -1,4 +1,4 @@
-import type { Entitlement, Product } from '../../common/api/entitlements';
+import type { Entitlement, Product } from '@/common/api/entitlements';
 
 /** One subscription. A user can hold several for one product, such as a grant and a purchase. */
 export interface EntitlementRow {

@@ -3,7 +3,7 @@ import {
   productSchema,
   type Purchase,
   STORE_NAMES,
-} from '../../common/api/entitlements';
+} from '@/common/api/entitlements';
 import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
 import { findBuyer, findEntitlements, saveEntitlement } from './queries';

@@ -1,5 +1,5 @@
-import { SHARES_PER_CONTRACT } from '../../common/limits';
-import { BASIS_POINTS_IN_WHOLE, type BasisPoints, type Units } from '../../common/money';
+import { SHARES_PER_CONTRACT } from '@/common/limits';
+import { BASIS_POINTS_IN_WHOLE, type BasisPoints, type Units } from '@/common/money';
 
 /** How many contracts a scan buys, and how many of the position's shares they cover. */
 interface Cover {

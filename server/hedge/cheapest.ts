@@ -1,5 +1,5 @@
-import { SHARES_PER_CONTRACT } from '../../common/limits';
-import type { Units } from '../../common/money';
+import { SHARES_PER_CONTRACT } from '@/common/limits';
+import type { Units } from '@/common/money';
 import type { Budget } from './budget';
 import type { PricedOption } from './clean-chain';
 import { firstIndex } from './first-index';

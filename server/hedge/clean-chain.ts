@@ -1,6 +1,6 @@
-import { type CalendarDate, daysBetween } from '../../common/dates';
-import { MIN_DAYS_TO_EXPIRY } from '../../common/limits';
-import { toUnits, type Units } from '../../common/money';
+import { type CalendarDate, daysBetween } from '@/common/dates';
+import { MIN_DAYS_TO_EXPIRY } from '@/common/limits';
+import { toUnits, type Units } from '@/common/money';
 import { type OptionContract, standardContractsOf } from './contract';
 
 export interface PricedOption {

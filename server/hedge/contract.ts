@@ -1,6 +1,6 @@
-import type { CalendarDate } from '../../common/dates';
-import { SHARES_PER_CONTRACT } from '../../common/limits';
-import { optionRoot } from '../../common/symbol';
+import type { CalendarDate } from '@/common/dates';
+import { SHARES_PER_CONTRACT } from '@/common/limits';
+import { optionRoot } from '@/common/symbol';
 
 /** A row of a chain as its source gave it, in dollars. */
 export interface OptionContract {

@@ -1,7 +1,7 @@
-import type { HedgeLeg } from '../../common/api/scans';
-import { SHARES_PER_CONTRACT } from '../../common/limits';
-import { BASIS_POINTS_IN_WHOLE, toDollars, toPercent, toUnits } from '../../common/money';
-import { formatOptionSymbol } from '../../common/symbol';
+import type { HedgeLeg } from '@/common/api/scans';
+import { SHARES_PER_CONTRACT } from '@/common/limits';
+import { BASIS_POINTS_IN_WHOLE, toDollars, toPercent, toUnits } from '@/common/money';
+import { formatOptionSymbol } from '@/common/symbol';
 import type { Budget } from './budget';
 import type { PricedOption } from './clean-chain';
 import type { IndexedExpiry } from './index-chain';

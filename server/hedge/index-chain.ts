@@ -1,6 +1,6 @@
-import type { CalendarDate } from '../../common/dates';
-import { toUnits, type Units } from '../../common/money';
-import { optionRoot } from '../../common/symbol';
+import type { CalendarDate } from '@/common/dates';
+import { toUnits, type Units } from '@/common/money';
+import { optionRoot } from '@/common/symbol';
 import { cleanChain, type CleanExpiry, type PricedOption } from './clean-chain';
 import type { OptionContract } from './contract';
 

@@ -1,6 +1,6 @@
-import type { ExpiryResult, NoneReason, ScanOutcome, ScanTerms } from '../../common/api/scans';
-import { THRESHOLD_PCT } from '../../common/limits';
-import { priceAtCap, toBasisPoints, type Units } from '../../common/money';
+import type { ExpiryResult, NoneReason, ScanOutcome, ScanTerms } from '@/common/api/scans';
+import { THRESHOLD_PCT } from '@/common/limits';
+import { priceAtCap, toBasisPoints, type Units } from '@/common/money';
 import { type Budget, budgetOf, coverOf } from './budget';
 import { bestCallFrom, type Candidate, cheapestCollar, cheapestPut } from './cheapest';
 import {

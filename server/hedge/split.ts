@@ -1,4 +1,4 @@
-import { SHARES_PER_CONTRACT } from '../../common/limits';
+import { SHARES_PER_CONTRACT } from '@/common/limits';
 import type { Budget } from './budget';
 import type { Candidate } from './cheapest';
 import { firstIndex } from './first-index';

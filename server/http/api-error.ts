@@ -1,6 +1,6 @@
-import type { ApiErrorCode } from '../../common/api/errors';
-import { HOUR_MS, MINUTE_MS } from '../../common/dates';
-import { countOf } from '../../common/format';
+import type { ApiErrorCode } from '@/common/api/errors';
+import { HOUR_MS, MINUTE_MS } from '@/common/dates';
+import { countOf } from '@/common/format';
 
 /** A refusal. The code sets the HTTP status, and the message is fit to show to a user. */
 export class ApiError extends Error {

@@ -4,8 +4,8 @@ import type {
   FastifyRequest,
   FastifySchemaValidationError,
 } from 'fastify';
-import { type ApiErrorBody, ERROR_STATUS } from '../../common/api/errors';
-import { MAX_REQUEST_BYTES } from '../../common/limits';
+import { type ApiErrorBody, ERROR_STATUS } from '@/common/api/errors';
+import { MAX_REQUEST_BYTES } from '@/common/limits';
 import { DatabaseError, type DatabaseProblem } from '../db/database-error';
 import type { Log } from '../log';
 import { MarketError } from '../market/market-data';

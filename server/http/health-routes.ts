@@ -1,5 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { healthSchema } from '../../common/api/health';
+import { healthSchema } from '@/common/api/health';
 import type { Services } from '../services';
 
 export const healthRoutes =

@@ -2,8 +2,8 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { type FastifyPluginAsyncZod, jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
-import { apiErrorSchema } from '../../common/api/errors';
-import { version } from '../../package.json';
+import { apiErrorSchema } from '@/common/api/errors';
+import { version } from '@/package.json';
 
 export const NO_CONTENT = { 204: z.undefined().describe('Done') };
 

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { parseOptionSymbol } from '../../common/symbol';
-import { parseTypedNumber } from '../../common/typed-number';
+import { parseOptionSymbol } from '@/common/symbol';
+import { parseTypedNumber } from '@/common/typed-number';
 import { readTable, type Table, type TableRow } from '../files/read-table';
 import type { OptionContract } from '../hedge/contract';
 import { readCboeHeading } from './cboe-heading';

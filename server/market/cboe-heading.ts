@@ -1,4 +1,4 @@
-import { parseTypedNumber } from '../../common/typed-number';
+import { parseTypedNumber } from '@/common/typed-number';
 import type { TableRow } from '../files/read-table';
 import { readCboeDate } from './cboe-date';
 import { A_SHARE_PRICE, refuse, refuseIndex, sharePrice } from './chain-values';

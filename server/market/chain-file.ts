@@ -1,4 +1,4 @@
-import { MAX_CHAIN_BYTES } from '../../common/limits';
+import { MAX_CHAIN_BYTES } from '@/common/limits';
 import { decodeText } from '../files/decode-text';
 import { readLimited } from '../files/read-limited';
 import { parseJsonChain } from './json-chain';

@@ -2,7 +2,7 @@ import { watch } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
-import { optionRoot } from '../../common/symbol';
+import { optionRoot } from '@/common/symbol';
 import { type Log, messageOf } from '../log';
 import { readChainFile } from './chain-file';
 import { MarketError, type MarketQuote } from './market-data';

@@ -1,7 +1,7 @@
-import { formatCount, formatMoney } from '../../common/format';
-import { MAX_CHAIN_ROWS, MAX_PRICE_DOLLARS } from '../../common/limits';
-import { toDollars, toUnits } from '../../common/money';
-import { isTicker, normalizeSymbol } from '../../common/symbol';
+import { formatCount, formatMoney } from '@/common/format';
+import { MAX_CHAIN_ROWS, MAX_PRICE_DOLLARS } from '@/common/limits';
+import { toDollars, toUnits } from '@/common/money';
+import { isTicker, normalizeSymbol } from '@/common/symbol';
 
 // What a chain may hold, whichever source it comes from.
 

@@ -1,4 +1,4 @@
-import { type CalendarDate, daysBetween } from '../../common/dates';
+import { type CalendarDate, daysBetween } from '@/common/dates';
 import { standardContractsOf } from '../hedge/contract';
 import { type Chain, MarketError, scanDateOf } from './market-data';
 

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../common/dates';
+import type { CalendarDate } from '@/common/dates';
 import type { OptionContract } from '../hedge/contract';
 import {
   A_SHARE_PRICE,

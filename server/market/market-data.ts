@@ -1,5 +1,5 @@
-import type { PriceSource } from '../../common/api/quotes';
-import { type CalendarDate, newYorkDate } from '../../common/dates';
+import type { PriceSource } from '@/common/api/quotes';
+import { type CalendarDate, newYorkDate } from '@/common/dates';
 import type { OptionContract } from '../hedge/contract';
 
 /** Prices are dollars, already rounded to ten-thousandths. The symbol is in our spelling. */

@@ -1,5 +1,5 @@
 import { statSync } from 'node:fs';
-import type { PriceSource } from '../../common/api/quotes';
+import type { PriceSource } from '@/common/api/quotes';
 import type { Log } from '../log';
 import type { MarketData } from './market-data';
 import { sampleMarket } from './sample-market';

@@ -1,5 +1,5 @@
-import type { PriceSource, PriceStamp } from '../../common/api/quotes';
-import { MINUTE_MS } from '../../common/dates';
+import type { PriceSource, PriceStamp } from '@/common/api/quotes';
+import { MINUTE_MS } from '@/common/dates';
 import { marketOpensAt } from './calendar';
 
 const DELAYED_AFTER_MS = 15 * MINUTE_MS;

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate, daysBetween } from '../../common/dates';
+import { addDays, type CalendarDate, daysBetween } from '@/common/dates';
 import type { OptionContract } from '../hedge/contract';
 import { tradingDayFrom, WEEKDAY, weekdayOnOrAfter } from './calendar';
 import type { SampleCompany, SampleListing } from './sample-companies';

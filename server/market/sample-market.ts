@@ -1,4 +1,4 @@
-import { MINUTE_MS, newYorkDate } from '../../common/dates';
+import { MINUTE_MS, newYorkDate } from '@/common/dates';
 import { lastMarketClose, marketOpensAt } from './calendar';
 import { expiryNearIn, noChain } from './expiries';
 import type { Chain, MarketData, MarketQuote } from './market-data';

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { MARKET_TIMEOUT_MS } from '../../common/limits';
+import { MARKET_TIMEOUT_MS } from '@/common/limits';
 import type { Log } from '../log';
 import { readChainFile } from './chain-file';
 import { ChainFolder, type SavedFile } from './chain-folder';

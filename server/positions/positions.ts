@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type * as z from 'zod';
-import type { newPositionSchema, Position, PositionChange } from '../../common/api/positions';
-import type { Quote } from '../../common/api/quotes';
-import { toBasisPoints, toDollars, toPercent, toUnits } from '../../common/money';
+import type { newPositionSchema, Position, PositionChange } from '@/common/api/positions';
+import type { Quote } from '@/common/api/quotes';
+import { toBasisPoints, toDollars, toPercent, toUnits } from '@/common/money';
 import { ApiError } from '../http/api-error';
 import { latestQuotes, requireQuote } from '../quotes/latest-quotes';
 import type { Services } from '../services';

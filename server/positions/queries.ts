@@ -1,5 +1,5 @@
-import { formatCount } from '../../common/format';
-import { MAX_POSITIONS_PER_USER } from '../../common/limits';
+import { formatCount } from '@/common/format';
+import { MAX_POSITIONS_PER_USER } from '@/common/limits';
 import { lockUser } from '../auth/users';
 import type { Db } from '../db/tables';
 import { ApiError } from '../http/api-error';

@@ -1,4 +1,4 @@
-import type { BasisPoints, Units } from '../../common/money';
+import type { BasisPoints, Units } from '@/common/money';
 
 export interface PositionTables {
   positions: {

@@ -1,5 +1,5 @@
-import { SYMBOL_NOT_FOUND } from '../../common/api/errors';
-import type { Quote } from '../../common/api/quotes';
+import { SYMBOL_NOT_FOUND } from '@/common/api/errors';
+import type { Quote } from '@/common/api/quotes';
 import { ApiError } from '../http/api-error';
 import { messageOf } from '../log';
 import { MarketError, type MarketQuote } from '../market/market-data';

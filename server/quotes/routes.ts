@@ -1,5 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { quoteParams, quoteSchema } from '../../common/api/quotes';
+import { quoteParams, quoteSchema } from '@/common/api/quotes';
 import type { Services } from '../services';
 import { requireQuote } from './latest-quotes';
 

@@ -1,6 +1,6 @@
-import type { PriceSource, Quote } from '../../common/api/quotes';
-import { MINUTE_MS } from '../../common/dates';
-import { toDollars, toUnits } from '../../common/money';
+import type { PriceSource, Quote } from '@/common/api/quotes';
+import { MINUTE_MS } from '@/common/dates';
+import { toDollars, toUnits } from '@/common/money';
 import type { Db } from '../db/tables';
 import type { MarketQuote } from '../market/market-data';
 import { priceStamp } from '../market/price-stamp';

@@ -1,5 +1,5 @@
-import type { PriceSource } from '../../common/api/quotes';
-import type { Units } from '../../common/money';
+import type { PriceSource } from '@/common/api/quotes';
+import type { Units } from '@/common/money';
 
 export interface QuoteTables {
   /** The last quote seen of each symbol, for when the source has none. */

@@ -1,5 +1,5 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
-import type { Scan, ScanHistoryQuery } from '../../common/api/scans';
+import type { Scan, ScanHistoryQuery } from '@/common/api/scans';
 import type { Db } from '../db/tables';
 import { ApiError } from '../http/api-error';
 import { fromScanRow, toLegRows, toScanRow } from './scan-rows';

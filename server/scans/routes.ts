@@ -1,12 +1,12 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
-import { idParams } from '../../common/api/fields';
+import { idParams } from '@/common/api/fields';
 import {
   scanChangeSchema,
   scanHistoryQuery,
   scanRequestSchema,
   scanSchema,
-} from '../../common/api/scans';
+} from '@/common/api/scans';
 import { getPosition } from '../positions/queries';
 import type { Services } from '../services';
 import { getScan, listScans, setScanSaved } from './queries';

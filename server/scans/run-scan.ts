@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { TOO_FEW_SHARES } from '../../common/api/errors';
-import type { Scan, ScanRequest } from '../../common/api/scans';
-import { SHARES_PER_CONTRACT } from '../../common/limits';
-import { toPercent } from '../../common/money';
+import { TOO_FEW_SHARES } from '@/common/api/errors';
+import type { Scan, ScanRequest } from '@/common/api/scans';
+import { SHARES_PER_CONTRACT } from '@/common/limits';
+import { toPercent } from '@/common/money';
 import type { Db } from '../db/tables';
 import { requireEntitlement } from '../entitlements/require-entitlement';
 import { ApiError } from '../http/api-error';

@@ -1,8 +1,8 @@
-import type { PriceSource } from '../../common/api/quotes';
-import type { ScanErrorCode, ScanReport, ScanRequest, ScanTerms } from '../../common/api/scans';
-import type { CalendarDate } from '../../common/dates';
-import { CAP_PCT } from '../../common/limits';
-import { toBasisPoints, toDollars, toPercent } from '../../common/money';
+import type { PriceSource } from '@/common/api/quotes';
+import type { ScanErrorCode, ScanReport, ScanRequest, ScanTerms } from '@/common/api/scans';
+import type { CalendarDate } from '@/common/dates';
+import { CAP_PCT } from '@/common/limits';
+import { toBasisPoints, toDollars, toPercent } from '@/common/money';
 import { type ChainIndex, indexChain } from '../hedge/index-chain';
 import { blankOutcome, scanChain } from '../hedge/scan';
 import { type Chain, type MarketData, MarketError, scanDateOf } from '../market/market-data';

@@ -1,5 +1,5 @@
-import type { HedgeLeg, Scan } from '../../common/api/scans';
-import { toBasisPoints, toDollars, toPercent, toUnits } from '../../common/money';
+import type { HedgeLeg, Scan } from '@/common/api/scans';
+import { toBasisPoints, toDollars, toPercent, toUnits } from '@/common/money';
 import type { HedgeLegRow, ScanRow } from './tables';
 
 const orNull =

@@ -1,6 +1,6 @@
-import type { HedgeLeg, Scan } from '../../common/api/scans';
-import type { CalendarDate } from '../../common/dates';
-import type { BasisPoints, Units } from '../../common/money';
+import type { HedgeLeg, Scan } from '@/common/api/scans';
+import type { CalendarDate } from '@/common/dates';
+import type { BasisPoints, Units } from '@/common/money';
 
 /** A record of its moment: it repeats the position's symbol and shares, which may change later. */
 export interface ScanRow {

@@ -1,7 +1,7 @@
-import { symbolField } from '../../common/api/fields';
-import { countOf } from '../../common/format';
-import { TOP_NAMES_COUNT } from '../../common/limits';
-import { parseTypedNumber } from '../../common/typed-number';
+import { symbolField } from '@/common/api/fields';
+import { countOf } from '@/common/format';
+import { TOP_NAMES_COUNT } from '@/common/limits';
+import { parseTypedNumber } from '@/common/typed-number';
 import type { FileEntry } from './list-file';
 import { quoted } from './plain-text';
 

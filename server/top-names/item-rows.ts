@@ -1,5 +1,5 @@
-import type { Protection } from '../../common/api/top-names';
-import { toBasisPoints, toDollars, toPercent, toUnits } from '../../common/money';
+import type { Protection } from '@/common/api/top-names';
+import { toBasisPoints, toDollars, toPercent, toUnits } from '@/common/money';
 import type { PostedName } from './posted-list';
 import type { TopNameTables } from './tables';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { formatCount } from '../../common/format';
-import { MAX_TOP_NAMES_BYTES, TOP_NAMES_COUNT } from '../../common/limits';
+import { formatCount } from '@/common/format';
+import { MAX_TOP_NAMES_BYTES, TOP_NAMES_COUNT } from '@/common/limits';
 import { decodeText } from '../files/decode-text';
 import { readLimited } from '../files/read-limited';
 import { readTable } from '../files/read-table';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { CalendarDate } from '../../common/dates';
+import type { CalendarDate } from '@/common/dates';
 import type { Db } from '../db/tables';
 import { fromItemRow, toItemRow } from './item-rows';
 import type { DatedNames, PostedList } from './posted-list';

@@ -1,5 +1,5 @@
-import type { TopName, TopNamesList } from '../../common/api/top-names';
-import type { CalendarDate } from '../../common/dates';
+import type { TopName, TopNamesList } from '@/common/api/top-names';
+import type { CalendarDate } from '@/common/dates';
 
 export type PostedName = Pick<TopName, 'rank' | 'symbol' | 'name' | 'posted'>;
 

@@ -1,6 +1,6 @@
-import type { PostedFigures, Protection } from '../../common/api/top-names';
-import type { CalendarDate } from '../../common/dates';
-import { SHARES_PER_CONTRACT, TOP_NAMES_THRESHOLD_PCT } from '../../common/limits';
+import type { PostedFigures, Protection } from '@/common/api/top-names';
+import type { CalendarDate } from '@/common/dates';
+import { SHARES_PER_CONTRACT, TOP_NAMES_THRESHOLD_PCT } from '@/common/limits';
 import { type Chain, type MarketData, MarketError, type MarketQuote } from '../market/market-data';
 import { reportScan } from '../scans/scan-report';
 

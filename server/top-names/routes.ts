@@ -3,7 +3,7 @@ import {
   RECENT_LISTS_DAYS,
   topNamesListSchema,
   topNamesListsSchema,
-} from '../../common/api/top-names';
+} from '@/common/api/top-names';
 import { requireEntitlement } from '../entitlements/require-entitlement';
 import type { Services } from '../services';
 import { latestList, recentLists } from './subscriber-lists';

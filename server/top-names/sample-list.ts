@@ -1,6 +1,6 @@
-import type { TopNamesList } from '../../common/api/top-names';
-import { addDays, newYorkDate } from '../../common/dates';
-import { TOP_NAMES_COUNT } from '../../common/limits';
+import type { TopNamesList } from '@/common/api/top-names';
+import { addDays, newYorkDate } from '@/common/dates';
+import { TOP_NAMES_COUNT } from '@/common/limits';
 import { tradingDayFrom } from '../market/calendar';
 import { SAMPLE_COMPANIES } from '../market/sample-companies';
 import { sampleMarket } from '../market/sample-market';

@@ -1,6 +1,6 @@
-import type { Quote } from '../../common/api/quotes';
-import { RECENT_LISTS_DAYS, type TopName, type TopNamesList } from '../../common/api/top-names';
-import { addDays, newYorkDate } from '../../common/dates';
+import type { Quote } from '@/common/api/quotes';
+import { RECENT_LISTS_DAYS, type TopName, type TopNamesList } from '@/common/api/top-names';
+import { addDays, newYorkDate } from '@/common/dates';
 import { ApiError } from '../http/api-error';
 import { latestQuotes } from '../quotes/latest-quotes';
 import type { Services } from '../services';

@@ -1,7 +1,7 @@
-import type { PriceSource } from '../../common/api/quotes';
-import type { Protection } from '../../common/api/top-names';
-import type { CalendarDate } from '../../common/dates';
-import type { BasisPoints, Units } from '../../common/money';
+import type { PriceSource } from '@/common/api/quotes';
+import type { Protection } from '@/common/api/top-names';
+import type { CalendarDate } from '@/common/dates';
+import type { BasisPoints, Units } from '@/common/money';
 
 /** A list is never deleted or edited: it only goes from live to one of the other two. */
 export type ListStatus = 'live' | 'replaced' | 'withdrawn';

@@ -4,7 +4,7 @@ import {
   type Product,
   type Purchase,
   unlocks,
-} from '../../common/api/entitlements';
+} from '@/common/api/entitlements';
 
 interface EntitlementState {
   /** The server's last word, with whatever has lapsed since marked expired. Null until known. */

@@ -1,10 +1,10 @@
 import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
-import { type Entitlement, entitlementsSchema, unlocks } from '../../common/api/entitlements';
-import { DAY_MS } from '../../common/dates';
-import type { ApiClient } from '../utils/api-client';
-import { isRefusal, messageOf } from '../utils/api-problem';
-import { queryKeys } from '../utils/query-keys';
+import { type Entitlement, entitlementsSchema, unlocks } from '@/common/api/entitlements';
+import { DAY_MS } from '@/common/dates';
+import type { ApiClient } from '@/src/utils/api-client';
+import { isRefusal, messageOf } from '@/src/utils/api-problem';
+import { queryKeys } from '@/src/utils/query-keys';
 import { useEntitlementStore, withLapses } from './entitlement-store';
 
 /** At most a day, since a timer of over 24 days fires at once. */

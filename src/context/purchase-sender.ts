@@ -1,10 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { type Entitlement, entitlementsSchema, type Purchase } from '../../common/api/entitlements';
-import type { ApiClient } from '../utils/api-client';
-import { ApiProblem, isRefusal } from '../utils/api-problem';
-import { reportError } from '../utils/crash-reports';
-import { queryKeys } from '../utils/query-keys';
-import { forgetUnsent, keepUnsent, readUnsent } from '../utils/unsent-purchases';
+import { type Entitlement, entitlementsSchema, type Purchase } from '@/common/api/entitlements';
+import type { ApiClient } from '@/src/utils/api-client';
+import { ApiProblem, isRefusal } from '@/src/utils/api-problem';
+import { reportError } from '@/src/utils/crash-reports';
+import { queryKeys } from '@/src/utils/query-keys';
+import { forgetUnsent, keepUnsent, readUnsent } from '@/src/utils/unsent-purchases';
 import { isUnlocked, useEntitlementStore } from './entitlement-store';
 import { useSession } from './session-store';
 

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
-import { type Session, sessionSchema } from '../../common/api/auth';
-import { reportError, setReportedUser } from '../utils/crash-reports';
-import { wipeOfflineCaches } from '../utils/offline-cache';
-import { secretStorage } from '../utils/secret-storage';
+import { type Session, sessionSchema } from '@/common/api/auth';
+import { reportError, setReportedUser } from '@/src/utils/crash-reports';
+import { wipeOfflineCaches } from '@/src/utils/offline-cache';
+import { secretStorage } from '@/src/utils/secret-storage';
 
 const STORAGE_KEY = 'session';
 

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { useApi } from '../context/api-context';
-import { useBilling } from '../context/BillingProvider';
-import { endSession } from '../context/session-store';
-import { messageOf } from '../utils/api-problem';
-import { confirm } from '../utils/confirm';
-import { reportError } from '../utils/crash-reports';
-import { requireOnline } from '../utils/require-online';
-import { showToast } from '../utils/toast';
-import { forgetAllUnsent } from '../utils/unsent-purchases';
+import { useApi } from '@/src/context/api-context';
+import { useBilling } from '@/src/context/BillingProvider';
+import { endSession } from '@/src/context/session-store';
+import { messageOf } from '@/src/utils/api-problem';
+import { confirm } from '@/src/utils/confirm';
+import { reportError } from '@/src/utils/crash-reports';
+import { requireOnline } from '@/src/utils/require-online';
+import { showToast } from '@/src/utils/toast';
+import { forgetAllUnsent } from '@/src/utils/unsent-purchases';
 
 export function useDeleteAccount(): { askToDelete: () => Promise<void>; isDeleting: boolean } {
   const api = useApi();

@@ -1,12 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import type { Position } from '../../common/api/positions';
-import { useApi } from '../context/api-context';
-import { isRefusal, messageOf } from '../utils/api-problem';
-import { confirm } from '../utils/confirm';
-import { queryKeys } from '../utils/query-keys';
-import { requireOnline } from '../utils/require-online';
-import { showToast } from '../utils/toast';
+import type { Position } from '@/common/api/positions';
+import { useApi } from '@/src/context/api-context';
+import { isRefusal, messageOf } from '@/src/utils/api-problem';
+import { confirm } from '@/src/utils/confirm';
+import { queryKeys } from '@/src/utils/query-keys';
+import { requireOnline } from '@/src/utils/require-online';
+import { showToast } from '@/src/utils/toast';
 
 interface DeletePosition {
   /** Asks first, and then says whether the position was deleted. */

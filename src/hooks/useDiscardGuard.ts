@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { confirm } from '../utils/confirm';
-import { guardUnload } from '../utils/unload-guard';
+import { confirm } from '@/src/utils/confirm';
+import { guardUnload } from '@/src/utils/unload-guard';
 
 /** Asks before any way out of the screen, the back gesture and button included, loses typing. */
 export function useDiscardGuard(hasUnsavedInput: boolean): void {

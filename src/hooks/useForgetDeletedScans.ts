@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { queryKeys } from '../utils/query-keys';
+import { queryKeys } from '@/src/utils/query-keys';
 import { usePositions } from './usePositions';
 
 /** Drops the cached scans of every position that is gone, whichever device deleted it. */

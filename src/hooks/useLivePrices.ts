@@ -1,7 +1,7 @@
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { MINUTE_MS } from '../../common/dates';
-import { queryKeys } from '../utils/query-keys';
+import { MINUTE_MS } from '@/common/dates';
+import { queryKeys } from '@/src/utils/query-keys';
 
 /** Refreshes the positions' prices every minute while the app is in front. */
 export function useLivePrices(): void {

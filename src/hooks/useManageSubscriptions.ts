@@ -1,8 +1,8 @@
-import type { Entitlement } from '../../common/api/entitlements';
-import { useBilling } from '../context/BillingProvider';
-import { useEntitlementStore } from '../context/entitlement-store';
-import { openLink } from '../utils/open-link';
-import { showToast } from '../utils/toast';
+import type { Entitlement } from '@/common/api/entitlements';
+import { useBilling } from '@/src/context/BillingProvider';
+import { useEntitlementStore } from '@/src/context/entitlement-store';
+import { openLink } from '@/src/utils/open-link';
+import { showToast } from '@/src/utils/toast';
 
 const SETTINGS_PAGES: Partial<Record<Entitlement['source'], string>> = {
   apple: 'https://apps.apple.com/account/subscriptions',

@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { MINUTE_MS } from '../../common/dates';
+import { MINUTE_MS } from '@/common/dates';
 
 /** The time, renewed each minute and when the app returns to the front: a screen can stay open for days. */
 export function useNow(): number {

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ScanChoice } from '../../common/wording/scan-wording';
-import { newId } from '../utils/new-id';
-import { requireOnline } from '../utils/require-online';
+import type { ScanChoice } from '@/common/wording/scan-wording';
+import { newId } from '@/src/utils/new-id';
+import { requireOnline } from '@/src/utils/require-online';
 
 /** With `replace`, going back skips the screen that asked. */
 export type OpenScan = (request: ScanChoice, how?: 'push' | 'replace') => void;

@@ -3,11 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { codeField, newPasswordField, passwordField } from '../../common/api/auth';
-import { useApi } from '../context/api-context';
-import { isRefusal, messageOf } from '../utils/api-problem';
-import { requireOnline } from '../utils/require-online';
-import { showToast } from '../utils/toast';
+import { codeField, newPasswordField, passwordField } from '@/common/api/auth';
+import { useApi } from '@/src/context/api-context';
+import { isRefusal, messageOf } from '@/src/utils/api-problem';
+import { requireOnline } from '@/src/utils/require-online';
+import { showToast } from '@/src/utils/toast';
 import { useSignIn } from './useSignIn';
 
 /** How the user shows that the account is theirs. */

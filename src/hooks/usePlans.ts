@@ -1,9 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { acceptedStoresSchema, type Store } from '../../common/api/entitlements';
-import { useApi } from '../context/api-context';
-import { useBilling } from '../context/BillingProvider';
-import type { Plan } from '../utils/billing';
-import { queryKeys } from '../utils/query-keys';
+import { acceptedStoresSchema, type Store } from '@/common/api/entitlements';
+import { useApi } from '@/src/context/api-context';
+import { useBilling } from '@/src/context/BillingProvider';
+import type { Plan } from '@/src/utils/billing';
+import { queryKeys } from '@/src/utils/query-keys';
 
 interface Offer {
   store: Store;

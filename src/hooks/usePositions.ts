@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import * as z from 'zod';
-import { type Position, positionSchema } from '../../common/api/positions';
-import { useApi } from '../context/api-context';
-import { queryKeys } from '../utils/query-keys';
+import { type Position, positionSchema } from '@/common/api/positions';
+import { useApi } from '@/src/context/api-context';
+import { queryKeys } from '@/src/utils/query-keys';
 
 const positionsSchema = z.array(positionSchema);
 

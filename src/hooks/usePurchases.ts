@@ -1,11 +1,11 @@
-import { type Product, PRODUCT_NAMES, type Purchase } from '../../common/api/entitlements';
-import { useBilling } from '../context/BillingProvider';
-import { useEntitlementStore } from '../context/entitlement-store';
-import type { Verdict } from '../context/purchase-sender';
-import { messageOf } from '../utils/api-problem';
-import { reportError } from '../utils/crash-reports';
-import { requireOnline } from '../utils/require-online';
-import { showToast } from '../utils/toast';
+import { type Product, PRODUCT_NAMES, type Purchase } from '@/common/api/entitlements';
+import { useBilling } from '@/src/context/BillingProvider';
+import { useEntitlementStore } from '@/src/context/entitlement-store';
+import type { Verdict } from '@/src/context/purchase-sender';
+import { messageOf } from '@/src/utils/api-problem';
+import { reportError } from '@/src/utils/crash-reports';
+import { requireOnline } from '@/src/utils/require-online';
+import { showToast } from '@/src/utils/toast';
 
 type Task = Product | 'restore';
 

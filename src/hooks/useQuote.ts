@@ -1,7 +1,7 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { type Quote, quoteSchema } from '../../common/api/quotes';
-import { useApi } from '../context/api-context';
-import { queryKeys } from '../utils/query-keys';
+import { type Quote, quoteSchema } from '@/common/api/quotes';
+import { useApi } from '@/src/context/api-context';
+import { queryKeys } from '@/src/utils/query-keys';
 
 /** Looks a symbol up, or nothing while it is null. An unknown one fails with symbol_not_found. */
 export function useQuote(symbol: string | null): UseQueryResult<Quote> {

@@ -1,6 +1,6 @@
 import { notifyManager, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
-import { isOutage } from '../utils/api-problem';
+import { isOutage } from '@/src/utils/api-problem';
 
 /** Whether some screen shows cached data because the server gave none. */
 export function useRefreshHasFailed(): boolean {

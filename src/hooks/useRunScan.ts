@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { type Scan, scanSchema } from '../../common/api/scans';
-import type { ScanChoice } from '../../common/wording/scan-wording';
-import { useApi } from '../context/api-context';
-import { ApiProblem, gotNoReply, isRefusal } from '../utils/api-problem';
-import { reportError } from '../utils/crash-reports';
-import { hapticTap } from '../utils/haptics';
-import { newId } from '../utils/new-id';
-import { queryKeys } from '../utils/query-keys';
-import type { ScreenProps } from '../utils/routes';
-import { cacheScan } from '../utils/scan-cache';
+import { type Scan, scanSchema } from '@/common/api/scans';
+import type { ScanChoice } from '@/common/wording/scan-wording';
+import { useApi } from '@/src/context/api-context';
+import { ApiProblem, gotNoReply, isRefusal } from '@/src/utils/api-problem';
+import { reportError } from '@/src/utils/crash-reports';
+import { hapticTap } from '@/src/utils/haptics';
+import { newId } from '@/src/utils/new-id';
+import { queryKeys } from '@/src/utils/query-keys';
+import type { ScreenProps } from '@/src/utils/routes';
+import { cacheScan } from '@/src/utils/scan-cache';
 
 interface ScanRun {
   /** The server's answer, whatever its status. While the scan runs, this and `error` are unset. */

@@ -1,10 +1,10 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { type Position, type PositionChange, positionSchema } from '../../common/api/positions';
-import { useApi } from '../context/api-context';
-import { gotNoReply, isRefusal } from '../utils/api-problem';
-import { newId } from '../utils/new-id';
-import { queryKeys } from '../utils/query-keys';
+import { type Position, type PositionChange, positionSchema } from '@/common/api/positions';
+import { useApi } from '@/src/context/api-context';
+import { gotNoReply, isRefusal } from '@/src/utils/api-problem';
+import { newId } from '@/src/utils/new-id';
+import { queryKeys } from '@/src/utils/query-keys';
 
 const withPosition = (positions: Position[], saved: Position): Position[] =>
   positions.some(({ id }) => id === saved.id)

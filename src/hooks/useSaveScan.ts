@@ -1,12 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { type Scan, scanSchema } from '../../common/api/scans';
-import { useApi } from '../context/api-context';
-import { messageOf } from '../utils/api-problem';
-import { hapticTap } from '../utils/haptics';
-import { requireOnline } from '../utils/require-online';
-import { cacheScan } from '../utils/scan-cache';
-import { showToast } from '../utils/toast';
+import { type Scan, scanSchema } from '@/common/api/scans';
+import { useApi } from '@/src/context/api-context';
+import { messageOf } from '@/src/utils/api-problem';
+import { hapticTap } from '@/src/utils/haptics';
+import { requireOnline } from '@/src/utils/require-online';
+import { cacheScan } from '@/src/utils/scan-cache';
+import { showToast } from '@/src/utils/toast';
 
 interface SaveScan {
   isSaved: boolean;

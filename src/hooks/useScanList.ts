@@ -1,9 +1,9 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import * as z from 'zod';
-import { type Scan, scanSchema } from '../../common/api/scans';
-import { SCAN_PAGE_SIZE } from '../../common/limits';
-import { useApi } from '../context/api-context';
-import { scanListKey, type ScanPage, scansIn } from '../utils/scan-cache';
+import { type Scan, scanSchema } from '@/common/api/scans';
+import { SCAN_PAGE_SIZE } from '@/common/limits';
+import { useApi } from '@/src/context/api-context';
+import { scanListKey, type ScanPage, scansIn } from '@/src/utils/scan-cache';
 
 const scansSchema = z.array(scanSchema);
 const PAGE_SIZE = SCAN_PAGE_SIZE.default;

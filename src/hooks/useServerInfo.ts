@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type * as z from 'zod';
-import { healthSchema } from '../../common/api/health';
-import { useApi } from '../context/api-context';
+import { healthSchema } from '@/common/api/health';
+import { useApi } from '@/src/context/api-context';
 
 type ServerInfo = z.infer<typeof healthSchema>;
 

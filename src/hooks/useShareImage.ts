@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { View } from 'react-native';
-import { reportError } from '../utils/crash-reports';
-import { shareImage } from '../utils/share-image';
-import { showToast } from '../utils/toast';
+import { reportError } from '@/src/utils/crash-reports';
+import { shareImage } from '@/src/utils/share-image';
+import { showToast } from '@/src/utils/toast';
 
 interface ImageSharing {
   start: () => void;

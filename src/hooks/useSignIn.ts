@@ -1,6 +1,6 @@
-import { sessionSchema, type VerifyRequest } from '../../common/api/auth';
-import { useApi } from '../context/api-context';
-import { startSession } from '../context/session-store';
+import { sessionSchema, type VerifyRequest } from '@/common/api/auth';
+import { useApi } from '@/src/context/api-context';
+import { startSession } from '@/src/context/session-store';
 
 interface SignIn {
   sendCode: (email: string) => Promise<void>;

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import type { Entitlement, Product } from '../../common/api/entitlements';
-import { isUnlocked, useEntitlementStore } from '../context/entitlement-store';
-import { queryKeys } from '../utils/query-keys';
+import type { Entitlement, Product } from '@/common/api/entitlements';
+import { isUnlocked, useEntitlementStore } from '@/src/context/entitlement-store';
+import { queryKeys } from '@/src/utils/query-keys';
 
 export interface Subscription {
   entitlement: Entitlement | undefined;

@@ -1,7 +1,7 @@
-import { SYMBOL_NOT_FOUND } from '../../common/api/errors';
-import { symbolField } from '../../common/api/fields';
-import type { Quote } from '../../common/api/quotes';
-import { isOutage, isRefusal, messageOf } from '../utils/api-problem';
+import { SYMBOL_NOT_FOUND } from '@/common/api/errors';
+import { symbolField } from '@/common/api/fields';
+import type { Quote } from '@/common/api/quotes';
+import { isOutage, isRefusal, messageOf } from '@/src/utils/api-problem';
 import { useQuote } from './useQuote';
 import { useSettledValue } from './useSettledValue';
 

@@ -5,11 +5,11 @@ import {
   type TopNamesList,
   topNamesListSchema,
   topNamesListsSchema,
-} from '../../common/api/top-names';
-import { MINUTE_MS } from '../../common/dates';
-import { useApi } from '../context/api-context';
-import { isRefusal } from '../utils/api-problem';
-import { queryKeys } from '../utils/query-keys';
+} from '@/common/api/top-names';
+import { MINUTE_MS } from '@/common/dates';
+import { useApi } from '@/src/context/api-context';
+import { isRefusal } from '@/src/utils/api-problem';
+import { queryKeys } from '@/src/utils/query-keys';
 import { useEntitlement } from './useEntitlement';
 
 /** Today's list or the latest; null while there is none. Kept current while it is on screen. */

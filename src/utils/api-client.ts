@@ -1,6 +1,6 @@
 import type * as z from 'zod';
-import { apiErrorSchema } from '../../common/api/errors';
-import { REQUEST_TIMEOUT_MS } from '../../common/limits';
+import { apiErrorSchema } from '@/common/api/errors';
+import { REQUEST_TIMEOUT_MS } from '@/common/limits';
 import { ApiProblem, isRefusal, YOU_ARE_OFFLINE } from './api-problem';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

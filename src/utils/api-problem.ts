@@ -1,4 +1,4 @@
-import type { ApiErrorCode } from '../../common/api/errors';
+import type { ApiErrorCode } from '@/common/api/errors';
 
 /** `offline` is any failure to reach the server. Only `refused` is the server's own answer. */
 type ProblemKind = 'offline' | 'timeout' | 'refused';

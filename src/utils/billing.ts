@@ -1,4 +1,4 @@
-import type { Product, Purchase, Store } from '../../common/api/entitlements';
+import type { Product, Purchase, Store } from '@/common/api/entitlements';
 
 /** A subscription as its store sells it. */
 export interface Plan {

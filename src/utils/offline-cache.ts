@@ -5,7 +5,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import { DAY_MS } from '../../common/dates';
+import { DAY_MS } from '@/common/dates';
 import { queryKeys } from './query-keys';
 
 /** Raise this when cached data changes shape. A cache of another version is thrown away. */

@@ -1,6 +1,6 @@
-import type { Position } from '../../common/api/positions';
-import type { Quote } from '../../common/api/quotes';
-import { valueOfShares } from '../../common/money';
+import type { Position } from '@/common/api/positions';
+import type { Quote } from '@/common/api/quotes';
+import { valueOfShares } from '@/common/money';
 
 /** A move in value, in dollars. */
 export interface Move {

@@ -1,5 +1,5 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
-import type { Scan } from '../../common/api/scans';
+import type { Scan } from '@/common/api/scans';
 import { queryKeys } from './query-keys';
 
 // A position's scans are cached as two paged lists, newest first: the saved ones and the others.

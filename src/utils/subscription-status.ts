@@ -1,6 +1,6 @@
-import type { Entitlement } from '../../common/api/entitlements';
-import { newYorkDate } from '../../common/dates';
-import { formatDate } from '../../common/format';
+import type { Entitlement } from '@/common/api/entitlements';
+import { newYorkDate } from '@/common/dates';
+import { formatDate } from '@/common/format';
 
 interface StatusWords {
   status: string;

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { type Purchase, purchaseSchema } from '../../common/api/entitlements';
+import { type Purchase, purchaseSchema } from '@/common/api/entitlements';
 
 // Purchases that the server has yet to record. They outlive sign-out, since they were paid for.
 

@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { impactAsync } from 'expo-haptics';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
-import { reportError } from '../../src/utils/crash-reports';
+import { reportError } from '@/src/utils/crash-reports';
 import type { ApiUser } from '../support/api-user';
 import { STUB_TIME, writeStubChains } from '../support/stub-chains';
 import { removeFolder } from '../support/temp-folder';
@@ -14,8 +14,8 @@ jest.mock('expo-haptics', () => ({
   ImpactFeedbackStyle: { Light: 'light' },
   impactAsync: jest.fn(async () => {}),
 }));
-jest.mock('../../src/utils/crash-reports', () => ({
-  ...jest.requireActual('../../src/utils/crash-reports'),
+jest.mock('@/src/utils/crash-reports', () => ({
+  ...jest.requireActual('@/src/utils/crash-reports'),
   reportError: jest.fn(),
 }));
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import type { Billing } from '../../src/utils/billing';
+import type { Billing } from '@/src/utils/billing';
 import type { ApiUser } from '../support/api-user';
 import {
   goOffline,
@@ -17,8 +17,8 @@ import { network } from './support/phone';
 
 // The store outlives the app, as a real one does.
 let mockBilling: Billing;
-jest.mock('../../src/utils/local-billing', () => ({ createLocalBilling: () => mockBilling }));
-const newStore = jest.requireActual('../../src/utils/local-billing').createLocalBilling;
+jest.mock('@/src/utils/local-billing', () => ({ createLocalBilling: () => mockBilling }));
+const newStore = jest.requireActual('@/src/utils/local-billing').createLocalBilling;
 
 withServer();
 

@@ -1,6 +1,6 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { DAY_MS } from '../../common/dates';
+import { DAY_MS } from '@/common/dates';
 import {
   command,
   EXAMPLE_ROW_LABELS,

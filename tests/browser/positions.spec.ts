@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { MAX_POSITIONS_PER_USER } from '../../common/limits';
+import { MAX_POSITIONS_PER_USER } from '@/common/limits';
 import { countRows } from '../support/stored-rows';
 import { expect, test } from './support/app';
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { parseTypedDate } from '../../server/cli/typed-date';
+import { parseTypedDate } from '@/server/cli/typed-date';
 import { runCli } from '../support/server-process';
 
 const chain = (name: string) => ['--chain', path.resolve(`tests/fixtures/chains/${name}.json`)];

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { MAX_TOP_NAMES_BYTES } from '../../common/limits';
+import { MAX_TOP_NAMES_BYTES } from '@/common/limits';
 import { csvOf, EXAMPLE_ROWS, type ListRow } from '../support/top-names';
 import { publisherForTest } from '../support/top-names-publisher';
 

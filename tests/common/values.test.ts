@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { sharesField, symbolField } from '../../common/api/fields';
-import { newYorkInstant, newYorkTime } from '../../common/dates';
-import { formatInstant, formatMoney, formatPrice, formatStrike } from '../../common/format';
-import { priceAtCap, valueOfShares } from '../../common/money';
-import { formatOptionSymbol, parseOptionSymbol } from '../../common/symbol';
-import { parseTypedNumber, typedNumber } from '../../common/typed-number';
+import { sharesField, symbolField } from '@/common/api/fields';
+import { newYorkInstant, newYorkTime } from '@/common/dates';
+import { formatInstant, formatMoney, formatPrice, formatStrike } from '@/common/format';
+import { priceAtCap, valueOfShares } from '@/common/money';
+import { formatOptionSymbol, parseOptionSymbol } from '@/common/symbol';
+import { parseTypedNumber, typedNumber } from '@/common/typed-number';
 
 test.each([
   ['1,000', 1000],

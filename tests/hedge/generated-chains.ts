@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import type { OptionContract } from '../../server/hedge/contract';
+import type { OptionContract } from '@/server/hedge/contract';
 
 export const TODAY = '2027-01-05';
 const EXPIRIES = ['2027-01-11', '2027-01-12', '2027-03-19', '2027-06-17'];

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { indexChain } from '../../server/hedge/index-chain';
-import { scanChain } from '../../server/hedge/scan';
+import { indexChain } from '@/server/hedge/index-chain';
+import { scanChain } from '@/server/hedge/scan';
 import { bruteClean, bruteScan } from './brute-force';
 import { anyChain, anyRequest, TODAY } from './generated-chains';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readTable } from '../../server/files/read-table';
+import { readTable } from '@/server/files/read-table';
 
 async function read(text: string) {
   const table = await readTable(text, (columns) => columns.includes('symbol'));

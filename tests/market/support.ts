@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { onTestFinished } from 'vitest';
-import { addDays } from '../../common/dates';
-import type { Chain } from '../../server/market/market-data';
-import { tradierMarket } from '../../server/market/tradier/tradier-market';
-import { reportScan, termsOf } from '../../server/scans/scan-report';
+import { addDays } from '@/common/dates';
+import type { Chain } from '@/server/market/market-data';
+import { tradierMarket } from '@/server/market/tradier/tradier-market';
+import { reportScan, termsOf } from '@/server/scans/scan-report';
 import { folderForTest } from '../support/test-folder';
 import { type StandInOptions, startTradierStandIn } from '../support/tradier-stand-in';
 

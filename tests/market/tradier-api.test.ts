@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { MINUTE_MS } from '../../common/dates';
+import { MINUTE_MS } from '@/common/dates';
 import { serverForTest } from '../support/test-server';
 import { OPEN_NOW, smallChain, tradierForTest } from './support';
 

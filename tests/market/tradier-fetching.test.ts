@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { MINUTE_MS } from '../../common/dates';
+import { MINUTE_MS } from '@/common/dates';
 import type { Fault } from '../support/tradier-stand-in';
 import { OPEN_NOW, smallChain, tradierForTest } from './support';
 

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { HOUR_MS } from '../../common/dates';
-import { standardContractsOf } from '../../server/hedge/contract';
-import { readChainFile } from '../../server/market/chain-file';
+import { HOUR_MS } from '@/common/dates';
+import { standardContractsOf } from '@/server/hedge/contract';
+import { readChainFile } from '@/server/market/chain-file';
 import { hasReferenceData, referencePath } from '../support/reference-data';
 import { OPEN_NOW, scanOf, smallChain, tradierForTest } from './support';
 

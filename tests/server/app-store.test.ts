@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { DAY_MS } from '../../common/dates';
+import { DAY_MS } from '@/common/dates';
 import { makeSigningChain } from '../support/stores/apple-certificates';
 import { startAppleStandIn } from '../support/stores/apple-stand-in';
 import { ACTIVE_COLLARS, openShop } from '../support/stores/shop';

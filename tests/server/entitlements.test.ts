@@ -1,9 +1,9 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
-import { localTransactionId } from '../../common/api/entitlements';
-import { DAY_MS } from '../../common/dates';
-import { openStores } from '../../server/entitlements/stores';
-import { readSettings } from '../../server/settings';
+import { localTransactionId } from '@/common/api/entitlements';
+import { DAY_MS } from '@/common/dates';
+import { openStores } from '@/server/entitlements/stores';
+import { readSettings } from '@/server/settings';
 import type { ApiUser } from '../support/api-user';
 import { runCli } from '../support/server-process';
 import { startAppleStandIn } from '../support/stores/apple-stand-in';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../common/dates';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/common/dates';
 import { startGoogleStandIn } from '../support/stores/google-stand-in';
 import { ACTIVE_COLLARS, openShop } from '../support/stores/shop';
 

@@ -3,7 +3,7 @@ import { truncateSync, writeFileSync } from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
 import { expect, it } from 'vitest';
-import { addDays } from '../../common/dates';
+import { addDays } from '@/common/dates';
 import { countStatuses, times } from '../support/api-user';
 import { withBuiltCommand } from '../support/built-command';
 import { databaseForTest } from '../support/test-database';

@@ -1,7 +1,7 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { readSettings } from '../../server/settings';
+import { readSettings } from '@/server/settings';
 import { otherThan, signInWith } from '../support/api-user';
 import { withBuiltCommand } from '../support/built-command';
 import { startSmtpServer } from '../support/smtp-stand-in';

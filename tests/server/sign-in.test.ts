@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../common/dates';
-import { deleteExpiredRows } from '../../server/auth/expired-rows';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/common/dates';
+import { deleteExpiredRows } from '@/server/auth/expired-rows';
 import { countStatuses, otherThan, times } from '../support/api-user';
 import { dumpTables } from '../support/test-database';
 import { serverForTest, type TestServer } from '../support/test-server';

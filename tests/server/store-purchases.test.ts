@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../common/dates';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/common/dates';
 import { startAppleStandIn } from '../support/stores/apple-stand-in';
 import { startGoogleStandIn } from '../support/stores/google-stand-in';
 import { ACTIVE_COLLARS, openShop, PERIOD_MS } from '../support/stores/shop';

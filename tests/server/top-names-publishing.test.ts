@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { daysBetween, MINUTE_MS } from '../../common/dates';
-import { SAMPLE_COMPANIES } from '../../server/market/sample-companies';
-import { sampleMarket } from '../../server/market/sample-market';
-import { liveListsUpTo, storeList } from '../../server/top-names/list-store';
+import { daysBetween, MINUTE_MS } from '@/common/dates';
+import { SAMPLE_COMPANIES } from '@/server/market/sample-companies';
+import { sampleMarket } from '@/server/market/sample-market';
+import { liveListsUpTo, storeList } from '@/server/top-names/list-store';
 import { times } from '../support/api-user';
 import { TEST_NOW } from '../support/test-server';
 import { EXAMPLE_ROWS, EXAMPLE_SYMBOLS, ranked } from '../support/top-names';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
-import type { Db } from '../../server/db/tables';
+import type { Db } from '@/server/db/tables';
 import { makeTempFolder, removeFolder } from './temp-folder';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;

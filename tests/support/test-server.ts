@@ -1,16 +1,16 @@
 import type { RouteOptions } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { onTestFinished } from 'vitest';
-import type { Mailer } from '../../server/auth/mailer';
-import { buildApp } from '../../server/build-app';
-import { serverDatabase } from '../../server/db/location';
-import { openDatabase } from '../../server/db/open-database';
-import { openStores } from '../../server/entitlements/stores';
-import { createLog } from '../../server/log';
-import type { MarketData } from '../../server/market/market-data';
-import { sampleMarket } from '../../server/market/sample-market';
-import type { Services } from '../../server/services';
-import { readSettings } from '../../server/settings';
+import type { Mailer } from '@/server/auth/mailer';
+import { buildApp } from '@/server/build-app';
+import { serverDatabase } from '@/server/db/location';
+import { openDatabase } from '@/server/db/open-database';
+import { openStores } from '@/server/entitlements/stores';
+import { createLog } from '@/server/log';
+import type { MarketData } from '@/server/market/market-data';
+import { sampleMarket } from '@/server/market/sample-market';
+import type { Services } from '@/server/services';
+import { readSettings } from '@/server/settings';
 import { type Method, newEmail, type Reply, signInWith } from './api-user';
 import { createTestDatabase } from './test-database';
 

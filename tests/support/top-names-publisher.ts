@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { onTestFinished, vi } from 'vitest';
-import { grant } from '../../server/cli/grant';
-import { publishTopNames, showTopNames, withdrawTopNames } from '../../server/cli/top-names';
+import { grant } from '@/server/cli/grant';
+import { publishTopNames, showTopNames, withdrawTopNames } from '@/server/cli/top-names';
 import { dumpTables } from './test-database';
 import { folderForTest } from './test-folder';
 import { serverForTest } from './test-server';

@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { formatOptionSymbol, optionRoot } from '../../common/symbol';
-import type { OptionContract } from '../../server/hedge/contract';
-import type { MarketQuote } from '../../server/market/market-data';
+import { formatOptionSymbol, optionRoot } from '@/common/symbol';
+import type { OptionContract } from '@/server/hedge/contract';
+import type { MarketQuote } from '@/server/market/market-data';
 
 /** What `readChainFile` and `sampleMarket().getChain` give will do. */
 export interface Listing {

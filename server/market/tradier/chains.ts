@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
-import { type CalendarDate, daysBetween, MINUTE_MS, newYorkDate } from '../../../common/dates';
-import { MAX_CHAIN_ROWS, MIN_DAYS_TO_EXPIRY } from '../../../common/limits';
+import { type CalendarDate, daysBetween, MINUTE_MS, newYorkDate } from '@/common/dates';
+import { MAX_CHAIN_ROWS, MIN_DAYS_TO_EXPIRY } from '@/common/limits';
 import { CHAIN_CACHE_LIMITS } from '../chain-values';
 import { nearestFirst, noChain } from '../expiries';
 import { type Chain, MarketError, type MarketQuote } from '../market-data';

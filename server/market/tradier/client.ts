@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type * as z from 'zod';
-import { MINUTE_MS } from '../../../common/dates';
-import { MAX_CHAIN_BYTES } from '../../../common/limits';
-import type { Log } from '../../log';
+import { MINUTE_MS } from '@/common/dates';
+import { MAX_CHAIN_BYTES } from '@/common/limits';
+import type { Log } from '@/server/log';
 import { timedOut } from '../deadline';
 import { MarketError } from '../market-data';
 import { type Errand, ShareSpentError } from './errand';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../../common/dates';
+import { MINUTE_MS } from '@/common/dates';
 import { marketOpensAt } from '../calendar';
 
 const FRESH_WHILE_OPEN_MS = MINUTE_MS;

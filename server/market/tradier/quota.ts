@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../../common/dates';
+import { MINUTE_MS } from '@/common/dates';
 
 /** Production's documented limit, assumed until a reply's headers give the real one. */
 const ASSUMED_PER_MINUTE = 120;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import type { CalendarDate } from '../../../common/dates';
-import { normalizeSymbol, parseOptionSymbol } from '../../../common/symbol';
-import { type OptionContract, standardContractsOf } from '../../hedge/contract';
+import type { CalendarDate } from '@/common/dates';
+import { normalizeSymbol, parseOptionSymbol } from '@/common/symbol';
+import { type OptionContract, standardContractsOf } from '@/server/hedge/contract';
 import { isCount, isPrice, sharePrice } from '../chain-values';
 import type { MarketQuote } from '../market-data';
 

@@ -1,4 +1,4 @@
-import { MARKET_TIMEOUT_MS } from '../../../common/limits';
+import { MARKET_TIMEOUT_MS } from '@/common/limits';
 import type { MarketData, MarketRequest } from '../market-data';
 import { TradierChains } from './chains';
 import { type TradierAccess, TradierClient } from './client';

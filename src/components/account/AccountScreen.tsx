@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { productSchema } from '../../../common/api/entitlements';
-import { Cell } from '../../../components/Cell';
-import { Group } from '../../../components/Group';
-import { Row } from '../../../components/Row';
-import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
-import { useSession } from '../../context/session-store';
-import { useDeleteAccount } from '../../hooks/useDeleteAccount';
-import { useManageSubscriptions } from '../../hooks/useManageSubscriptions';
-import { usePurchases } from '../../hooks/usePurchases';
-import { useSignOut } from '../../hooks/useSignOut';
-import { useSubscriptions } from '../../hooks/useSubscriptions';
+import { productSchema } from '@/common/api/entitlements';
+import { Cell } from '@/components/Cell';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useSession } from '@/src/context/session-store';
+import { useDeleteAccount } from '@/src/hooks/useDeleteAccount';
+import { useManageSubscriptions } from '@/src/hooks/useManageSubscriptions';
+import { usePurchases } from '@/src/hooks/usePurchases';
+import { useSignOut } from '@/src/hooks/useSignOut';
+import { useSubscriptions } from '@/src/hooks/useSubscriptions';
 import { SubscriptionRow } from './SubscriptionRow';
 
 export function AccountScreen(): ReactElement {

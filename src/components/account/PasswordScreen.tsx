@@ -1,17 +1,17 @@
 import { type ReactElement, useEffect } from 'react';
-import { PASSWORD_LENGTH } from '../../../common/limits';
-import { Button } from '../../../components/Button';
-import { FormField } from '../../../components/FormField';
-import { Group } from '../../../components/Group';
-import { Notice } from '../../../components/Notice';
-import { Screen } from '../../../components/Screen';
-import { Stack } from '../../../components/Stack';
-import { useSession } from '../../context/session-store';
-import { useCodesArePrinted } from '../../hooks/useCodesArePrinted';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { usePasswordForm } from '../../hooks/usePasswordForm';
-import type { ScreenProps } from '../../utils/routes';
-import { showToast } from '../../utils/toast';
+import { PASSWORD_LENGTH } from '@/common/limits';
+import { Button } from '@/components/Button';
+import { FormField } from '@/components/FormField';
+import { Group } from '@/components/Group';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
+import { useSession } from '@/src/context/session-store';
+import { useCodesArePrinted } from '@/src/hooks/useCodesArePrinted';
+import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
+import { usePasswordForm } from '@/src/hooks/usePasswordForm';
+import type { ScreenProps } from '@/src/utils/routes';
+import { showToast } from '@/src/utils/toast';
 
 export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactElement {
   const email = useSession(({ session }) => session?.user.email ?? '');

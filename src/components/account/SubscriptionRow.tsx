@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { type Product, PRODUCT_NAMES } from '../../../common/api/entitlements';
-import { Row } from '../../../components/Row';
-import type { Subscription } from '../../hooks/useSubscriptions';
-import { describeEntitlement } from '../../utils/subscription-status';
+import { type Product, PRODUCT_NAMES } from '@/common/api/entitlements';
+import { Row } from '@/components/Row';
+import type { Subscription } from '@/src/hooks/useSubscriptions';
+import { describeEntitlement } from '@/src/utils/subscription-status';
 
 interface Props extends Subscription {
   product: Product;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import type { Caution, ScanChoice } from '../../../common/wording/scan-wording';
-import { Button } from '../../../components/Button';
-import { Cell } from '../../../components/Cell';
-import { Group } from '../../../components/Group';
-import type { IconName } from '../../../components/Icon';
-import { IconText } from '../../../components/IconText';
-import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import type { Caution, ScanChoice } from '@/common/wording/scan-wording';
+import { Button } from '@/components/Button';
+import { Cell } from '@/components/Cell';
+import { Group } from '@/components/Group';
+import type { IconName } from '@/components/Icon';
+import { IconText } from '@/components/IconText';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
 
 const ICONS: Record<Caution['topic'], IconName> = {
   unhedged: 'shield-off',

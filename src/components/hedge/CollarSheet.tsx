@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
-import { capField } from '../../../common/api/fields';
-import type { PriceStamp } from '../../../common/api/quotes';
-import { CAP_PCT } from '../../../common/limits';
-import { typedNumber } from '../../../common/typed-number';
-import { describeCap } from '../../../common/wording/around-scan';
-import { Button } from '../../../components/Button';
-import { PercentSlider } from '../../../components/PercentSlider';
-import { Sheet } from '../../../components/Sheet';
-import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { requireOnline } from '../../utils/require-online';
+import { capField } from '@/common/api/fields';
+import type { PriceStamp } from '@/common/api/quotes';
+import { CAP_PCT } from '@/common/limits';
+import { typedNumber } from '@/common/typed-number';
+import { describeCap } from '@/common/wording/around-scan';
+import { Button } from '@/components/Button';
+import { PercentSlider } from '@/components/PercentSlider';
+import { Sheet } from '@/components/Sheet';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { requireOnline } from '@/src/utils/require-online';
 import { PriceLabel } from '../positions/PriceLabel';
 
 const typedCap = typedNumber(capField);

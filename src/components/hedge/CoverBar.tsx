@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Cover } from '../../../common/wording/scan-wording';
-import { Inline, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { spacing, useTheme } from '../../../components/theme';
+import type { Cover } from '@/common/wording/scan-wording';
+import { Inline, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { spacing, useTheme } from '@/components/theme';
 
 /** The shares as one bar: solid where they are protected, an empty outline where not. */
 export function CoverBar({ cover }: { cover: Cover }): ReactElement {

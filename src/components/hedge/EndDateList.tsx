@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import type { EndDate, EndDates, ScanChoice } from '../../../common/wording/scan-wording';
-import { Group } from '../../../components/Group';
-import { Row } from '../../../components/Row';
+import type { EndDate, EndDates, ScanChoice } from '@/common/wording/scan-wording';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
 
 interface EndDateListProps {
   endDates: EndDates;

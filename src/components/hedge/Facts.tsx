@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { FoundWording } from '../../../common/wording/scan-wording';
-import { Group } from '../../../components/Group';
-import { Row } from '../../../components/Row';
+import type { FoundWording } from '@/common/wording/scan-wording';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
 
 export const Facts = ({ wording }: { wording: FoundWording }): ReactElement => (
   <Group title="The facts">

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { TOO_FEW_SHARES } from '../../../common/api/errors';
-import type { Position } from '../../../common/api/positions';
-import { CAP_PCT, SHARES_PER_CONTRACT } from '../../../common/limits';
-import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { Stack } from '../../../components/Stack';
-import { useCollarPaywall } from '../../hooks/useCollarPaywall';
-import { useEntitlement } from '../../hooks/useEntitlement';
-import { useOpenScan } from '../../hooks/useOpenScan';
-import { requireOnline } from '../../utils/require-online';
+import { TOO_FEW_SHARES } from '@/common/api/errors';
+import type { Position } from '@/common/api/positions';
+import { CAP_PCT, SHARES_PER_CONTRACT } from '@/common/limits';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Stack } from '@/components/Stack';
+import { useCollarPaywall } from '@/src/hooks/useCollarPaywall';
+import { useEntitlement } from '@/src/hooks/useEntitlement';
+import { useOpenScan } from '@/src/hooks/useOpenScan';
+import { requireOnline } from '@/src/utils/require-online';
 import { CollarSheet } from './CollarSheet';
 
 /** The two scan buttons of Position Detail. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { Position } from '../../../common/api/positions';
-import { usePosition } from '../../hooks/usePositions';
-import { useStoredScan } from '../../hooks/useStoredScan';
-import type { ScreenProps, StackRoutes } from '../../utils/routes';
+import type { Position } from '@/common/api/positions';
+import { usePosition } from '@/src/hooks/usePositions';
+import { useStoredScan } from '@/src/hooks/useStoredScan';
+import type { ScreenProps, StackRoutes } from '@/src/utils/routes';
 import { PositionGone } from '../positions/PositionGone';
 import { NewScan } from './NewScan';
 import { ScanResult } from './ScanResult';

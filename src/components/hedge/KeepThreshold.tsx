@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import type { Position } from '../../../common/api/positions';
-import { describeNewThreshold } from '../../../common/wording/around-scan';
-import { Button } from '../../../components/Button';
-import { Group } from '../../../components/Group';
-import { Text } from '../../../components/Text';
-import { useSavePosition } from '../../hooks/useSavePosition';
-import { messageOf } from '../../utils/api-problem';
-import { hapticTap } from '../../utils/haptics';
-import { requireOnline } from '../../utils/require-online';
-import { showToast } from '../../utils/toast';
+import type { Position } from '@/common/api/positions';
+import { describeNewThreshold } from '@/common/wording/around-scan';
+import { Button } from '@/components/Button';
+import { Group } from '@/components/Group';
+import { Text } from '@/components/Text';
+import { useSavePosition } from '@/src/hooks/useSavePosition';
+import { messageOf } from '@/src/utils/api-problem';
+import { hapticTap } from '@/src/utils/haptics';
+import { requireOnline } from '@/src/utils/require-online';
+import { showToast } from '@/src/utils/toast';
 
 interface KeepThresholdProps {
   position: Position;

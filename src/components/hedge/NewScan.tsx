@@ -1,14 +1,14 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import type { Position } from '../../../common/api/positions';
-import { describeProgress } from '../../../common/wording/around-scan';
-import { describeFailure, describeRefusal } from '../../../common/wording/describe-failure';
-import type { ScanChoice } from '../../../common/wording/scan-wording';
-import { Button } from '../../../components/Button';
-import { Screen } from '../../../components/Screen';
-import { EmptyState, LoadingState } from '../../../components/States';
-import { useCollarPaywall } from '../../hooks/useCollarPaywall';
-import { useRunScan } from '../../hooks/useRunScan';
-import { ApiProblem, isRefusal, messageOf } from '../../utils/api-problem';
+import type { Position } from '@/common/api/positions';
+import { describeProgress } from '@/common/wording/around-scan';
+import { describeFailure, describeRefusal } from '@/common/wording/describe-failure';
+import type { ScanChoice } from '@/common/wording/scan-wording';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { EmptyState, LoadingState } from '@/components/States';
+import { useCollarPaywall } from '@/src/hooks/useCollarPaywall';
+import { useRunScan } from '@/src/hooks/useRunScan';
+import { ApiProblem, isRefusal, messageOf } from '@/src/utils/api-problem';
 import { ScanFailure } from './ScanFailure';
 import { ScanResult } from './ScanResult';
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { NoneWording } from '../../../common/wording/scan-wording';
-import { Group } from '../../../components/Group';
-import { Icon } from '../../../components/Icon';
-import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import type { NoneWording } from '@/common/wording/scan-wording';
+import { Group } from '@/components/Group';
+import { Icon } from '@/components/Icon';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
 
 interface NoResultAnswerProps {
   wording: NoneWording;

@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FoundWording } from '../../../common/wording/scan-wording';
-import { Group } from '../../../components/Group';
-import { Inline, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { opacity, spacing, useTheme } from '../../../components/theme';
+import type { FoundWording } from '@/common/wording/scan-wording';
+import { Group } from '@/components/Group';
+import { Inline, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { opacity, spacing, useTheme } from '@/components/theme';
 
 /** The order in words, and on its stub what a broker's form asks for. */
 export const OrderTicket = ({ wording }: { wording: FoundWording }): ReactElement => (

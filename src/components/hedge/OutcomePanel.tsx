@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Fact, FoundWording } from '../../../common/wording/scan-wording';
-import { Figure } from '../../../components/Figure';
-import { Inline, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { radius, spacing, useTheme } from '../../../components/theme';
+import type { Fact, FoundWording } from '@/common/wording/scan-wording';
+import { Figure } from '@/components/Figure';
+import { Inline, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { radius, spacing, useTheme } from '@/components/theme';
 import { CoverBar } from './CoverBar';
 
 interface OutcomePanelProps {

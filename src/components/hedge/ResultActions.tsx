@@ -1,12 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Scan } from '../../../common/api/scans';
-import { Button } from '../../../components/Button';
-import { spacing } from '../../../components/theme';
-import { ToolButton } from '../../../components/ToolButton';
-import { useSaveScan } from '../../hooks/useSaveScan';
-import { showToast } from '../../utils/toast';
+import type { Scan } from '@/common/api/scans';
+import { Button } from '@/components/Button';
+import { spacing } from '@/components/theme';
+import { ToolButton } from '@/components/ToolButton';
+import { useSaveScan } from '@/src/hooks/useSaveScan';
+import { showToast } from '@/src/utils/toast';
 
 interface ResultActionsProps {
   scan: Scan;

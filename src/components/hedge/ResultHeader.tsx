@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { FoundWording, NoneWording } from '../../../common/wording/scan-wording';
-import { Notice } from '../../../components/Notice';
-import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import type { FoundWording, NoneWording } from '@/common/wording/scan-wording';
+import { Notice } from '@/components/Notice';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { PriceLabel } from '../positions/PriceLabel';
 
 /** What was asked, on which prices, and anything to know before reading on. */

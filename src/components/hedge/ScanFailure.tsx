@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { Failure } from '../../../common/wording/scan-wording';
-import { Screen } from '../../../components/Screen';
-import { ErrorState } from '../../../components/States';
-import { requireOnline } from '../../utils/require-online';
+import type { Failure } from '@/common/wording/scan-wording';
+import { Screen } from '@/components/Screen';
+import { ErrorState } from '@/components/States';
+import { requireOnline } from '@/src/utils/require-online';
 
 interface ScanFailureProps {
   failure: Failure;

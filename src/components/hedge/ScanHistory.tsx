@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import type { Position } from '../../../common/api/positions';
-import { Button } from '../../../components/Button';
-import { Cell } from '../../../components/Cell';
-import { Group } from '../../../components/Group';
-import { Notice } from '../../../components/Notice';
-import { Row } from '../../../components/Row';
-import { Text } from '../../../components/Text';
-import { useNow } from '../../hooks/useNow';
-import { useScanList } from '../../hooks/useScanList';
-import { messageOf } from '../../utils/api-problem';
-import { showToast } from '../../utils/toast';
+import type { Position } from '@/common/api/positions';
+import { Button } from '@/components/Button';
+import { Cell } from '@/components/Cell';
+import { Group } from '@/components/Group';
+import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { useNow } from '@/src/hooks/useNow';
+import { useScanList } from '@/src/hooks/useScanList';
+import { messageOf } from '@/src/utils/api-problem';
+import { showToast } from '@/src/utils/toast';
 import { ScanRow } from './ScanRow';
 
 type ScanList = ReturnType<typeof useScanList>;

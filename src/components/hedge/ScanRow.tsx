@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Scan } from '../../../common/api/scans';
-import { summarizeScan } from '../../../common/wording/summarize-scan';
-import { Badge } from '../../../components/Badge';
-import { Cell } from '../../../components/Cell';
-import { Inline } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import type { Scan } from '@/common/api/scans';
+import { summarizeScan } from '@/common/wording/summarize-scan';
+import { Badge } from '@/components/Badge';
+import { Cell } from '@/components/Cell';
+import { Inline } from '@/components/Stack';
+import { Text } from '@/components/Text';
 
 interface ScanRowProps {
   scan: Scan;

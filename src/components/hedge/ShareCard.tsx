@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FoundWording, NoneWording } from '../../../common/wording/scan-wording';
-import { Inline, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { spacing, useTheme } from '../../../components/theme';
+import type { FoundWording, NoneWording } from '@/common/wording/scan-wording';
+import { Inline, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { spacing, useTheme } from '@/components/theme';
 import { Cautions } from './Cautions';
 import { Facts } from './Facts';
 import { NoResultAnswer } from './NoResultAnswer';

@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useForgetDeletedScans } from '../../hooks/useForgetDeletedScans';
-import { useForgetLapsedLists } from '../../hooks/useTopNames';
-import type { StackRoutes } from '../../utils/routes';
+import { useForgetDeletedScans } from '@/src/hooks/useForgetDeletedScans';
+import { useForgetLapsedLists } from '@/src/hooks/useTopNames';
+import type { StackRoutes } from '@/src/utils/routes';
 import { PasswordScreen } from '../account/PasswordScreen';
 import { HedgeResultScreen } from '../hedge/HedgeResultScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';

@@ -1,9 +1,9 @@
 import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
-import { column, size, spacing } from '../../../components/theme';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { column, size, spacing } from '@/components/theme';
 
 /** Stands in for a phone's own header, and keeps to the column in a wide window. */
 export function BrowserHeader({ navigation, options, back }: NativeStackHeaderProps): ReactElement {

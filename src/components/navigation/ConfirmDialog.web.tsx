@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { radius, spacing, useTheme } from '../../../components/theme';
-import { useOpenQuestion } from '../../utils/confirm.web';
+import { Button } from '@/components/Button';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { radius, spacing, useTheme } from '@/components/theme';
+import { useOpenQuestion } from '@/src/utils/confirm.web';
 
 /** Draws what `confirm()` asks. The harmless answer comes first, so that it takes the focus. */
 export function ConfirmDialog(): ReactElement | null {

@@ -1,11 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { Screen } from '../../../components/Screen';
-import { EmptyState, ErrorState } from '../../../components/States';
-import { SettingsError } from '../../utils/api-address';
-import { reportError } from '../../utils/crash-reports';
-import { wipeOfflineCaches } from '../../utils/offline-cache';
+import { Screen } from '@/components/Screen';
+import { EmptyState, ErrorState } from '@/components/States';
+import { SettingsError } from '@/src/utils/api-address';
+import { reportError } from '@/src/utils/crash-reports';
+import { wipeOfflineCaches } from '@/src/utils/offline-cache';
 
 function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   async function tryAgain(): Promise<void> {

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTheme } from '../../../components/theme';
+import { useTheme } from '@/components/theme';
 import { linking } from './platform-options';
 
 const DOCUMENT_TITLE = {

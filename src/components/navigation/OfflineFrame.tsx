@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text } from '../../../components/Text';
-import { spacing, useTheme } from '../../../components/theme';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useRefreshHasFailed } from '../../hooks/useRefreshHasFailed';
+import { Text } from '@/components/Text';
+import { spacing, useTheme } from '@/components/theme';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useRefreshHasFailed } from '@/src/hooks/useRefreshHasFailed';
 
 interface OfflineFrameProps {
   hasHeader: boolean;

@@ -5,9 +5,9 @@ import {
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../../../components/Icon';
-import { size, spacing, typeScale, useTheme } from '../../../components/theme';
-import type { TabRoutes } from '../../utils/routes';
+import { Icon, type IconName } from '@/components/Icon';
+import { size, spacing, typeScale, useTheme } from '@/components/theme';
+import type { TabRoutes } from '@/src/utils/routes';
 import { AccountScreen } from '../account/AccountScreen';
 import { PositionsScreen } from '../positions/PositionsScreen';
 import { TopNamesScreen } from '../top-names/TopNamesScreen';

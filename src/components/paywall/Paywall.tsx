@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { type Product, productSchema } from '../../../common/api/entitlements';
-import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { Stack } from '../../../components/Stack';
-import { ErrorState, LoadingState } from '../../../components/States';
-import { usePlans } from '../../hooks/usePlans';
-import { usePurchases } from '../../hooks/usePurchases';
-import { useSubscriptions } from '../../hooks/useSubscriptions';
-import { messageOf } from '../../utils/api-problem';
+import { type Product, productSchema } from '@/common/api/entitlements';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Stack } from '@/components/Stack';
+import { ErrorState, LoadingState } from '@/components/States';
+import { usePlans } from '@/src/hooks/usePlans';
+import { usePurchases } from '@/src/hooks/usePurchases';
+import { useSubscriptions } from '@/src/hooks/useSubscriptions';
+import { messageOf } from '@/src/utils/api-problem';
 import { PlanCard } from './PlanCard';
 import { Terms } from './Terms';
 

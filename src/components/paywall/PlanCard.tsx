@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Product, PRODUCT_NAMES } from '../../../common/api/entitlements';
-import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
-import { Group } from '../../../components/Group';
-import { IconText } from '../../../components/IconText';
-import { Notice } from '../../../components/Notice';
-import { Inline, Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import type { Subscription } from '../../hooks/useSubscriptions';
-import type { Plan } from '../../utils/billing';
-import { describeEntitlement } from '../../utils/subscription-status';
+import { type Product, PRODUCT_NAMES } from '@/common/api/entitlements';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Group } from '@/components/Group';
+import { IconText } from '@/components/IconText';
+import { Notice } from '@/components/Notice';
+import { Inline, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import type { Subscription } from '@/src/hooks/useSubscriptions';
+import type { Plan } from '@/src/utils/billing';
+import { describeEntitlement } from '@/src/utils/subscription-status';
 
 const PITCHES: Record<Product, { summary: string; points: string[] }> = {
   collars: {

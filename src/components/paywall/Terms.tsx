@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { Store } from '../../../common/api/entitlements';
-import { Button } from '../../../components/Button';
-import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { openLink } from '../../utils/open-link';
+import type { Store } from '@/common/api/entitlements';
+import { Button } from '@/components/Button';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { openLink } from '@/src/utils/open-link';
 
 const storeTerms = (account: string, deadline: string): string =>
   `Payment is taken from your ${account}. Each subscription renews at the price shown until you ` +

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { Position } from '../../../common/api/positions';
-import { formatChange, formatCount, formatPercent, formatPrice } from '../../../common/format';
-import { valueOfShares } from '../../../common/money';
-import { Group } from '../../../components/Group';
-import { Row } from '../../../components/Row';
+import type { Position } from '@/common/api/positions';
+import { formatChange, formatCount, formatPercent, formatPrice } from '@/common/format';
+import { valueOfShares } from '@/common/money';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
 
 export function PositionFacts({ position }: { position: Position }): ReactElement {
   const { shares, thresholdPct, costBasis, quote } = position;

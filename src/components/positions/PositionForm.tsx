@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { SYMBOL_NOT_FOUND } from '../../../common/api/errors';
-import { sharesField, thresholdField } from '../../../common/api/fields';
-import type { PriceSource } from '../../../common/api/quotes';
-import { formatMoney, formatPrice } from '../../../common/format';
-import { SHARES_PER_CONTRACT, THRESHOLD_PCT } from '../../../common/limits';
-import { valueOfShares } from '../../../common/money';
-import { parseTypedNumber, typedNumber } from '../../../common/typed-number';
-import { Button } from '../../../components/Button';
-import { FormField, inputProps } from '../../../components/FormField';
-import { Group } from '../../../components/Group';
-import { Notice } from '../../../components/Notice';
-import { PercentSlider } from '../../../components/PercentSlider';
-import { Screen } from '../../../components/Screen';
-import { type PositionFormOptions, usePositionForm } from '../../hooks/usePositionForm';
-import { useServerInfo } from '../../hooks/useServerInfo';
-import { useSymbolCheck } from '../../hooks/useSymbolCheck';
+import { SYMBOL_NOT_FOUND } from '@/common/api/errors';
+import { sharesField, thresholdField } from '@/common/api/fields';
+import type { PriceSource } from '@/common/api/quotes';
+import { formatMoney, formatPrice } from '@/common/format';
+import { SHARES_PER_CONTRACT, THRESHOLD_PCT } from '@/common/limits';
+import { valueOfShares } from '@/common/money';
+import { parseTypedNumber, typedNumber } from '@/common/typed-number';
+import { Button } from '@/components/Button';
+import { FormField, inputProps } from '@/components/FormField';
+import { Group } from '@/components/Group';
+import { Notice } from '@/components/Notice';
+import { PercentSlider } from '@/components/PercentSlider';
+import { Screen } from '@/components/Screen';
+import { type PositionFormOptions, usePositionForm } from '@/src/hooks/usePositionForm';
+import { useServerInfo } from '@/src/hooks/useServerInfo';
+import { useSymbolCheck } from '@/src/hooks/useSymbolCheck';
 import { PriceLabel } from './PriceLabel';
 
 /** Why a symbol may be unknown, where the server does not have the whole market. */

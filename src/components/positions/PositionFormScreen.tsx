@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { Position } from '../../../common/api/positions';
-import { usePosition } from '../../hooks/usePositions';
-import type { ScreenProps } from '../../utils/routes';
+import type { Position } from '@/common/api/positions';
+import { usePosition } from '@/src/hooks/usePositions';
+import type { ScreenProps } from '@/src/utils/routes';
 import { PositionForm } from './PositionForm';
 import { PositionGone } from './PositionGone';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/Button';
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/States';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/States';
 
 /** For a screen that was open when its position was deleted, as another device can do. */
 export function PositionGone(): ReactElement {

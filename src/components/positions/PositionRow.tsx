@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import type { Position } from '../../../common/api/positions';
-import { countOf, formatPercent, formatPrice } from '../../../common/format';
-import { valueOfShares } from '../../../common/money';
-import { Inline } from '../../../components/Stack';
-import { SwipeToDelete } from '../../../components/SwipeToDelete';
-import { Text } from '../../../components/Text';
+import type { Position } from '@/common/api/positions';
+import { countOf, formatPercent, formatPrice } from '@/common/format';
+import { valueOfShares } from '@/common/money';
+import { Inline } from '@/components/Stack';
+import { SwipeToDelete } from '@/components/SwipeToDelete';
+import { Text } from '@/components/Text';
 
 interface PositionRowProps {
   position: Position;

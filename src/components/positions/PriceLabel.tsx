@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { PriceStamp } from '../../../common/api/quotes';
-import { describePrices } from '../../../common/wording/price-label';
-import { Badge } from '../../../components/Badge';
-import { Inline } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import type { PriceStamp } from '@/common/api/quotes';
+import { describePrices } from '@/common/wording/price-label';
+import { Badge } from '@/components/Badge';
+import { Inline } from '@/components/Stack';
+import { Text } from '@/components/Text';
 
 /** Goes with every price shown: its time, and any reason not to trade on it. */
 export function PriceLabel({ stamp }: { stamp: PriceStamp }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { countOf, formatChange, formatPrice } from '../../../common/format';
-import { Figure } from '../../../components/Figure';
-import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import type { Holdings, Move } from '../../utils/position-values';
+import { countOf, formatChange, formatPrice } from '@/common/format';
+import { Figure } from '@/components/Figure';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import type { Holdings, Move } from '@/src/utils/position-values';
 import { PriceLabel } from './PriceLabel';
 
 function DayMove({ from, to }: Move): ReactElement {

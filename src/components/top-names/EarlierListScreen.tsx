@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { formatDate } from '../../../common/format';
-import { Button } from '../../../components/Button';
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/States';
-import { useRecentLists } from '../../hooks/useTopNames';
-import type { ScreenProps } from '../../utils/routes';
+import { formatDate } from '@/common/format';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/States';
+import { useRecentLists } from '@/src/hooks/useTopNames';
+import type { ScreenProps } from '@/src/utils/routes';
 import { ListNotLoaded } from './ListNotLoaded';
 import { RankedList } from './RankedList';
 import { SubscribersOnly } from './SubscribersOnly';

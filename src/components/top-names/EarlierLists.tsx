@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import type { TopNamesList } from '../../../common/api/top-names';
-import type { CalendarDate } from '../../../common/dates';
-import { formatDate } from '../../../common/format';
-import { Group } from '../../../components/Group';
-import { Row } from '../../../components/Row';
+import type { TopNamesList } from '@/common/api/top-names';
+import type { CalendarDate } from '@/common/dates';
+import { formatDate } from '@/common/format';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
 
 const TITLE = 'Earlier lists';
 const SHOWN_AT_FIRST = 5;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TopName } from '../../../common/api/top-names';
-import { formatChange, formatPrice } from '../../../common/format';
-import { describeMove, describeProtection } from '../../../common/wording/describe-top-names';
-import { Badge } from '../../../components/Badge';
-import { Cell } from '../../../components/Cell';
-import { Inline } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { useTextScale } from '../../../components/text-scale';
-import { type ColorName, spacing } from '../../../components/theme';
+import type { TopName } from '@/common/api/top-names';
+import { formatChange, formatPrice } from '@/common/format';
+import { describeMove, describeProtection } from '@/common/wording/describe-top-names';
+import { Badge } from '@/components/Badge';
+import { Cell } from '@/components/Cell';
+import { Inline } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useTextScale } from '@/components/text-scale';
+import { type ColorName, spacing } from '@/components/theme';
 import { RankMove } from './RankMove';
 
 const HELD = 'You hold this';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TopName } from '../../../common/api/top-names';
-import { describeMove } from '../../../common/wording/describe-top-names';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { useTextScale } from '../../../components/text-scale';
-import { spacing, typeScale } from '../../../components/theme';
+import type { TopName } from '@/common/api/top-names';
+import { describeMove } from '@/common/wording/describe-top-names';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useTextScale } from '@/components/text-scale';
+import { spacing, typeScale } from '@/components/theme';
 
 /** Places gained or lost since the previous list. Not green or red: those are for prices. */
 export function RankMove({ item }: { item: TopName }): ReactElement | null {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TopNamesList } from '../../../common/api/top-names';
-import { describeList } from '../../../common/wording/describe-top-names';
-import { Group } from '../../../components/Group';
-import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { usePositions } from '../../hooks/usePositions';
-import { useServerInfo } from '../../hooks/useServerInfo';
+import type { TopNamesList } from '@/common/api/top-names';
+import { describeList } from '@/common/wording/describe-top-names';
+import { Group } from '@/components/Group';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { usePositions } from '@/src/hooks/usePositions';
+import { useServerInfo } from '@/src/hooks/useServerInfo';
 import { PriceLabel } from '../positions/PriceLabel';
 import { NameRow } from './NameRow';
 

@@ -8,10 +8,10 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { Alert } from 'react-native';
-import App from '../../../App';
-import { restoreSession, useSession } from '../../../src/context/session-store';
-import type { ApiUser } from '../../support/api-user';
-import { type ServerProcess, startServerProcess } from '../../support/server-process';
+import App from '@/App';
+import { restoreSession, useSession } from '@/src/context/session-store';
+import type { ApiUser } from '@/tests/support/api-user';
+import { type ServerProcess, startServerProcess } from '@/tests/support/server-process';
 import { keychain, setConnected } from './phone';
 
 export let server: ServerProcess;

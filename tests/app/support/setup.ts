@@ -66,6 +66,6 @@ beforeEach(async () => {
 afterEach(async () => {
   await cleanupAsync();
   // Signed out, the app writes nothing more that the next test could find.
-  require('../../../src/context/session-store').endSession();
+  require('@/src/context/session-store').endSession();
   expect(network.strayUrls.splice(0)).toEqual([]);
 });

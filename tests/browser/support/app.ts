@@ -1,8 +1,8 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
-import type { ApiUser } from '../../support/api-user';
-import { type ServerProcess, startServerProcess } from '../../support/server-process';
+import type { ApiUser } from '@/tests/support/api-user';
+import { type ServerProcess, startServerProcess } from '@/tests/support/server-process';
 
 export { expect };
 

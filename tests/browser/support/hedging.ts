@@ -1,5 +1,5 @@
-import { STUB_TIME, writeStubChains } from '../../support/stub-chains';
-import { removeFolder } from '../../support/temp-folder';
+import { STUB_TIME, writeStubChains } from '@/tests/support/stub-chains';
+import { removeFolder } from '@/tests/support/temp-folder';
 import { test as base } from './app';
 
 interface Hedging {

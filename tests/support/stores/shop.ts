@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../../common/dates';
+import { DAY_MS } from '@/common/dates';
 import type { ApiUser } from '../api-user';
 import { serverForTest, TEST_NOW } from '../test-server';
 import type { Sale } from './stand-in';
