@@ -23,7 +23,10 @@ const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
 }));
 
 const FAR_RELATIVE_IMPORT = { regex: '^\\.\\./\\.\\./', message: 'Import it as @/path.' };
-const restrictImports = (...patterns) => ['error', { patterns: [FAR_RELATIVE_IMPORT, ...patterns] }];
+const restrictImports = (...patterns) => [
+  'error',
+  { patterns: [FAR_RELATIVE_IMPORT, ...patterns] },
+];
 
 export default defineConfig([
   { ignores: ['dist', 'data', '.expo', 'test-results', 'playwright-report'] },
@@ -55,13 +58,19 @@ export default defineConfig([
   {
     files: ['common/**'],
     rules: {
-      'no-restricted-imports': restrictImports({ regex: '^(?!\\.|@/|zod$)', message: 'common/ may import only zod.' }),
+      'no-restricted-imports': restrictImports({
+        regex: '^(?!\\.|@/|zod$)',
+        message: 'common/ may import only zod.',
+      }),
     },
   },
   {
     files: ['server/hedge/**'],
     rules: {
-      'no-restricted-imports': restrictImports({ regex: '^(?!\\.|@/)', message: 'The scan is pure: it imports no package.' }),
+      'no-restricted-imports': restrictImports({
+        regex: '^(?!\\.|@/)',
+        message: 'The scan is pure: it imports no package.',
+      }),
       'no-restricted-globals': ['error', 'Date', 'fetch', 'process', 'performance'],
     },
   },

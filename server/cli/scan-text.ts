@@ -1,11 +1,11 @@
-import { describePrices } from '@/common/wording/price-label';
+import { describePrices } from '@/common/wording/prices';
 import type {
   EndDates,
   FollowUp,
   FoundWording,
   NoneWording,
   ScanChoice,
-} from '@/common/wording/scan-wording';
+} from '@/common/wording/scan/scan-wording';
 
 type Line = string | null | undefined | false;
 

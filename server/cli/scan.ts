@@ -6,7 +6,7 @@ import type { ScanReport, ScanTerms } from '@/common/api/scans';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
 import { optionRoot } from '@/common/symbol';
 import { typedNumber } from '@/common/typed-number';
-import { describeScan } from '@/common/wording/describe-scan';
+import { describeScan } from '@/common/wording/scan/describe-scan';
 import { createLog } from '../log';
 import { readChainFile } from '../market/chain-file';
 import { reportScan, scanMarket, termsOf } from '../scans/scan-report';

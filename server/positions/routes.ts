@@ -1,11 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { idParams } from '@/common/api/fields';
-import {
-  newPositionSchema,
-  positionChangeSchema,
-  positionSchema,
-} from '@/common/api/positions';
+import { newPositionSchema, positionChangeSchema, positionSchema } from '@/common/api/positions';
 import { NO_CONTENT } from '../http/openapi';
 import type { Services } from '../services';
 import { addPosition, changePosition, readPositions } from './positions';

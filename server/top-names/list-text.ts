@@ -1,11 +1,7 @@
 import type { TopName } from '@/common/api/top-names';
 import { formatInstant, formatPrice } from '@/common/format';
-import {
-  describeMove,
-  describeProtection,
-  postedStampOf,
-} from '@/common/wording/describe-top-names';
-import { describePrices } from '@/common/wording/price-label';
+import { describeMove, describeProtection, postedStampOf } from '@/common/wording/top-names';
+import { describePrices } from '@/common/wording/prices';
 import type { ListRow } from './list-store';
 import { type DatedNames, withMoves } from './posted-list';
 

@@ -1,9 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import {
-  RECENT_LISTS_DAYS,
-  topNamesListSchema,
-  topNamesListsSchema,
-} from '@/common/api/top-names';
+import { RECENT_LISTS_DAYS, topNamesListSchema, topNamesListsSchema } from '@/common/api/top-names';
 import { requireEntitlement } from '../entitlements/require-entitlement';
 import type { Services } from '../services';
 import { latestList, recentLists } from './subscriber-lists';

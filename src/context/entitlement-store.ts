@@ -1,10 +1,5 @@
 import { create } from 'zustand';
-import {
-  type Entitlement,
-  type Product,
-  type Purchase,
-  unlocks,
-} from '@/common/api/entitlements';
+import { type Entitlement, type Product, type Purchase, unlocks } from '@/common/api/entitlements';
 
 interface EntitlementState {
   /** The server's last word, with whatever has lapsed since marked expired. Null until known. */

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Product } from '@/common/api/entitlements';
-import type { ScanChoice } from '@/common/wording/scan-wording';
+import type { ScanChoice } from '@/common/wording/scan/scan-wording';
 
 export type SignInRoutes = {
   SignIn: undefined;

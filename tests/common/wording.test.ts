@@ -1,11 +1,11 @@
 import { readdirSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import type { ScanReport } from '@/common/api/scans';
-import { describeCap } from '@/common/wording/around-scan';
-import { describeScan } from '@/common/wording/describe-scan';
-import { describePrices } from '@/common/wording/price-label';
-import type { FoundWording, NoneWording } from '@/common/wording/scan-wording';
-import { summarizeScan } from '@/common/wording/summarize-scan';
+import { describeCap } from '@/common/wording/scan/around-scan';
+import { describeScan } from '@/common/wording/scan/describe-scan';
+import { describePrices } from '@/common/wording/prices';
+import type { FoundWording, NoneWording } from '@/common/wording/scan/scan-wording';
+import { summarizeScan } from '@/common/wording/scan/summarize-scan';
 import { readChainFile } from '@/server/market/chain-file';
 import { reportScan, termsOf } from '@/server/scans/scan-report';
 import { hasReferenceData, referencePath } from '../support/reference-data';

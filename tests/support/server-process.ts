@@ -32,7 +32,11 @@ function launch(args: string[], { env, command = COMMAND_FROM_SOURCE }: CommandO
   const inherited = { PATH: process.env.PATH, SystemRoot: process.env.SystemRoot };
   const child: ChildProcess = spawn(command[0]!, [...command.slice(1), ...args], {
     cwd,
-    env: { ...inherited, TSX_TSCONFIG_PATH: path.resolve('tsconfig.json'), ...env } as unknown as NodeJS.ProcessEnv,
+    env: {
+      ...inherited,
+      TSX_TSCONFIG_PATH: path.resolve('tsconfig.json'),
+      ...env,
+    } as unknown as NodeJS.ProcessEnv,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const output = { stdout: '', stderr: '' };

@@ -7,11 +7,11 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useSession } from '@/src/context/session-store';
-import { useDeleteAccount } from '@/src/hooks/useDeleteAccount';
-import { useManageSubscriptions } from '@/src/hooks/useManageSubscriptions';
-import { usePurchases } from '@/src/hooks/usePurchases';
-import { useSignOut } from '@/src/hooks/useSignOut';
-import { useSubscriptions } from '@/src/hooks/useSubscriptions';
+import { useDeleteAccount } from '@/src/hooks/account';
+import { useManageSubscriptions } from '@/src/hooks/subscriptions';
+import { usePurchases } from '@/src/hooks/purchases';
+import { useSignOut } from '@/src/hooks/sign-in';
+import { useSubscriptions } from '@/src/hooks/subscriptions';
 import { SubscriptionRow } from './SubscriptionRow';
 
 export function AccountScreen(): ReactElement {

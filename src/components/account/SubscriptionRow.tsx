@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { type Product, PRODUCT_NAMES } from '@/common/api/entitlements';
 import { Row } from '@/components/Row';
-import type { Subscription } from '@/src/hooks/useSubscriptions';
+import type { Subscription } from '@/src/hooks/subscriptions';
 import { describeEntitlement } from '@/src/utils/subscription-status';
 
 interface Props extends Subscription {

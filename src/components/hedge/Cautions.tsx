@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Caution, ScanChoice } from '@/common/wording/scan-wording';
+import type { Caution, ScanChoice } from '@/common/wording/scan/scan-wording';
 import { Button } from '@/components/Button';
 import { Cell } from '@/components/Cell';
 import { Group } from '@/components/Group';

@@ -3,7 +3,7 @@ import { capField } from '@/common/api/fields';
 import type { PriceStamp } from '@/common/api/quotes';
 import { CAP_PCT } from '@/common/limits';
 import { typedNumber } from '@/common/typed-number';
-import { describeCap } from '@/common/wording/around-scan';
+import { describeCap } from '@/common/wording/scan/around-scan';
 import { Button } from '@/components/Button';
 import { PercentSlider } from '@/components/PercentSlider';
 import { Sheet } from '@/components/Sheet';

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import type { EndDate, EndDates, ScanChoice } from '@/common/wording/scan-wording';
+import type { EndDate, EndDates, ScanChoice } from '@/common/wording/scan/scan-wording';
 import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 

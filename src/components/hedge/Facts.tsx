@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { FoundWording } from '@/common/wording/scan-wording';
+import type { FoundWording } from '@/common/wording/scan/scan-wording';
 import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 

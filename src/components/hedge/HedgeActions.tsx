@@ -5,9 +5,9 @@ import { CAP_PCT, SHARES_PER_CONTRACT } from '@/common/limits';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
-import { useCollarPaywall } from '@/src/hooks/useCollarPaywall';
-import { useEntitlement } from '@/src/hooks/useEntitlement';
-import { useOpenScan } from '@/src/hooks/useOpenScan';
+import { useCollarPaywall } from '@/src/hooks/subscriptions';
+import { useEntitlement } from '@/src/hooks/subscriptions';
+import { useOpenScan } from '@/src/hooks/run-scan';
 import { requireOnline } from '@/src/utils/require-online';
 import { CollarSheet } from './CollarSheet';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Position } from '@/common/api/positions';
-import { usePosition } from '@/src/hooks/usePositions';
-import { useStoredScan } from '@/src/hooks/useStoredScan';
+import { usePosition } from '@/src/hooks/positions';
+import { useStoredScan } from '@/src/hooks/scans';
 import type { ScreenProps, StackRoutes } from '@/src/utils/routes';
 import { PositionGone } from '../positions/PositionGone';
 import { NewScan } from './NewScan';

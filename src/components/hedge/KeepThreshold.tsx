@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Position } from '@/common/api/positions';
-import { describeNewThreshold } from '@/common/wording/around-scan';
+import { describeNewThreshold } from '@/common/wording/scan/around-scan';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
 import { Text } from '@/components/Text';
-import { useSavePosition } from '@/src/hooks/useSavePosition';
+import { useSavePosition } from '@/src/hooks/positions';
 import { messageOf } from '@/src/utils/api-problem';
 import { hapticTap } from '@/src/utils/haptics';
 import { requireOnline } from '@/src/utils/require-online';

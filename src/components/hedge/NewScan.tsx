@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import type { Position } from '@/common/api/positions';
-import { describeProgress } from '@/common/wording/around-scan';
-import { describeFailure, describeRefusal } from '@/common/wording/describe-failure';
-import type { ScanChoice } from '@/common/wording/scan-wording';
+import { describeProgress } from '@/common/wording/scan/around-scan';
+import { describeFailure, describeRefusal } from '@/common/wording/scan/describe-failure';
+import type { ScanChoice } from '@/common/wording/scan/scan-wording';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { EmptyState, LoadingState } from '@/components/States';
-import { useCollarPaywall } from '@/src/hooks/useCollarPaywall';
-import { useRunScan } from '@/src/hooks/useRunScan';
+import { useCollarPaywall } from '@/src/hooks/subscriptions';
+import { useRunScan } from '@/src/hooks/run-scan';
 import { ApiProblem, isRefusal, messageOf } from '@/src/utils/api-problem';
 import { ScanFailure } from './ScanFailure';
 import { ScanResult } from './ScanResult';

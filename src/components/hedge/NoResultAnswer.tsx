@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { NoneWording } from '@/common/wording/scan-wording';
+import type { NoneWording } from '@/common/wording/scan/scan-wording';
 import { Group } from '@/components/Group';
 import { Icon } from '@/components/Icon';
 import { Stack } from '@/components/Stack';

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FoundWording } from '@/common/wording/scan-wording';
+import type { FoundWording } from '@/common/wording/scan/scan-wording';
 import { Group } from '@/components/Group';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';

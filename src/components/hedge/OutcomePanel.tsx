@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Fact, FoundWording } from '@/common/wording/scan-wording';
+import type { Fact, FoundWording } from '@/common/wording/scan/scan-wording';
 import { Figure } from '@/components/Figure';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';

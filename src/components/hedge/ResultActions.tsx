@@ -5,7 +5,7 @@ import type { Scan } from '@/common/api/scans';
 import { Button } from '@/components/Button';
 import { spacing } from '@/components/theme';
 import { ToolButton } from '@/components/ToolButton';
-import { useSaveScan } from '@/src/hooks/useSaveScan';
+import { useSaveScan } from '@/src/hooks/scans';
 import { showToast } from '@/src/utils/toast';
 
 interface ResultActionsProps {

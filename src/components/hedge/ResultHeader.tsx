@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { FoundWording, NoneWording } from '@/common/wording/scan-wording';
+import type { FoundWording, NoneWording } from '@/common/wording/scan/scan-wording';
 import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { Failure } from '@/common/wording/scan-wording';
+import type { Failure } from '@/common/wording/scan/scan-wording';
 import { Screen } from '@/components/Screen';
 import { ErrorState } from '@/components/States';
 import { requireOnline } from '@/src/utils/require-online';

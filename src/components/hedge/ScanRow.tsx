@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Scan } from '@/common/api/scans';
-import { summarizeScan } from '@/common/wording/summarize-scan';
+import { summarizeScan } from '@/common/wording/scan/summarize-scan';
 import { Badge } from '@/components/Badge';
 import { Cell } from '@/components/Cell';
 import { Inline } from '@/components/Stack';

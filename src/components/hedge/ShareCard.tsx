@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FoundWording, NoneWording } from '@/common/wording/scan-wording';
+import type { FoundWording, NoneWording } from '@/common/wording/scan/scan-wording';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { spacing, useTheme } from '@/components/theme';

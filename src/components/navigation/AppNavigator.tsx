@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useForgetDeletedScans } from '@/src/hooks/useForgetDeletedScans';
-import { useForgetLapsedLists } from '@/src/hooks/useTopNames';
+import { useForgetDeletedScans } from '@/src/hooks/scans';
+import { useForgetLapsedLists } from '@/src/hooks/top-names';
 import type { StackRoutes } from '@/src/utils/routes';
 import { PasswordScreen } from '../account/PasswordScreen';
 import { HedgeResultScreen } from '../hedge/HedgeResultScreen';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/Text';
 import { spacing, useTheme } from '@/components/theme';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { useRefreshHasFailed } from '@/src/hooks/useRefreshHasFailed';
+import { useIsOnline } from '@/src/hooks/connection';
+import { useRefreshHasFailed } from '@/src/hooks/connection';
 
 interface OfflineFrameProps {
   hasHeader: boolean;

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { useEntitlement } from '@/src/hooks/useEntitlement';
+import { useEntitlement } from '@/src/hooks/subscriptions';
 import type { ScreenProps } from '@/src/utils/routes';
 import { Screen } from '@/components/Screen';
 import { Paywall } from './Paywall';

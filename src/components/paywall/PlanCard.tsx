@@ -8,7 +8,7 @@ import { IconText } from '@/components/IconText';
 import { Notice } from '@/components/Notice';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import type { Subscription } from '@/src/hooks/useSubscriptions';
+import type { Subscription } from '@/src/hooks/subscriptions';
 import type { Plan } from '@/src/utils/billing';
 import { describeEntitlement } from '@/src/utils/subscription-status';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Position } from '@/common/api/positions';
-import { usePosition } from '@/src/hooks/usePositions';
+import { usePosition } from '@/src/hooks/positions';
 import type { ScreenProps } from '@/src/utils/routes';
 import { PositionForm } from './PositionForm';
 import { PositionGone } from './PositionGone';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { PriceStamp } from '@/common/api/quotes';
-import { describePrices } from '@/common/wording/price-label';
+import { describePrices } from '@/common/wording/prices';
 import { Badge } from '@/components/Badge';
 import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';

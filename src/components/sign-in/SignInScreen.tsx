@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useSession } from '@/src/context/session-store';
-import { useSignIn } from '@/src/hooks/useSignIn';
+import { useSignIn } from '@/src/hooks/sign-in';
 import { isRefusal, messageOf } from '@/src/utils/api-problem';
 import type { SignInRoutes } from '@/src/utils/routes';
 import { AppMark } from './AppMark';

@@ -3,7 +3,7 @@ import { formatDate } from '@/common/format';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
-import { useRecentLists } from '@/src/hooks/useTopNames';
+import { useRecentLists } from '@/src/hooks/top-names';
 import type { ScreenProps } from '@/src/utils/routes';
 import { ListNotLoaded } from './ListNotLoaded';
 import { RankedList } from './RankedList';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TopName } from '@/common/api/top-names';
 import { formatChange, formatPrice } from '@/common/format';
-import { describeMove, describeProtection } from '@/common/wording/describe-top-names';
+import { describeMove, describeProtection } from '@/common/wording/top-names';
 import { Badge } from '@/components/Badge';
 import { Cell } from '@/components/Cell';
 import { Inline } from '@/components/Stack';

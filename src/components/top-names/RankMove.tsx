@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TopName } from '@/common/api/top-names';
-import { describeMove } from '@/common/wording/describe-top-names';
+import { describeMove } from '@/common/wording/top-names';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useTextScale } from '@/components/text-scale';

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TopNamesList } from '@/common/api/top-names';
-import { describeList } from '@/common/wording/describe-top-names';
+import { describeList } from '@/common/wording/top-names';
 import { Group } from '@/components/Group';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { usePositions } from '@/src/hooks/usePositions';
-import { useServerInfo } from '@/src/hooks/useServerInfo';
+import { usePositions } from '@/src/hooks/positions';
+import { useServerInfo } from '@/src/hooks/server-info';
 import { PriceLabel } from '../positions/PriceLabel';
 import { NameRow } from './NameRow';
 

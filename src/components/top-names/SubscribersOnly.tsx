@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/Screen';
 import { LoadingState } from '@/components/States';
-import { useEntitlement } from '@/src/hooks/useEntitlement';
+import { useEntitlement } from '@/src/hooks/subscriptions';
 import { Paywall } from '../paywall/Paywall';
 
 interface SubscribersOnlyProps {

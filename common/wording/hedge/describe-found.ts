@@ -1,0 +1,62 @@
+import type { PriceStamp } from '@/common/api/quotes';
+import { formatDate, formatPrice } from '@/common/format';
+import { alternativeTo } from './alternative';
+import { cautionsOf } from './cautions';
+import { endDatesOf } from '../scan/end-dates';
+import { daysLeftUntil } from '../scan/expiry';
+import { coverOf, factsOf } from './facts';
+import type { FoundScan } from '../scan/found-scan';
+import { brokerOrderOf, orderOf, ticketOf } from './orders';
+import { givenUpBy, headlineOf, keyFiguresOf, outcomeOf } from './outcome';
+import { termOf } from '../scan/phrases';
+import { describePrices } from '../prices';
+import type { Answer, FoundWording } from '../scan/scan-wording';
+
+const LONG_COLLAR_DAYS = 365;
+
+export function describeFound(
+  scan: FoundScan,
+  stamp: PriceStamp,
+  nowMs: number,
+): Omit<FoundWording, keyof Answer> {
+  const { expiry } = scan.legs[0];
+  const daysLeft = daysLeftUntil(expiry, nowMs);
+  // An expired result is read as it was made, so its length of cover is that of its own day.
+  const daysOfCover =
+    daysLeft ?? scan.byExpiry.find((result) => result.expiry === expiry)?.days ?? 0;
+  return {
+    status: 'found',
+    stamp,
+    alert: alertOf(scan, daysLeft),
+    headline: headlineOf(scan),
+    keyFigures: keyFiguresOf(scan, daysLeft),
+    outcome: outcomeOf(scan),
+    givenUp: givenUpBy(scan),
+    ordersHeading: scan.kind === 'collar' ? 'What to buy and sell' : 'What to buy',
+    orders: scan.legs.map(orderOf),
+    ticket: ticketOf(scan),
+    facts: factsOf(scan, daysLeft),
+    cover: coverOf(scan),
+    cautions: cautionsOf(scan, daysOfCover),
+    endDates: endDatesOf(scan, nowMs),
+    alternative: alternativeTo(scan),
+    brokerOrder: daysLeft === null ? null : brokerOrderOf(scan, describePrices(stamp)),
+    smallPrint: [
+      `Losses are counted from the price when scanned, ${formatPrice(scan.spot)} a share.`,
+      'Option prices are per share, and a contract covers 100 shares.',
+      "No order has been placed. Costs exclude your broker's fees.",
+      'A put that ends below its strike is normally exercised, which sells your shares.',
+      'Hedging can affect your tax. This is information, not advice.',
+    ],
+  };
+}
+
+function alertOf({ kind, legs }: FoundScan, daysLeft: number | null): string | null {
+  const date = formatDate(legs[0].expiry);
+  if (daysLeft === null) {
+    return `${legs.length > 1 ? 'These contracts' : 'This put'} expired on ${date} and can no longer be traded.`;
+  }
+  return kind === 'collar' && daysLeft > LONG_COLLAR_DAYS
+    ? `This collar lasts ${termOf(daysLeft)}. It limits your gains until ${date}.`
+    : null;
+}

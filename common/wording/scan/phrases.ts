@@ -1,0 +1,37 @@
+import type { ScanTerms } from '@/common/api/scans';
+import { countOf, formatCount, formatMoney, formatPercent } from '@/common/format';
+import type { ScanChoice } from './scan-wording';
+
+export const DAYS_PER_MONTH = 365.25 / 12;
+
+// Whole dollars read more easily, and each is rounded against the user so that none is a promise broken.
+export const lossInDollars = (loss: number): string => formatMoney(Math.ceil(loss));
+export const gainInDollars = (gain: number): string => formatMoney(Math.floor(gain));
+
+/** "10 days", "6 months", "2.4 years" */
+export function termOf(days: number): string {
+  if (days < 60) return countOf(days, 'day');
+  const months = Math.round(days / DAYS_PER_MONTH);
+  return months < 24 ? `${months} months` : `${Number((months / 12).toFixed(1))} years`;
+}
+
+/** "250 MSFT, 20% threshold, 10% cap" */
+export function subjectOf({ shares, symbol, thresholdPct, capPct }: ScanTerms): string {
+  const cap = capPct === null ? '' : `, ${formatPercent(capPct)} cap`;
+  return `${formatCount(shares)} ${symbol}, ${formatPercent(thresholdPct)} threshold${cap}`;
+}
+
+/** A cost as it stands alone in a list. A credit is never a negative cost. */
+export const costOrCredit = (totalCost: number): string =>
+  totalCost < 0 ? `${formatMoney(-totalCost)} credit` : formatMoney(totalCost);
+
+/** The request that repeats a scan, with some of its terms changed. */
+export const choiceOf = (scan: ScanTerms, changes: Partial<ScanChoice> = {}): ScanChoice => ({
+  kind: scan.kind,
+  thresholdPct: scan.thresholdPct,
+  capPct: scan.capPct,
+  expiry: scan.expiry,
+  coverAll: scan.coverAll,
+  split: scan.split,
+  ...changes,
+});

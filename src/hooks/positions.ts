@@ -1,0 +1,141 @@
+import {
+  focusManager,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useRef } from 'react';
+import * as z from 'zod';
+import { type Position, type PositionChange, positionSchema } from '@/common/api/positions';
+import { MINUTE_MS } from '@/common/dates';
+import { useApi } from '@/src/context/api-context';
+import { gotNoReply, isRefusal, messageOf } from '@/src/utils/api-problem';
+import { confirm } from '@/src/utils/confirm';
+import { newId } from '@/src/utils/new-id';
+import { queryKeys } from '@/src/utils/query-keys';
+import { requireOnline } from '@/src/utils/require-online';
+import { showToast } from '@/src/utils/toast';
+
+const positionsSchema = z.array(positionSchema);
+
+export function usePositions(): UseQueryResult<Position[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.positions,
+    queryFn: () => api.request('GET', '/positions', { schema: positionsSchema }),
+  });
+}
+
+/** Undefined until the list has loaded, and once the position is deleted. */
+export const usePosition = (id: string | undefined): Position | undefined =>
+  usePositions().data?.find((position) => position.id === id);
+
+/** Refreshes the positions' prices every minute while the app is in front. */
+export function useLivePrices(): void {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (!focusManager.isFocused()) return;
+      void queryClient.refetchQueries({ queryKey: queryKeys.positions }, { cancelRefetch: false });
+    }, MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [queryClient]);
+}
+
+const withPosition = (positions: Position[], saved: Position): Position[] =>
+  positions.some(({ id }) => id === saved.id)
+    ? positions.map((position) => (position.id === saved.id ? saved : position))
+    : [...positions, saved];
+
+/** Changes the position with this id, or adds one if there is no id. */
+export function useSavePosition(
+  positionId?: string,
+): UseMutationResult<Position, Error, PositionChange> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const unansweredId = useRef<string | null>(null);
+
+  const change = (id: string, body: PositionChange): Promise<Position> =>
+    api.request('PATCH', `/positions/${id}`, { body, schema: positionSchema });
+
+  async function add(fields: PositionChange): Promise<Position> {
+    const isRepeat = unansweredId.current !== null;
+    const id = (unansweredId.current ??= newId());
+    try {
+      return await api.request('POST', '/positions', {
+        body: { id, ...fields },
+        schema: positionSchema,
+      });
+    } catch (error) {
+      // The try that got no reply was stored, and the form has been changed since.
+      if (isRefusal(error, 'id_in_use')) return change(id, fields);
+      // The refusal of a repeat does not say what became of the first try.
+      if (!gotNoReply(error) && !isRepeat) unansweredId.current = null;
+      throw error;
+    }
+  }
+
+  return useMutation({
+    mutationFn: (fields) => (positionId ? change(positionId, fields) : add(fields)),
+    onSuccess: (saved) => {
+      unansweredId.current = null;
+      queryClient.setQueryData<Position[]>(queryKeys.positions, (positions = []) =>
+        withPosition(positions, saved),
+      );
+    },
+    // Also replaces a read that was under way, whose reply would lack this change.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.positions }),
+  });
+}
+
+interface DeletePosition {
+  /** Asks first, and then says whether the position was deleted. */
+  askToDelete: (position: Position) => Promise<boolean>;
+  isDeleting: boolean;
+}
+
+export function useDeletePosition(): DeletePosition {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  const { mutateAsync, isPending } = useMutation({
+    mutationFn: async (id: string) => {
+      try {
+        await api.request('DELETE', `/positions/${id}`);
+      } catch (error) {
+        // Another device, or an earlier try whose reply was lost, got there first.
+        if (!isRefusal(error, 'not_found')) throw error;
+      }
+    },
+    onSuccess: (_, id) => {
+      queryClient.setQueryData<Position[]>(queryKeys.positions, (positions) =>
+        positions?.filter((position) => position.id !== id),
+      );
+    },
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.positions }),
+  });
+
+  const askToDelete = useCallback(
+    async ({ id, symbol }: Position) => {
+      if (!requireOnline()) return false;
+      const confirmed = await confirm({
+        title: `Delete ${symbol}?`,
+        message: 'Its scans, saved ones included, are deleted too. This cannot be undone.',
+        confirmLabel: 'Delete',
+      });
+      if (!confirmed) return false;
+      try {
+        await mutateAsync(id);
+        return true;
+      } catch (error) {
+        showToast(messageOf(error));
+        return false;
+      }
+    },
+    [mutateAsync],
+  );
+
+  return { askToDelete, isDeleting: isPending };
+}

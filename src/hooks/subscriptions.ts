@@ -1,0 +1,90 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import type { Entitlement, Product } from '@/common/api/entitlements';
+import { useBilling } from '@/src/context/BillingProvider';
+import { isUnlocked, useEntitlementStore } from '@/src/context/entitlement-store';
+import { openLink } from '@/src/utils/open-link';
+import { queryKeys } from '@/src/utils/query-keys';
+import { showToast } from '@/src/utils/toast';
+
+/** Whether to offer a paid feature. The server checks again before it serves one. */
+export function useEntitlement(product: Product): { unlocked: boolean; isLoading: boolean } {
+  return {
+    unlocked: useEntitlementStore(({ entitlements }) => isUnlocked(entitlements, product)),
+    isLoading: useEntitlementStore(({ entitlements, problem }) => !entitlements && !problem),
+  };
+}
+
+export interface Subscription {
+  entitlement: Entitlement | undefined;
+  isHeld: boolean;
+  /** Bought, but not yet recorded by the server. */
+  isUnconfirmed: boolean;
+}
+
+interface Subscriptions {
+  /** Null until the server or the offline cache has answered. */
+  subscriptionTo: ((product: Product) => Subscription) | null;
+  problem: string | null;
+  refresh: () => Promise<void>;
+}
+
+/** For a screen that shows each subscription: they are fetched again whenever it comes into view. */
+export function useSubscriptions(): Subscriptions {
+  const queryClient = useQueryClient();
+  const { entitlements, unsent, problem } = useEntitlementStore();
+  const refresh = useCallback(
+    () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.entitlements }, { cancelRefetch: false }),
+    [queryClient],
+  );
+  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+
+  function subscriptionTo(product: Product): Subscription {
+    const isHeld = isUnlocked(entitlements, product);
+    return {
+      entitlement: entitlements?.find((held) => held.product === product),
+      isHeld,
+      isUnconfirmed: !isHeld && unsent.some((purchase) => purchase.product === product),
+    };
+  }
+  return { subscriptionTo: entitlements && subscriptionTo, problem, refresh };
+}
+
+const SETTINGS_PAGES: Partial<Record<Entitlement['source'], string>> = {
+  apple: 'https://apps.apple.com/account/subscriptions',
+  google: 'https://play.google.com/store/account/subscriptions',
+};
+
+/** Opens the settings of the store that bills the user, which need not be this device's. */
+export function useManageSubscriptions(): () => void {
+  const { billing } = useBilling();
+  return () => {
+    const entitlements = useEntitlementStore.getState().entitlements ?? [];
+    const running = entitlements.filter(({ status }) => status !== 'expired');
+    const page = [...running, { source: billing.store }, ...entitlements]
+      .map(({ source }) => SETTINGS_PAGES[source])
+      .find((url) => url !== undefined);
+    if (page) openLink(page);
+    else showToast('No store is billing you, so there is nothing to manage.', 'info');
+  };
+}
+
+/** Gives a function that opens the Paywall. If the user returns subscribed, `carryOn` is called. */
+export function useCollarPaywall(carryOn: () => void): () => void {
+  const navigation = useNavigation();
+  const { unlocked } = useEntitlement('collars');
+  const isAtPaywall = useRef(false);
+
+  const onReturn = useEffectEvent(() => {
+    if (isAtPaywall.current && unlocked) carryOn();
+    isAtPaywall.current = false;
+  });
+  useEffect(() => navigation.addListener('focus', () => onReturn()), [navigation]);
+
+  return () => {
+    isAtPaywall.current = true;
+    navigation.navigate('Paywall', { product: 'collars' });
+  };
+}

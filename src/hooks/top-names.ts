@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { type TopNamesList, topNamesListSchema, topNamesListsSchema } from '@/common/api/top-names';
+import { MINUTE_MS } from '@/common/dates';
+import { useApi } from '@/src/context/api-context';
+import { isRefusal } from '@/src/utils/api-problem';
+import { queryKeys } from '@/src/utils/query-keys';
+import { useEntitlement } from './subscriptions';
+
+/** Today's list or the latest; null while there is none. Kept current while it is on screen. */
+export function useLatestList(): UseQueryResult<TopNamesList | null> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryKeys.topNames, 'latest'],
+    queryFn: () =>
+      api.request('GET', '/top-names/today', { schema: topNamesListSchema }).catch((error) => {
+        // As data and not as an error, so that a withdrawn list leaves the cache.
+        if (isRefusal(error, 'not_found')) return null;
+        throw error;
+      }),
+    subscribed: useIsFocused(),
+    refetchInterval: MINUTE_MS,
+  });
+}
+
+/** The lists of the last 30 days, newest first. */
+export function useRecentLists(): UseQueryResult<TopNamesList[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryKeys.topNames, 'recent'],
+    queryFn: () => api.request('GET', '/top-names', { schema: topNamesListsSchema }),
+    subscribed: useIsFocused(),
+  });
+}
+
+/** Takes the lists off the device once the subscription that paid for them has lapsed. */
+export function useForgetLapsedLists(): void {
+  const queryClient = useQueryClient();
+  const { unlocked, isLoading } = useEntitlement('topnames');
+  useEffect(() => {
+    if (!unlocked && !isLoading) queryClient.removeQueries({ queryKey: queryKeys.topNames });
+  }, [isLoading, queryClient, unlocked]);
+}
