@@ -8,7 +8,7 @@ import { optionRoot } from '@/common/symbol';
 import { typedNumber } from '@/common/typed-number';
 import { describeScan } from '@/common/wording/scan/describe-scan';
 import { createLog } from '../log';
-import { readChainFile } from '../market/chain-file';
+import { readChainFile } from '../market/saved/chain-file';
 import { reportScan, scanMarket, termsOf } from '../scans/scan-report';
 import { scanText } from './scan-text';
 

@@ -2,8 +2,8 @@ import { statSync } from 'node:fs';
 import type { PriceSource } from '@/common/api/quotes';
 import type { Log } from '../log';
 import type { MarketData } from './market-data';
-import { sampleMarket } from './sample-market';
-import { savedMarket } from './saved-market';
+import { sampleMarket } from './sample/sample-market';
+import { savedMarket } from './saved/saved-market';
 
 const TRADIER_PRODUCTION_URL = 'https://api.tradier.com/v1';
 

@@ -1,6 +1,6 @@
 import type { PriceSource, PriceStamp } from '@/common/api/quotes';
 import { MINUTE_MS } from '@/common/dates';
-import { marketOpensAt } from './calendar';
+import { marketOpensAt } from '@/common/market-calendar';
 
 const DELAYED_AFTER_MS = 15 * MINUTE_MS;
 

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { addDays, type CalendarDate } from '@/common/dates';
-import { isTradingDay, tradingDayFrom } from '../market/calendar';
+import { isTradingDay, tradingDayFrom } from '@/common/market-calendar';
 import { type MarketData, MarketError, type MarketQuote } from '../market/market-data';
 import { type CheckedEntry, checkEntries, problemsIn, wrongCount } from './check-entries';
 import type { FileEntry } from './list-file';

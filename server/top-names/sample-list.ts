@@ -1,9 +1,9 @@
 import type { TopNamesList } from '@/common/api/top-names';
 import { addDays, newYorkDate } from '@/common/dates';
 import { TOP_NAMES_COUNT } from '@/common/limits';
-import { tradingDayFrom } from '../market/calendar';
-import { SAMPLE_COMPANIES } from '../market/sample-companies';
-import { sampleMarket } from '../market/sample-market';
+import { tradingDayFrom } from '@/common/market-calendar';
+import { SAMPLE_COMPANIES } from '../market/sample/sample-companies';
+import { sampleMarket } from '../market/sample/sample-market';
 import { toQuote, toQuoteRow } from '../quotes/stored-quotes';
 import { presentList } from './posted-list';
 import { priceName } from './price-name';

@@ -6,7 +6,7 @@ import { describeScan } from '@/common/wording/scan/describe-scan';
 import { describePrices } from '@/common/wording/prices';
 import type { FoundWording, NoneWording } from '@/common/wording/scan/scan-wording';
 import { summarizeScan } from '@/common/wording/scan/summarize-scan';
-import { readChainFile } from '@/server/market/chain-file';
+import { readChainFile } from '@/server/market/saved/chain-file';
 import { reportScan, termsOf } from '@/server/scans/scan-report';
 import { hasReferenceData, referencePath } from '../support/reference-data';
 

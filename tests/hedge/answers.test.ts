@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { readChainFile } from '@/server/market/chain-file';
+import { readChainFile } from '@/server/market/saved/chain-file';
 import { scanDateOf } from '@/server/market/market-data';
 import { reportScan, termsOf } from '@/server/scans/scan-report';
 import { hasReferenceData, referencePath } from '../support/reference-data';

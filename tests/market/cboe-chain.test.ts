@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { readChainFile } from '@/server/market/chain-file';
+import { readChainFile } from '@/server/market/saved/chain-file';
 import { hasReferenceData, referencePath } from '../support/reference-data';
 import { CBOE_CSV, CBOE_DATE } from './cboe-sample';
 import { scanOf, scratchFolder } from './support';

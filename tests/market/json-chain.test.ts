@@ -1,7 +1,7 @@
 import { truncateSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { MAX_CHAIN_BYTES, MAX_CHAIN_ROWS } from '@/common/limits';
-import { readChainFile } from '@/server/market/chain-file';
+import { readChainFile } from '@/server/market/saved/chain-file';
 import { scratchFolder } from './support';
 
 const QUOTE = {

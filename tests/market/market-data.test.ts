@@ -1,7 +1,7 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { MarketError } from '@/server/market/market-data';
 import { openMarket } from '@/server/market/open-market';
-import { sampleMarket } from '@/server/market/sample-market';
+import { sampleMarket } from '@/server/market/sample/sample-market';
 import { startTradierStandIn } from '../support/tradier-stand-in';
 import { chainJson, OPEN_NOW, recordedLog, scanOf, scratchFolder } from './support';
 

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, daysBetween, newYorkDate } from '@/common/dates';
-import { isTradingDay } from '@/server/market/calendar';
-import { SAMPLE_COMPANIES } from '@/server/market/sample-companies';
-import { sampleMarket } from '@/server/market/sample-market';
+import { isTradingDay } from '@/common/market-calendar';
+import { SAMPLE_COMPANIES } from '@/server/market/sample/sample-companies';
+import { sampleMarket } from '@/server/market/sample/sample-market';
 import { OPEN_NOW, scanOf } from './support';
 
 const COLLAR = { kind: 'collar', capPct: 10 };

@@ -1,7 +1,7 @@
 import { mkdirSync, rmSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { DAY_MS } from '@/common/dates';
-import { savedMarket } from '@/server/market/saved-market';
+import { savedMarket } from '@/server/market/saved/saved-market';
 import { CBOE_CSV } from './cboe-sample';
 import { chainJson, OPEN_NOW, recordedLog, scanOf, scratchFolder, smallChain } from './support';
 

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { HOUR_MS } from '@/common/dates';
 import { standardContractsOf } from '@/server/hedge/contract';
-import { readChainFile } from '@/server/market/chain-file';
+import { readChainFile } from '@/server/market/saved/chain-file';
 import { hasReferenceData, referencePath } from '../support/reference-data';
 import { OPEN_NOW, scanOf, smallChain, tradierForTest } from './support';
 

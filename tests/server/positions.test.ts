@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '@/common/dates';
-import { SAMPLE_COMPANIES } from '@/server/market/sample-companies';
+import { SAMPLE_COMPANIES } from '@/server/market/sample/sample-companies';
 import { countStatuses, times } from '../support/api-user';
 import { dumpTables } from '../support/test-database';
 import { serverForTest } from '../support/test-server';

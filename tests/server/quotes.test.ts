@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
 import { HOUR_MS } from '@/common/dates';
-import { SAMPLE_COMPANIES } from '@/server/market/sample-companies';
+import { SAMPLE_COMPANIES } from '@/server/market/sample/sample-companies';
 import { scriptedMarket } from '../support/scripted-market';
 import { dumpTables } from '../support/test-database';
 import { serverForTest } from '../support/test-server';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { readChainFile } from '@/server/market/chain-file';
+import { readChainFile } from '@/server/market/saved/chain-file';
 import { type MarketData, MarketError } from '@/server/market/market-data';
-import { sampleMarket } from '@/server/market/sample-market';
+import { sampleMarket } from '@/server/market/sample/sample-market';
 import { serverForTest, TEST_NOW } from '../support/test-server';
 
 const marketWith = (getChain: MarketData['getChain']) => ({

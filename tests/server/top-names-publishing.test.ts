@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { daysBetween, MINUTE_MS } from '@/common/dates';
-import { SAMPLE_COMPANIES } from '@/server/market/sample-companies';
-import { sampleMarket } from '@/server/market/sample-market';
+import { SAMPLE_COMPANIES } from '@/server/market/sample/sample-companies';
+import { sampleMarket } from '@/server/market/sample/sample-market';
 import { liveListsUpTo, storeList } from '@/server/top-names/list-store';
 import { times } from '../support/api-user';
 import { TEST_NOW } from '../support/test-server';

@@ -1,5 +1,5 @@
 import { MarketError, type MarketData } from '@/server/market/market-data';
-import { sampleMarket } from '@/server/market/sample-market';
+import { sampleMarket } from '@/server/market/sample/sample-market';
 
 /** The sample market, which a test can take down, or hold until it lets go. */
 export function scriptedMarket() {

@@ -8,7 +8,7 @@ import { openDatabase } from '@/server/db/open-database';
 import { openStores } from '@/server/entitlements/stores';
 import { createLog } from '@/server/log';
 import type { MarketData } from '@/server/market/market-data';
-import { sampleMarket } from '@/server/market/sample-market';
+import { sampleMarket } from '@/server/market/sample/sample-market';
 import type { Services } from '@/server/services';
 import { readSettings } from '@/server/settings';
 import { type Method, newEmail, type Reply, signInWith } from './api-user';

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/common/dates';
-import { marketOpensAt } from '../calendar';
+import { marketOpensAt } from '@/common/market-calendar';
 
 const FRESH_WHILE_OPEN_MS = MINUTE_MS;
 const FRESH_WHILE_CLOSED_MS = 10 * MINUTE_MS;

@@ -1,8 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { parseOptionSymbol } from '@/common/symbol';
 import { parseTypedNumber } from '@/common/typed-number';
-import { readTable, type Table, type TableRow } from '../files/read-table';
-import type { OptionContract } from '../hedge/contract';
+import { readTable, type Table, type TableRow } from '@/server/files/read-table';
+import type { OptionContract } from '@/server/hedge/contract';
 import { readCboeHeading } from './cboe-heading';
 import {
   checkContractCount,
@@ -13,8 +13,8 @@ import {
   refuseIndex,
   type Rule,
   stockSymbol,
-} from './chain-values';
-import type { Chain } from './market-data';
+} from '../chain-values';
+import type { Chain } from '../market-data';
 
 type NumberField = 'bid' | 'ask' | 'openInterest';
 

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@/common/dates';
-import type { OptionContract } from '../hedge/contract';
+import type { OptionContract } from '@/server/hedge/contract';
 import {
   A_SHARE_PRICE,
   checkContractCount,
@@ -12,8 +12,8 @@ import {
   type Rule,
   sharePrice,
   stockSymbol,
-} from './chain-values';
-import type { Chain, MarketQuote } from './market-data';
+} from '../chain-values';
+import type { Chain, MarketQuote } from '../market-data';
 
 // Checked without zod: in a process that has just started, it takes longer than the scan itself.
 

@@ -1,7 +1,7 @@
 import { MINUTE_MS, newYorkDate } from '@/common/dates';
-import { lastMarketClose, marketOpensAt } from './calendar';
-import { expiryNearIn, noChain } from './expiries';
-import type { Chain, MarketData, MarketQuote } from './market-data';
+import { lastMarketClose, marketOpensAt } from '@/common/market-calendar';
+import { expiryNearIn, noChain } from '../expiries';
+import type { Chain, MarketData, MarketQuote } from '../market-data';
 import { SAMPLE_COMPANIES } from './sample-companies';
 import { sampleContracts } from './sample-contracts';
 

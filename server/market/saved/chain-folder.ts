@@ -3,9 +3,9 @@ import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
 import { optionRoot } from '@/common/symbol';
-import { type Log, messageOf } from '../log';
+import { type Log, messageOf } from '@/server/log';
 import { readChainFile } from './chain-file';
-import { MarketError, type MarketQuote } from './market-data';
+import { MarketError, type MarketQuote } from '../market-data';
 
 /** One version of a file. A file that has changed is a new object. */
 export interface SavedFile {

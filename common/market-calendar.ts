@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate, newYorkDate, newYorkInstant } from '@/common/dates';
+import { addDays, type CalendarDate, newYorkDate, newYorkInstant } from './dates';
 
 const OPEN_MINUTE = 9 * 60 + 30;
 const CLOSE_MINUTE = 16 * 60;

@@ -1,13 +1,13 @@
 import { LRUCache } from 'lru-cache';
 import { MARKET_TIMEOUT_MS } from '@/common/limits';
-import type { Log } from '../log';
+import type { Log } from '@/server/log';
 import { readChainFile } from './chain-file';
 import { ChainFolder, type SavedFile } from './chain-folder';
-import { CHAIN_CACHE_LIMITS } from './chain-values';
-import { within } from './deadline';
-import { expiryNearIn, noChain } from './expiries';
-import type { Chain, MarketData, MarketQuote } from './market-data';
-import { sharedWork } from './shared-work';
+import { CHAIN_CACHE_LIMITS } from '../chain-values';
+import { within } from '../deadline';
+import { expiryNearIn, noChain } from '../expiries';
+import type { Chain, MarketData, MarketQuote } from '../market-data';
+import { sharedWork } from '../shared-work';
 
 interface SavedMarketOptions {
   chainsDir: string;

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { refuse } from './chain-values';
+import { refuse } from '../chain-values';
 
 // The page writes its date with the browser's language and clock. Only spellings with a month's
 // name and a certain zone are read: 01/02/2024 or "IST" could each mean two things.
