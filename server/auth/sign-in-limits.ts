@@ -5,7 +5,7 @@ import type { Db } from '../db/tables';
 import { tooManyRequests } from '../http/api-error';
 import { isLoopback } from '../http/loopback';
 import type { Services } from '../services';
-import type { AuthTables } from './tables';
+import type { AuthTables } from '../db/tables/auth';
 
 export interface Attempt {
   email: string;

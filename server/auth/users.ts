@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { User } from '@/common/api/auth';
 import type { Db } from '../db/tables';
 import { signInRequired } from '../http/api-error';
-import type { AuthTables } from './tables';
+import type { AuthTables } from '../db/tables/auth';
 
 export type UserRow = AuthTables['users'];
 

@@ -1,6 +1,6 @@
 import type { Product } from '@/common/api/entitlements';
 import type { Db } from '../db/tables';
-import type { EntitlementRow } from './tables';
+import type { EntitlementRow } from '../db/tables/entitlements';
 
 export function findEntitlements(
   db: Db,

@@ -5,7 +5,7 @@ import type { Services } from '../services';
 import { updateTransaction } from './queries';
 import { endedStanding } from './rules';
 import type { StoreAnswer } from './store-client';
-import type { EntitlementRow } from './tables';
+import type { EntitlementRow } from '../db/tables/entitlements';
 
 /** Covers every request of one look-up, and ends before the app gives up. */
 const STORE_TIMEOUT_MS = 10_000;

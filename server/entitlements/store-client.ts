@@ -1,5 +1,5 @@
 import type { Entitlement, Product } from '@/common/api/entitlements';
-import type { EntitlementRow } from './tables';
+import type { EntitlementRow } from '../db/tables/entitlements';
 
 export interface StoreQuestion {
   product: Product;

@@ -10,7 +10,7 @@ import { findBuyer, findEntitlements, saveEntitlement } from './queries';
 import { answeredStanding } from './rules';
 import { askStore, logStoreFailure, settleWithStore } from './store-calls';
 import type { StoreAnswer } from './store-client';
-import type { EntitlementRow } from './tables';
+import type { EntitlementRow } from '../db/tables/entitlements';
 
 async function confirmWithStore(
   services: Services,

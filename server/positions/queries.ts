@@ -3,7 +3,7 @@ import { MAX_POSITIONS_PER_USER } from '@/common/limits';
 import { lockUser } from '../auth/users';
 import type { Db } from '../db/tables';
 import { ApiError } from '../http/api-error';
-import type { PositionTables } from './tables';
+import type { PositionTables } from '../db/tables/positions';
 
 export type PositionRow = PositionTables['positions'];
 

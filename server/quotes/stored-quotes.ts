@@ -4,7 +4,7 @@ import { toDollars, toUnits } from '@/common/money';
 import type { Db } from '../db/tables';
 import type { MarketQuote } from '../market/market-data';
 import { priceStamp } from '../market/price-stamp';
-import type { QuoteTables } from './tables';
+import type { QuoteTables } from '../db/tables/quotes';
 
 export type QuoteRow = QuoteTables['quotes'];
 

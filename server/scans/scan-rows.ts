@@ -1,6 +1,6 @@
 import type { HedgeLeg, Scan } from '@/common/api/scans';
 import { toBasisPoints, toDollars, toPercent, toUnits } from '@/common/money';
-import type { HedgeLegRow, ScanRow } from './tables';
+import type { HedgeLegRow, ScanRow } from '../db/tables/scans';
 
 const orNull =
   <From, To>(convert: (value: From) => To) =>

@@ -3,7 +3,7 @@ import type { CalendarDate } from '@/common/dates';
 import type { Db } from '../db/tables';
 import { fromItemRow, toItemRow } from './item-rows';
 import type { DatedNames, PostedList } from './posted-list';
-import type { ListStatus, TopNameTables } from './tables';
+import type { ListStatus, TopNameTables } from '../db/tables/top-names';
 
 export type ListRow = TopNameTables['top_name_lists'];
 

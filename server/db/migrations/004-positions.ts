@@ -1,6 +1,6 @@
 import { type Kysely, sql } from 'kysely';
 
-export async function createPositionTables(db: Kysely<unknown>): Promise<void> {
+export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`create table positions (
     id text primary key,
     user_id text not null references users (id) on delete cascade,

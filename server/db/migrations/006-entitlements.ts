@@ -1,6 +1,6 @@
 import type { Kysely } from 'kysely';
 
-export async function createEntitlementTables(db: Kysely<unknown>): Promise<void> {
+export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema
     .createTable('entitlements')
     .addColumn('source', 'text', (column) => column.notNull())

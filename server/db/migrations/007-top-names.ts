@@ -1,6 +1,6 @@
 import { type Kysely, sql } from 'kysely';
 
-export async function createTopNameTables(db: Kysely<unknown>): Promise<void> {
+export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema
     .createTable('top_name_lists')
     .addColumn('id', 'text', (column) => column.primaryKey())

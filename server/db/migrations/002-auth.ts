@@ -1,6 +1,6 @@
 import { type Kysely, sql } from 'kysely';
 
-export async function createAuthTables(db: Kysely<unknown>): Promise<void> {
+export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`create table users (
     id text primary key,
     email text not null unique,

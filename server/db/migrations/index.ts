@@ -1,26 +1,32 @@
-import { type Kysely, sql } from 'kysely';
-import { createAuthTables } from '../auth/migration';
-import { createEntitlementTables } from '../entitlements/migration';
-import { createPositionTables } from '../positions/migration';
-import { createQuoteTables } from '../quotes/migration';
-import { createScanTables } from '../scans/migration';
-import { createTopNameTables } from '../top-names/migration';
-import type { Db } from './tables';
-
-async function createBookkeepingTables(db: Kysely<unknown>): Promise<void> {
-  await sql`create table migrations (name text primary key)`.execute(db);
-  await sql`create table database_mode (mode text primary key)`.execute(db);
-}
+import type { Kysely } from 'kysely';
+import type { Db } from '../tables';
+import { up as bookkeeping } from './001-bookkeeping';
+import { up as auth } from './002-auth';
+import { up as quotes } from './003-quotes';
+import { up as positions } from './004-positions';
+import { up as scans } from './005-scans';
+import { up as entitlements } from './006-entitlements';
+import { up as topNames } from './007-top-names';
+import { up as scanDetails } from './008-scan-details';
+import { up as sharedPrices } from './009-shared-prices';
+import { up as jobs } from './010-jobs';
+import { up as signIn } from './011-sign-in';
+import { up as purchases } from './012-purchases';
 
 /** Run in order and recorded by name. Add to the end; never change one that has been released. */
 const MIGRATIONS: [name: string, run: (db: Kysely<unknown>) => Promise<void>][] = [
-  ['001-bookkeeping', createBookkeepingTables],
-  ['002-auth', createAuthTables],
-  ['003-quotes', createQuoteTables],
-  ['004-positions', createPositionTables],
-  ['005-scans', createScanTables],
-  ['006-entitlements', createEntitlementTables],
-  ['007-top-names', createTopNameTables],
+  ['001-bookkeeping', bookkeeping],
+  ['002-auth', auth],
+  ['003-quotes', quotes],
+  ['004-positions', positions],
+  ['005-scans', scans],
+  ['006-entitlements', entitlements],
+  ['007-top-names', topNames],
+  ['008-scan-details', scanDetails],
+  ['009-shared-prices', sharedPrices],
+  ['010-jobs', jobs],
+  ['011-sign-in', signIn],
+  ['012-purchases', purchases],
 ];
 
 /** How many migrations the database has had. Only reads, and throws if it has had others. */

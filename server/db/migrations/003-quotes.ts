@@ -1,6 +1,6 @@
 import { type Kysely, sql } from 'kysely';
 
-export async function createQuoteTables(db: Kysely<unknown>): Promise<void> {
+export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`create table quotes (
     symbol text primary key,
     name text,

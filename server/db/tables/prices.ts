@@ -1,0 +1,1 @@
+export type PriceTables = Record<never, never>;
