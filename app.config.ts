@@ -7,6 +7,7 @@ const config: ExpoConfig = {
   name: 'Hedge Finder',
   slug: 'hedge-finder',
   version,
+  scheme: 'hedgefinder',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {

@@ -1,5 +1,5 @@
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
 
 const APP = ['App.tsx', 'components', 'src/components', 'src/hooks', 'src/context', 'src/utils'];
@@ -33,13 +33,20 @@ export default defineConfig([
   expo,
   typescript.configs.recommended,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
     rules: {
       'import/no-restricted-paths': [
         'error',
         { zones: [...zones, { target: 'server/hedge', from: 'server', except: ['hedge'] }] },
       ],
       'no-restricted-imports': restrictImports(),
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin'], 'external', 'internal', 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // The type check covers these, and they parse every package that is imported.
       'import/namespace': 'off',
       'import/named': 'off',

@@ -2,6 +2,7 @@
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const onPlatform = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/tests/app'],
   testMatch: ['**/*.test.ts?(x)'],

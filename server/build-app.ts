@@ -1,5 +1,5 @@
 import Fastify, { type FastifyInstance } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
+import { type FastifyPluginAsyncZod, validatorCompiler } from 'fastify-type-provider-zod';
 import { MAX_REQUEST_BYTES } from '@/common/limits';
 import { accountRoutes } from './account/routes';
 import { requireSession } from './auth/require-session';
@@ -18,7 +18,7 @@ import type { Services } from './services';
 import type { Settings } from './settings';
 import { topNameRoutes } from './top-names/routes';
 
-const SUBJECTS = [
+const SUBJECTS: ((services: Services, settings: Settings) => FastifyPluginAsyncZod)[] = [
   healthRoutes,
   openApiRoutes,
   authRoutes,
@@ -33,7 +33,7 @@ const SUBJECTS = [
 /** How long a client may take to send its request. */
 const RECEIVE_TIMEOUT_MS = 30_000;
 
-function speakJson(app: FastifyInstance): void {
+function configureJson(app: FastifyInstance): void {
   app.setValidatorCompiler(validatorCompiler);
   // Replies are typed by their schemas and checked against them in the tests, not on every request.
   app.setSerializerCompiler(() => JSON.stringify);
@@ -62,7 +62,7 @@ export function buildApp(services: Services, settings: Settings): FastifyInstanc
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'There is nothing at this address.');
   });
-  speakJson(app);
+  configureJson(app);
   applyBrowserPolicy(app, settings.corsOrigins);
   describeApi(app);
 
@@ -72,7 +72,7 @@ export function buildApp(services: Services, settings: Settings): FastifyInstanc
       done();
     });
     await requireSession(api, services, settings.rateLimitPerMinute);
-    for (const routes of SUBJECTS) api.register(routes(services));
+    for (const routes of SUBJECTS) api.register(routes(services, settings));
   });
 
   const webBuild = findWebBuild(settings.webDir);

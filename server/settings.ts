@@ -41,6 +41,7 @@ const environmentSchema = z.object({
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host').optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(300),
+  SCANS_PER_DAY: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(5_000),
   TRUST_PROXY: listOf(proxy),
   CORS_ORIGINS: listOf(
     address(/^https?$/, 'http://localhost:8081').transform((url) => new URL(url).origin),
@@ -62,6 +63,7 @@ const settingsSchema = environmentSchema.transform(
     SMTP_URL: smtpUrl,
     MAIL_FROM: mailFrom,
     RATE_LIMIT_PER_MINUTE: rateLimitPerMinute,
+    SCANS_PER_DAY: scansPerDay,
     TRUST_PROXY: trustProxy,
     CORS_ORIGINS: corsOrigins,
     ...stores
@@ -78,6 +80,7 @@ const settingsSchema = environmentSchema.transform(
     smtpUrl,
     mailFrom,
     rateLimitPerMinute,
+    scansPerDay,
     trustProxy,
     corsOrigins,
     stores,

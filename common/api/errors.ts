@@ -27,7 +27,11 @@ export const ERROR_STATUS = {
 
 export type ApiErrorCode = keyof typeof ERROR_STATUS;
 
-export const apiErrorSchema = z.object({ code: z.string(), message: z.string() });
+export const apiErrorSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  product: z.string().optional().describe('With subscription_required: the one that is needed'),
+});
 export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
 
 export const SYMBOL_NOT_FOUND = 'Symbol not found';

@@ -2,10 +2,10 @@ import { normalizeIP } from '@fastify/rate-limit';
 import { sql } from 'kysely';
 import { DAY_MS, HOUR_MS } from '@/common/dates';
 import type { Db } from '../db/tables';
+import type { AuthTables } from '../db/tables/auth';
 import { tooManyRequests } from '../http/api-error';
 import { isLoopback } from '../http/loopback';
 import type { Services } from '../services';
-import type { AuthTables } from '../db/tables/auth';
 
 export interface Attempt {
   email: string;

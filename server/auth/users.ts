@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { User } from '@/common/api/auth';
 import type { Db } from '../db/tables';
-import { signInRequired } from '../http/api-error';
 import type { AuthTables } from '../db/tables/auth';
+import { signInRequired } from '../http/api-error';
 
 export type UserRow = AuthTables['users'];
 

@@ -8,6 +8,7 @@ import { optionRoot } from '@/common/symbol';
 import { typedNumber } from '@/common/typed-number';
 import { describeScan } from '@/common/wording/scan/describe-scan';
 import { createLog } from '../log';
+import { indexedChain } from '../market/indexed-chain';
 import { readChainFile } from '../market/saved/chain-file';
 import { reportScan, scanMarket, termsOf } from '../scans/scan-report';
 import { scanText } from './scan-text';
@@ -68,7 +69,7 @@ async function scanFile(
   symbol: string | undefined,
   termsFor: TermsFor,
 ): Promise<ScanReport> {
-  const chain = await readChainFile(file);
+  const chain = indexedChain(await readChainFile(file), { isReplay: true });
   // Cboe's file knows BRK.B only as BRKB.
   if (symbol && optionRoot(symbol) !== optionRoot(chain.quote.symbol)) {
     throw new Error(`${file} holds ${chain.quote.symbol}'s chain, not ${symbol}'s.`);

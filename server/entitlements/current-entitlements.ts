@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Product } from '@/common/api/entitlements';
 import { MARKET_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from '@/common/limits';
+import type { EntitlementRow } from '../db/tables/entitlements';
 import type { Services } from '../services';
 import { findBuyer, findEntitlements, updateIfUnchanged } from './queries';
 import { answeredStanding, endedStanding, isDueForCheck, unansweredSchedule } from './rules';
 import { askStore, logStoreFailure, settleWithStore } from './store-calls';
-import type { EntitlementRow } from '../db/tables/entitlements';
 
 /** What a collar scan can spare and still answer a second before the app gives up. */
 const RECHECK_WAIT_MS = REQUEST_TIMEOUT_MS - MARKET_TIMEOUT_MS - 1_000;

@@ -15,5 +15,6 @@ export async function requireEntitlement(
   throw new ApiError(
     'subscription_required',
     `This needs the ${PRODUCT_NAMES[product]} subscription.`,
+    { product },
   );
 }

@@ -7,11 +7,11 @@ import {
   purchaseSchema,
   storeSchema,
 } from '@/common/api/entitlements';
+import type { EntitlementRow } from '../db/tables/entitlements';
 import type { Services } from '../services';
 import { currentEntitlements } from './current-entitlements';
 import { findEntitlements } from './queries';
 import { mostTelling, toEntitlement } from './rules';
-import type { EntitlementRow } from '../db/tables/entitlements';
 import { verifyPurchase } from './verify-purchase';
 
 const PRODUCTS = productSchema.options;

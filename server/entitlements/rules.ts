@@ -1,7 +1,7 @@
 import type { Entitlement } from '@/common/api/entitlements';
 import { DAY_MS, MINUTE_MS } from '@/common/dates';
-import type { StoreAnswer } from './store-client';
 import type { EntitlementRow } from '../db/tables/entitlements';
+import type { StoreAnswer } from './store-client';
 
 const RETRY_MS = 5 * MINUTE_MS;
 const OUTAGE_TOLERANCE_MS = 3 * DAY_MS;

@@ -1,11 +1,11 @@
 import { type Purchase, type Store, STORE_NAMES } from '@/common/api/entitlements';
+import type { EntitlementRow } from '../db/tables/entitlements';
 import { ApiError } from '../http/api-error';
 import { messageOf } from '../log';
 import type { Services } from '../services';
 import { updateTransaction } from './queries';
 import { endedStanding } from './rules';
 import type { StoreAnswer } from './store-client';
-import type { EntitlementRow } from '../db/tables/entitlements';
 
 /** Covers every request of one look-up, and ends before the app gives up. */
 const STORE_TIMEOUT_MS = 10_000;

@@ -4,13 +4,13 @@ import {
   type Purchase,
   STORE_NAMES,
 } from '@/common/api/entitlements';
+import type { EntitlementRow } from '../db/tables/entitlements';
 import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
 import { findBuyer, findEntitlements, saveEntitlement } from './queries';
 import { answeredStanding } from './rules';
 import { askStore, logStoreFailure, settleWithStore } from './store-calls';
 import type { StoreAnswer } from './store-client';
-import type { EntitlementRow } from '../db/tables/entitlements';
 
 async function confirmWithStore(
   services: Services,

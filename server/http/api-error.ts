@@ -1,3 +1,4 @@
+import type { Product } from '@/common/api/entitlements';
 import type { ApiErrorCode } from '@/common/api/errors';
 import { HOUR_MS, MINUTE_MS } from '@/common/dates';
 import { countOf } from '@/common/format';
@@ -7,7 +8,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
     message: string,
-    readonly retryAfterMs?: number,
+    readonly details: { retryAfterMs?: number; product?: Product } = {},
   ) {
     super(message);
   }
@@ -20,5 +21,7 @@ export function tooManyRequests(what: string, waitMs: number): ApiError {
     waitMs > HOUR_MS
       ? countOf(Math.ceil(waitMs / HOUR_MS), 'hour')
       : countOf(Math.ceil(waitMs / MINUTE_MS), 'minute');
-  return new ApiError('rate_limited', `Too many ${what}. Try again in ${wait}.`, waitMs);
+  return new ApiError('rate_limited', `Too many ${what}. Try again in ${wait}.`, {
+    retryAfterMs: waitMs,
+  });
 }

@@ -34,7 +34,8 @@ function refusalFor(error: FastifyError): ApiError | null {
   if (error instanceof DatabaseError) return DATABASE_REFUSALS[error.problem];
   if (error instanceof MarketError) {
     const code = error.code === 'unsupported_symbol' ? error.code : 'unavailable';
-    return new ApiError(code, error.message);
+    const retryAfterMs = error.retryAfterSeconds && error.retryAfterSeconds * 1000;
+    return new ApiError(code, error.message, { retryAfterMs });
   }
   if (error.validation) {
     return new ApiError('invalid_request', error.validation.map(describeIssue).join(' '));
@@ -57,8 +58,9 @@ export const errorHandler =
   (log: Log) =>
   (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
     const refusal = refusalFor(error);
-    const { code, message, retryAfterMs } =
+    const { code, message, details } =
       refusal ?? new ApiError('internal', 'Something went wrong on the server. Try again.');
+    const { retryAfterMs, product } = details;
     const status = ERROR_STATUS[code];
 
     // The route's pattern, as its URL could name a user's holdings.
@@ -70,5 +72,5 @@ export const errorHandler =
 
     if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
     if (status === 401) reply.header('www-authenticate', 'Bearer');
-    reply.code(status).send({ code, message } satisfies ApiErrorBody);
+    reply.code(status).send({ code, message, product } satisfies ApiErrorBody);
   };

@@ -1,6 +1,6 @@
 import { type CalendarDate, daysBetween } from '@/common/dates';
 import { standardContractsOf } from '../hedge/contract';
-import { type Chain, MarketError, scanDateOf } from './market-data';
+import { type IndexedChain, MarketError, scanDateOf } from './market-data';
 
 export const noChain = (symbol: string): MarketError =>
   new MarketError('no_chain', `No options are listed for ${symbol}.`);
@@ -17,10 +17,10 @@ export function nearestFirst(
 
 /** `getExpiryNear` for a source that has the whole chain at hand. */
 export function expiryNearIn(
-  chain: Chain,
+  chain: IndexedChain,
   days: number,
   nowMs: number,
-): { chain: Chain; expiry: CalendarDate } {
+): { chain: IndexedChain; expiry: CalendarDate } {
   const { symbol } = chain.quote;
   const listed = chain.contracts.filter(standardContractsOf(symbol)).map((row) => row.expiry);
   const [expiry] = nearestFirst(new Set(listed), scanDateOf(chain, nowMs), days);

@@ -63,7 +63,7 @@ export async function addPosition(
     symbol,
     shares,
     threshold_bp: toBasisPoints(thresholdPct),
-    cost_basis: costBasis ? toUnits(costBasis) : null,
+    cost_basis: typeof costBasis === 'number' ? toUnits(costBasis) : null,
   };
   const quote = await quoteFor(services, userId, symbol, await findPosition(db, userId, id));
   const nowMs = now();

@@ -2,8 +2,8 @@ import { formatCount } from '@/common/format';
 import { MAX_POSITIONS_PER_USER } from '@/common/limits';
 import { lockUser } from '../auth/users';
 import type { Db } from '../db/tables';
-import { ApiError } from '../http/api-error';
 import type { PositionTables } from '../db/tables/positions';
+import { ApiError } from '../http/api-error';
 
 export type PositionRow = PositionTables['positions'];
 

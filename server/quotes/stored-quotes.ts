@@ -2,9 +2,9 @@ import type { PriceSource, Quote } from '@/common/api/quotes';
 import { MINUTE_MS } from '@/common/dates';
 import { toDollars, toUnits } from '@/common/money';
 import type { Db } from '../db/tables';
+import type { QuoteTables } from '../db/tables/quotes';
 import type { MarketQuote } from '../market/market-data';
 import { priceStamp } from '../market/price-stamp';
-import type { QuoteTables } from '../db/tables/quotes';
 
 export type QuoteRow = QuoteTables['quotes'];
 

@@ -1,9 +1,9 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Scan, ScanHistoryQuery } from '@/common/api/scans';
 import type { Db } from '../db/tables';
+import type { ScanRow, ScanTables } from '../db/tables/scans';
 import { ApiError } from '../http/api-error';
 import { fromScanRow, toLegRows, toScanRow } from './scan-rows';
-import type { ScanRow, ScanTables } from '../db/tables/scans';
 
 /** Also the answer for another user's scan. */
 const scanNotFound = (): ApiError => new ApiError('not_found', 'Scan not found.');

@@ -1,11 +1,9 @@
 import type { PriceSource } from '@/common/api/quotes';
 import type { ScanErrorCode, ScanReport, ScanRequest, ScanTerms } from '@/common/api/scans';
-import type { CalendarDate } from '@/common/dates';
 import { CAP_PCT } from '@/common/limits';
 import { toBasisPoints, toDollars, toPercent } from '@/common/money';
-import { type ChainIndex, indexChain } from '../hedge/index-chain';
 import { blankOutcome, scanChain } from '../hedge/scan';
-import { type Chain, type MarketData, MarketError, scanDateOf } from '../market/market-data';
+import { type IndexedChain, type MarketData, MarketError } from '../market/market-data';
 import { priceStamp } from '../market/price-stamp';
 
 /** A request's terms, with the position's threshold and the defaults where it is silent. */
@@ -26,25 +24,13 @@ export function termsOf(
   };
 }
 
-// An index lives as long as its source keeps the chain.
-const indexes = new WeakMap<Chain, { today: CalendarDate; index: ChainIndex | null }>();
-
-function indexOf(chain: Chain, today: CalendarDate): ChainIndex | null {
-  let cached = indexes.get(chain);
-  if (cached?.today !== today) {
-    cached = { today, index: indexChain(chain.quote, chain.contracts, today) };
-    indexes.set(chain, cached);
-  }
-  return cached.index;
-}
-
 export function reportScan(
-  chain: Chain,
+  chain: IndexedChain,
   terms: ScanTerms,
   source: PriceSource,
   nowMs: number,
 ): ScanReport {
-  const index = indexOf(chain, scanDateOf(chain, nowMs));
+  const index = chain.indexAt(nowMs);
   if (!index) return reportError('no_chain', terms, source, nowMs);
   // Spreading this many fields would take longer than the scan.
   return Object.assign(

@@ -1,7 +1,7 @@
 import type { Protection } from '@/common/api/top-names';
 import { toBasisPoints, toDollars, toPercent, toUnits } from '@/common/money';
-import type { PostedName } from './posted-list';
 import type { TopNameTables } from '../db/tables/top-names';
+import type { PostedName } from './posted-list';
 
 type ItemRow = TopNameTables['top_name_items'];
 

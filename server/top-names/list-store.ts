@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { CalendarDate } from '@/common/dates';
 import type { Db } from '../db/tables';
+import type { ListStatus, TopNameTables } from '../db/tables/top-names';
 import { fromItemRow, toItemRow } from './item-rows';
 import type { DatedNames, PostedList } from './posted-list';
-import type { ListStatus, TopNameTables } from '../db/tables/top-names';
 
 export type ListRow = TopNameTables['top_name_lists'];
 

@@ -1,7 +1,7 @@
 import type { TopName } from '@/common/api/top-names';
 import { formatInstant, formatPrice } from '@/common/format';
-import { describeMove, describeProtection, postedStampOf } from '@/common/wording/top-names';
 import { describePrices } from '@/common/wording/prices';
+import { describeMove, describeProtection, postedStampOf } from '@/common/wording/top-names';
 import type { ListRow } from './list-store';
 import { type DatedNames, withMoves } from './posted-list';
 

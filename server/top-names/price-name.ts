@@ -1,14 +1,19 @@
 import type { PostedFigures, Protection } from '@/common/api/top-names';
 import type { CalendarDate } from '@/common/dates';
 import { SHARES_PER_CONTRACT, TOP_NAMES_THRESHOLD_PCT } from '@/common/limits';
-import { type Chain, type MarketData, MarketError, type MarketQuote } from '../market/market-data';
+import {
+  type IndexedChain,
+  type MarketData,
+  MarketError,
+  type MarketQuote,
+} from '../market/market-data';
 import { reportScan } from '../scans/scan-report';
 
 const SIX_MONTHS_IN_DAYS = 182;
 
 function protectionAt(
   expiry: CalendarDate,
-  chain: Chain,
+  chain: IndexedChain,
   market: MarketData,
   nowMs: number,
 ): Protection {

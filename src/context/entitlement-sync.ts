@@ -3,7 +3,7 @@ import { useLayoutEffect } from 'react';
 import { type Entitlement, entitlementsSchema, unlocks } from '@/common/api/entitlements';
 import { DAY_MS } from '@/common/dates';
 import type { ApiClient } from '@/src/utils/api-client';
-import { isRefusal, messageOf } from '@/src/utils/api-problem';
+import { ApiProblem, messageOf } from '@/src/utils/api-problem';
 import { queryKeys } from '@/src/utils/query-keys';
 import { useEntitlementStore, withLapses } from './entitlement-store';
 
@@ -43,10 +43,9 @@ export const lockingOnRefusal = (api: ApiClient, queryClient: QueryClient): ApiC
     try {
       return await api.request(method, path, options);
     } catch (error) {
-      if (isRefusal(error, 'subscription_required')) {
-        const refused = path.startsWith('/top-names') ? 'topnames' : 'collars';
+      if (error instanceof ApiProblem && error.product) {
         queryClient.setQueryData<Entitlement[]>(queryKeys.entitlements, (entitlements) =>
-          entitlements?.filter(({ product }) => product !== refused),
+          entitlements?.filter(({ product }) => product !== error.product),
         );
         void queryClient.invalidateQueries({ queryKey: queryKeys.entitlements });
       }

@@ -6,8 +6,8 @@ import {
   type Purchase,
   type Store,
 } from '@/common/api/entitlements';
-import { useBilling } from '@/src/context/BillingProvider';
 import { useApi } from '@/src/context/api-context';
+import { useBilling } from '@/src/context/BillingProvider';
 import { useEntitlementStore } from '@/src/context/entitlement-store';
 import type { Verdict } from '@/src/context/purchase-sender';
 import { messageOf } from '@/src/utils/api-problem';

@@ -42,8 +42,8 @@ function queryString(query: RequestOptions<unknown>['query'] = {}): string {
 
 async function readReply<Reply>(response: Response, schema?: z.ZodType<Reply>): Promise<Reply> {
   if (!response.ok) {
-    const { code, message } = apiErrorSchema.parse(await response.json());
-    throw new ApiProblem('refused', message, code);
+    const { code, message, product } = apiErrorSchema.parse(await response.json());
+    throw new ApiProblem('refused', message, code, product);
   }
   const reply: unknown = response.status === 204 ? undefined : await response.json();
   return schema?.parse(reply) as Reply;

@@ -15,6 +15,8 @@ export class ApiProblem extends Error {
     readonly kind: ProblemKind,
     message: string,
     readonly code: string | null = null,
+    /** The subscription for want of which the server refused. */
+    readonly product?: string,
   ) {
     super(message);
   }

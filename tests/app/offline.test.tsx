@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Alert, AppState } from 'react-native';
 import { createApiClient } from '@/src/utils/api-client';
 import { offlineCacheOptions } from '@/src/utils/offline-cache';

@@ -1,11 +1,12 @@
 import { readdirSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import type { ScanReport } from '@/common/api/scans';
+import { describePrices } from '@/common/wording/prices';
 import { describeCap } from '@/common/wording/scan/around-scan';
 import { describeScan } from '@/common/wording/scan/describe-scan';
-import { describePrices } from '@/common/wording/prices';
 import type { FoundWording, NoneWording } from '@/common/wording/scan/scan-wording';
 import { summarizeScan } from '@/common/wording/scan/summarize-scan';
+import { indexedChain } from '@/server/market/indexed-chain';
 import { readChainFile } from '@/server/market/saved/chain-file';
 import { reportScan, termsOf } from '@/server/scans/scan-report';
 import { hasReferenceData, referencePath } from '../support/reference-data';
@@ -15,7 +16,7 @@ const real = (symbol: string) => referencePath('chains', `${symbol}-2026-07-14.j
 
 /** 250 shares at 20% unless told otherwise. */
 async function scanOf(file: string, request: any = {}) {
-  const chain = await readChainFile(file);
+  const chain = indexedChain(await readChainFile(file), { isReplay: true });
   const position = { symbol: chain.quote.symbol, shares: 250, thresholdPct: 20, ...request };
   const terms = termsOf(position, { kind: request.capPct ? 'collar' : 'put', ...request });
   return reportScan(chain, terms, 'saved', chain.quote.asOfMs);

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { readChainFile } from '@/server/market/saved/chain-file';
+import { indexedChain } from '@/server/market/indexed-chain';
 import { scanDateOf } from '@/server/market/market-data';
+import { readChainFile } from '@/server/market/saved/chain-file';
 import { reportScan, termsOf } from '@/server/scans/scan-report';
 import { hasReferenceData, referencePath } from '../support/reference-data';
 import { bruteClean, bruteScan } from './brute-force';
@@ -14,7 +15,7 @@ const answersIn = (folder: string) =>
     .map((line) => JSON.parse(line));
 
 async function scanFile(file: string, request: any) {
-  const chain = await readChainFile(file);
+  const chain = indexedChain(await readChainFile(file), { isReplay: true });
   const kind = request.capPct ? 'collar' : 'put';
   const terms = termsOf({ symbol: chain.quote.symbol, ...request }, { kind, ...request });
   return { chain, scan: reportScan(chain, terms, 'saved', Date.now()) };

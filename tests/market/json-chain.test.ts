@@ -36,7 +36,6 @@ test('a chain is replayed, with its symbol in our spelling and its price rounded
       asOfMs: Date.parse(QUOTE.asOf),
     },
     contracts: [PUT, { ...PUT, ...adjusted }],
-    isReplay: true,
   });
 });
 

@@ -12,7 +12,7 @@ const base = { demo: false, now, log: recordedLog().log };
 const sample = sampleMarket(now);
 const xyz = await sample.getChain('XYZ');
 const noodle = await sample.getChain('NOODLE');
-const corner = { quote: (await sample.getQuote('CORNER'))!, contracts: [], isReplay: false };
+const corner = { quote: (await sample.getQuote('CORNER'))!, contracts: [] };
 const chains = [xyz, noodle, corner];
 
 const SOURCES = {

@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { onTestFinished } from 'vitest';
 import { addDays } from '@/common/dates';
+import { indexedChain } from '@/server/market/indexed-chain';
 import type { Chain } from '@/server/market/market-data';
 import { tradierMarket } from '@/server/market/tradier/tradier-market';
 import { reportScan, termsOf } from '@/server/scans/scan-report';
@@ -37,7 +38,6 @@ export const smallChain = (symbol: string, expiries = 3, quote = {}): Chain => (
     ask: (110 + week) / 100,
     openInterest: 5,
   })),
-  isReplay: false,
 });
 
 export const chainJson = ({ quote: { asOfMs, ...quote }, contracts }: Chain) =>
@@ -46,7 +46,7 @@ export const chainJson = ({ quote: { asOfMs, ...quote }, contracts }: Chain) =>
 /** A scan of 250 shares at 20%, made at the chain's own time unless another is given. */
 export const scanOf = (chain: Chain, request = {}, nowMs = chain.quote.asOfMs) =>
   reportScan(
-    chain,
+    indexedChain(chain, { isReplay: (chain as any).isReplay }),
     termsOf(
       { symbol: chain.quote.symbol, shares: 250, thresholdPct: 20 },
       { kind: 'put', ...request },

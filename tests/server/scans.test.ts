@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { readChainFile } from '@/server/market/saved/chain-file';
+import { indexedChain } from '@/server/market/indexed-chain';
 import { type MarketData, MarketError } from '@/server/market/market-data';
 import { sampleMarket } from '@/server/market/sample/sample-market';
+import { readChainFile } from '@/server/market/saved/chain-file';
 import { serverForTest, TEST_NOW } from '../support/test-server';
 
 const marketWith = (getChain: MarketData['getChain']) => ({
@@ -10,7 +11,7 @@ const marketWith = (getChain: MarketData['getChain']) => ({
   getChain,
 });
 const fixture = (name: string) =>
-  marketWith(() => readChainFile(`tests/fixtures/chains/${name}.json`));
+  marketWith(async () => indexedChain(await readChainFile(`tests/fixtures/chains/${name}.json`)));
 
 async function investor(market?: MarketData, fields = {}) {
   const server = await serverForTest({ market });
@@ -125,10 +126,7 @@ describe('POST /scans', () => {
   );
 
   test('counts days from the new date once midnight passes in New York', async () => {
-    const chain = {
-      ...(await readChainFile('tests/fixtures/chains/seven-days.json')),
-      isReplay: false,
-    };
+    const chain = indexedChain(await readChainFile('tests/fixtures/chains/seven-days.json'));
     const { scan, server } = await investor(marketWith(async () => chain));
     server.clock.set('2027-01-06T04:59:00Z');
     expect((await scan()).body.legs[0].expiry).toBe('2027-01-12');

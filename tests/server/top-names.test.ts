@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { addDays, MINUTE_MS } from '@/common/dates';
-import { grant } from '@/server/cli/grant';
 import { isTradingDay } from '@/common/market-calendar';
+import { grant } from '@/server/cli/grant';
 import { scriptedMarket } from '../support/scripted-market';
 import { DAY_BEFORE_LIST, EXAMPLE_ROWS, EXAMPLE_SYMBOLS, ranked } from '../support/top-names';
 import { publisherForTest, symbolsOf } from '../support/top-names-publisher';

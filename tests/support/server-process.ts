@@ -71,7 +71,12 @@ function sender(url: string): Send {
 /** The real `serve --demo` on a free port. Unless `env` names a database, its own goes with it. */
 export async function startServerProcess(options: CommandOptions & { demo?: boolean } = {}) {
   const { demo = true, command } = options;
-  const env: Env = { PORT: '0', RATE_LIMIT_PER_MINUTE: '1000000000', ...options.env };
+  const env: Env = {
+    PORT: '0',
+    RATE_LIMIT_PER_MINUTE: '1000000000',
+    SCANS_PER_DAY: '1000000000',
+    ...options.env,
+  };
   const { child, cwd, output, ended } = launch(demo ? ['serve', '--demo'] : ['serve'], {
     env,
     command,

@@ -1,16 +1,16 @@
 import type { PriceStamp } from '@/common/api/quotes';
 import { formatDate, formatPrice } from '@/common/format';
-import { alternativeTo } from './alternative';
-import { cautionsOf } from './cautions';
+import { describePrices } from '../prices';
 import { endDatesOf } from '../scan/end-dates';
 import { daysLeftUntil } from '../scan/expiry';
-import { coverOf, factsOf } from './facts';
 import type { FoundScan } from '../scan/found-scan';
+import { termOf } from '../scan/phrases';
+import type { Answer, FoundWording } from '../scan/scan-wording';
+import { alternativeTo } from './alternative';
+import { cautionsOf } from './cautions';
+import { coverOf, factsOf } from './facts';
 import { brokerOrderOf, orderOf, ticketOf } from './orders';
 import { givenUpBy, headlineOf, keyFiguresOf, outcomeOf } from './outcome';
-import { termOf } from '../scan/phrases';
-import { describePrices } from '../prices';
-import type { Answer, FoundWording } from '../scan/scan-wording';
 
 const LONG_COLLAR_DAYS = 365;
 

@@ -1,7 +1,7 @@
 import type { ScanReport } from '@/common/api/scans';
 import { formatInstant } from '@/common/format';
-import { describeFailure } from './describe-failure';
 import { describeFound } from '../hedge/describe-found';
+import { describeFailure } from './describe-failure';
 import { describeNone } from './describe-none';
 import { isOpenToScan } from './expiry';
 import { isFound } from './found-scan';

@@ -1,15 +1,22 @@
 import type { Kysely } from 'kysely';
+import type { Mode } from '@/server/settings';
 import type { AuthTables } from './auth';
 import type { EntitlementTables } from './entitlements';
 import type { PositionTables } from './positions';
 import type { PriceTables } from './prices';
 import type { QuoteTables } from './quotes';
 import type { ScanTables } from './scans';
-import type { Mode } from '@/server/settings';
 import type { TopNameTables } from './top-names';
 
 interface Tables
-  extends AuthTables, PriceTables, QuoteTables, PositionTables, ScanTables, EntitlementTables, TopNameTables {
+  extends
+    AuthTables,
+    PriceTables,
+    QuoteTables,
+    PositionTables,
+    ScanTables,
+    EntitlementTables,
+    TopNameTables {
   migrations: { name: string };
   /** One row, from the first `serve`. */
   database_mode: { mode: Mode };

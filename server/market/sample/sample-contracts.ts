@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate, daysBetween } from '@/common/dates';
-import type { OptionContract } from '@/server/hedge/contract';
 import { tradingDayFrom, WEEKDAY, weekdayOnOrAfter } from '@/common/market-calendar';
+import type { OptionContract } from '@/server/hedge/contract';
 import type { SampleCompany, SampleListing } from './sample-companies';
 
 // A pricing formula makes these made-up quotes look believable. The scan never uses one.

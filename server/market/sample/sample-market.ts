@@ -1,7 +1,8 @@
 import { MINUTE_MS, newYorkDate } from '@/common/dates';
 import { lastMarketClose, marketOpensAt } from '@/common/market-calendar';
 import { expiryNearIn, noChain } from '../expiries';
-import type { Chain, MarketData, MarketQuote } from '../market-data';
+import { indexedChain } from '../indexed-chain';
+import type { IndexedChain, MarketData, MarketQuote } from '../market-data';
 import { SAMPLE_COMPANIES } from './sample-companies';
 import { sampleContracts } from './sample-contracts';
 
@@ -9,7 +10,7 @@ const COMPANIES = new Map(SAMPLE_COMPANIES.map((company) => [company.symbol, com
 
 /** Made-up companies at fixed prices, whose times and expiries follow the clock. */
 export function sampleMarket(now: () => number): MarketData {
-  const chains = new Map<string, { minute: number; chain: Chain }>();
+  const chains = new Map<string, { minute: number; chain: IndexedChain }>();
   const thisMinute = (): number => Math.floor(now() / MINUTE_MS) * MINUTE_MS;
 
   function quoteOf(symbol: string, minute: number): MarketQuote | null {
@@ -20,7 +21,7 @@ export function sampleMarket(now: () => number): MarketData {
     return { symbol, name, price, prevClose, asOfMs };
   }
 
-  async function getChain(symbol: string): Promise<Chain> {
+  async function getChain(symbol: string): Promise<IndexedChain> {
     const minute = thisMinute();
     const kept = chains.get(symbol);
     if (kept?.minute === minute) return kept.chain;
@@ -28,7 +29,7 @@ export function sampleMarket(now: () => number): MarketData {
     const quote = quoteOf(symbol, minute);
     if (!company?.listing || !quote) throw noChain(symbol);
     const contracts = sampleContracts(company, newYorkDate(minute));
-    const chain = { quote, contracts, isReplay: false };
+    const chain = indexedChain({ quote, contracts });
     chains.set(symbol, { minute, chain });
     return chain;
   }

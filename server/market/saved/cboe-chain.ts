@@ -3,7 +3,6 @@ import { parseOptionSymbol } from '@/common/symbol';
 import { parseTypedNumber } from '@/common/typed-number';
 import { readTable, type Table, type TableRow } from '@/server/files/read-table';
 import type { OptionContract } from '@/server/hedge/contract';
-import { readCboeHeading } from './cboe-heading';
 import {
   checkContractCount,
   COUNT,
@@ -15,6 +14,7 @@ import {
   stockSymbol,
 } from '../chain-values';
 import type { Chain } from '../market-data';
+import { readCboeHeading } from './cboe-heading';
 
 type NumberField = 'bid' | 'ask' | 'openInterest';
 
@@ -158,5 +158,5 @@ export async function parseCboeChain(text: string): Promise<Chain> {
   const symbol = stockSymbol('The symbol', heading.symbol ?? underlyingOf(contracts));
   if (INDEX_ROOTS.test(symbol)) refuseIndex(symbol);
   for (const contract of contracts) contract.symbol = symbol;
-  return { quote: { ...heading, symbol, prevClose: null }, contracts, isReplay: true };
+  return { quote: { ...heading, symbol, prevClose: null }, contracts };
 }

@@ -1,8 +1,8 @@
 import { parseTypedNumber } from '@/common/typed-number';
 import type { TableRow } from '@/server/files/read-table';
-import { readCboeDate } from './cboe-date';
 import { A_SHARE_PRICE, refuse, refuseIndex, sharePrice } from '../chain-values';
 import type { MarketQuote } from '../market-data';
+import { readCboeDate } from './cboe-date';
 
 /** What the lines above a Cboe table say. Only the older layout spells out the symbol. */
 type CboeHeading = Pick<MarketQuote, 'name' | 'price' | 'asOfMs'> & { symbol?: string };

@@ -1,8 +1,8 @@
 import { MAX_CHAIN_BYTES } from '@/common/limits';
 import { decodeText } from '@/server/files/decode-text';
 import { readLimited } from '@/server/files/read-limited';
-import { parseJsonChain } from './json-chain';
 import type { Chain } from '../market-data';
+import { parseJsonChain } from './json-chain';
 
 async function parseChain(path: string, text: string): Promise<Chain> {
   if (!/\S/.test(text)) throw new Error('The file is empty.');

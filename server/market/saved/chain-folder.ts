@@ -4,8 +4,8 @@ import path from 'node:path';
 import pLimit from 'p-limit';
 import { optionRoot } from '@/common/symbol';
 import { type Log, messageOf } from '@/server/log';
-import { readChainFile } from './chain-file';
 import { MarketError, type MarketQuote } from '../market-data';
+import { readChainFile } from './chain-file';
 
 /** One version of a file. A file that has changed is a new object. */
 export interface SavedFile {

@@ -131,5 +131,5 @@ export function parseJsonChain(text: string): Chain {
     throw new Error(`The file is not valid JSON: ${(cause as Error).message}.`, { cause });
   }
   if (!isFields(file)) refuse('The JSON', file, 'an object with quote and contracts');
-  return { quote: readQuote(file.quote), contracts: readContracts(file.contracts), isReplay: true };
+  return { quote: readQuote(file.quote), contracts: readContracts(file.contracts) };
 }

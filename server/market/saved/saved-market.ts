@@ -1,13 +1,14 @@
 import { LRUCache } from 'lru-cache';
 import { MARKET_TIMEOUT_MS } from '@/common/limits';
 import type { Log } from '@/server/log';
-import { readChainFile } from './chain-file';
-import { ChainFolder, type SavedFile } from './chain-folder';
 import { CHAIN_CACHE_LIMITS } from '../chain-values';
 import { within } from '../deadline';
 import { expiryNearIn, noChain } from '../expiries';
-import type { Chain, MarketData, MarketQuote } from '../market-data';
+import { indexedChain } from '../indexed-chain';
+import type { IndexedChain, MarketData, MarketQuote } from '../market-data';
 import { sharedWork } from '../shared-work';
+import { readChainFile } from './chain-file';
+import { ChainFolder, type SavedFile } from './chain-folder';
 
 interface SavedMarketOptions {
   chainsDir: string;
@@ -20,8 +21,8 @@ interface SavedMarketOptions {
 /** The newest chain file of each symbol in a folder. */
 export function savedMarket({ chainsDir, demo, now, log }: SavedMarketOptions): MarketData {
   const folder = new ChainFolder(chainsDir, log);
-  const chains = new LRUCache<string, Chain & { file: SavedFile }>(CHAIN_CACHE_LIMITS);
-  const share = sharedWork<Chain>();
+  const chains = new LRUCache<string, IndexedChain & { file: SavedFile }>(CHAIN_CACHE_LIMITS);
+  const share = sharedWork<IndexedChain>();
   // A big folder is then ready by the first request, which meets any failure again.
   folder.update().catch(() => undefined);
 
@@ -36,7 +37,7 @@ export function savedMarket({ chainsDir, demo, now, log }: SavedMarketOptions): 
     return file?.quote ? { ...file.quote, symbol } : null;
   }
 
-  async function read(file: SavedFile, symbol: string): Promise<Chain> {
+  async function read(file: SavedFile, symbol: string): Promise<IndexedChain> {
     const saved = await readChainFile(file.path).catch((error) => folder.skip(file, error));
     if (!saved || saved.quote.symbol !== file.quote?.symbol) {
       // The file was removed or replaced after it was listed.
@@ -44,19 +45,22 @@ export function savedMarket({ chainsDir, demo, now, log }: SavedMarketOptions): 
       await folder.update();
       return newestChain(symbol);
     }
-    const chain = { ...saved, quote: { ...saved.quote, symbol }, isReplay: demo, file };
+    const chain = {
+      ...indexedChain({ ...saved, quote: { ...saved.quote, symbol } }, { isReplay: demo }),
+      file,
+    };
     chains.set(symbol, chain);
     return chain;
   }
 
-  async function newestChain(symbol: string): Promise<Chain> {
+  async function newestChain(symbol: string): Promise<IndexedChain> {
     const file = await find(symbol);
     if (!file) throw noChain(symbol);
     const kept = chains.get(symbol);
     return kept?.file === file ? kept : read(file, symbol);
   }
 
-  async function getChain(symbol: string): Promise<Chain> {
+  async function getChain(symbol: string): Promise<IndexedChain> {
     const kept = chains.get(symbol);
     const isWarm = kept && folder.isCurrent && kept.file === folder.newest(symbol);
     const chain = isWarm

@@ -4,7 +4,8 @@ import { type CalendarDate, daysBetween, MINUTE_MS, newYorkDate } from '@/common
 import { MAX_CHAIN_ROWS, MIN_DAYS_TO_EXPIRY } from '@/common/limits';
 import { CHAIN_CACHE_LIMITS } from '../chain-values';
 import { nearestFirst, noChain } from '../expiries';
-import { type Chain, MarketError, type MarketQuote } from '../market-data';
+import { indexedChain } from '../indexed-chain';
+import { type IndexedChain, MarketError, type MarketQuote } from '../market-data';
 import type { TradierClient } from './client';
 import { type Errand, sharedErrands } from './errand';
 import { agingBy, lifetimeAt } from './freshness';
@@ -23,30 +24,30 @@ type Part = ExpiryRows & { fetchedAtMs: number };
 const partKey = (symbol: string, expiry: CalendarDate): string => `${symbol} ${expiry}`;
 
 /** As old as the oldest of the quote, the latest option price, and a part kept from an earlier try. */
-function assemble(quote: MarketQuote, parts: Part[]): Chain {
+function assemble(quote: MarketQuote, parts: Part[]): IndexedChain {
   const quotedAtMs = Math.max(0, ...parts.map((part) => part.quotedAtMs)) || Infinity;
   const asOfMs = Math.min(quote.asOfMs, quotedAtMs, ...parts.map((part) => part.fetchedAtMs));
   const contracts = parts.flatMap((part) => part.contracts);
-  return { quote: { ...quote, asOfMs }, contracts, isReplay: false };
+  return indexedChain({ quote: { ...quote, asOfMs }, contracts });
 }
 
 /** Whole chains, put together from one request per expiry and kept while fresh. */
 export class TradierChains {
-  private readonly kept: LRUCache<string, Chain>;
+  private readonly kept: LRUCache<string, IndexedChain>;
   /** What arrived of chains that failed, for the next try. */
   private readonly parts: LRUCache<string, Part>;
-  private readonly share = sharedErrands<Chain>();
+  private readonly share = sharedErrands<IndexedChain>();
 
   constructor(
     private readonly client: TradierClient,
     private readonly quotes: TradierQuotes,
     private readonly now: () => number,
   ) {
-    this.kept = new LRUCache<string, Chain>({ ...agingBy(now), ...CHAIN_CACHE_LIMITS });
+    this.kept = new LRUCache<string, IndexedChain>({ ...agingBy(now), ...CHAIN_CACHE_LIMITS });
     this.parts = new LRUCache<string, Part>({ ...agingBy(now), ...CHAIN_CACHE_LIMITS });
   }
 
-  async whole(symbol: string, errand: Errand): Promise<Chain> {
+  async whole(symbol: string, errand: Errand): Promise<IndexedChain> {
     const chain =
       this.kept.get(symbol) ??
       (await this.share(symbol, errand, () => this.fetchWhole(symbol, errand)));
@@ -58,7 +59,7 @@ export class TradierChains {
     symbol: string,
     days: number,
     errand: Errand,
-  ): Promise<{ chain: Chain; expiry: CalendarDate }> {
+  ): Promise<{ chain: IndexedChain; expiry: CalendarDate }> {
     const { quote, expiries } = await this.fetchListing(symbol, errand);
     for (const expiry of nearestFirst(expiries, newYorkDate(this.now()), days)) {
       const part = await this.fetchPart(symbol, expiry, errand);
@@ -67,7 +68,7 @@ export class TradierChains {
     throw noChain(symbol);
   }
 
-  private async fetchWhole(symbol: string, errand: Errand): Promise<Chain> {
+  private async fetchWhole(symbol: string, errand: Errand): Promise<IndexedChain> {
     const { quote, expiries } = await this.fetchListing(symbol, errand);
     const today = newYorkDate(this.now());
     const far = expiries.filter((expiry) => daysBetween(today, expiry) >= MIN_DAYS_TO_EXPIRY);

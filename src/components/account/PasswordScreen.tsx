@@ -7,9 +7,9 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { useSession } from '@/src/context/session-store';
-import { useCodesArePrinted } from '@/src/hooks/server-info';
-import { useDiscardGuard } from '@/src/hooks/position-form';
 import { usePasswordForm } from '@/src/hooks/account';
+import { useDiscardGuard } from '@/src/hooks/position-form';
+import { useCodesArePrinted } from '@/src/hooks/server-info';
 import type { ScreenProps } from '@/src/utils/routes';
 import { showToast } from '@/src/utils/toast';
 

@@ -5,9 +5,8 @@ import { CAP_PCT, SHARES_PER_CONTRACT } from '@/common/limits';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
-import { useCollarPaywall } from '@/src/hooks/subscriptions';
-import { useEntitlement } from '@/src/hooks/subscriptions';
 import { useOpenScan } from '@/src/hooks/run-scan';
+import { useCollarPaywall, useEntitlement } from '@/src/hooks/subscriptions';
 import { requireOnline } from '@/src/utils/require-online';
 import { CollarSheet } from './CollarSheet';
 

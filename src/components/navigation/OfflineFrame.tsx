@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/Text';
 import { spacing, useTheme } from '@/components/theme';
-import { useIsOnline } from '@/src/hooks/connection';
-import { useRefreshHasFailed } from '@/src/hooks/connection';
+import { useIsOnline, useRefreshHasFailed } from '@/src/hooks/connection';
 
 interface OfflineFrameProps {
   hasHeader: boolean;

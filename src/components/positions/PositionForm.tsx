@@ -14,8 +14,8 @@ import { Notice } from '@/components/Notice';
 import { PercentSlider } from '@/components/PercentSlider';
 import { Screen } from '@/components/Screen';
 import { type PositionFormOptions, usePositionForm } from '@/src/hooks/position-form';
-import { useServerInfo } from '@/src/hooks/server-info';
 import { useSymbolCheck } from '@/src/hooks/quotes';
+import { useServerInfo } from '@/src/hooks/server-info';
 import { PriceLabel } from './PriceLabel';
 
 /** Why a symbol may be unknown, where the server does not have the whole market. */
