@@ -34,6 +34,19 @@ export const scanDateOf = (
   nowMs: number,
 ): CalendarDate => newYorkDate(chain.isReplay ? chain.quote.asOfMs : nowMs);
 
+/** Both ends are included. Without `to`, it has no end. */
+export interface DateRange {
+  from: CalendarDate;
+  to?: CalendarDate;
+}
+
+export interface CloseHistory {
+  /** In dollars, by rising date. A day without a close is left out. */
+  closes: { date: CalendarDate; close: number }[];
+  /** If false, each close is as it stood on its day, and a stock split shows as a fall. */
+  isSplitAdjusted: boolean;
+}
+
 export interface MarketRequest {
   /** Whose share of a vendor's quota the request spends. Commands have none. */
   userId?: string;
