@@ -1,7 +1,9 @@
 import { MAX_CHAIN_BYTES } from '@/common/limits';
+import { optionRoot } from '@/common/symbol';
 import { decodeText } from '@/server/files/decode-text';
 import { readLimited } from '@/server/files/read-limited';
 import type { Chain } from '../market-data';
+import { isSavedWith, joinChains, newestFirst, ONE_CHAIN_MINUTES } from './join-chains';
 import { parseJsonChain } from './json-chain';
 
 async function parseChain(path: string, text: string): Promise<Chain> {
@@ -21,4 +23,24 @@ export async function readChainFile(path: string): Promise<Chain> {
     const oneLine = (cause as Error).message.replace(/[\s\p{Cc}]+/gu, ' ');
     throw new Error(`${path}: ${oneLine}`, { cause });
   }
+}
+
+/** One chain from the files that hold its parts. A file that does not belong is an error. */
+export async function readChainFiles(paths: string[]): Promise<Chain> {
+  const parts: (Chain & { path: string })[] = [];
+  for (const path of paths) parts.push({ ...(await readChainFile(path)), path });
+  const [newest] = parts.sort(newestFirst);
+  for (const { path, quote } of parts) {
+    if (optionRoot(quote.symbol) !== optionRoot(newest!.quote.symbol)) {
+      throw new Error(
+        `${path} holds ${quote.symbol}'s chain and ${newest!.path} holds ${newest!.quote.symbol}'s. Give files of one symbol.`,
+      );
+    }
+    if (!isSavedWith(newest!.quote, quote)) {
+      throw new Error(
+        `${path} was saved over ${ONE_CHAIN_MINUTES} minutes before ${newest!.path}, so their prices are not one chain. Save it again, or leave it out.`,
+      );
+    }
+  }
+  return joinChains(parts);
 }
