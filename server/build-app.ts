@@ -1,7 +1,7 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { type FastifyPluginAsyncZod, validatorCompiler } from 'fastify-type-provider-zod';
 import { MAX_REQUEST_BYTES } from '@/common/limits';
-import { accountRoutes } from './account/routes';
+import { dropForwardedPorts } from './auth/forwarded-for';
 import { requireSession } from './auth/require-session';
 import { authRoutes } from './auth/routes';
 import { entitlementRoutes } from './entitlements/routes';
@@ -17,12 +17,13 @@ import { scanRoutes } from './scans/routes';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { topNameRoutes } from './top-names/routes';
+import { userRoutes } from './user/routes';
 
 const SUBJECTS: ((services: Services, settings: Settings) => FastifyPluginAsyncZod)[] = [
   healthRoutes,
   openApiRoutes,
   authRoutes,
-  accountRoutes,
+  userRoutes,
   quoteRoutes,
   positionRoutes,
   scanRoutes,
@@ -62,6 +63,7 @@ export function buildApp(services: Services, settings: Settings): FastifyInstanc
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'There is nothing at this address.');
   });
+  app.addHook('onRequest', dropForwardedPorts);
   configureJson(app);
   applyBrowserPolicy(app, settings.corsOrigins);
   describeApi(app);

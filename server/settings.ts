@@ -25,8 +25,12 @@ const listOf = (item: z.ZodType<string, string>): z.ZodType<string[], string | u
 
 const proxy = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
-  "must list the proxies' addresses or ranges, such as 10.0.0.0/8, or be loopback",
+  "must list the proxies' addresses or ranges, such as 10.0.0.0/8, or be loopback or none",
 );
+
+// No default suits production: the wrong one makes all users one client, or lets anyone be many.
+const PROXY_UNSET =
+  "Set TRUST_PROXY to the HTTPS proxy's address, to loopback if it is on this machine, or to none.";
 
 const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -42,7 +46,7 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(300),
   SCANS_PER_DAY: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(5_000),
-  TRUST_PROXY: listOf(proxy),
+  TRUST_PROXY: z.preprocess((text) => (text === 'none' ? '' : text), listOf(proxy)),
   CORS_ORIGINS: listOf(
     address(/^https?$/, 'http://localhost:8081').transform((url) => new URL(url).origin),
   ),
@@ -88,19 +92,26 @@ const settingsSchema = environmentSchema.transform(
 );
 export type Settings = z.infer<typeof settingsSchema>;
 
-/** A blank setting counts as unset. So does a bad one, so that later checks can still run. */
-export function checkSettings(env: Environment): { settings: Settings; problems: string[] } {
+/**
+ * A blank setting counts as unset. So does a bad one, so that later checks can still run.
+ * Only a server has a `mode`.
+ */
+export function checkSettings(
+  env: Environment,
+  mode?: Mode,
+): { settings: Settings; problems: string[] } {
   const given = Object.fromEntries(
     Object.keys(environmentSchema.shape).map((name) => [name, env[name]?.trim() || undefined]),
   );
+  const missing = mode === 'production' && !given.TRUST_PROXY ? [PROXY_UNSET] : [];
   const { data, error } = settingsSchema.safeParse(given);
-  if (data) return { settings: data, problems: [] };
+  if (data) return { settings: data, problems: missing };
 
   const complaints = new Map(error.issues.map(({ path, message }) => [String(path[0]), message]));
   for (const name of complaints.keys()) delete given[name];
   return {
     settings: settingsSchema.parse(given),
-    problems: [...complaints].map(([name, message]) => `${name} ${message}.`),
+    problems: [...complaints].map(([name, message]) => `${name} ${message}.`).concat(missing),
   };
 }
 

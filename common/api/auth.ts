@@ -4,16 +4,34 @@ import { instantField } from './fields';
 
 const ENTER_AN_EMAIL = 'Enter an e-mail address, such as name@example.com.';
 
+// RFC 5322's unquoted form, so nothing that separates headers or recipients. It leaves out % and !,
+// by which a relay can be sent on to another mailbox, and =?, which some decode as other text.
+const WORD = "[\\w#$&'*+/=?^`{|}~-]+";
+const DOMAIN = '(?:[A-Za-z\\d][A-Za-z\\d-]*\\.)+(?:[A-Za-z]{2,}|xn--[a-z\\d-]+)';
+const EMAIL_ADDRESS = new RegExp(`^(?!.*=\\?)${WORD}(?:\\.${WORD})*@${DOMAIN}$`);
+
 export const emailField = z
   .string(ENTER_AN_EMAIL)
   .trim()
   .toLowerCase()
   .max(254, { error: ENTER_AN_EMAIL, abort: true })
-  .regex(z.regexes.email, ENTER_AN_EMAIL);
+  .regex(EMAIL_ADDRESS, ENTER_AN_EMAIL);
+
+/** The one six-digit number in a pasted sentence, or else all that was typed, without its gaps. */
+function findCode(typed: string): string {
+  const words = typed
+    .normalize('NFKC')
+    .split(/\s+/)
+    .filter((word) => !word.includes('@'));
+  const joined = words.join('').replace(/-/g, '');
+  const numbers = `${words.join(' ')} ${joined}`.match(/\d+/g) ?? [];
+  const [code, another] = new Set(numbers.filter((digits) => digits.length === 6));
+  return code && !another ? code : joined;
+}
 
 export const codeField = z
   .string('Enter the 6-digit code.')
-  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .overwrite(findCode)
   .regex(/^\d{6}$/, 'Enter the 6-digit code.');
 
 export const passwordField = z
@@ -35,7 +53,15 @@ export type User = z.infer<typeof userSchema>;
 export const codeRequestSchema = z.object({ email: emailField });
 
 export const verifyRequestSchema = z
-  .object({ email: emailField, code: codeField.optional(), password: passwordField.optional() })
+  .object({
+    email: emailField,
+    code: codeField.optional(),
+    attemptId: z
+      .uuid('Must be a UUID.')
+      .optional()
+      .describe('Random. With the same one, a code whose reply was lost works again'),
+    password: passwordField.optional(),
+  })
   .refine(
     ({ code, password }) => (code === undefined) !== (password === undefined),
     'Send either a code or a password.',

@@ -37,3 +37,5 @@ export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
 export const SYMBOL_NOT_FOUND = 'Symbol not found';
 export const TOO_FEW_SHARES = 'Hedging needs at least 100 shares.';
 export const WRONG_CODE = 'wrong code';
+/** The message of an `unauthorized` for which signing in again is no remedy. */
+export const ACCOUNT_DELETED = 'Your account has been deleted.';

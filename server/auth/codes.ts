@@ -1,48 +1,63 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@/common/dates';
 import type { Db } from '../db/tables';
-import { hashSecret, matchesSecret } from './secrets';
+import { hashSecret, hashToken, matchesSecret } from './secrets';
 
 export const CODE_LIFE_MINUTES = 10;
 const MAX_TRIES = 5;
 
-/** Replaces the address's earlier code. */
-export async function issueCode(db: Db, email: string, nowMs: number): Promise<string> {
+export interface TypedCode {
+  code: string;
+  /** Lets the sender, and nobody else, use the code again when the reply was lost. */
+  attemptId?: string;
+}
+
+/** Replaces the address's earlier code, but only once `deliver` has succeeded. */
+export async function issueCode(
+  db: Db,
+  email: string,
+  nowMs: number,
+  deliver: (code: string) => Promise<void>,
+): Promise<void> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const fresh = {
     code_hash: await hashSecret(code),
     tries: 0,
+    used_by: null,
     expires_at: nowMs + CODE_LIFE_MINUTES * MINUTE_MS,
   };
+  await deliver(code);
   await db
     .insertInto('sign_in_codes')
     .values({ email, ...fresh })
     .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
     .execute();
-  return code;
 }
 
 /** Whether the code was right and is now used up. Each step is one statement, so racing gains no try. */
 export async function redeemCode(
   db: Db,
   email: string,
-  typed: string,
+  { code, attemptId = randomUUID() }: TypedCode,
   nowMs: number,
 ): Promise<boolean> {
-  const live = await db
+  const used_by = hashToken(attemptId);
+  const updateUsable = db
     .updateTable('sign_in_codes')
-    .set((eb) => ({ tries: eb('tries', '+', 1) }))
     .where('email', '=', email)
+    .where((eb) => eb('used_by', 'is', null).or('used_by', '=', used_by));
+
+  const live = await updateUsable
+    .set((eb) => ({ tries: eb('tries', '+', 1) }))
     .where('tries', '<', MAX_TRIES)
     .where('expires_at', '>', nowMs)
     .returning('code_hash')
     .executeTakeFirst();
-  if (!live || !(await matchesSecret(live.code_hash, typed))) return false;
+  if (!live || !(await matchesSecret(live.code_hash, code))) return false;
 
-  const { numDeletedRows } = await db
-    .deleteFrom('sign_in_codes')
-    .where('email', '=', email)
+  const { numUpdatedRows } = await updateUsable
+    .set({ used_by })
     .where('code_hash', '=', live.code_hash)
     .executeTakeFirstOrThrow();
-  return numDeletedRows > 0n;
+  return numUpdatedRows > 0n;
 }

@@ -1,33 +1,31 @@
 import type { Services } from '../services';
-import { redeemCode } from './codes';
+import { redeemCode, type TypedCode } from './codes';
 import { matchesSecret } from './secrets';
-import { type Attempt, countAttempt, forgiveAttempt } from './sign-in-limits';
+import { type Attempt, forgiveAttempt, limitGuess } from './sign-in-limits';
 import { findUserByEmail, type UserRow } from './users';
 
-// The two ways to prove that an address is one's own. Both count against the same limits.
+// The two ways to prove that an address is one's own.
 
 export async function proveByCode(
   services: Services,
   attempt: Attempt,
-  code: string,
+  typed: TypedCode,
 ): Promise<boolean> {
   const { db, now } = services;
-  await countAttempt(services, 'guess', attempt);
-  if (!(await redeemCode(db, attempt.email, code, now()))) return false;
-  await forgiveAttempt(db, 'guess', attempt);
-  await forgiveAttempt(db, 'send', attempt);
-  return true;
+  const isRight = await limitGuess(services, 'code', attempt, () =>
+    redeemCode(db, attempt.email, typed, now()),
+  );
+  if (isRight) await forgiveAttempt(db, 'send', attempt);
+  return isRight;
 }
 
-/** The user as read for the check, or null. */
-export async function proveByPassword(
+/** The user as read for the check, if the password is theirs. */
+export const proveByPassword = (
   services: Services,
   attempt: Attempt,
   password: string,
-): Promise<UserRow | null> {
-  await countAttempt(services, 'guess', attempt);
-  const user = await findUserByEmail(services.db, attempt.email);
-  if (!(await matchesSecret(user?.password_hash, password)) || !user) return null;
-  await forgiveAttempt(services.db, 'guess', attempt);
-  return user;
-}
+): Promise<UserRow | undefined> =>
+  limitGuess(services, 'password', attempt, async () => {
+    const user = await findUserByEmail(services.db, attempt.email);
+    return (await matchesSecret(user?.password_hash, password)) ? user : undefined;
+  });

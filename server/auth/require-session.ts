@@ -3,7 +3,9 @@ import type { FastifyInstance } from 'fastify';
 import { MINUTE_MS } from '@/common/dates';
 import { signInRequired, tooManyRequests } from '../http/api-error';
 import type { Services } from '../services';
-import { findSessionUserId, hashToken } from './sessions';
+import { hashToken } from './secrets';
+import { findSessionUserId, userIdClaimedBy } from './sessions';
+import { getSignedInUser } from './users';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -41,7 +43,12 @@ export async function requireSession(
     if (!token) throw signInRequired();
     request.tokenHash = hashToken(token);
     const userId = await findSessionUserId(db, request.tokenHash, now());
-    if (!userId) throw signInRequired();
+    if (!userId) {
+      const claimedId = userIdClaimedBy(token);
+      // Throws for a deleted account: a device that missed the deletion must not be told to sign in.
+      if (claimedId) await getSignedInUser(db, claimedId);
+      throw signInRequired();
+    }
     request.userId = userId;
 
     const usage = await countRequest(request);

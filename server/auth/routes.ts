@@ -30,9 +30,9 @@ export const authRoutes =
           response: { 200: sessionSchema },
         },
       },
-      ({ body: { email, code, password = '' }, ip }) =>
+      ({ body: { email, code, attemptId, password = '' }, ip }) =>
         code
-          ? signInByCode(services, { email, ip }, code)
+          ? signInByCode(services, { email, ip }, { code, attemptId })
           : signInByPassword(services, { email, ip }, password),
     );
 

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 
 /** OWASP's minimum for Argon2id, the library's default algorithm. */
@@ -15,3 +16,7 @@ export async function matchesSecret(
   await hashSecret(typed);
   return false;
 }
+
+/** For what is random and too long to guess, where a fast hash is enough. */
+export const hashToken = (token: string): string =>
+  createHash('sha256').update(token).digest('base64url');

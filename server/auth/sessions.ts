@@ -1,15 +1,31 @@
-import { hash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { DAY_MS } from '@/common/dates';
 import type { Db } from '../db/tables';
+import { hashToken } from './secrets';
 
 const SESSION_LIFE_MS = 30 * DAY_MS;
+export const MAX_SESSIONS_PER_USER = 50;
 
-/** A token has 256 random bits, so a fast hash is enough. */
-export const hashToken = (token: string): string => hash('sha256', token, 'base64url');
+/** A token begins with its user's id, which proves nothing but outlasts the user's rows. */
+export const userIdClaimedBy = (token: string): string | undefined =>
+  /^([\da-f-]{36})\./.exec(token)?.[1];
 
+/** Ends the user's oldest sessions to make room. The caller holds the lock on the user. */
 export async function startSession(db: Db, userId: string, nowMs: number): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const newest = db
+    .selectFrom('sessions')
+    .select('token_hash')
+    .where('user_id', '=', userId)
+    .orderBy('expires_at', 'desc')
+    .limit(MAX_SESSIONS_PER_USER - 1);
+  await db
+    .deleteFrom('sessions')
+    .where('user_id', '=', userId)
+    .where('token_hash', 'not in', newest)
+    .execute();
+
+  const token = `${userId}.${randomBytes(32).toString('base64url')}`;
   await db
     .insertInto('sessions')
     .values({ token_hash: hashToken(token), user_id: userId, expires_at: nowMs + SESSION_LIFE_MS })

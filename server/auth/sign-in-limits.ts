@@ -19,21 +19,26 @@ interface Rule {
   windowMs: number;
 }
 
+const guessRules = (name: string): Rule[] => [
+  { name, per: 'client', max: 50, windowMs: HOUR_MS },
+  { name, per: 'address and client', max: 10, windowMs: HOUR_MS },
+  { name: `daily ${name}`, per: 'address and client', max: 20, windowMs: DAY_MS },
+  { name: `daily ${name}`, per: 'address', max: 50, windowMs: DAY_MS },
+];
+
 // An address has room for more than one client may use, so one stranger cannot lock its owner out.
-// That also needs the order kept: an attempt that one rule refuses is not counted by the later ones.
+// Codes and passwords are counted apart, so that a code is a way in when the password is blocked.
 const RULES = {
   send: [
     { name: 'sends', per: 'client', max: 30, windowMs: HOUR_MS },
     { name: 'sends', per: 'address and client', max: 8, windowMs: HOUR_MS },
     { name: 'sends', per: 'address', max: 20, windowMs: HOUR_MS },
   ],
-  guess: [
-    { name: 'guesses', per: 'client', max: 50, windowMs: HOUR_MS },
-    { name: 'guesses', per: 'address and client', max: 10, windowMs: HOUR_MS },
-    { name: 'daily guesses', per: 'address and client', max: 20, windowMs: DAY_MS },
-    { name: 'daily guesses', per: 'address', max: 50, windowMs: DAY_MS },
-  ],
+  code: guessRules('guesses'),
+  password: guessRules('password guesses'),
 } satisfies Record<string, Rule[]>;
+
+const TOO_MANY = { send: 'codes requested', code: 'wrong tries', password: 'wrong passwords' };
 
 type Action = keyof typeof RULES;
 type Counter = Pick<AuthTables['sign_in_counts'], 'email' | 'client' | 'rule'>;
@@ -65,7 +70,18 @@ function increment(
     .executeTakeFirstOrThrow();
 }
 
-/** Counts an attempt before it is made, and throws a 429 if it is one too many. */
+async function decrement(db: Db, rules: Rule[], attempt: Attempt): Promise<void> {
+  for (const rule of rules) {
+    await db
+      .updateTable('sign_in_counts')
+      .set((eb) => ({ count: eb('count', '-', 1) }))
+      .where((eb) => eb.and(counterFor(rule, attempt)))
+      .where('count', '>', 0)
+      .execute();
+  }
+}
+
+/** Counts an attempt before it is made. One too many gets a 429 instead, and counts for nothing. */
 export async function countAttempt(
   { db, now, demo }: Services,
   action: Action,
@@ -73,18 +89,14 @@ export async function countAttempt(
 ): Promise<void> {
   // Everyone who tries a demo on its own machine is the same client.
   const isClientExempt = demo && isLoopback(attempt.ip);
-  for (const rule of RULES[action]) {
-    if (rule.per === 'client' && isClientExempt) continue;
-    const nowMs = now();
-    const { count, resets_at } = await increment(
-      db,
-      counterFor(rule, attempt),
-      nowMs,
-      rule.windowMs,
-    );
+  const rules = RULES[action].filter(({ per }) => per !== 'client' || !isClientExempt);
+  const nowMs = now();
+  for (const [index, rule] of rules.entries()) {
+    const counter = counterFor(rule, attempt);
+    const { count, resets_at } = await increment(db, counter, nowMs, rule.windowMs);
     if (count > rule.max) {
-      const what = action === 'send' ? 'codes requested' : 'wrong tries';
-      throw tooManyRequests(what, resets_at - nowMs);
+      await decrement(db, rules.slice(0, index + 1), attempt);
+      throw tooManyRequests(TOO_MANY[action], resets_at - nowMs);
     }
   }
 }
@@ -93,14 +105,32 @@ export async function countAttempt(
  * Takes back one attempt that proved honest: a right guess, or a code that was used or never went
  * out. A client's sends stay counted, which bounds the accounts that it can make.
  */
-export async function forgiveAttempt(db: Db, action: Action, attempt: Attempt): Promise<void> {
-  for (const rule of RULES[action]) {
-    if (action === 'send' && rule.per === 'client') continue;
-    await db
-      .updateTable('sign_in_counts')
-      .set((eb) => ({ count: eb('count', '-', 1) }))
-      .where((eb) => eb.and(counterFor(rule, attempt)))
-      .where('count', '>', 0)
-      .execute();
+export function forgiveAttempt(db: Db, action: Action, attempt: Attempt): Promise<void> {
+  const rules = RULES[action].filter(({ per }) => per !== 'client' || action !== 'send');
+  return decrement(db, rules, attempt);
+}
+
+const latestGuesses = new Map<string, Promise<unknown>>();
+
+/**
+ * Runs `check`, whose truthy result means a right guess. A guess counts as wrong while it is being
+ * checked, so a client's guesses take turns: right ones made at once would use up the allowance.
+ */
+export function limitGuess<Result>(
+  services: Services,
+  kind: Exclude<Action, 'send'>,
+  attempt: Attempt,
+  check: () => Promise<Result>,
+): Promise<Result> {
+  async function countAndCheck(): Promise<Result> {
+    await countAttempt(services, kind, attempt);
+    const result = await check();
+    if (result) await forgiveAttempt(services.db, kind, attempt);
+    return result;
   }
+
+  const client = normalizeIP(attempt.ip);
+  const guess = Promise.allSettled([latestGuesses.get(client)]).then(countAndCheck);
+  latestGuesses.set(client, guess);
+  return guess.finally(() => latestGuesses.get(client) === guess && latestGuesses.delete(client));
 }

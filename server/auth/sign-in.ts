@@ -3,7 +3,7 @@ import { WRONG_CODE } from '@/common/api/errors';
 import { ApiError } from '../http/api-error';
 import { messageOf } from '../log';
 import type { Services } from '../services';
-import { issueCode } from './codes';
+import { issueCode, type TypedCode } from './codes';
 import { proveByCode, proveByPassword } from './proofs';
 import { startSession } from './sessions';
 import { type Attempt, countAttempt, forgiveAttempt } from './sign-in-limits';
@@ -13,27 +13,28 @@ import { findOrCreateUser, lockUser, toUser } from './users';
 export async function sendCode(services: Services, attempt: Attempt): Promise<void> {
   const { db, now, mailer, log } = services;
   await countAttempt(services, 'send', attempt);
-  const code = await issueCode(db, attempt.email, now());
-  try {
-    await mailer.sendCode(attempt.email, code);
-  } catch (error) {
-    const reason = messageOf(error).replaceAll(code, '[code]');
-    log.error(`A sign-in code was not mailed. Check SMTP_URL and MAIL_FROM. ${reason}`);
-    await forgiveAttempt(db, 'send', attempt);
-    throw new ApiError(
-      'unavailable',
-      'The code could not be sent. Check the address and try again.',
-    );
-  }
+  await issueCode(db, attempt.email, now(), async (code) => {
+    try {
+      await mailer.sendCode(attempt.email, code);
+    } catch (error) {
+      const reason = messageOf(error).replaceAll(code, '[code]');
+      log.error(`A sign-in code was not mailed. Check SMTP_URL and MAIL_FROM. ${reason}`);
+      await forgiveAttempt(db, 'send', attempt);
+      throw new ApiError(
+        'unavailable',
+        'The code could not be sent. Check the address and try again.',
+      );
+    }
+  });
 }
 
 export async function signInByCode(
   services: Services,
   attempt: Attempt,
-  code: string,
+  typed: TypedCode,
 ): Promise<Session> {
   const { db, now } = services;
-  if (!(await proveByCode(services, attempt, code))) throw new ApiError('wrong_code', WRONG_CODE);
+  if (!(await proveByCode(services, attempt, typed))) throw new ApiError('wrong_code', WRONG_CODE);
   return db.transaction().execute(async (trx) => {
     const user = await findOrCreateUser(trx, attempt.email, now());
     return { token: await startSession(trx, user.id, now()), user: toUser(user) };

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { User } from '@/common/api/auth';
+import { ACCOUNT_DELETED } from '@/common/api/errors';
 import type { Db } from '../db/tables';
 import type { AuthTables } from '../db/tables/auth';
-import { signInRequired } from '../http/api-error';
+import { ApiError } from '../http/api-error';
 
 export type UserRow = AuthTables['users'];
+
+const userDeleted = (): ApiError => new ApiError('unauthorized', ACCOUNT_DELETED);
 
 export const toUser = ({ id, email, created_at }: UserRow): User => ({
   id,
@@ -18,11 +21,7 @@ export const findUserByEmail = (db: Db, email: string): Promise<UserRow | undefi
 
 /** The user of a request in progress, whose account may have been deleted since it began. */
 export const getSignedInUser = (db: Db, userId: string): Promise<UserRow> =>
-  db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => signInRequired());
+  db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow(userDeleted);
 
 export const findOrCreateUser = (db: Db, email: string, nowMs: number): Promise<UserRow> =>
   db
@@ -43,4 +42,4 @@ export const lockUser = (trx: Db, userId: string): Promise<UserRow> =>
     .set({ created_at: sql.ref('created_at') })
     .where('id', '=', userId)
     .returningAll()
-    .executeTakeFirstOrThrow(() => signInRequired());
+    .executeTakeFirstOrThrow(userDeleted);

@@ -42,7 +42,10 @@ it('leaves every table as it was before the account existed', async () => {
 
   expect((await user.delete('/account')).status).toBe(204);
   expect(await dumpTables(server.db)).toEqual(before);
-  expect((await user.get('/positions')).status).toBe(401);
+  expect(await user.delete('/account')).toMatchObject({
+    status: 401,
+    body: { code: 'unauthorized', message: 'Your account has been deleted.' },
+  });
 
   const returning = await server.signIn(user.email);
   expect(returning.id).not.toBe(user.id);

@@ -45,20 +45,34 @@ it('answers a fault with a plain 500, and logs it without the address or the hol
   ]);
 });
 
-it.each([
-  [undefined, '192.0.2.1', '192.0.2.1'],
-  ['10.0.0.0/8', '192.0.2.1', '192.0.2.1'],
-  ['10.0.0.0/8', '10.1.2.3', '198.51.100.7'],
-  ['10.0.0.1, loopback', '127.0.0.1', '198.51.100.7'],
-])('with TRUST_PROXY=%s counts a request from %s against %s', async (TRUST_PROXY, ip, client) => {
+async function clientsCounted(TRUST_PROXY: string | undefined, ip: string, forwardedFor: string) {
   const server = await serverForTest({ demo: false, env: { TRUST_PROXY } });
   await server.request('POST', '/auth/code', {
     ip,
     body: { email: 'ada@example.com' },
-    headers: { 'x-forwarded-for': '203.0.113.9, 198.51.100.7' },
+    headers: { 'x-forwarded-for': forwardedFor },
   });
-  const counts = server.db.selectFrom('sign_in_counts').select('client').where('email', '=', '');
-  expect(await counts.execute()).toEqual([{ client }]);
+  return server.db.selectFrom('sign_in_counts').select('client').where('email', '=', '').execute();
+}
+
+it.each([
+  [undefined, '192.0.2.1', '192.0.2.1'],
+  ['none', '127.0.0.1', '127.0.0.1'],
+  ['10.0.0.0/8', '192.0.2.1', '192.0.2.1'],
+  ['10.0.0.0/8', '10.1.2.3', '198.51.100.7'],
+  ['10.0.0.1, loopback', '127.0.0.1', '198.51.100.7'],
+])('with TRUST_PROXY=%s counts a request from %s against %s', async (TRUST_PROXY, ip, client) => {
+  expect(await clientsCounted(TRUST_PROXY, ip, '203.0.113.9, 198.51.100.7')).toEqual([{ client }]);
+});
+
+it.each([
+  ['198.51.100.7:50123', '198.51.100.7'],
+  ['198.51.100.7:50123, 10.0.0.2:443', '198.51.100.7'],
+  ['[2001:db8::7]:50123', '2001:db8::'],
+  ['[2001:db8::7]', '2001:db8::'],
+  ['2001:db8::7', '2001:db8::'],
+])('counts a request forwarded for %s against %s', async (forwardedFor, client) => {
+  expect(await clientsCounted('10.0.0.0/8', '10.0.0.1', forwardedFor)).toEqual([{ client }]);
 });
 
 it('sends security headers that also work over plain HTTP, and lets nothing cache the API', async () => {

@@ -66,7 +66,12 @@ describe('settings', () => {
 describe('outside demo mode', () => {
   async function productionServer(env = {}) {
     const smtp = await startSmtpServer();
-    const settings = { ...(await databaseForTest()), ...smtp.env, CHAINS_DIR: folderForTest() };
+    const settings = {
+      ...(await databaseForTest()),
+      ...smtp.env,
+      CHAINS_DIR: folderForTest(),
+      TRUST_PROXY: 'none',
+    };
     return { smtp, server: await serve({ ...settings, ...env }, { demo: false }) };
   }
 
@@ -94,6 +99,33 @@ describe('outside demo mode', () => {
     for (const secret of [code, user.token, 'ada@', 'secret']) {
       expect(stdout + stderr).not.toContain(secret);
     }
+  });
+
+  it('an unusual address gets its code, and one that could reach another mailbox is refused', async () => {
+    const { smtp, server } = await productionServer();
+    for (const email of [
+      'a&b@example.com',
+      "o'neil#$*+/=^_`{|}~?@example.com",
+      'a@example.xn--p1ai',
+    ]) {
+      expect((await signInWith(server.request, smtp.lastCode, email)).user.email).toBe(email);
+      expect(smtp.mails.at(-1)!.to).toEqual([email.replace('xn--p1ai', 'рф')]);
+    }
+    for (const email of [
+      'a@example.com\r\nBcc: eve@example.com',
+      'a@example.com,eve@example.com',
+      'a;eve@example.com',
+      'a <eve@example.com>',
+      '"eve@example.com"@example.com',
+      'eve%other.example@example.com',
+      'other.example!eve@example.com',
+      '=?utf-8?q?eve=40other.example?=@example.com',
+      'a..b@example.com',
+      'a@example',
+    ]) {
+      expect((await server.request('POST', '/auth/code', { body: { email } })).status).toBe(400);
+    }
+    expect(smtp.mails).toHaveLength(3);
   });
 
   it('a code is not sent to a host that is not loopback without trusted TLS', async () => {

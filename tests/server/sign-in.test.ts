@@ -1,6 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it, vi } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/common/dates';
 import { deleteExpiredRows } from '@/server/auth/expired-rows';
+import { MAX_SESSIONS_PER_USER } from '@/server/auth/sessions';
 import { countStatuses, otherThan, times } from '../support/api-user';
 import { dumpTables } from '../support/test-database';
 import { serverForTest, type TestServer } from '../support/test-server';
@@ -12,6 +14,19 @@ const askForCode = (server: TestServer, ip?: string, address = email) =>
 
 const enterCode = (server: TestServer, code: string, ip?: string, address = email) =>
   server.request('POST', '/auth/verify', { body: { email: address, code }, ip });
+
+const enterPassword = (server: TestServer, password: string, ip?: string) =>
+  server.request('POST', '/auth/verify', { body: { email, password }, ip });
+
+const PASSWORD = 'a lantern in the orchard';
+
+async function serverWithPassword() {
+  const server = await serverForTest({ demo: false });
+  const user = await server.signIn(email);
+  await askForCode(server);
+  await user.put('/account/password', { password: PASSWORD, code: server.lastCode(email) });
+  return { server, user };
+}
 
 async function serverWithCode() {
   const server = await serverForTest({ demo: false });
@@ -48,7 +63,7 @@ describe('a sign-in code', () => {
 
   it('works once, also when entered several times at once', async () => {
     const { server, code } = await serverWithCode();
-    expect(countStatuses(await times(4, () => enterCode(server, code)))).toEqual({
+    expect(countStatuses(await times(4, (n) => enterCode(server, code, `192.0.2.${n}`)))).toEqual({
       200: 1,
       401: 3,
     });
@@ -70,6 +85,40 @@ describe('a sign-in code', () => {
     const { server, code } = await serverWithCode();
     await times(tries, () => enterCode(server, otherThan(code)));
     expect((await enterCode(server, code)).status).toBe(status);
+  });
+
+  it('works again for the attempt that used it, and for no other', async () => {
+    const { server, code } = await serverWithCode();
+    const statusOf = async (fields: object) =>
+      (await server.request('POST', '/auth/verify', { body: { email, code, ...fields } })).status;
+    const attemptId = randomUUID();
+    expect(await statusOf({ attemptId })).toBe(200);
+    expect(await statusOf({})).toBe(401);
+    expect(await statusOf({ attemptId: randomUUID() })).toBe(401);
+    expect(await statusOf({ attemptId, code: otherThan(code) })).toBe(401);
+    expect(await statusOf({ attemptId })).toBe(200);
+    server.clock.advance(10 * MINUTE_MS);
+    expect(await statusOf({ attemptId })).toBe(401);
+  });
+
+  it('outlives a resend that the mail server refuses', async () => {
+    const { server, code } = await serverWithCode();
+    vi.spyOn(server.services.mailer, 'sendCode').mockRejectedValue(new Error('Mailbox busy'));
+    expect((await askForCode(server)).status).toBe(503);
+    expect((await enterCode(server, code)).status).toBe(200);
+  });
+
+  it.each([
+    ['Your Hedge Finder code is CODE.', 200],
+    ['Your Hedge Finder code is CODE.\n\nIt works once, for 10 minutes.', 200],
+    ['Sign-in code for ada987654@example.com: CODE', 200],
+    ['CODE\n10:05', 200],
+    ['CODE7', 400],
+    ['CODE or OTHER', 400],
+  ])('pasted as %j is answered %i', async (text, status) => {
+    const { server, code } = await serverWithCode();
+    const pasted = text.replace('CODE', code).replace('OTHER', otherThan(code));
+    expect((await enterCode(server, pasted)).status).toBe(status);
   });
 
   it('is stored hashed, as is the token', async () => {
@@ -101,7 +150,51 @@ describe('a token', () => {
   });
 });
 
+it("ends a user's oldest sign-in to make room for one too many, and nobody else's", async () => {
+  const { server, user: oldest } = await serverWithPassword();
+  const neighbour = await server.signIn();
+  server.clock.advance(1);
+  await times(MAX_SESSIONS_PER_USER - 1, (n) =>
+    enterPassword(server, PASSWORD, `192.0.2.${n % 5}`),
+  );
+  expect((await oldest.get('/positions')).status).toBe(200);
+
+  server.clock.advance(1);
+  const newest = await times(3, (n) => enterPassword(server, PASSWORD, `192.0.2.${n}`));
+  expect((await oldest.get('/positions')).body.message).toBe('Sign in to continue.');
+  for (const { token } of [neighbour, ...newest.map(({ body }) => body)]) {
+    expect((await server.request('GET', '/positions', { token })).status).toBe(200);
+  }
+  expect((await dumpTables(server.db)).sessions).toHaveLength(MAX_SESSIONS_PER_USER + 1);
+});
+
 describe('sign-in limits', () => {
+  it("let a code in after any number of wrong passwords, the owner's or strangers'", async () => {
+    const { server } = await serverWithPassword();
+    const own = await times(12, () => enterPassword(server, 'a guess'));
+    expect(countStatuses(own)).toEqual({ 401: 10, 429: 2 });
+    const others = await times(45, (n) => enterPassword(server, 'a guess', `192.0.2.${n}`));
+    expect(countStatuses(others)).toEqual({ 401: 40, 429: 5 });
+    expect((await enterPassword(server, PASSWORD, '198.51.100.1')).body.message).toBe(
+      'Too many wrong passwords. Try again in 24 hours.',
+    );
+    await expect(server.signIn(email)).resolves.toMatchObject({ email });
+  });
+
+  it('let in any number of right passwords at once, even with one try left', async () => {
+    const { server } = await serverWithPassword();
+    await times(9, () => enterPassword(server, 'a guess'));
+    const replies = await times(20, () => enterPassword(server, PASSWORD));
+    expect(countStatuses(replies)).toEqual({ 200: 20 });
+  });
+
+  it('do not count a try that they refuse', async () => {
+    const { server } = await serverWithPassword();
+    await times(60, () => enterPassword(server, 'a guess'));
+    const body = { email: 'bob@example.com', password: 'a guess' };
+    expect((await server.request('POST', '/auth/verify', { body })).status).toBe(401);
+  });
+
   it('count wrong tries across new codes, and then refuse even the right one', async () => {
     const server = await serverForTest({ demo: false });
     for (let round = 0; round < 5; round++) {
@@ -175,13 +268,13 @@ it('gives the same replies whether or not an account exists', async () => {
     const body = { email: address, password: 'not the password at all' };
     const replies = [await askForCode(server, ip, address)];
     replies.push(await enterCode(server, otherThan(server.lastCode(address)), ip, address));
-    for (let n = 0; n < 10; n++) {
+    for (let n = 0; n < 11; n++) {
       replies.push(await server.request('POST', '/auth/verify', { body, ip }));
     }
     return replies.map(({ status, body }) => ({ status, body }));
   }
   const known = await repliesFor(email, '192.0.2.1');
-  expect(countStatuses(known)).toEqual({ 204: 1, 401: 10, 429: 1 });
+  expect(countStatuses(known)).toEqual({ 204: 1, 401: 11, 429: 1 });
   expect(await repliesFor('nobody@example.com', '192.0.2.2')).toEqual(known);
 });
 

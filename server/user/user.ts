@@ -22,7 +22,7 @@ export async function setPassword(
   const { db, now } = services;
   const { email } = await getSignedInUser(db, userId);
   const isProven = code
-    ? await proveByCode(services, { email, ip }, code)
+    ? await proveByCode(services, { email, ip }, { code })
     : await proveByPassword(services, { email, ip }, currentPassword);
   if (!isProven) {
     throw new ApiError(
@@ -42,7 +42,7 @@ export async function setPassword(
 }
 
 /** All else cascades from the user's row; codes and counts are keyed by the address instead. */
-export async function deleteAccount(db: Db, userId: string): Promise<void> {
+export async function deleteUser(db: Db, userId: string): Promise<void> {
   await db.transaction().execute(async (trx) => {
     const { email } = await lockUser(trx, userId);
     await trx.deleteFrom('users').where('id', '=', userId).execute();

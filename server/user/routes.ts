@@ -2,9 +2,9 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { passwordChangeSchema } from '@/common/api/auth';
 import { NO_CONTENT } from '../http/openapi';
 import type { Services } from '../services';
-import { deleteAccount, setPassword } from './account';
+import { deleteUser, setPassword } from './user';
 
-export const accountRoutes =
+export const userRoutes =
   (services: Services): FastifyPluginAsyncZod =>
   async (api) => {
     api.put(
@@ -26,7 +26,7 @@ export const accountRoutes =
       '/account',
       { schema: { summary: 'Delete the account and all that it holds', response: NO_CONTENT } },
       async ({ userId }, reply) => {
-        await deleteAccount(services.db, userId);
+        await deleteUser(services.db, userId);
         return reply.code(204).send();
       },
     );
