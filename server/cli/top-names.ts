@@ -3,9 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { type CalendarDate, newYorkDate } from '@/common/dates';
 import { formatDate } from '@/common/format';
 import { commandDatabase, type DatabaseLocation, serverDatabase } from '../db/location';
-import { servedMode } from '../db/open-database';
+import { servedMode } from '../db/served';
 import type { Db } from '../db/tables';
-import { withDatabase } from '../db/with-database';
 import { createLog } from '../log';
 import { openMarket } from '../market/open-market';
 import { readSettings, type Settings } from '../settings';
@@ -20,6 +19,7 @@ import {
 import { listText, recordText } from '../top-names/list-text';
 import type { PostedName } from '../top-names/posted-list';
 import { prepareList } from '../top-names/prepare-list';
+import { withDatabase } from './with-database';
 
 interface PublishOptions {
   date?: CalendarDate | undefined;

@@ -1,6 +1,8 @@
 export type DatabaseProblem =
   | 'unavailable'
   | 'full'
+  /** Another process holds SQLite's write lock. */
+  | 'locked'
   /** The row that a write refers to was deleted by another request. */
   | 'parent_deleted'
   | 'unstorable_text';

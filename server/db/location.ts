@@ -1,19 +1,29 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import type { Mode, Settings } from '../settings';
+import type { Mode } from './mode';
 
 export type DatabaseLocation = { file: string } | { url: string };
 
+interface DatabaseSettings {
+  dataDir: string;
+  databaseUrl?: string | undefined;
+  useDatabase?: Mode | undefined;
+  smtpUrl?: string | undefined;
+}
+
 const FILE_NAMES: Record<Mode, string> = { demo: 'demo.db', production: 'hedge-finder.db' };
 
-const fileOf = ({ dataDir }: Settings, mode: Mode): string =>
+const fileOf = ({ dataDir }: DatabaseSettings, mode: Mode): string =>
   path.resolve(dataDir, FILE_NAMES[mode]);
 
-export const serverDatabase = (settings: Settings, mode: Mode): DatabaseLocation =>
+export const serverDatabase = (settings: DatabaseSettings, mode: Mode): DatabaseLocation =>
   settings.databaseUrl ? { url: settings.databaseUrl } : { file: fileOf(settings, mode) };
 
 /** The server's database as a command finds it, without being told the server's mode. */
-export function commandDatabase(settings: Settings, { create = false } = {}): DatabaseLocation {
+export function commandDatabase(
+  settings: DatabaseSettings,
+  { create = false } = {},
+): DatabaseLocation {
   if (settings.databaseUrl) return { url: settings.databaseUrl };
 
   const { useDatabase } = settings;

@@ -1,21 +1,16 @@
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  type DatabaseConnection,
-  type Dialect,
-  SqliteDialect,
-  SqliteDriver,
-  type SqliteStatement,
-} from 'kysely';
+import { type Dialect, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { DatabaseError, type DatabaseProblem } from './database-error';
+import { NonBlockingDriver } from './sqlite-driver';
 
 const PROBLEMS: [RegExp, DatabaseProblem][] = [
   // A disk quota or a limit on file size shows as a failed write, not as SQLITE_FULL.
-  [/^SQLITE_(FULL|IOERR_WRITE|IOERR_SHMSIZE)$/, 'full'],
-  [/^SQLITE_(BUSY|IOERR|CANTOPEN|READONLY)/, 'unavailable'],
+  [/^(ENOSPC|EDQUOT|SQLITE_(FULL|IOERR_(WRITE|SHMOPEN|SHMSIZE)))$/, 'full'],
+  [/^SQLITE_BUSY/, 'locked'],
+  [/^SQLITE_(IOERR|CANTOPEN|READONLY)/, 'unavailable'],
   [/^SQLITE_CONSTRAINT_FOREIGNKEY$/, 'parent_deleted'],
 ];
 
@@ -23,9 +18,9 @@ function namingProblems<Result>(run: () => Result): Result {
   try {
     return run();
   } catch (error) {
-    if (!(error instanceof Sqlite.SqliteError)) throw error;
-    const [, problem] = PROBLEMS.find(([codes]) => codes.test(error.code)) ?? [];
-    throw problem ? new DatabaseError(problem, error) : error;
+    const failure = error as NodeJS.ErrnoException;
+    const [, problem] = PROBLEMS.find(([codes]) => codes.test(failure.code ?? '')) ?? [];
+    throw problem ? new DatabaseError(problem, failure) : error;
   }
 }
 
@@ -39,13 +34,6 @@ function prepare(connection: Sqlite.Database, sql: string): SqliteStatement {
   };
 }
 
-/** A plain BEGIN fails at its first write if another process has written since its first read. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
-
 function connect(file: string): Sqlite.Database {
   mkdirSync(path.dirname(file), { recursive: true });
   // SQLite would make the file readable by everyone. Closing a file drops this process's locks on
@@ -55,11 +43,12 @@ function connect(file: string): Sqlite.Database {
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
+  connection.pragma('busy_timeout = 0');
   return connection;
 }
 
 export function sqliteDialect(file: string): Dialect {
-  const connection = connect(file);
+  const connection = namingProblems(() => connect(file));
   // Kysely prepares each query anew, which costs more than running most of them.
   const statements = new LRUCache<string, SqliteStatement>({
     maxSize: 200_000,
@@ -74,6 +63,6 @@ export function sqliteDialect(file: string): Dialect {
     close: () => connection.close(),
   };
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new ImmediateDriver({ database }),
+    createDriver: () => new NonBlockingDriver({ database }),
   });
 }

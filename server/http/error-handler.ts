@@ -16,6 +16,10 @@ const DATABASE_REFUSALS: Record<DatabaseProblem, ApiError> = {
     'unavailable',
     'The server cannot reach its database. Try again shortly.',
   ),
+  locked: new ApiError(
+    'unavailable',
+    'The server is busy, so nothing was saved. Try again shortly.',
+  ),
   full: new ApiError('storage_full', "The server's disk is full, so nothing was saved."),
   parent_deleted: new ApiError('not_found', 'That position or account has just been deleted.'),
   unstorable_text: new ApiError(

@@ -4,13 +4,27 @@ import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { commandDatabase, describeLocation, serverDatabase } from '@/server/db/location';
+import { type Migration, MIGRATIONS } from '@/server/db/migrations';
 import { openDatabase } from '@/server/db/open-database';
+import { servedMode } from '@/server/db/served';
 import { readSettings } from '@/server/settings';
 import { times } from '../support/api-user';
-import { databaseForTest, dumpTables, POSTGRES_URL } from '../support/test-database';
+import { databaseForTest, dumpTables } from '../support/test-database';
 import { folderForTest } from '../support/test-folder';
+import { holdWriteLock } from '../support/write-lock';
 
 const emptyLocation = async () => serverDatabase(readSettings(await databaseForTest()), 'demo');
+
+/** The real migrations, and one more that runs these statements. */
+const adding = (...statements: string[]): Migration[] => [
+  ...MIGRATIONS,
+  [
+    '900-test',
+    async (db) => {
+      for (const statement of statements) await sql.raw(statement).execute(db);
+    },
+  ],
+];
 
 async function open(...args: Parameters<typeof openDatabase>) {
   const db = await openDatabase(...args);
@@ -42,24 +56,53 @@ it('a database from a newer version is refused, with its rows as they were', asy
 it('a migration that fails leaves nothing behind', async () => {
   const location = await emptyLocation();
   const db = await open(location);
-  for (const table of ['top_name_items', 'top_name_lists', 'entitlements']) {
-    await db.schema.dropTable(table).execute();
-  }
-  await db.deleteFrom('migrations').where('name', '>', '006').execute();
-  await sql`create table top_name_items (in_the_way text)`.execute(db);
-
   const before = await dumpTables(db);
-  await expect(open(location)).rejects.toThrow('already exists');
+  const twice = adding('create table later (id text)', 'create table later (id text)');
+  await expect(open(location, 'demo', twice)).rejects.toThrow('already exists');
   expect(await dumpTables(db)).toEqual(before);
 });
 
-it.runIf(POSTGRES_URL)('servers that migrate at the same moment take turns', async () => {
+it('servers that migrate at the same moment take turns', async () => {
   const location = await emptyLocation();
   const [db] = await times(6, () => open(location, 'production'));
   expect((await dumpTables(db)).database_mode).toEqual([{ mode: 'production' }]);
 });
 
-describe.skipIf(POSTGRES_URL)('a database file', () => {
+describe('a migration of the database of release 1.0.0', () => {
+  function releasedDatabase() {
+    const file = path.join(folderForTest(), 'demo.db');
+    new Sqlite(file).exec(readFileSync('tests/fixtures/database-1.0.0.sql', 'utf8')).close();
+    return { file };
+  }
+  const rebuildingPositions = (rowsKept: string) =>
+    adding(
+      'create table rebuilt (id text primary key, user_id text references users (id))',
+      `insert into rebuilt select id, user_id from positions where ${rowsKept}`,
+      'drop table positions',
+      'alter table rebuilt rename to positions',
+    );
+
+  it('that rebuilds a table keeps its children, and their foreign keys', async () => {
+    const db = await open(releasedDatabase(), 'demo', rebuildingPositions('true'));
+    expect(await db.selectFrom('scans').select('id').execute()).toHaveLength(4);
+    expect(await db.selectFrom('hedge_legs').select('scan_id').execute()).toHaveLength(3);
+    await expect(db.updateTable('scans').set({ position_id: 'none' }).execute()).rejects.toThrow(
+      'FOREIGN KEY',
+    );
+  });
+
+  it('that would orphan rows is undone', async () => {
+    const location = releasedDatabase();
+    const schemaVersion = () => new Sqlite(location.file).pragma('schema_version');
+    const before = schemaVersion();
+    await expect(open(location, 'demo', rebuildingPositions("symbol = 'XYZ'"))).rejects.toThrow(
+      'would leave rows of scans without their row of positions',
+    );
+    expect(schemaVersion()).toEqual(before);
+  });
+});
+
+describe('a database file', () => {
   it('is private, and every commit reaches the disk', async () => {
     const file = path.join(folderForTest(), 'new', 'demo.db');
     const db = await open({ file });
@@ -70,10 +113,11 @@ describe.skipIf(POSTGRES_URL)('a database file', () => {
 
   it('that another process is still setting up is waited for', async () => {
     const file = path.join(folderForTest(), 'demo.db');
-    const other = new Sqlite(file).exec('begin immediate');
-    setTimeout(() => other.close(), 300);
-    const db = await open({ file }, 'demo');
-    expect((await dumpTables(db)).database_mode).toEqual([{ mode: 'demo' }]);
+    const lock = holdWriteLock(file);
+    const opening = open({ file }, 'demo');
+    await lock.untilMet();
+    lock.release();
+    expect(await servedMode(await opening)).toBe('demo');
   });
 
   it.each([

@@ -1,5 +1,4 @@
 import type { Kysely } from 'kysely';
-import type { Db } from '../tables';
 import { up as bookkeeping } from './001-bookkeeping';
 import { up as auth } from './002-auth';
 import { up as quotes } from './003-quotes';
@@ -13,8 +12,13 @@ import { up as jobs } from './010-jobs';
 import { up as signIn } from './011-sign-in';
 import { up as purchases } from './012-purchases';
 
+export type Migration = [
+  name: string,
+  run: (db: Kysely<unknown>, dialect: { isSqlite: boolean }) => Promise<void>,
+];
+
 /** Run in order and recorded by name. Add to the end; never change one that has been released. */
-const MIGRATIONS: [name: string, run: (db: Kysely<unknown>) => Promise<void>][] = [
+export const MIGRATIONS: Migration[] = [
   ['001-bookkeeping', bookkeeping],
   ['002-auth', auth],
   ['003-quotes', quotes],
@@ -28,24 +32,3 @@ const MIGRATIONS: [name: string, run: (db: Kysely<unknown>) => Promise<void>][] 
   ['011-sign-in', signIn],
   ['012-purchases', purchases],
 ];
-
-/** How many migrations the database has had. Only reads, and throws if it has had others. */
-export async function countMigrations(db: Db, hasHistory: boolean): Promise<number> {
-  const applied = hasHistory
-    ? await db.selectFrom('migrations').select('name').orderBy('name').execute()
-    : [];
-  const stranger = applied.find(({ name }, index) => name !== MIGRATIONS[index]?.[0]);
-  if (stranger) {
-    throw new Error(
-      `It was written by a newer version of Hedge Finder (migration ${stranger.name}) and has been left untouched. Upgrade to that version.`,
-    );
-  }
-  return applied.length;
-}
-
-export async function runMigrationsAfter(trx: Db, count: number): Promise<void> {
-  for (const [name, run] of MIGRATIONS.slice(count)) {
-    await run(trx as Kysely<unknown>);
-    await trx.insertInto('migrations').values({ name }).execute();
-  }
-}

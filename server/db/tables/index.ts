@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import type { Mode } from '@/server/settings';
+import type { Mode } from '../mode';
 import type { AuthTables } from './auth';
 import type { EntitlementTables } from './entitlements';
 import type { PositionTables } from './positions';
