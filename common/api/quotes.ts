@@ -19,6 +19,9 @@ export const quoteSchema = z.object({
   price: z.number(),
   prevClose: z.number().nullable(),
   ...priceStampSchema.shape,
+  noLongerQuoted: z
+    .boolean()
+    .describe('The source answered without this symbol, so the price is the last known'),
 });
 export type Quote = z.infer<typeof quoteSchema>;
 

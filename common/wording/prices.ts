@@ -1,4 +1,4 @@
-import type { PriceStamp } from '../api/quotes';
+import type { PriceStamp, Quote } from '../api/quotes';
 import { newYorkDate } from '../dates';
 import { formatDate, formatInstant } from '../format';
 
@@ -8,6 +8,8 @@ export interface PriceLabel {
   time: string;
 }
 
+export const NO_LONGER_QUOTED = 'No longer quoted';
+
 function warningFor({ source, asOf, delayed, marketOpensAt }: PriceStamp): string | null {
   if (source === 'sample') return 'Sample prices, not real';
   if (source === 'saved') return `Saved prices from ${formatDate(newYorkDate(Date.parse(asOf)))}`;
@@ -16,7 +18,15 @@ function warningFor({ source, asOf, delayed, marketOpensAt }: PriceStamp): strin
 }
 
 /** The label that goes with every price shown. */
-export const describePrices = (stamp: PriceStamp): PriceLabel => ({
-  warning: warningFor(stamp),
-  time: `Prices as of ${formatInstant(stamp.asOf)}`,
-});
+export function describePrices(
+  stamp: PriceStamp & Partial<Pick<Quote, 'noLongerQuoted'>>,
+): PriceLabel {
+  const instant = formatInstant(stamp.asOf);
+  if (!stamp.noLongerQuoted) return { warning: warningFor(stamp), time: `Prices as of ${instant}` };
+  // The market's hours say nothing of a price that will not move again.
+  const origin = stamp.source === 'market' ? null : warningFor(stamp);
+  return {
+    warning: origin ? `${NO_LONGER_QUOTED}. ${origin}` : NO_LONGER_QUOTED,
+    time: `Last known price, as of ${instant}`,
+  };
+}

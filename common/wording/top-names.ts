@@ -66,7 +66,8 @@ export function describeList(
   { items, isSample, previousListDate }: TopNamesList,
   serverPrices?: PriceSource,
 ): ListDescription {
-  const current = oldestOf(items.flatMap(({ quote }) => quote ?? []));
+  const quotes = items.flatMap(({ quote }) => quote ?? []);
+  const current = oldestOf(quotes.filter((quote) => !quote.noLongerQuoted));
   const posted = postedStampOf(items);
   const invitation =
     isSample && serverPrices && serverPrices !== 'sample'
@@ -77,6 +78,9 @@ export function describeList(
     current ? invitation : 'Prices are from when it was posted.',
   ];
   const smallPrint = [
+    ...quotes
+      .filter((quote) => quote.noLongerQuoted)
+      .map(({ symbol }) => `${symbol} is no longer quoted: its price is the last known.`),
     posted && costsNote(posted),
     previousListDate && `Moves are since the list of ${formatDay(previousListDate)}.`,
     'The publisher’s ranking promises no returns. It is information, not advice.',

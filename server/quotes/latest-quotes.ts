@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { SYMBOL_NOT_FOUND } from '@/common/api/errors';
 import type { Quote } from '@/common/api/quotes';
 import { ApiError } from '../http/api-error';
@@ -14,20 +15,18 @@ import {
 } from './stored-quotes';
 
 /** How long a user waits for the source when stored quotes could be shown instead. */
-const PATIENCE_MS = 2_000;
+const SOURCE_TIMEOUT_MS = 2_000;
+/** How long a read waits for its quotes to be stored, as behind another process's write lock. */
+const STORE_TIMEOUT_MS = 100;
 
-/** The source's answer, or the fallback if the source is down or slow. A late answer runs on. */
-function promptly<Answer>(answer: Promise<Answer>, fallback: Answer): Promise<Answer> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(resolve, PATIENCE_MS, fallback);
-    answer
-      .then(resolve, (error: unknown) => {
-        const isOutage = error instanceof MarketError && error.code !== 'unsupported_symbol';
-        return isOutage ? resolve(fallback) : reject(error);
-      })
-      .finally(() => clearTimeout(timer));
-  });
-}
+/** The source's answer, or null if the source is down or slow. A late answer runs on. */
+const unlessDown = (answer: Promise<QuoteRow[]>): Promise<QuoteRow[] | null> =>
+  pTimeout(answer, { milliseconds: SOURCE_TIMEOUT_MS, fallback: () => null }).catch(
+    (error: unknown) => {
+      if (error instanceof MarketError && error.code !== 'unsupported_symbol') return null;
+      throw error;
+    },
+  );
 
 async function remember(
   { db, market, log }: Services,
@@ -36,10 +35,12 @@ async function remember(
 ): Promise<QuoteRow[]> {
   const rows = quotes.map((quote) => toQuoteRow(quote, market.source));
   const changed = rows.filter((row) => isWorthStoring(row, stored.get(row.symbol)));
+  if (changed.length === 0) return rows;
   // Prices can still be shown on a full disk.
-  await storeQuotes(db, changed).catch((error: unknown) =>
+  const storing = storeQuotes(db, changed).catch((error: unknown) =>
     log.warn(`Quotes were not stored: ${messageOf(error)}`),
   );
+  await pTimeout(storing, { milliseconds: STORE_TIMEOUT_MS, message: false });
   return rows;
 }
 
@@ -52,15 +53,18 @@ export async function latestQuotes(
   const distinct = [...new Set(symbols)];
   if (distinct.length === 0) return new Map();
 
-  const stored = await readQuotes(services.db, distinct);
+  const stored = await readQuotes(services.db, services.market.source, distinct);
   const answer = services.market
     .getQuotes(distinct, { userId })
     .then((quotes) => remember(services, [...quotes.values()], stored));
-  const rows = new Map(stored);
-  for (const row of await promptly(answer, [])) rows.set(row.symbol, row);
+  const fresh = await unlessDown(answer);
 
   const nowMs = services.now();
-  return new Map([...rows].map(([symbol, row]) => [symbol, toQuote(row, nowMs)]));
+  const quotes = new Map((fresh ?? []).map((row) => [row.symbol, toQuote(row, nowMs)]));
+  for (const [symbol, row] of stored) {
+    if (!quotes.has(symbol)) quotes.set(symbol, toQuote(row, nowMs, fresh !== null));
+  }
+  return quotes;
 }
 
 /** Checks a symbol with the source. While that is down, only a stored quote can vouch for one. */
@@ -69,11 +73,11 @@ export async function requireQuote(
   userId: string,
   symbol: string,
 ): Promise<Quote> {
-  const stored = await readQuotes(services.db, [symbol]);
+  const stored = await readQuotes(services.db, services.market.source, [symbol]);
   const answer = services.market
     .getQuote(symbol, { userId })
     .then((quote) => remember(services, quote ? [quote] : [], stored));
-  const [row] = await (stored.size > 0 ? promptly(answer, [...stored.values()]) : answer);
+  const [row] = (await (stored.size > 0 ? unlessDown(answer) : answer)) ?? stored.values();
   if (!row) throw new ApiError('symbol_not_found', SYMBOL_NOT_FOUND);
   return toQuote(row, services.now());
 }

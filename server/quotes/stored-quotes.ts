@@ -17,27 +17,35 @@ export const toQuoteRow = (quote: MarketQuote, source: PriceSource): QuoteRow =>
   as_of: quote.asOfMs,
 });
 
-export const toQuote = (row: QuoteRow, nowMs: number): Quote => ({
+export const toQuote = (row: QuoteRow, nowMs: number, noLongerQuoted = false): Quote => ({
   symbol: row.symbol,
   name: row.name,
   price: toDollars(row.price),
   prevClose: row.prev_close === null ? null : toDollars(row.prev_close),
   ...priceStamp(row.source, row.as_of, nowMs),
+  noLongerQuoted,
 });
 
-export async function readQuotes(db: Db, symbols: string[]): Promise<Map<string, QuoteRow>> {
-  const rows = await db.selectFrom('quotes').selectAll().where('symbol', 'in', symbols).execute();
+/** Only those of `source`: a made-up price must never stand in for a real one, nor the reverse. */
+export async function readQuotes(
+  db: Db,
+  source: PriceSource,
+  symbols: string[],
+): Promise<Map<string, QuoteRow>> {
+  const rows = await db
+    .selectFrom('quotes')
+    .selectAll()
+    .where('symbol', 'in', symbols)
+    .where('source', '=', source)
+    .execute();
   return new Map(rows.map((row) => [row.symbol, row]));
 }
 
 /** Spares most reads a write to disk: a stored price that still holds may lag by a minute. */
 export const isWorthStoring = (fresh: QuoteRow, stored: QuoteRow | undefined): boolean =>
-  fresh.price !== stored?.price ||
-  fresh.source !== stored.source ||
-  Math.abs(fresh.as_of - stored.as_of) >= MINUTE_MS;
+  fresh.price !== stored?.price || Math.abs(fresh.as_of - stored.as_of) >= MINUTE_MS;
 
 export async function storeQuotes(db: Db, rows: QuoteRow[]): Promise<void> {
-  if (rows.length === 0) return;
   await db
     .insertInto('quotes')
     // In one order, so that two batches cannot deadlock on PostgreSQL.

@@ -1,5 +1,6 @@
 import { expect, it, vi } from 'vitest';
 import { HOUR_MS } from '@/common/dates';
+import { describePrices } from '@/common/wording/prices';
 import { SAMPLE_COMPANIES } from '@/server/market/sample/sample-companies';
 import { scriptedMarket } from '../support/scripted-market';
 import { dumpTables } from '../support/test-database';
@@ -30,17 +31,46 @@ it('loads the positions with one batch of quotes, each symbol once', async () =>
   ]);
 });
 
-it('falls back on the last quote seen, with its time and its own source', async () => {
+it('falls back on the last quote seen, with its time', async () => {
   const { source, server, user, position } = await holdingOnePosition();
   const [{ quote }] = (await user.get('/positions')).body;
   expect(quote.asOf).not.toBe(position.quote.asOf);
 
   source.isDown = true;
   server.clock.advance(HOUR_MS);
-  await server.db.updateTable('quotes').set({ source: 'market' }).execute();
-  const stale = { ...quote, source: 'market', delayed: true };
+  const stale = { ...quote, delayed: true, noLongerQuoted: false };
   expect((await user.get('/positions')).body[0].quote).toEqual(stale);
   expect((await user.get(`/quotes/${FIRST}`)).body).toEqual(stale);
+});
+
+it('never lets a quote stored from another kind of source stand in', async () => {
+  const { source, server, user } = await holdingOnePosition();
+  await server.db.updateTable('quotes').set({ source: 'saved' }).execute();
+  source.isDown = true;
+  expect((await user.get('/positions')).body).toMatchObject([{ quote: null }]);
+  expect((await user.get(`/quotes/${FIRST}`)).status).toBe(503);
+
+  source.isDown = false;
+  vi.spyOn(server.services.market, 'getQuotes').mockResolvedValue(new Map());
+  expect((await user.get('/positions')).body).toMatchObject([{ quote: null }]);
+});
+
+it('marks the last known price of a symbol that the source has dropped, until it is back', async () => {
+  const { server, user, position } = await holdingOnePosition();
+  await user.addPosition({ symbol: SECOND });
+  const others = await server.services.market.getQuotes([SECOND]);
+  vi.spyOn(server.services.market, 'getQuotes').mockResolvedValueOnce(others);
+
+  const [dropped, kept] = (await user.get('/positions')).body;
+  const { price, asOf } = position.quote;
+  expect(dropped.quote).toMatchObject({ price, asOf, noLongerQuoted: true });
+  expect(kept.quote.noLongerQuoted).toBe(false);
+  expect(describePrices({ ...dropped.quote, source: 'market' })).toEqual({
+    warning: 'No longer quoted',
+    time: 'Last known price, as of Jan 6, 2027, 11:00 AM ET',
+  });
+  expect(describePrices(dropped.quote).warning).toBe('No longer quoted. Sample prices, not real');
+  expect((await user.get('/positions')).body[0].quote.noLongerQuoted).toBe(false);
 });
 
 it('lists and edits a position with no quote when none can be had', async () => {
