@@ -8,7 +8,7 @@ import { ApiError } from '../http/api-error';
 export type PositionRow = PositionTables['positions'];
 
 /** Also the answer for another user's position. */
-const positionNotFound = (): ApiError => new ApiError('not_found', 'Position not found.');
+export const positionNotFound = (): ApiError => new ApiError('not_found', 'Position not found.');
 
 export const listPositions = (db: Db, userId: string): Promise<PositionRow[]> =>
   db
