@@ -7,7 +7,8 @@ export interface Log {
   error(message: string): void;
 }
 
-const EMAIL_ADDRESS = /[\w.%+'-]{1,254}@[\w-]+(\.[\w-]+)+/g;
+const EMAIL_ADDRESS =
+  /[\w.!#$%&'*+/=?^`{|}~-]{1,254}@[\p{L}\p{M}\p{N}_-]+(\.[\p{L}\p{M}\p{N}_-]+)+/gu;
 
 /**
  * A server's log: one line of JSON an entry, on standard error unless told otherwise. E-mail

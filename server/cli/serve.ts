@@ -43,7 +43,7 @@ async function drain(app: FastifyInstance): Promise<void> {
 /** Settles when the server listens. It then runs until the process is told to stop. */
 export async function serve({ demo }: { demo?: boolean }): Promise<void> {
   const mode = demo ? 'demo' : 'production';
-  const { settings, problems } = checkSettings(process.env);
+  const { settings, problems } = checkSettings(process.env, mode);
   const services = await openServices(settings, mode, problems);
   const { db, log, market } = services;
   const app = buildApp(services, settings);
