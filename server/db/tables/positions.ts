@@ -8,6 +8,7 @@ export interface PositionTables {
     shares: number;
     cost_basis: Units | null;
     threshold_bp: BasisPoints;
+    months: number | null;
     created_at: number;
     updated_at: number;
   };
