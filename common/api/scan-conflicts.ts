@@ -4,7 +4,14 @@ type ScanChoices = Pick<ScanTerms, 'kind'> &
   Partial<Pick<ScanTerms, 'capPct' | 'months' | 'expiry' | 'coverAll' | 'split'>>;
 
 /** Why these choices cannot go together, or null if they can. */
-export function conflictIn({ kind, capPct, months, expiry, coverAll, split }: ScanChoices): string | null {
+export function conflictIn({
+  kind,
+  capPct,
+  months,
+  expiry,
+  coverAll,
+  split,
+}: ScanChoices): string | null {
   if (kind === 'collar' && (coverAll || split)) {
     return 'A collar cannot cover all shares or split strikes: every call sold needs 100 shares behind it.';
   }

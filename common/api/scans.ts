@@ -38,7 +38,10 @@ export type ExpiryResult = z.infer<typeof expiryResultSchema>;
 
 const periodResultSchema = z.object({
   months: optionalNumber.describe('Null for the cheapest hedge of any length'),
-  expiry: z.string().nullable().describe("The winner's, as listed in byExpiry; null with no result"),
+  expiry: z
+    .string()
+    .nullable()
+    .describe("The winner's, as listed in byExpiry; null with no result"),
 });
 export type PeriodResult = z.infer<typeof periodResultSchema>;
 
@@ -75,13 +78,21 @@ const pricesShape = { spot: z.number(), asOf: instantField };
 const figuresShape = {
   totalCost: z.number().describe('Dollars; negative for a credit'),
   costPct: z.number().describe("Of the whole position's value"),
-  worstLoss: z.number().describe('Dollars on the covered shares, cost included; negative for a gain'),
+  worstLoss: z
+    .number()
+    .describe('Dollars on the covered shares, cost included; negative for a gain'),
   worstLossPct: z.number(),
   wholePositionLossPct: z.number().describe('The same with the unhedged shares falling to zero'),
   highestCost: optionalNumber.describe('The highest totalCost at which the threshold still holds'),
-  bestGain: optionalNumber.describe('Collar: the most that the covered shares can gain, cost included'),
-  putAloneCost: optionalNumber.describe('Collar: the cheapest put for the same date, if one is a result'),
-  coverAllCost: optionalNumber.describe('Put with odd shares: this scan with coverAll, if that has a result'),
+  bestGain: optionalNumber.describe(
+    'Collar: the most that the covered shares can gain, cost included',
+  ),
+  putAloneCost: optionalNumber.describe(
+    'Collar: the cheapest put for the same date, if one is a result',
+  ),
+  coverAllCost: optionalNumber.describe(
+    'Put with odd shares: this scan with coverAll, if that has a result',
+  ),
   splitCost: optionalNumber.describe('Plain put: the total over two strikes of this expiry'),
   splitWorstLoss: optionalNumber.describe('Plain put: worstLoss over those two strikes'),
 };
@@ -99,7 +110,10 @@ const noneShape = {
   ]),
   priceProblem: z.enum(['unquoted', 'disagree', 'too_old']).nullable().describe('With no_prices'),
   suggestedThresholdPct: optionalNumber,
-  collarWouldWork: z.boolean().nullable().describe('Put: a collar with the default cap has a result'),
+  collarWouldWork: z
+    .boolean()
+    .nullable()
+    .describe('Put: a collar with the default cap has a result'),
 };
 export type NoneDetails = z.infer<z.ZodObject<typeof noneShape>>;
 export type NoneReason = NoneDetails['noneReason'];
@@ -115,7 +129,10 @@ const errorShape = {
 export type ErrorDetails = z.infer<z.ZodObject<typeof errorShape>>;
 export type ScanErrorCode = ErrorDetails['errorCode'];
 
-const withEveryKeyAs = <Shape extends object, Value>(shape: Shape, value: Value): Record<keyof Shape, Value> =>
+const withEveryKeyAs = <Shape extends object, Value>(
+  shape: Shape,
+  value: Value,
+): Record<keyof Shape, Value> =>
   Object.fromEntries(Object.keys(shape).map((key) => [key, value])) as Record<keyof Shape, Value>;
 
 const particularShape = { ...pricesShape, ...hedgeShape, ...noneShape, ...errorShape };
@@ -144,7 +161,9 @@ export const scanSchema = z.discriminatedUnion('status', [
 ]);
 export type Scan = z.infer<typeof scanSchema>;
 
-type WithoutRecord<Stored> = Stored extends Scan ? Omit<Stored, 'id' | 'positionId' | 'saved'> : never;
+type WithoutRecord<Stored> = Stored extends Scan
+  ? Omit<Stored, 'id' | 'positionId' | 'saved'>
+  : never;
 
 /** A finished scan, whether or not it is stored. */
 export type ScanReport = WithoutRecord<Scan>;

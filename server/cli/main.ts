@@ -45,7 +45,11 @@ program
   .option('--expiry <date>', 'only this end date')
   .option('--cover-all', 'buy an extra contract for the odd shares')
   .option('--split', 'spread the contracts over two strikes where that is cheaper')
-  .option('--chain <file>', "a saved chain: JSON, or Cboe's CSV")
+  .option(
+    '--chain <file>',
+    "a saved chain: JSON, or Cboe's CSV; repeat it for a chain saved in parts",
+    (file, earlier: string[] = []) => [...earlier, file],
+  )
   .option('--json', "print the API's JSON")
   .action(async (symbol: string | undefined, options: ScanOptions) =>
     (await import('./scan')).scan(symbol, {

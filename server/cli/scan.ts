@@ -8,9 +8,9 @@ import { canBeHedged } from '@/common/limits';
 import { optionRoot } from '@/common/symbol';
 import { typedNumber } from '@/common/typed-number';
 import { describeScan } from '@/common/wording/scan/describe-scan';
-import { createLog } from '../log';
+import { terminalLog } from '../log';
 import { indexedChain } from '../market/indexed-chain';
-import { readChainFile } from '../market/saved/chain-file';
+import { readChainFiles } from '../market/saved/chain-file';
 import { scanMarket } from '../scans/scan-record';
 import { reportScan, termsOf, toReport } from '../scans/scan-report';
 import { scanText } from './scan-text';
@@ -23,7 +23,7 @@ export interface ScanOptions {
   expiry?: string;
   coverAll?: boolean;
   split?: boolean;
-  chain?: string;
+  chain?: string[];
   json?: boolean;
 }
 
@@ -35,7 +35,7 @@ export async function scan(typedSymbol: string | undefined, options: ScanOptions
   const report =
     options.chain === undefined
       ? await scanSource(symbol, termsFor)
-      : await scanFile(options.chain, symbol, termsFor);
+      : await scanFiles(options.chain, symbol, termsFor);
 
   if (options.json) console.log(JSON.stringify(report, null, 2));
   if (options.json && report.status !== 'error') return;
@@ -68,15 +68,15 @@ function readTerms({ cap, months, expiry, coverAll, split, ...options }: ScanOpt
   return (symbol) => termsOf({ symbol, shares, thresholdPct }, choice);
 }
 
-async function scanFile(
-  file: string,
+async function scanFiles(
+  files: string[],
   symbol: string | undefined,
   termsFor: TermsFor,
 ): Promise<ScanReport> {
-  const chain = indexedChain(await readChainFile(file), { isReplay: true });
+  const chain = indexedChain(await readChainFiles(files), { isReplay: true });
   // Cboe's file knows BRK.B only as BRKB.
   if (symbol && optionRoot(symbol) !== optionRoot(chain.quote.symbol)) {
-    throw new Error(`${file} holds ${chain.quote.symbol}'s chain, not ${symbol}'s.`);
+    throw new Error(`${files[0]} holds ${chain.quote.symbol}'s chain, not ${symbol}'s.`);
   }
   return reportScan(chain, termsFor(symbol ?? chain.quote.symbol), 'saved', Date.now());
 }
@@ -86,7 +86,7 @@ async function scanSource(symbol: string | undefined, termsFor: TermsFor): Promi
   const settings = (await import('../settings')).readSettings(process.env);
   const demo = !settings.chainsDir && !settings.tradierToken;
   const { openMarket } = await import('../market/open-market');
-  const market = openMarket({ ...settings, demo, now: Date.now, log: createLog() });
+  const market = openMarket({ ...settings, demo, now: Date.now, log: terminalLog });
 
   const report = toReport(await scanMarket(market, termsFor(symbol), Date.now));
   if (report.noLongerQuoted) {

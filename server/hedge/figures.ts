@@ -1,6 +1,14 @@
 import type { ExpiryResult } from '@/common/api/scans';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
-import { BASIS_POINTS_IN_WHOLE, type BasisPoints, type Cents, fromHundredths, toDollars, toUnits, type Units } from '@/common/money';
+import {
+  BASIS_POINTS_IN_WHOLE,
+  type BasisPoints,
+  type Cents,
+  fromHundredths,
+  toDollars,
+  toUnits,
+  type Units,
+} from '@/common/money';
 import { formatOptionSymbol } from '@/common/symbol';
 import type { Budget } from './budget';
 import type { Candidate } from './cheapest';
@@ -98,11 +106,17 @@ export function legsOf({ budget, expiry, puts, call }: Hedge, root: string): Fou
       expiry: expiry.date,
       price: type === 'put' ? ask : bid,
       contracts,
-      optionSymbol: formatOptionSymbol({ root, expiry: expiry.date, type, strike: toDollars(strike) }),
+      optionSymbol: formatOptionSymbol({
+        root,
+        expiry: expiry.date,
+        type,
+        strike: toDollars(strike),
+      }),
       bid,
       ask,
       openInterest,
-      thinMarket: contracts > (openInterest ?? Infinity) || (ask > 2 * bid && ask - bid > THIN_SPREAD),
+      thinMarket:
+        contracts > (openInterest ?? Infinity) || (ask > 2 * bid && ask - bid > THIN_SPREAD),
     };
   };
   const [upper, lower] = puts;

@@ -12,7 +12,10 @@ const isFreeMoney = (gain: Units, spot: Units, days: number): boolean =>
   gain * 36_500 > spot * (730 + 8 * days);
 
 /** The sure gain at each strike that has both a put and a call. */
-function gainsByStrike({ puts, calls }: CleanExpiry, spot: Units): { strike: Units; gain: Units }[] {
+function gainsByStrike(
+  { puts, calls }: CleanExpiry,
+  spot: Units,
+): { strike: Units; gain: Units }[] {
   const asks = new Map<Units, Units>();
   for (const { strike, ask } of puts) asks.set(strike, Math.min(ask, asks.get(strike) ?? ask));
   const bids = new Map<Units, Units>();

@@ -1,4 +1,10 @@
-import type { ExpiryResult, HedgeFigures, HedgeLeg, NoneDetails, PeriodResult } from '@/common/api/scans';
+import type {
+  ExpiryResult,
+  HedgeFigures,
+  HedgeLeg,
+  NoneDetails,
+  PeriodResult,
+} from '@/common/api/scans';
 import type { CalendarDate } from '@/common/dates';
 
 /** As in the API, but with its strike and prices in `Units`. */

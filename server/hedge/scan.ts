@@ -67,8 +67,10 @@ function found(question: Question, { budget }: Search, winner: Candidate): Found
     unhedgedShares,
     figures: {
       ...figuresOf(hedge),
-      putAloneCost: winner.call && costWith({ ...question, eligible: [winner.expiry] }, { capPct: null }),
-      coverAllCost: !winner.call && unhedgedShares > 0 ? costWith(question, { coverAll: true }) : null,
+      putAloneCost:
+        winner.call && costWith({ ...question, eligible: [winner.expiry] }, { capPct: null }),
+      coverAllCost:
+        !winner.call && unhedgedShares > 0 ? costWith(question, { coverAll: true }) : null,
       splitCost: twoStrikes && centsUp(twoStrikes.cost),
       splitWorstLoss: twoStrikes && centsUp(twoStrikes.worstLoss),
     },
@@ -79,18 +81,25 @@ function none(question: Question, search: Search): None {
   const worksWith = (changes: Partial<ScanTerms>): boolean => costWith(question, changes) !== null;
   const noneReason = whyNone(question, search);
   // What works at one threshold works at every higher one, and so never at a lower one than this.
-  const lowestThatWorks = firstIndex(WHOLE_THRESHOLDS, (thresholdPct) => worksWith({ thresholdPct }));
+  const lowestThatWorks = firstIndex(WHOLE_THRESHOLDS, (thresholdPct) =>
+    worksWith({ thresholdPct }),
+  );
   return {
     status: 'none',
     noneReason,
     priceProblem: noneReason === 'no_prices' ? (question.index.priceProblem ?? 'unquoted') : null,
     suggestedThresholdPct: WHOLE_THRESHOLDS[lowestThatWorks] ?? null,
     collarWouldWork:
-      question.terms.kind === 'put' ? worksWith({ capPct: CAP_PCT.default, coverAll: false }) : null,
+      question.terms.kind === 'put'
+        ? worksWith({ capPct: CAP_PCT.default, coverAll: false })
+        : null,
   };
 }
 
-function whyNone({ index, terms, eligible }: Question, { candidates, minCallStrike }: Search): NoneReason {
+function whyNone(
+  { index, terms, eligible }: Question,
+  { candidates, minCallStrike }: Search,
+): NoneReason {
   if (eligible.length === 0) {
     return terms.months !== null && index.expiries.length > 0 ? 'no_expiry_that_far' : 'no_prices';
   }

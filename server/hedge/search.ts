@@ -1,6 +1,6 @@
+import type { ScanTerms } from '@/common/api/scans';
 import type { CalendarDate } from '@/common/dates';
 import { priceAtCap, toBasisPoints, type Units } from '@/common/money';
-import type { ScanTerms } from '@/common/api/scans';
 import { type Budget, budgetOf, coverOf } from './budget';
 import { type Candidate, cheapestCollar, cheapestPut } from './cheapest';
 import type { ChainIndex, IndexedExpiry } from './index-chain';
@@ -17,10 +17,13 @@ export interface Search {
 export function searchExpiries(expiries: IndexedExpiry[], spot: Units, terms: ScanTerms): Search {
   const cover = coverOf(terms.shares, terms.coverAll);
   const budget = budgetOf(cover, spot, toBasisPoints(terms.thresholdPct));
-  const minCallStrike = terms.capPct === null ? null : priceAtCap(spot, toBasisPoints(terms.capPct));
+  const minCallStrike =
+    terms.capPct === null ? null : priceAtCap(spot, toBasisPoints(terms.capPct));
   const candidates = expiries
     .map((expiry) =>
-      minCallStrike === null ? cheapestPut(expiry, budget) : cheapestCollar(expiry, budget, minCallStrike),
+      minCallStrike === null
+        ? cheapestPut(expiry, budget)
+        : cheapestCollar(expiry, budget, minCallStrike),
     )
     .filter((candidate) => candidate !== null);
   return { budget, minCallStrike, candidates };
@@ -33,7 +36,10 @@ export const untilOf = (index: ChainIndex, months: number | null): CalendarDate 
   months === null ? null : index.untilAfter(months);
 
 /** The result among the candidates that last until a date, or among all of them. */
-export function winnerOf({ budget, candidates }: Search, until: CalendarDate | null): Candidate | null {
+export function winnerOf(
+  { budget, candidates }: Search,
+  until: CalendarDate | null,
+): Candidate | null {
   let winner: Candidate | null = null;
   for (const candidate of candidates) {
     if ((until && candidate.expiry.date < until) || !isWorthBuying(candidate, budget)) continue;

@@ -29,7 +29,12 @@ export function cheapestTwoStrikes({ expiry, put: single }: Candidate, budget: B
   if (contracts === 1 || single === expiry.frontier[0]) return best;
   let bestCost = contracts * single.ask;
 
-  const { lowest, highest, surcharge } = boundsOnTwoStrikes(expiry.frontier, single, budget, roomLeftBy);
+  const { lowest, highest, surcharge } = boundsOnTwoStrikes(
+    expiry.frontier,
+    single,
+    budget,
+    roomLeftBy,
+  );
   // By falling strike, so that the first of equal costs is the one that the tie rule wants.
   const contenders = expiry.frontier.filter((put) => lowest + surcharge(put) <= highest).reverse();
   const costStep = contenders.reduce((step, put) => gcd(step, Math.abs(put.ask - single.ask)), 0);

@@ -16,7 +16,9 @@ export function indexedChain(chain: Chain, { isReplay = false } = {}): IndexedCh
         kept = { today, index: indexChain(chain.quote, chain.contracts, today) };
       }
       const { index } = kept;
-      return index && nowMs >= tooOldAtMs ? { ...index, expiries: [], priceProblem: 'too_old' } : index;
+      return index && nowMs >= tooOldAtMs
+        ? { ...index, expiries: [], priceProblem: 'too_old' }
+        : index;
     },
   };
 }

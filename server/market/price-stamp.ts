@@ -15,7 +15,11 @@ export function freshnessAt(asOfMs: number, nowMs: number): Freshness {
   return { delayed: opensAtMs === null && nowMs - asOfMs > DELAYED_AFTER_MS, opensAtMs };
 }
 
-export const toPriceStamp = (source: PriceSource, asOfMs: number, { delayed, opensAtMs }: Freshness): PriceStamp => ({
+export const toPriceStamp = (
+  source: PriceSource,
+  asOfMs: number,
+  { delayed, opensAtMs }: Freshness,
+): PriceStamp => ({
   source,
   asOf: new Date(asOfMs).toISOString(),
   delayed,

@@ -77,13 +77,3 @@ export const updatePosition = (
     .where('user_id', '=', userId)
     .returningAll()
     .executeTakeFirstOrThrow(() => positionNotFound());
-
-/** Its scans cascade. */
-export async function deletePosition(db: Db, userId: string, id: string): Promise<void> {
-  await db
-    .deleteFrom('positions')
-    .where('id', '=', id)
-    .where('user_id', '=', userId)
-    .returning('id')
-    .executeTakeFirstOrThrow(() => positionNotFound());
-}

@@ -13,7 +13,10 @@ export interface DailyLimit {
 
 function limitReached({ scansPerDay, nowMs }: DailyLimit): ApiError {
   const midnightMs = newYorkInstant({ date: addDays(newYorkDate(nowMs), 1), minuteOfDay: 0 });
-  return tooManyRequests(`scans today: the limit is ${formatCount(scansPerDay)}`, midnightMs - nowMs);
+  return tooManyRequests(
+    `scans today: the limit is ${formatCount(scansPerDay)}`,
+    midnightMs - nowMs,
+  );
 }
 
 /** Refuses before any of the vendor's quota is spent. */
@@ -26,7 +29,9 @@ export async function checkDailyLimit(db: Db, limit: DailyLimit): Promise<void> 
 
 /** In the transaction that stores the scan, so that simultaneous ones cannot pass the limit. */
 export async function countScan(trx: Db, limit: DailyLimit): Promise<void> {
-  const { rows } = await sql<{ count: number }>`insert into daily_scan_counts as counts (user_id, day, count)
+  const { rows } = await sql<{
+    count: number;
+  }>`insert into daily_scan_counts as counts (user_id, day, count)
     values (${limit.userId}, ${newYorkDate(limit.nowMs)}, 1)
     on conflict (user_id) do update set
       count = case when excluded.day > counts.day then 1 else counts.count + 1 end,

@@ -37,8 +37,9 @@ export const insertScan = (db: Db, scan: StoredScan, limit: DailyLimit): Promise
       .executeTakeFirstOrThrow();
     if (!numInsertedOrUpdatedRows) return false;
     if (scan.result.status === 'found') {
- await trx.insertInto('hedge_legs').values(toLegRows(scan.id, scan.result.legs)).execute();}
- await countScan(trx, limit);
+      await trx.insertInto('hedge_legs').values(toLegRows(scan.id, scan.result.legs)).execute();
+    }
+    await countScan(trx, limit);
     return true;
   });
 

@@ -7,6 +7,7 @@ import {
   scanRequestSchema,
   scanSchema,
 } from '@/common/api/scans';
+import { NO_CONTENT } from '../http/openapi';
 import { getPosition } from '../positions/queries';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
@@ -52,7 +53,7 @@ export const scanRoutes =
 
     api.delete(
       '/scans/:id',
-      { schema: { summary: 'Delete a scan', params: idParams, response: { 204: z.null() } } },
+      { schema: { summary: 'Delete a scan', params: idParams, response: NO_CONTENT } },
       async ({ userId, params }, reply) => {
         await deleteScan(db, userId, params.id);
         return reply.code(204).send();

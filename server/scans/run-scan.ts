@@ -9,8 +9,8 @@ import { requireEntitlement } from '../entitlements/require-entitlement';
 import { ApiError } from '../http/api-error';
 import { getPosition } from '../positions/queries';
 import type { Services } from '../services';
-import { getScan, insertScan, isScanStored } from './queries';
 import { checkDailyLimit } from './daily-limit';
+import { getScan, insertScan, isScanStored } from './queries';
 import { scanMarket } from './scan-record';
 import { termsOf, toScan } from './scan-report';
 

@@ -29,7 +29,10 @@ export interface StoredScan extends ScanRecord {
   saved: boolean;
 }
 
-const failure = (errorCode: ErrorDetails['errorCode'], details?: Partial<ErrorDetails>): ScanRecord['result'] => ({
+const failure = (
+  errorCode: ErrorDetails['errorCode'],
+  details?: Partial<ErrorDetails>,
+): ScanRecord['result'] => ({
   status: 'error',
   errorCode,
   noLongerQuoted: false,
@@ -37,11 +40,25 @@ const failure = (errorCode: ErrorDetails['errorCode'], details?: Partial<ErrorDe
   ...details,
 });
 
-export function resultOn(chain: IndexedChain, terms: ScanTerms, nowMs: number): ScanRecord['result'] {
+export function resultOn(
+  chain: IndexedChain,
+  terms: ScanTerms,
+  nowMs: number,
+): ScanRecord['result'] {
   const index = chain.indexAt(nowMs);
   if (!index) return failure('no_chain');
-  const { quote: { asOfMs }, isReplay, expiriesWithoutPrices = [] } = chain;
-  const prices = { spot: index.spot, asOfMs, isReplay, expiriesWithoutPrices, ...freshnessAt(asOfMs, nowMs) };
+  const {
+    quote: { asOfMs },
+    isReplay,
+    expiriesWithoutPrices = [],
+  } = chain;
+  const prices = {
+    spot: index.spot,
+    asOfMs,
+    isReplay,
+    expiriesWithoutPrices,
+    ...freshnessAt(asOfMs, nowMs),
+  };
   return Object.assign(scanChain(index, terms), { prices });
 }
 

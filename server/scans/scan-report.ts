@@ -1,5 +1,13 @@
 import type { PriceSource } from '@/common/api/quotes';
-import { type HedgeFigures, type HedgeLeg, NULL_SCAN_FIELDS, type Scan, type ScanReport, type ScanRequest, type ScanTerms } from '@/common/api/scans';
+import {
+  type HedgeFigures,
+  type HedgeLeg,
+  NULL_SCAN_FIELDS,
+  type Scan,
+  type ScanReport,
+  type ScanRequest,
+  type ScanTerms,
+} from '@/common/api/scans';
 import { CAP_PCT } from '@/common/limits';
 import { fromHundredths, toBasisPoints, toDollars, toPercent } from '@/common/money';
 import type { Figures, Leg } from '../hedge/outcome';
@@ -73,7 +81,11 @@ export function toReport({ terms, source, createdAtMs, result }: ScanRecord): Sc
   };
   if (answer.status === 'none') return { ...priced, ...answer };
 
-  const { legs: [first, ...others], figures, ...cover } = answer;
+  const {
+    legs: [first, ...others],
+    figures,
+    ...cover
+  } = answer;
   return {
     ...priced,
     ...cover,
@@ -86,5 +98,10 @@ export const toScan = (scan: StoredScan): Scan =>
   Object.assign({ id: scan.id, positionId: scan.positionId, saved: scan.saved }, toReport(scan));
 
 /** Scans a chain that is at hand. */
-export const reportScan = (chain: IndexedChain, terms: ScanTerms, source: PriceSource, nowMs: number): ScanReport =>
+export const reportScan = (
+  chain: IndexedChain,
+  terms: ScanTerms,
+  source: PriceSource,
+  nowMs: number,
+): ScanReport =>
   toReport({ terms, source, createdAtMs: nowMs, result: resultOn(chain, terms, nowMs) });

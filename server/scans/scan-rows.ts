@@ -34,13 +34,16 @@ function statusColumns(result: Result): Partial<ScanRow> {
     case 'found':
       return {
         unhedged_shares: result.unhedgedShares,
-        ...Object.fromEntries(FIGURE_COLUMNS.map(([name, column]) => [column, result.figures[name]])),
+        ...Object.fromEntries(
+          FIGURE_COLUMNS.map(([name, column]) => [column, result.figures[name]]),
+        ),
       };
     case 'none':
       return {
         none_reason: result.noneReason,
         price_problem: result.priceProblem,
-        suggested_threshold_bp: result.suggestedThresholdPct && toBasisPoints(result.suggestedThresholdPct),
+        suggested_threshold_bp:
+          result.suggestedThresholdPct && toBasisPoints(result.suggestedThresholdPct),
         collar_would_work: result.collarWouldWork === null ? null : Number(result.collarWouldWork),
       };
     case 'error':
@@ -147,7 +150,9 @@ function resultIn(row: ScanRow, legRows: HedgeLegRow[]): Result | null {
     status: 'found',
     legs: [first, ...others],
     unhedgedShares: row.unhedged_shares!,
-    figures: Object.fromEntries(FIGURE_COLUMNS.map(([name, column]) => [name, row[column]])) as Figures,
+    figures: Object.fromEntries(
+      FIGURE_COLUMNS.map(([name, column]) => [name, row[column]]),
+    ) as Figures,
   };
 }
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { addDays, MINUTE_MS } from '@/common/dates';
-import { isTradingDay, lastMarketClose, marketOpensAt , tooOldAt } from '@/common/market-calendar';
+import { isTradingDay, lastMarketClose, marketOpensAt, tooOldAt } from '@/common/market-calendar';
 import { priceStamp } from '@/server/market/price-stamp';
 
 const closedWeekdays = (year: number) =>

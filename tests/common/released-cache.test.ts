@@ -13,7 +13,9 @@ test("release 1.0.0's app cache loses nothing, and fits today's schemas exactly"
   expect(readCache(JSON.stringify(cache))).toEqual(cache);
 
   const under = (root: string): any[] =>
-    cache.clientState.queries.filter(({ queryKey }) => queryKey[0] === root).map(({ state }) => state.data);
+    cache.clientState.queries
+      .filter(({ queryKey }) => queryKey[0] === root)
+      .map(({ state }) => state.data);
   const scans = under('scans').flatMap(({ pages }) => pages.flatMap((page: any) => page.scans));
   for (const [schema, records] of [
     [entitlementsSchema, under('entitlements')],

@@ -53,7 +53,10 @@ describe('a put', () => {
 
     const halfDay = { ...scan, legs: [{ ...scan.legs[0], expiry: '2027-11-26' }] };
     const isExpiredAt = (time: string) => summarizeScan(halfDay, Date.parse(time)).isExpired;
-    expect(['2027-11-26T17:59:00Z', '2027-11-26T18:00:00Z'].map(isExpiredAt)).toEqual([false, true]);
+    expect(['2027-11-26T17:59:00Z', '2027-11-26T18:00:00Z'].map(isExpiredAt)).toEqual([
+      false,
+      true,
+    ]);
   });
 
   test('it offers no order once a second session has opened', async () => {

@@ -30,7 +30,10 @@ describe('made-up chains', () => {
 });
 
 describe.skipIf(!hasReferenceData)(withReferenceData('real chains'), () => {
-  test.for([['answers.jsonl', 136], ['answers-months.jsonl', 84]] as const)('every answer in %s matches', async ([file, count]) => {
+  test.for([
+    ['answers.jsonl', 136],
+    ['answers-months.jsonl', 84],
+  ] as const)('every answer in %s matches', async ([file, count]) => {
     const answers = answersIn(referencePath('chains'), file);
     expect(answers).toHaveLength(count);
     for (const { chain, request, expect: expected } of answers) {

@@ -64,7 +64,9 @@ export function bruteClean({ quote, contracts }: BruteChain, today: string): Bru
   });
   rows = counted.filter(
     (call) =>
-      !counted.some((put) => isPair(put, call) && put.strike <= call.strike && isFree(put, call, spot, today)),
+      !counted.some(
+        (put) => isPair(put, call) && put.strike <= call.strike && isFree(put, call, spot, today),
+      ),
   );
   return { spot, today, rows, disagrees: false };
 }
@@ -73,14 +75,17 @@ const isPair = (put: Row, call: Row) =>
   put.type === 'put' && call.type === 'call' && put.expiry === call.expiry;
 
 const isFree = (put: Row, call: Row, spot: bigint, today: string) =>
-  (put.strike + call.bid - put.ask - spot) * 36_500n > spot * BigInt(730 + 8 * daysFrom(today, put.expiry));
+  (put.strike + call.bid - put.ask - spot) * 36_500n >
+  spot * BigInt(730 + 8 * daysFrom(today, put.expiry));
 
 function disagrees(rows: Row[], spot: bigint, today: string) {
   const distance = (strike: bigint) => (strike > spot ? strike - spot : spot - strike);
   for (const expiry of [...new Set(rows.map((row) => row.expiry))].sort()) {
     const dated = rows.filter((row) => row.expiry === expiry);
     const pairs = dated.flatMap((put) =>
-      dated.filter((call) => isPair(put, call) && call.strike === put.strike).map((call) => ({ put, call })),
+      dated
+        .filter((call) => isPair(put, call) && call.strike === put.strike)
+        .map((call) => ({ put, call })),
     );
     const strikes = [...new Set(pairs.map(({ put }) => put.strike))]
       .sort((a, b) => Number(distance(a) - distance(b) || a - b))
@@ -129,7 +134,9 @@ function search(market: BruteMarket, request: BruteRequest): Choice | string {
   const until = untilOf(today, request.months) ?? '';
   const { contracts, covered } = sizeOf(request);
   const allowed = covered * spot * exact(request.thresholdPct, 100);
-  const dated = rows.filter((row) => (!request.expiry || row.expiry === request.expiry) && row.expiry >= until);
+  const dated = rows.filter(
+    (row) => (!request.expiry || row.expiry === request.expiry) && row.expiry >= until,
+  );
   const puts = dated.filter((row) => row.type === 'put');
   const lowestCall = spot * (10_000n + exact(request.capPct ?? 0, 100));
   const calls = dated.filter((row) => row.type === 'call' && row.strike * 10_000n >= lowestCall);
@@ -265,7 +272,9 @@ function headline(market: BruteMarket, request: BruteRequest) {
     unhedgedShares: Number(unhedged),
     splitCost: isPlainPut ? costOf({ split: true }) : null,
     coverAllCost:
- !request.capPct && unhedged > 0n ? costOf({ coverAll: true, split: false, expiry: request.expiry }) : null,
+      !request.capPct && unhedged > 0n
+        ? costOf({ coverAll: true, split: false, expiry: request.expiry })
+        : null,
     putAloneCost: request.capPct ? costOf({ capPct: null }) : null,
   };
 }

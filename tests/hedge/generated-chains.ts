@@ -104,15 +104,17 @@ export const anyRequest = (options: {
   coverAll?: boolean;
   split?: boolean;
 }) =>
-  fc.record({
-    symbol: fc.constant('XYZ'),
-    shares: fc.integer({ min: 100, max: options.maxShares }),
-    kind: fc.constant(options.kind),
-    thresholdPct: anyThreshold,
-    capPct:
-      options.kind === 'collar' ? fc.constantFrom(1, 5, 10, 10.01, 20, 100) : fc.constant(null),
-    months: fc.constantFrom(null, null, 1, 2, 3, 6),
-    expiry: fc.constantFrom(null, null, null, null, null, null, ...EXPIRIES),
-    coverAll: fc.constant(options.coverAll ?? false),
-    split: fc.constant(options.split ?? false),
-  }).map((terms) => (terms.expiry ? { ...terms, months: null } : terms));
+  fc
+    .record({
+      symbol: fc.constant('XYZ'),
+      shares: fc.integer({ min: 100, max: options.maxShares }),
+      kind: fc.constant(options.kind),
+      thresholdPct: anyThreshold,
+      capPct:
+        options.kind === 'collar' ? fc.constantFrom(1, 5, 10, 10.01, 20, 100) : fc.constant(null),
+      months: fc.constantFrom(null, null, 1, 2, 3, 6),
+      expiry: fc.constantFrom(null, null, null, null, null, null, ...EXPIRIES),
+      coverAll: fc.constant(options.coverAll ?? false),
+      split: fc.constant(options.split ?? false),
+    })
+    .map((terms) => (terms.expiry ? { ...terms, months: null } : terms));

@@ -54,7 +54,7 @@ describe.each(Object.entries(REQUESTS))('%s', (_name, request) => {
     fc.assert(
       fc.property(anyChain, request, fc.nat(300), (chain, terms, finalPct) => {
         const scan = scanOf(chain, terms);
-if (scan.status !== 'found') return;
+        if (scan.status !== 'found') return;
 
         const spot = units(chain.quote.price);
         const covered = BigInt(terms.shares - scan.unhedgedShares!);
@@ -92,7 +92,8 @@ if (scan.status !== 'found') return;
         // At the highest cost the threshold still holds, and at a cent more it does not.
         const floor = units(scan.legs.findLast((leg) => leg.type === 'put')!.strike);
         const allowed = basisPoints(terms.thresholdPct) * covered * spot;
-        const lossAtHighest = fromCents(scan.highestCost!) - profitAt(floor, covered) - fromCents(scan.totalCost);
+        const lossAtHighest =
+          fromCents(scan.highestCost!) - profitAt(floor, covered) - fromCents(scan.totalCost);
         expect(lossAtHighest * 10_000n).toBeLessThanOrEqual(allowed);
         expect((lossAtHighest + 100n) * 10_000n).toBeGreaterThan(allowed);
         const callsSold = scan.legs.find((leg) => leg.side === 'sell')?.contracts ?? 0;
@@ -111,7 +112,7 @@ test('a split of a huge position costs what the best pair of strikes does', () =
       anyRequest({ kind: 'put', split: true, maxShares: 1e7 }),
       (chain, terms) => {
         const scan = scanOf(chain, terms);
-if (scan.status !== 'found') return;
+        if (scan.status !== 'found') return;
 
         // Too many contracts to try each count, so the most that fit is worked out for every pair.
         const { spot, rows } = bruteClean(chain, TODAY)!;

@@ -141,7 +141,8 @@ it("deletes a position with its scans and their legs, and no other position's", 
 it('remembers how long the user likes a hedge to last, until that is cleared', async () => {
   const user = await (await serverForTest()).signIn();
   const { id, months } = await user.addPosition();
-  const monthsAfter = async (change: object) => (await user.patch(`/positions/${id}`, change)).body.months;
+  const monthsAfter = async (change: object) =>
+    (await user.patch(`/positions/${id}`, change)).body.months;
   expect(months).toBeNull();
   expect(await monthsAfter({ months: 6 })).toBe(6);
   expect(await monthsAfter({ shares: 300 })).toBe(6);

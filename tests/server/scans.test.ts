@@ -171,7 +171,13 @@ describe('POST /scans', () => {
       highestCost: 1000,
       legs: [{ expiry: '2027-06-17', ask: 3.6 }],
     });
-    expect(body.byPeriod.map(({ expiry }) => expiry)).toEqual(['2027-03-19', '2027-03-19', '2027-06-17', null, null]);
+    expect(body.byPeriod.map(({ expiry }) => expiry)).toEqual([
+      '2027-03-19',
+      '2027-03-19',
+      '2027-06-17',
+      null,
+      null,
+    ]);
     expect(await history()).toEqual([body]);
     expect((await scan({ months: 3, expiry: '2027-06-17' })).status).toBe(400);
   });
@@ -183,7 +189,10 @@ describe('POST /scans', () => {
       await user.patch(`/positions/${position.id}`, { shares: contracts * 100 });
       return (await scan()).body.legs[0].thinMarket;
     };
-    expect([await isThinFor(openInterest), await isThinFor(openInterest + 1)]).toEqual([false, true]);
+    expect([await isThinFor(openInterest), await isThinFor(openInterest + 1)]).toEqual([
+      false,
+      true,
+    ]);
   });
 
   test("stops at a user's daily limit, also in a race, until midnight in New York", async () => {
@@ -273,6 +282,8 @@ test('DELETE /scans/:id removes that scan and its legs', async () => {
   const [kept, deleted] = [(await scan()).body, (await scan()).body];
   expect((await user.delete(`/scans/${deleted.id}`)).status).toBe(204);
   expect(await history()).toEqual([kept]);
-  expect(await server.db.selectFrom('hedge_legs').select('scan_id').execute()).toEqual([{ scan_id: kept.id }]);
+  expect(await server.db.selectFrom('hedge_legs').select('scan_id').execute()).toEqual([
+    { scan_id: kept.id },
+  ]);
   expect((await user.delete(`/scans/${deleted.id}`)).status).toBe(404);
 });

@@ -1,5 +1,5 @@
-import type { FoundScan } from '@/common/api/scans';
 import type { PriceStamp } from '@/common/api/quotes';
+import type { FoundScan } from '@/common/api/scans';
 import { formatDate, formatPrice } from '@/common/format';
 import { describePrices } from '../prices';
 import { endDatesOf } from '../scan/end-dates';
@@ -28,7 +28,8 @@ export function describeFound(
     daysLeft ?? scan.byExpiry.find((result) => result.expiry === expiry)?.days ?? 0;
   return {
     status: 'found',
-    alert: [...priceNotesOf(scan, reading), alertOf(scan, daysLeft)].filter(Boolean).join(' ') || null,
+    alert:
+      [...priceNotesOf(scan, reading), alertOf(scan, daysLeft)].filter(Boolean).join(' ') || null,
     headline: headlineOf(scan),
     keyFigures: keyFiguresOf(scan, daysLeft),
     outcome: outcomeOf(scan),

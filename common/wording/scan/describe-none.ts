@@ -7,7 +7,10 @@ import { choiceOf } from './phrases';
 import { describePriceProblem, priceNotesOf } from './price-notes';
 import type { Answer, FollowUp, NoneWording } from './scan-wording';
 
-export function describeNone(scan: NoneScan, reading: Reading): Omit<NoneWording, keyof Answer | 'stamp'> {
+export function describeNone(
+  scan: NoneScan,
+  reading: Reading,
+): Omit<NoneWording, keyof Answer | 'stamp'> {
   const words = scan.priceProblem
     ? describePriceProblem(scan, scan.priceProblem, reading)
     : {
@@ -42,7 +45,8 @@ function explanationOf(scan: NoneScan): string {
 }
 
 function adviceOf(scan: NoneScan): string | null {
-  if (scan.noneReason === 'no_call_to_sell' || scan.noneReason === 'no_expiry_that_far') return null;
+  if (scan.noneReason === 'no_call_to_sell' || scan.noneReason === 'no_expiry_that_far')
+    return null;
   return scan.suggestedThresholdPct === null
     ? `Not even a ${THRESHOLD_PCT.max}% threshold works ${scan.expiry ? 'for this date' : 'today'}.`
     : `The lowest threshold that works is ${formatPercent(scan.suggestedThresholdPct)}.`;

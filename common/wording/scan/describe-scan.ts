@@ -16,7 +16,9 @@ export function describeScan(scan: ScanReport, nowMs: number): ScanWording {
     rerun: choiceOf(scan, isDateOpen ? {} : { expiry: null }),
   };
   if (scan.status === 'error') {
-    const failure = scan.noLongerQuoted ? noLongerQuoted(scan.symbol) : describeFailure(scan.errorCode, scan.symbol);
+    const failure = scan.noLongerQuoted
+      ? noLongerQuoted(scan.symbol)
+      : describeFailure(scan.errorCode, scan.symbol);
     return { status: 'error', ...answer, ...failure };
   }
   const reading = readingOf(scan, nowMs);

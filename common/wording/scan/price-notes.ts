@@ -24,7 +24,9 @@ function ageNote(scan: PricedScan, { prices }: Reading): string | null {
 }
 
 function missingDatesNote({ expiriesWithoutPrices, expiry, until }: PricedScan): string | null {
-  const dates = expiriesWithoutPrices.filter((date) => (expiry ? date === expiry : date >= (until ?? date)));
+  const dates = expiriesWithoutPrices.filter((date) =>
+    expiry ? date === expiry : date >= (until ?? date),
+  );
   if (dates.length === 0) return null;
   const named = dates.slice(0, MOST_DATES_NAMED).map(formatDate);
   if (dates.length > named.length) named.push(`${dates.length - named.length} more`);
@@ -34,7 +36,11 @@ function missingDatesNote({ expiriesWithoutPrices, expiry, until }: PricedScan):
 
 type Words = Pick<NoneWording, 'heading' | 'explanation' | 'advice'>;
 
-export function describePriceProblem(scan: NoneScan, problem: PriceProblem, { nowMs, prices }: Reading): Words {
+export function describePriceProblem(
+  scan: NoneScan,
+  problem: PriceProblem,
+  { nowMs, prices }: Reading,
+): Words {
   const opening =
     prices === 'current' && scan.marketOpensAt && Date.parse(scan.marketOpensAt) > nowMs
       ? `The market is closed. It next opens ${formatInstant(scan.marketOpensAt)}.`

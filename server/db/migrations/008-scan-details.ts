@@ -1,7 +1,6 @@
 import { type Kysely, sql } from 'kysely';
 
 const NEW_COLUMNS = {
-  positions: ['months integer'],
   scans: [
     'months integer',
     'until_date text',
@@ -21,7 +20,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   for (const [table, columns] of Object.entries(NEW_COLUMNS)) {
     for (const column of columns) await sql.raw(`alter table ${table} add ${column}`).execute(db);
   }
-  await sql`update scans set price_problem = 'unquoted' where none_reason = 'no_prices'`.execute(db);
+  await sql`update scans set price_problem = 'unquoted' where none_reason = 'no_prices'`.execute(
+    db,
+  );
   await sql`update scans set is_replay = 1
     where source = 'saved' and status <> 'error'
       and exists (select 1 from database_mode where mode = 'demo')`.execute(db);

@@ -3,6 +3,7 @@ import type { BasisPoints, Units } from '@/common/money';
 export interface PositionTables {
   positions: {
     id: string;
+    /** Null only in a deleted position that awaits erasing, which no query by user finds. */
     user_id: string;
     symbol: string;
     shares: number;
