@@ -1,23 +1,80 @@
 import * as z from 'zod';
+import { capField, costBasisField, sharesField, thresholdField } from './api/fields';
 
 const PLAIN = /^-?(\d+\.?\d*|\.\d+)$/;
 const GROUPED = /^-?[1-9]\d{0,2}([, ]\d{3})+(\.\d*)?$/;
 // Some keypads offer only a comma. Three digits after it would be a thousands group instead.
 const DECIMAL_COMMA = /^-?\d*,(\d{1,2}|\d{4})$/;
 
-/** A number as people type it ("1,000", "$12.50", "20 %", "12,5"), or null if it is none. */
+const withoutUnit = (typed: string): string =>
+  typed.replace(/\s/g, ' ').replace(/^ *\$? *| *%? *$/g, '');
+
+/** A number as people write it ("1,000", "$12.50", "20 %", "12,5"), or null if it is none. */
 export function parseTypedNumber(typed: string): number | null {
-  const text = typed.replace(/\s/g, ' ').replace(/^ *\$? *| *%? *$/g, '');
+  const text = withoutUnit(typed);
   if (PLAIN.test(text)) return Number(text);
   if (GROUPED.test(text)) return Number(text.replace(/[, ]/g, ''));
   if (DECIMAL_COMMA.test(text)) return Number(text.replace(',', '.'));
   return null;
 }
 
+/** The same text with the marks of much of Europe, "1.234,5", turned into ours. */
+const swapMarks = (typed: string): string =>
+  typed.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
+
+interface Unit {
+  name: string;
+  /** The sign of another unit, which shows that something else was meant. */
+  foreignSign: RegExp;
+  /** Text whose one mark could as well part thousands as decimals. */
+  readsTwoWays: RegExp;
+  isWhole: boolean;
+}
+
+const FRACTIONAL = { readsTwoWays: /^[1-9]\d{0,2},\d{3}$/, isWhole: false };
+const DOLLARS: Unit = { name: 'dollars per share', foreignSign: /%/, ...FRACTIONAL };
+const PERCENT: Unit = { name: 'a percentage', foreignSign: /\$/, ...FRACTIONAL };
+const SHARES: Unit = {
+  name: 'a number of shares',
+  foreignSign: /[$%]/,
+  readsTwoWays: /^[1-9]\d{0,2}\.\d{3}$/,
+  isWhole: true,
+};
+
 /** Applies a number's rule to typed text, for a form's field or a command's option. Blank is null. */
-export function typedNumber<Value>(rule: z.ZodType<Value>): z.ZodType<Value, string> {
-  return z
-    .string()
-    .transform((typed): unknown => (typed.trim() === '' ? null : (parseTypedNumber(typed) ?? NaN)))
-    .pipe(rule);
+export function typedNumber<Value>(
+  rule: z.ZodType<Value>,
+  unit: Unit = Object.is(rule, sharesField) ? SHARES : PERCENT,
+): z.ZodType<Value, string> {
+  function read(typed: string, context: z.RefinementCtx): unknown {
+    if (typed.trim() === '') return null;
+    const sign = unit.foreignSign.exec(typed)?.[0];
+    if (sign) return context.addIssue(`Enter ${unit.name}, with no ${sign} sign.`);
+
+    const readings = [typed, swapMarks(typed)].flatMap((text) => parseTypedNumber(text) ?? []);
+    const [number = NaN] = readings;
+    const readsTwoWays = unit.readsTwoWays.test(withoutUnit(typed));
+    const offers = (readsTwoWays ? readings : [number])
+      .map((reading) => (unit.isWhole ? Math.floor(reading) : reading))
+      .filter((offer) => rule.safeParse(offer).success);
+    if (offers.length === 0 || (!readsTwoWays && offers[0] === number)) return number;
+
+    const cause = readsTwoWays
+      ? `${withoutUnit(typed)} can be read two ways.`
+      : 'Only whole shares count.';
+    const message = `${cause} Enter ${offers.join(' or ')}.`;
+    return context.addIssue({ code: 'custom', message, params: { offers } });
+  }
+  return z.string().transform(read).pipe(rule);
+}
+
+export const typedShares = typedNumber(sharesField, SHARES);
+export const typedCostBasis = typedNumber(costBasisField.nullable(), DOLLARS);
+export const typedThreshold = typedNumber(thresholdField, PERCENT);
+export const typedCap = typedNumber(capField, PERCENT);
+
+/** The numbers that a refusal of this text offers in its place. */
+export function offersFor(field: z.ZodType<unknown, string>, typed: string): number[] {
+  const issue = field.safeParse(typed).error?.issues[0];
+  return issue?.code === 'custom' ? (issue.params?.offers ?? []) : [];
 }

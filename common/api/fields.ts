@@ -38,7 +38,7 @@ export const sharesField = z
 
 export const costBasisField = z
   .number('Enter what you paid per share, such as 85.50.')
-  .min(0.0001, 'The cost per share must be above zero.')
+  .min(0, 'The cost per share cannot be below zero.')
   .max(MAX_PRICE_DOLLARS, `The cost per share can be ${formatMoney(MAX_PRICE_DOLLARS)} at most.`);
 
 function percentField(name: string, { min, max }: { min: number; max: number }): z.ZodNumber {

@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
-import { costBasisField, sharesField, symbolField, thresholdField } from '@/common/api/fields';
-import type { Position } from '@/common/api/positions';
+import { symbolField } from '@/common/api/fields';
+import type { Position, PositionChange } from '@/common/api/positions';
 import { THRESHOLD_PCT } from '@/common/limits';
-import { typedNumber } from '@/common/typed-number';
+import { typedCostBasis, typedShares, typedThreshold } from '@/common/typed-number';
 import { gotNoReply, isRefusal, messageOf } from '@/src/utils/api-problem';
-import { confirm } from '@/src/utils/confirm';
+import { confirm, type Question } from '@/src/utils/confirm';
 import { hapticTap } from '@/src/utils/haptics';
 import { requireOnline } from '@/src/utils/require-online';
 import { showToast } from '@/src/utils/toast';
@@ -17,12 +17,14 @@ import { useSavePosition } from './positions';
 
 const formSchema = z.object({
   symbol: symbolField,
-  shares: typedNumber(sharesField),
-  thresholdPct: typedNumber(thresholdField),
-  costBasis: typedNumber(costBasisField.nullable()),
+  shares: typedShares,
+  thresholdPct: typedThreshold,
+  costBasis: typedCostBasis,
 });
 
 type Form = UseFormReturn<z.input<typeof formSchema>, unknown, z.output<typeof formSchema>>;
+
+export type PositionFormControl = Form['control'];
 
 export interface PositionFormOptions {
   /** The position to edit. Without one, the form adds a position. */
@@ -44,7 +46,9 @@ const blamesSymbol = (error: unknown): boolean =>
 export function usePositionForm({ position, symbol, onSaved }: PositionFormOptions): PositionForm {
   const { control, formState, handleSubmit, setError, setFocus }: Form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: {
+    // A field that the user has left alone follows what another device saves.
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
+    values: {
       symbol: position?.symbol ?? symbol ?? '',
       shares: String(position?.shares ?? ''),
       thresholdPct: String(position?.thresholdPct ?? THRESHOLD_PCT.default),
@@ -52,9 +56,16 @@ export function usePositionForm({ position, symbol, onSaved }: PositionFormOptio
     },
   });
   const { mutate, data: saved, error, isPending } = useSavePosition(position?.id);
+  const { dirtyFields } = formState;
+  const hasChanges = Object.keys(dirtyFields).length > 0;
+  // The server may hold this save, so its fields are sent again even if they are changed back.
+  const [unanswered, setUnanswered] = useState<PositionChange>();
 
   // The screen is left from an effect, so that the guard has been lifted by then.
-  useDiscardGuard(formState.isDirty && !saved);
+  useDiscardGuard(!saved && (hasChanges || isPending || unanswered !== undefined), {
+    isSaving: isPending,
+    mayBeSaved: unanswered !== undefined,
+  });
   const leave = useEffectEvent(onSaved);
   useEffect(() => {
     if (saved) leave(saved);
@@ -62,12 +73,19 @@ export function usePositionForm({ position, symbol, onSaved }: PositionFormOptio
 
   const submit = handleSubmit((fields) => {
     if (isPending || saved || !requireOnline()) return;
-    mutate(fields, {
+    // An edit sends only what was changed here, and so undoes nothing from another device.
+    const changed = { ...dirtyFields, ...unanswered };
+    const sent = Object.fromEntries(
+      Object.entries(fields).filter(([name]) => !position || name in changed),
+    );
+    mutate(sent, {
       onSuccess: hapticTap,
       onError: (problem) => {
         const message = messageOf(problem);
         if (blamesSymbol(problem)) setError('symbol', { message }, { shouldFocus: true });
-        else if (gotNoReply(problem)) showToast(message);
+        if (!gotNoReply(problem)) return;
+        setUnanswered(sent);
+        showToast(message);
       },
     });
   });
@@ -81,17 +99,32 @@ export function usePositionForm({ position, symbol, onSaved }: PositionFormOptio
   };
 }
 
-/** Asks before any way out of the screen, the back gesture and button included, loses typing. */
-export function useDiscardGuard(hasUnsavedInput: boolean): void {
+const DISCARD: Question = {
+  title: 'Discard your changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
+const LEAVE_UNCONFIRMED: Question = {
+  ...DISCARD,
+  title: 'Leave without confirming?',
+  message: 'Your last save was not confirmed, but it may have gone through. Save again to be sure.',
+  confirmLabel: 'Leave',
+};
+
+/**
+ * Asks before any way out of the screen, the back gesture and button included, loses typing.
+ * A save that is under way cannot be taken back, so the screen stays until it has its answer.
+ */
+export function useDiscardGuard(
+  hasUnsavedInput: boolean,
+  { isSaving = false, mayBeSaved = false } = {},
+): void {
   const navigation = useNavigation();
   useEffect(() => (hasUnsavedInput ? guardUnload() : undefined), [hasUnsavedInput]);
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const discard = await confirm({
-      title: 'Discard your changes?',
-      message: 'What you entered has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    });
-    if (discard) navigation.dispatch(data.action);
+    if (isSaving) return showToast('Still saving. One moment.', 'info');
+    if (await confirm(mayBeSaved ? LEAVE_UNCONFIRMED : DISCARD)) navigation.dispatch(data.action);
   });
 }

@@ -1,10 +1,9 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { SYMBOL_NOT_FOUND } from '@/common/api/errors';
-import { symbolField } from '@/common/api/fields';
 import { type Quote, quoteSchema } from '@/common/api/quotes';
 import { useApi } from '@/src/context/api-context';
-import { isOutage, isRefusal, messageOf } from '@/src/utils/api-problem';
+import { isOutage, isRefusal, isUnreadable, messageOf } from '@/src/utils/api-problem';
 import { queryKeys } from '@/src/utils/query-keys';
 
 /** Looks a symbol up, or nothing while it is null. An unknown one fails with symbol_not_found. */
@@ -36,14 +35,14 @@ type SymbolCheck =
   | { quote?: undefined; problem?: string; hint?: string };
 
 /** Looks up a symbol once the typing pauses. It only informs: on Save, the server decides. */
-export function useSymbolCheck(typed: string): SymbolCheck {
-  const symbol = symbolField.safeParse(typed).data ?? null;
+export function useSymbolCheck(symbol: string | null): SymbolCheck {
   const settled = useSettledValue(symbol, TYPING_PAUSE_MS);
   const { data: quote, error } = useQuote(settled === symbol ? symbol : null);
 
   if (symbol === null) return { hint: 'A US stock or ETF that you own.' };
   if (quote) return { quote };
   if (!error) return { hint: 'Checking…' };
-  if (isOutage(error)) return { hint: 'The symbol cannot be checked right now.' };
+  if (isOutage(error) || isUnreadable(error))
+    return { hint: 'The symbol cannot be checked right now.' };
   return { problem: isRefusal(error, 'symbol_not_found') ? SYMBOL_NOT_FOUND : messageOf(error) };
 }

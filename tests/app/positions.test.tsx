@@ -97,7 +97,7 @@ test('bad input is named beside its field and stores nothing; what people type w
   await type('Cost basis (optional)', 'a lot');
   await press('Save');
   await screen.findByText('Enter a stock or ETF symbol, such as MSFT.');
-  screen.getByText('Enter a whole number of shares.');
+  screen.getByText('Only whole shares count. Enter 1.');
   screen.getByText('The threshold must be between 1% and 50%.');
   screen.getByText('Enter what you paid per share, such as 85.50.');
 

@@ -1,16 +1,25 @@
 import { expect, test } from 'vitest';
-import { sharesField, symbolField } from '@/common/api/fields';
+import { symbolField } from '@/common/api/fields';
 import { newYorkInstant, newYorkTime } from '@/common/dates';
 import { formatInstant, formatMoney, formatPrice, formatStrike } from '@/common/format';
 import { priceAtCap, valueOfShares } from '@/common/money';
 import { formatOptionSymbol, parseOptionSymbol } from '@/common/symbol';
-import { parseTypedNumber, typedNumber } from '@/common/typed-number';
+import {
+  offersFor,
+  parseTypedNumber,
+  typedCap,
+  typedCostBasis,
+  typedShares,
+  typedThreshold,
+} from '@/common/typed-number';
 
 test.each([
   ['1,000', 1000],
   ['1 250', 1250],
   [' $1,234.50 ', 1234.5],
   ['12,5', 12.5],
+  ['85,505', 85_505],
+  ['1.000', 1],
   ['20 %', 20],
   ['.5', 0.5],
   ['1,00,0', null],
@@ -23,10 +32,50 @@ test.each([
 
 test('a blank or unreadable field gets its rule’s message', () => {
   for (const typed of ['', 'many']) {
-    expect(typedNumber(sharesField).safeParse(typed).error?.issues[0].message).toBe(
+    expect(typedShares.safeParse(typed).error?.issues[0].message).toBe(
       'Enter the number of shares.',
     );
   }
+});
+
+const FIELDS = {
+  shares: typedShares,
+  cost: typedCostBasis,
+  threshold: typedThreshold,
+  cap: typedCap,
+};
+
+test.each([
+  ['shares', '1,000', 1000],
+  ['shares', '250.00', 250],
+  ['shares', '1.000.000', 1_000_000],
+  ['cost', '85.505', 85.505],
+  ['cost', '$85,505.00', 85_505],
+  ['cost', '1.234,56', 1234.56],
+  ['cost', '0,125', 0.125],
+  ['cost', '0', 0],
+  ['threshold', '12,5 %', 12.5],
+  ['cap', '12.500', 12.5],
+] as const)('as %s, %j is %j', (field, typed, number) => {
+  expect(FIELDS[field].parse(typed)).toBe(number);
+});
+
+test.each([
+  ['shares', '1.000', '1.000 can be read two ways. Enter 1 or 1000.', [1, 1000]],
+  ['shares', '250.500', '250.500 can be read two ways. Enter 250 or 250500.', [250, 250_500]],
+  ['shares', '250.5', 'Only whole shares count. Enter 250.', [250]],
+  ['shares', '0.5', 'Enter at least 1 share.', []],
+  ['shares', '$5,000', 'Enter a number of shares, with no $ sign.', []],
+  ['cost', '$85,505', '85,505 can be read two ways. Enter 85505 or 85.505.', [85_505, 85.505]],
+  ['cost', '-1', 'The cost per share cannot be below zero.', []],
+  ['cost', '20%', 'Enter dollars per share, with no % sign.', []],
+  ['threshold', '12,500', '12,500 can be read two ways. Enter 12.5.', [12.5]],
+  ['threshold', '$30', 'Enter a percentage, with no $ sign.', []],
+  ['cap', '$95', 'Enter a percentage, with no $ sign.', []],
+  ['cap', '500,000', 'The cap must be between 1% and 100%.', []],
+] as const)('as %s, %j is refused: %s', (field, typed, message, offers) => {
+  expect(FIELDS[field].safeParse(typed).error?.issues[0].message).toBe(message);
+  expect(offersFor(FIELDS[field], typed)).toEqual(offers);
 });
 
 test.each(['brk.b', 'BRK-B', 'BRK/B', ' $brk b '])('%j is BRK.B', (typed) => {

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { capField } from '@/common/api/fields';
 import type { PriceStamp } from '@/common/api/quotes';
 import { CAP_PCT } from '@/common/limits';
-import { typedNumber } from '@/common/typed-number';
+import { typedCap } from '@/common/typed-number';
 import { describeCap } from '@/common/wording/scan/around-scan';
 import { Button } from '@/components/Button';
 import { PercentSlider } from '@/components/PercentSlider';
@@ -11,8 +10,6 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { requireOnline } from '@/src/utils/require-online';
 import { PriceLabel } from '../positions/PriceLabel';
-
-const typedCap = typedNumber(capField);
 
 interface CollarSheetProps {
   /** The share's price, which turns the cap into dollars. */

@@ -18,7 +18,8 @@ export function PositionFacts({ position }: { position: Position }): ReactElemen
             label={quote.price < costBasis ? 'Loss so far' : 'Gain so far'}
             value={formatPrice(Math.abs(valueOfShares(shares, quote.price - costBasis)))}
             detail={`Bought at ${formatPrice(costBasis)}`}
-            valueDetail={formatChange(costBasis, quote.price)}
+            // A gain on nothing is no percentage.
+            valueDetail={costBasis > 0 ? formatChange(costBasis, quote.price) : undefined}
           />
         ) : (
           <Row label="Bought at" value={formatPrice(costBasis)} />

@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { SYMBOL_NOT_FOUND } from '@/common/api/errors';
-import { sharesField, thresholdField } from '@/common/api/fields';
+import { symbolField } from '@/common/api/fields';
 import type { PriceSource } from '@/common/api/quotes';
-import { formatMoney, formatPrice } from '@/common/format';
+import { countOf, formatExactPrice, formatMoney, formatPrice } from '@/common/format';
 import { SHARES_PER_CONTRACT, THRESHOLD_PCT } from '@/common/limits';
 import { valueOfShares } from '@/common/money';
-import { parseTypedNumber, typedNumber } from '@/common/typed-number';
+import {
+  parseTypedNumber,
+  typedCostBasis,
+  typedShares,
+  typedThreshold,
+} from '@/common/typed-number';
 import { Button } from '@/components/Button';
 import { FormField, inputProps } from '@/components/FormField';
 import { Group } from '@/components/Group';
@@ -16,6 +21,7 @@ import { Screen } from '@/components/Screen';
 import { type PositionFormOptions, usePositionForm } from '@/src/hooks/position-form';
 import { useSymbolCheck } from '@/src/hooks/quotes';
 import { useServerInfo } from '@/src/hooks/server-info';
+import { NumberField } from './NumberField';
 import { PriceLabel } from './PriceLabel';
 
 /** Why a symbol may be unknown, where the server does not have the whole market. */
@@ -24,21 +30,28 @@ const KNOWN_SYMBOLS: Partial<Record<PriceSource, string>> = {
   saved: 'This server knows only the symbols that it has saved prices for. Enter one of those.',
 };
 
-function thresholdHint(typedShares: string, typedThreshold: string, price?: number): string {
-  const shares = typedNumber(sharesField).safeParse(typedShares).data;
-  const thresholdPct = typedNumber(thresholdField).safeParse(typedThreshold).data;
+function thresholdHint(shares?: number, thresholdPct?: number, price?: number): string {
   if (!shares || !thresholdPct || !price) return 'The largest drop that you accept.';
   const drop = (valueOfShares(shares, price) * thresholdPct) / 100;
   return `The largest drop that you accept: ${formatMoney(drop)}.`;
 }
 
+function costBasisHint(shares?: number, costBasis?: number | null): string {
+  const purpose = 'It shows your gain or loss, and does not change a hedge.';
+  if (typeof costBasis !== 'number') return `What you paid per share. ${purpose}`;
+  const total = shares ? `, ${formatMoney(valueOfShares(shares, costBasis))} in all` : '';
+  return `You paid ${formatExactPrice(costBasis)} a share${total}. ${purpose}`;
+}
+
 export function PositionForm(props: PositionFormOptions): ReactElement {
   const { control, setFocus, submit, isSaving, refusal } = usePositionForm(props);
-  const [symbol, shares, threshold] = useWatch({
-    control,
-    name: ['symbol', 'shares', 'thresholdPct'],
-  });
+  const typed = useWatch({ control });
+  const symbol = symbolField.safeParse(typed.symbol).data ?? null;
+  const shares = typedShares.safeParse(typed.shares).data;
+  const thresholdPct = typedThreshold.safeParse(typed.thresholdPct).data;
+  const costBasis = typedCostBasis.safeParse(typed.costBasis).data;
   const { quote, problem, hint } = useSymbolCheck(symbol);
+  const heldSymbol = props.position?.symbol;
   const knownSymbols = KNOWN_SYMBOLS[useServerInfo()?.priceSource ?? 'market'];
 
   const footer = (
@@ -65,9 +78,18 @@ export function PositionForm(props: PositionFormOptions): ReactElement {
           onSubmitEditing={() => setFocus('shares')}
         />
         {problem === SYMBOL_NOT_FOUND && knownSymbols && <Notice message={knownSymbols} />}
-        <FormField
+        {heldSymbol && symbol && symbol !== heldSymbol && (
+          <Notice
+            tone="caution"
+            announced
+            message={`Any scans of ${heldSymbol} are kept, listed apart. They say nothing about ${symbol}.`}
+          />
+        )}
+        <NumberField
           control={control}
           name="shares"
+          rule={typedShares}
+          format={(count) => countOf(count, 'share')}
           label="Shares"
           hint={`Protection is sold in lots of ${SHARES_PER_CONTRACT} shares.`}
           autoFocus={Boolean(props.symbol)}
@@ -81,18 +103,20 @@ export function PositionForm(props: PositionFormOptions): ReactElement {
             <PercentSlider
               {...inputProps(state)}
               label="Threshold"
-              hint={thresholdHint(shares, threshold, quote?.price)}
-              percent={parseTypedNumber(threshold)}
+              hint={thresholdHint(shares, thresholdPct, quote?.price)}
+              percent={parseTypedNumber(state.field.value)}
               range={THRESHOLD_PCT}
               onSubmitEditing={submit}
             />
           )}
         />
-        <FormField
+        <NumberField
           control={control}
           name="costBasis"
+          rule={typedCostBasis}
+          format={formatExactPrice}
           label="Cost basis (optional)"
-          hint="What you paid per share. It shows your gain or loss, and does not change a hedge."
+          hint={costBasisHint(shares, costBasis)}
           prefix="$"
           inputMode="decimal"
           onSubmitEditing={submit}
