@@ -1,14 +1,23 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { View } from 'react-native';
 import { reportError } from '@/src/utils/crash-reports';
-import { shareImage } from '@/src/utils/share-image';
+import { prepareSharing, shareImage } from '@/src/utils/share-image';
 import { showToast } from '@/src/utils/toast';
+import { useIsOnline } from './connection';
 
 interface ImageSharing {
   start: () => void;
   /** While this holds, draw the card and hand it to `capture`. */
   isPreparing: boolean;
   capture: (card: View) => void;
+}
+
+/** So that the first Share works after the connection has gone, too. */
+export function usePrepareSharing(): void {
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (isOnline) prepareSharing();
+  }, [isOnline]);
 }
 
 export function useShareImage(name: string): ImageSharing {
