@@ -1,5 +1,4 @@
-import type { PriceProblem } from '@/common/api/scans';
-import { addMonths, type CalendarDate } from '@/common/dates';
+import type { CalendarDate } from '@/common/dates';
 import { toUnits, type Units } from '@/common/money';
 import { optionRoot } from '@/common/symbol';
 import { cleanChain, type CleanExpiry, type PricedOption } from './clean-chain';
@@ -33,10 +32,6 @@ export interface ChainIndex {
   root: string;
   spot: Units;
   expiries: IndexedExpiry[];
-  /** Why there is no expiry, where the cause is not simply a lack of quotes. */
-  priceProblem: PriceProblem | undefined;
-  /** For a period of so many months, the earliest expiry that lasts. */
-  untilAfter: (months: number) => CalendarDate;
 }
 
 /**
@@ -49,15 +44,12 @@ export function indexChain(
   today: CalendarDate,
 ): ChainIndex | null {
   const spot = toUnits(quote.price);
-  const clean = cleanChain(quote.symbol, spot, contracts, today);
-  const periodEnds: CalendarDate[] = [];
+  const expiries = cleanChain(quote.symbol, spot, contracts, today);
   return (
-    clean && {
+    expiries && {
       root: optionRoot(quote.symbol),
       spot,
-      expiries: clean.expiries.map((expiry) => indexExpiry(expiry, spot)),
-      priceProblem: clean.priceProblem,
-      untilAfter: (months) => (periodEnds[months] ??= addMonths(today, months)),
+      expiries: expiries.map((expiry) => indexExpiry(expiry, spot)),
     }
   );
 }

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { SCREENS_PATH } from '@/common/addresses';
 
 // This file and its bundled form in dist/cli both lie two folders below the package's root.
 const PACKAGED_BUILD = fileURLToPath(new URL('../../dist/web', import.meta.url));
@@ -25,4 +26,8 @@ export function serveWebBuild(app: FastifyInstance, root: string): void {
       reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-store');
     },
   });
+  // The page finds its screen from the address.
+  for (const url of [SCREENS_PATH, `${SCREENS_PATH}/*`]) {
+    app.get(url, { schema: { hide: true } }, (_request, reply) => reply.sendFile('index.html'));
+  }
 }

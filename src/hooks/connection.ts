@@ -1,23 +1,23 @@
 import { notifyManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
-import { isOutage } from '@/src/utils/api-problem';
+import { isOutage, isUnreadable } from '@/src/utils/api-problem';
 
 export const useIsOnline = (): boolean =>
   useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 
-/** Whether some screen shows cached data because the server gave none. */
-export function useRefreshHasFailed(): boolean {
+/** Why some screen shows cached data in place of the server's, or null if none does. */
+export function useRefreshFailure(): 'outage' | 'unreadable' | null {
   const cache = useQueryClient().getQueryCache();
   const subscribe = useCallback(
     (onChange: () => void) => cache.subscribe(notifyManager.batchCalls(onChange)),
     [cache],
   );
-  return useSyncExternalStore(subscribe, () =>
-    cache
+  return useSyncExternalStore(subscribe, () => {
+    const errors = cache
       .getAll()
-      .some(
-        (query) =>
-          isOutage(query.state.error) && query.state.data !== undefined && query.isActive(),
-      ),
-  );
+      .filter((query) => query.state.error && query.state.data !== undefined && query.isActive())
+      .map((query) => query.state.error);
+    if (errors.some(isOutage)) return 'outage';
+    return errors.some(isUnreadable) ? 'unreadable' : null;
+  });
 }

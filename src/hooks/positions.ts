@@ -1,36 +1,55 @@
 import {
   focusManager,
+  useIsRestoring,
   useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import * as z from 'zod';
-import { type Position, type PositionChange, positionSchema } from '@/common/api/positions';
+import type { Position, PositionChange } from '@/common/api/positions';
 import { MINUTE_MS } from '@/common/dates';
 import { useApi } from '@/src/context/api-context';
 import { gotNoReply, isRefusal, messageOf } from '@/src/utils/api-problem';
 import { confirm } from '@/src/utils/confirm';
 import { newId } from '@/src/utils/new-id';
 import { queryKeys } from '@/src/utils/query-keys';
+import { positionReply } from '@/src/utils/reply-schemas';
 import { requireOnline } from '@/src/utils/require-online';
 import { showToast } from '@/src/utils/toast';
 
-const positionsSchema = z.array(positionSchema);
+const positionsSchema = z.array(positionReply);
 
-export function usePositions(): UseQueryResult<Position[]> {
+/** With `wantedId`, a list that lacks that position is fetched again, however fresh it is. */
+export function usePositions(wantedId?: string): UseQueryResult<Position[]> {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.positions,
     queryFn: () => api.request('GET', '/positions', { schema: positionsSchema }),
+    refetchOnMount: ({ state }) =>
+      !wantedId || state.data?.some(({ id }) => id === wantedId) ? true : 'always',
   });
 }
 
-/** Undefined until the list has loaded, and once the position is deleted. */
-export const usePosition = (id: string | undefined): Position | undefined =>
-  usePositions().data?.find((position) => position.id === id);
+/** While the position loads, it is none of found, gone and failed. */
+interface PositionSearch {
+  position: Position | undefined;
+  /** The server's list lacks it. That the cache's does proves nothing. */
+  isGone: boolean;
+  error: Error | null;
+  retry: () => void;
+}
+
+export function usePosition(id: string): PositionSearch {
+  const { data, dataUpdatedAt, error, isFetching, refetch } = usePositions(id);
+  const isRestoring = useIsRestoring();
+  const [openedAt] = useState(Date.now);
+  const position = data?.find((held) => held.id === id);
+  const isConfirmed = dataUpdatedAt >= openedAt || !(isRestoring || isFetching || error);
+  return { position, isGone: !position && isConfirmed, error, retry: () => void refetch() };
+}
 
 /** Refreshes the positions' prices every minute while the app is in front. */
 export function useLivePrices(): void {
@@ -58,7 +77,7 @@ export function useSavePosition(
   const unansweredId = useRef<string | null>(null);
 
   const change = (id: string, body: PositionChange): Promise<Position> =>
-    api.request('PATCH', `/positions/${id}`, { body, schema: positionSchema });
+    api.request('PATCH', `/positions/${id}`, { body, schema: positionReply });
 
   async function add(fields: PositionChange): Promise<Position> {
     const isRepeat = unansweredId.current !== null;
@@ -66,7 +85,7 @@ export function useSavePosition(
     try {
       return await api.request('POST', '/positions', {
         body: { id, ...fields },
-        schema: positionSchema,
+        schema: positionReply,
       });
     } catch (error) {
       // The try that got no reply was stored, and the form has been changed since.

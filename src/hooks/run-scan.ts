@@ -66,6 +66,7 @@ export function useRunScan(id: string, positionId: string, choice: ScanChoice): 
   return {
     scan: data,
     error,
-    runAgain: () => (gotNoReply(error) ? mutate() : navigation.setParams({ scanId: newId() })),
+    runAgain: () =>
+      gotNoReply(error) ? mutate() : navigation.setParams({ scanId: newId(), request: choice }),
   };
 }

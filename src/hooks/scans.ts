@@ -2,14 +2,17 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
+  useQuery,
   useQueryClient,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import * as z from 'zod';
 import { type Scan, scanSchema } from '@/common/api/scans';
 import { SCAN_PAGE_SIZE } from '@/common/limits';
 import { useApi } from '@/src/context/api-context';
-import { messageOf } from '@/src/utils/api-problem';
+import type { ApiClient } from '@/src/utils/api-client';
+import { isRefusal, messageOf } from '@/src/utils/api-problem';
 import { hapticTap } from '@/src/utils/haptics';
 import { queryKeys } from '@/src/utils/query-keys';
 import { requireOnline } from '@/src/utils/require-online';
@@ -51,11 +54,28 @@ export function useScanList(
   });
 }
 
-/** A scan from a position's lists. It stays, even if a refresh moves it off the pages loaded. */
-export function useStoredScan(positionId: string, scanId: string): Scan | undefined {
+/** Null if the server holds no such scan. */
+export const fetchScan = (api: ApiClient, scanId: string): Promise<Scan | null> =>
+  api.request('GET', `/scans/${scanId}`, { schema: scanSchema }).catch((error) => {
+    if (isRefusal(error, 'not_found')) return null;
+    throw error;
+  });
+
+/** One of a position's scans, or null. The copy in its lists shows at once, and offline. */
+export function useScan(positionId: string, scanId: string): UseQueryResult<Scan | null> {
+  const api = useApi();
   const queryClient = useQueryClient();
-  const [scan] = useState(() => findCachedScan(queryClient, positionId, scanId));
-  return scan;
+  return useQuery({
+    queryKey: [...queryKeys.scans(positionId), scanId],
+    queryFn: async () => {
+      const scan = await fetchScan(api, scanId);
+      return scan?.positionId === positionId ? scan : null;
+    },
+    initialData: () => findCachedScan(queryClient, positionId, scanId),
+    // Another device may have saved or deleted it since.
+    initialDataUpdatedAt: 0,
+    gcTime: 0,
+  });
 }
 
 interface SaveScan {
@@ -67,13 +87,14 @@ interface SaveScan {
 export function useSaveScan(scan: Scan): SaveScan {
   const api = useApi();
   const queryClient = useQueryClient();
-  const [isSaved, setIsSaved] = useState(scan.saved);
+  const [savedHere, setSavedHere] = useState<boolean>();
+  const isSaved = savedHere ?? scan.saved;
 
   const { mutate, isPending } = useMutation({
     mutationFn: (saved: boolean) =>
       api.request('PATCH', `/scans/${scan.id}`, { body: { saved }, schema: scanSchema }),
     onSuccess: (changed) => {
-      setIsSaved(changed.saved);
+      setSavedHere(changed.saved);
       cacheScan(queryClient, changed);
       hapticTap();
     },

@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 import { apiErrorSchema } from '@/common/api/errors';
 import { REQUEST_TIMEOUT_MS } from '@/common/limits';
-import { ApiProblem, isRefusal, YOU_ARE_OFFLINE } from './api-problem';
+import { ApiProblem, isRefusal, messageOf, YOU_ARE_OFFLINE } from './api-problem';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
@@ -27,11 +27,12 @@ interface ApiClientParts {
   isOnline: () => boolean;
   getToken: () => string | undefined;
   /** Told which token the server turned down: it may no longer be the current one. */
-  onUnauthorized: (token: string) => void;
+  onUnauthorized: (token: string, message: string) => void;
 }
 
 const UNREACHABLE = 'The server cannot be reached. Check your connection and try again.';
 const TOO_SLOW = 'The server took too long to answer. Try again.';
+const UNREADABLE = "This version of the app cannot read the server's reply. Update the app.";
 
 function queryString(query: RequestOptions<unknown>['query'] = {}): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
@@ -46,7 +47,9 @@ async function readReply<Reply>(response: Response, schema?: z.ZodType<Reply>): 
     throw new ApiProblem('refused', message, code, product);
   }
   const reply: unknown = response.status === 204 ? undefined : await response.json();
-  return schema?.parse(reply) as Reply;
+  const parsed = schema?.safeParse(reply);
+  if (parsed?.error) throw new ApiProblem('unreadable', UNREADABLE);
+  return parsed?.data as Reply;
 }
 
 export function createApiClient(parts: ApiClientParts): ApiClient {
@@ -68,10 +71,12 @@ export function createApiClient(parts: ApiClientParts): ApiClient {
         });
         return await readReply(response, schema);
       } catch (error) {
-        if (token !== undefined && isRefusal(error, 'unauthorized')) parts.onUnauthorized(token);
+        if (token !== undefined && isRefusal(error, 'unauthorized')) {
+          parts.onUnauthorized(token, messageOf(error));
+        }
         if (error instanceof ApiProblem) throw error;
         if (deadline.signal.aborted) throw new ApiProblem('timeout', TOO_SLOW);
-        // A reply that cannot be read came from a proxy or a Wi-Fi sign-in page, not from us.
+        // A reply that is not JSON, or an error that is not ours, came from a proxy or a Wi-Fi page.
         throw new ApiProblem('offline', UNREACHABLE);
       } finally {
         clearTimeout(timer);

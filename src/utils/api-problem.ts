@@ -1,7 +1,7 @@
 import type { ApiErrorCode } from '@/common/api/errors';
 
-/** `offline` is any failure to reach the server. Only `refused` is the server's own answer. */
-type ProblemKind = 'offline' | 'timeout' | 'refused';
+/** `offline` is any failure to reach the server. `unreadable` is a success of an unknown shape. */
+type ProblemKind = 'offline' | 'timeout' | 'unreadable' | 'refused';
 
 const PASSING_REFUSALS: ApiErrorCode[] = ['internal', 'unavailable', 'rate_limited'];
 
@@ -25,13 +25,17 @@ export class ApiProblem extends Error {
 export const isRefusal = (error: unknown, code: ApiErrorCode): boolean =>
   error instanceof ApiProblem && error.code === code;
 
-/** The server may still have carried out such a request, so a second try keeps its id. */
+export const isUnreadable = (error: unknown): boolean =>
+  error instanceof ApiProblem && error.kind === 'unreadable';
+
+/** Or none that could be read. The request may have been carried out, so a second try keeps its id. */
 export const gotNoReply = (error: unknown): boolean =>
   error instanceof ApiProblem && error.kind !== 'refused';
 
 /** A failure that passes by itself, so that the same request is worth making again later. */
 export const isOutage = (error: unknown): boolean =>
-  gotNoReply(error) || PASSING_REFUSALS.some((code) => isRefusal(error, code));
+  (gotNoReply(error) && !isUnreadable(error)) ||
+  PASSING_REFUSALS.some((code) => isRefusal(error, code));
 
 export const messageOf = (error: unknown): string =>
   error instanceof ApiProblem ? error.message : 'Something went wrong. Try again.';

@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Product } from '@/common/api/entitlements';
 import type { ScanChoice } from '@/common/wording/scan/scan-wording';
@@ -19,7 +19,7 @@ export type StackRoutes = {
   /** Edits `positionId`, or adds a position, with `symbol` filled in if it is given. */
   PositionForm: { positionId?: string; symbol?: string } | undefined;
   PositionDetail: { positionId: string };
-  /** Opens the scan with this id. If there is none yet, it runs `request` under that id. */
+  /** Opens the scan with this id or, given a `request`, runs that under this id. */
   HedgeResult: { positionId: string; scanId: string; request?: ScanChoice };
   Paywall: { product: Product };
   Password: undefined;
@@ -27,6 +27,8 @@ export type StackRoutes = {
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export type Linking = LinkingOptions<ReactNavigation.RootParamList>;
 
 // Types `useNavigation()` everywhere.
 declare global {

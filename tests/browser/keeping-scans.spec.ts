@@ -97,7 +97,7 @@ test('an earlier scan opens offline, where Save and Run again are blocked', asyn
   await app.waitUntilStored('ONE270319P00085000');
   await app.goOffline();
   await page.reload();
-  await app.openPosition('ONE');
+  await app.press('Back');
   await scanRows(page).click();
   await expect(app.text('Pay $400, and until Mar 19, 2027')).toBeVisible();
   await expect(app.text(/^Scanned .* ET$/)).toBeVisible();

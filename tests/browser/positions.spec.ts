@@ -71,7 +71,7 @@ test('a scan of a position that another device deleted says so at once', async (
   await user.delete(`/positions/${id}`);
 
   await app.press('Find cheapest puts');
-  await expect(app.text('This position was deleted')).toBeVisible();
+  await expect(app.text('Position not found')).toBeVisible();
   await app.screenshot('position-gone');
   await app.press('Back to Positions');
   await expect(app.text('Add your first position')).toBeVisible();

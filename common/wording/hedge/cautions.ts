@@ -1,4 +1,3 @@
-import type { FoundScan } from '@/common/api/scans';
 import {
   countOf,
   formatCount,
@@ -9,6 +8,7 @@ import {
 } from '@/common/format';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
 import { valueOfShares } from '@/common/money';
+import type { FoundScan } from '../scan/found-scan';
 import { choiceOf } from '../scan/phrases';
 import type { Caution } from '../scan/scan-wording';
 

@@ -1,11 +1,10 @@
 import type { PriceStamp } from '@/common/api/quotes';
-import type { FoundScan } from '@/common/api/scans';
 import { formatDate, formatPrice } from '@/common/format';
 import { describePrices } from '../prices';
 import { endDatesOf } from '../scan/end-dates';
-import { daysLeftUntil, type Reading } from '../scan/expiry';
+import { daysLeftUntil } from '../scan/expiry';
+import type { FoundScan } from '../scan/found-scan';
 import { termOf } from '../scan/phrases';
-import { priceNotesOf } from '../scan/price-notes';
 import type { Answer, FoundWording } from '../scan/scan-wording';
 import { alternativeTo } from './alternative';
 import { cautionsOf } from './cautions';
@@ -18,9 +17,8 @@ const LONG_COLLAR_DAYS = 365;
 export function describeFound(
   scan: FoundScan,
   stamp: PriceStamp,
-  reading: Reading,
-): Omit<FoundWording, keyof Answer | 'stamp'> {
-  const { nowMs } = reading;
+  nowMs: number,
+): Omit<FoundWording, keyof Answer> {
   const { expiry } = scan.legs[0];
   const daysLeft = daysLeftUntil(expiry, nowMs);
   // An expired result is read as it was made, so its length of cover is that of its own day.
@@ -28,8 +26,8 @@ export function describeFound(
     daysLeft ?? scan.byExpiry.find((result) => result.expiry === expiry)?.days ?? 0;
   return {
     status: 'found',
-    alert:
-      [...priceNotesOf(scan, reading), alertOf(scan, daysLeft)].filter(Boolean).join(' ') || null,
+    stamp,
+    alert: alertOf(scan, daysLeft),
     headline: headlineOf(scan),
     keyFigures: keyFiguresOf(scan, daysLeft),
     outcome: outcomeOf(scan),
@@ -42,7 +40,7 @@ export function describeFound(
     cautions: cautionsOf(scan, daysOfCover),
     endDates: endDatesOf(scan, nowMs),
     alternative: alternativeTo(scan),
-    brokerOrder: reading.prices === 'current' ? brokerOrderOf(scan, describePrices(stamp)) : null,
+    brokerOrder: daysLeft === null ? null : brokerOrderOf(scan, describePrices(stamp)),
     smallPrint: [
       `Losses are counted from the price when scanned, ${formatPrice(scan.spot)} a share.`,
       'Option prices are per share, and a contract covers 100 shares.',

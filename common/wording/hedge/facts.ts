@@ -1,4 +1,3 @@
-import type { FoundScan } from '@/common/api/scans';
 import {
   countOf,
   formatCount,
@@ -7,7 +6,7 @@ import {
   formatPercent,
   formatStrike,
 } from '@/common/format';
-import { callOf, coveredSharesOf } from '../scan/found-scan';
+import { callOf, coveredSharesOf, type FoundScan } from '../scan/found-scan';
 import { termOf } from '../scan/phrases';
 import type { Cover, Fact } from '../scan/scan-wording';
 

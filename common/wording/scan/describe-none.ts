@@ -1,40 +1,35 @@
-import type { NoneScan } from '@/common/api/scans';
-import { formatDate, formatPercent } from '@/common/format';
+import type { PriceStamp } from '@/common/api/quotes';
+import type { ScanReport } from '@/common/api/scans';
+import { formatDate, formatInstant, formatPercent } from '@/common/format';
 import { CAP_PCT, THRESHOLD_PCT } from '@/common/limits';
 import { endDatesOf } from './end-dates';
-import type { Reading } from './expiry';
 import { choiceOf } from './phrases';
-import { describePriceProblem, priceNotesOf } from './price-notes';
 import type { Answer, FollowUp, NoneWording } from './scan-wording';
 
 export function describeNone(
-  scan: NoneScan,
-  reading: Reading,
-): Omit<NoneWording, keyof Answer | 'stamp'> {
-  const words = scan.priceProblem
-    ? describePriceProblem(scan, scan.priceProblem, reading)
-    : {
-        heading: 'No optimal protection available at this threshold',
-        explanation: explanationOf(scan),
-        advice: adviceOf(scan),
-      };
+  scan: ScanReport,
+  stamp: PriceStamp,
+  nowMs: number,
+): Omit<NoneWording, keyof Answer> {
   return {
     status: 'none',
-    ...words,
-    explanation: [...priceNotesOf(scan, reading), words.explanation].join(' '),
+    stamp,
+    heading: 'No optimal protection available at this threshold',
+    explanation: explanationOf(scan),
+    advice: adviceOf(scan, nowMs),
     needsLowerCap: scan.noneReason === 'no_call_to_sell' && (scan.capPct ?? 0) > CAP_PCT.min,
-    followUps: scan.priceProblem ? [] : followUpsOf(scan),
-    endDates: endDatesOf(scan, reading.nowMs),
+    followUps: followUpsOf(scan),
+    endDates: endDatesOf(scan, nowMs),
   };
 }
 
-function explanationOf(scan: NoneScan): string {
+function explanationOf(scan: ScanReport): string {
   const threshold = formatPercent(scan.thresholdPct);
   const until = scan.expiry ? ` until ${formatDate(scan.expiry)}` : '';
   const forDate = scan.expiry ? ` for ${formatDate(scan.expiry)}` : '';
   switch (scan.noneReason) {
-    case 'no_expiry_that_far':
-      return `No put on ${scan.symbol} lasts that long.`;
+    case 'no_prices':
+      return `There are no usable option prices${forDate} right now.`;
     case 'no_call_to_sell':
       return `Nobody is bidding for calls that far above today's price${forDate}.`;
     case 'costs_more_than_it_protects':
@@ -44,15 +39,19 @@ function explanationOf(scan: NoneScan): string {
   }
 }
 
-function adviceOf(scan: NoneScan): string | null {
-  if (scan.noneReason === 'no_call_to_sell' || scan.noneReason === 'no_expiry_that_far')
-    return null;
+function adviceOf(scan: ScanReport, nowMs: number): string | null {
+  if (scan.noneReason === 'no_call_to_sell') return null;
+  if (scan.noneReason === 'no_prices') {
+    return scan.marketOpensAt && Date.parse(scan.marketOpensAt) > nowMs
+      ? `The market is closed. It next opens ${formatInstant(scan.marketOpensAt)}.`
+      : null;
+  }
   return scan.suggestedThresholdPct === null
     ? `Not even a ${THRESHOLD_PCT.max}% threshold works ${scan.expiry ? 'for this date' : 'today'}.`
     : `The lowest threshold that works is ${formatPercent(scan.suggestedThresholdPct)}.`;
 }
 
-function followUpsOf(scan: NoneScan): FollowUp[] {
+function followUpsOf(scan: ScanReport): FollowUp[] {
   const followUps: FollowUp[] = [];
   const thresholdPct = scan.suggestedThresholdPct;
   if (thresholdPct !== null) {

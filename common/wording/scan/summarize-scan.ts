@@ -1,6 +1,7 @@
 import type { ScanReport } from '@/common/api/scans';
 import { formatDate, formatInstant } from '@/common/format';
-import { daysLeftUntil, readingOf } from './expiry';
+import { daysLeftUntil } from './expiry';
+import { isFound } from './found-scan';
 import { costOrCredit, subjectOf } from './phrases';
 
 interface ScanSummary {
@@ -21,7 +22,7 @@ function nameOf({ kind, coverAll, legs }: ScanReport): string {
 /** A scan as one row of a list. `nowMs` is when it is read. */
 export function summarizeScan(scan: ScanReport, nowMs: number): ScanSummary {
   const made = { subject: subjectOf(scan), time: formatInstant(scan.createdAt) };
-  if (scan.status !== 'found') {
+  if (!isFound(scan)) {
     const title = scan.status === 'none' ? `No optimal ${scan.kind}` : 'Scan failed';
     return { ...made, title, cost: null, isExpired: false };
   }
@@ -30,6 +31,6 @@ export function summarizeScan(scan: ScanReport, nowMs: number): ScanSummary {
     ...made,
     title: `${nameOf(scan)} until ${formatDate(expiry)}`,
     cost: costOrCredit(scan.totalCost),
-    isExpired: daysLeftUntil(expiry, readingOf(scan, nowMs).nowMs) === null,
+    isExpired: daysLeftUntil(expiry, nowMs) === null,
   };
 }

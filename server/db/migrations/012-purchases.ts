@@ -1,5 +1,1 @@
-import { type Kysely, sql } from 'kysely';
-
-export async function up(db: Kysely<unknown>): Promise<void> {
-  await sql`alter table positions add months integer`.execute(db);
-}
+export async function up(): Promise<void> {}

@@ -1,29 +1,35 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import type { Position } from '@/common/api/positions';
-import { usePosition } from '@/src/hooks/positions';
-import { useStoredScan } from '@/src/hooks/scans';
-import type { ScreenProps, StackRoutes } from '@/src/utils/routes';
-import { PositionGone } from '../positions/PositionGone';
+import type { ScreenProps } from '@/src/utils/routes';
+import { WithPosition } from '../positions/WithPosition';
 import { NewScan } from './NewScan';
-import { ScanResult } from './ScanResult';
+import { StoredScan } from './StoredScan';
 
-export function HedgeResultScreen({ route: { params } }: ScreenProps<'HedgeResult'>): ReactElement {
-  const position = usePosition(params.positionId);
-  if (!position) return <PositionGone />;
-  return <StoredOrNewScan key={params.scanId} position={position} params={params} />;
-}
+type Props = ScreenProps<'HedgeResult'>;
 
-interface StoredOrNewScanProps {
-  position: Position;
-  params: StackRoutes['HedgeResult'];
-}
+export const HedgeResultScreen = (props: Props): ReactElement => (
+  <WithPosition id={props.route.params.positionId}>
+    {(position) => (
+      <StoredOrNewScan key={props.route.params.scanId} {...props} position={position} />
+    )}
+  </WithPosition>
+);
 
-/** A browser's Forward button returns here with a request that has been run already. */
-function StoredOrNewScan({ position, params }: StoredOrNewScanProps): ReactElement {
-  const { scanId, request } = params;
-  const scan = useStoredScan(position.id, scanId);
-  if (scan) return <ScanResult scan={scan} position={position} isEarlier />;
-  if (request) return <NewScan scanId={scanId} position={position} choice={request} />;
-  // Scans leave the cache only with their position.
-  return <PositionGone />;
+function StoredOrNewScan({
+  navigation,
+  route,
+  position,
+}: Props & { position: Position }): ReactElement {
+  const { scanId } = route.params;
+  // The request is taken off the route, or a browser's Forward button would run it again.
+  const [request] = useState(route.params.request);
+  useEffect(() => {
+    if (request) navigation.setParams({ request: undefined });
+  }, [navigation, request]);
+
+  return request ? (
+    <NewScan scanId={scanId} position={position} choice={request} />
+  ) : (
+    <StoredScan scanId={scanId} position={position} />
+  );
 }

@@ -25,7 +25,7 @@ export function NewScan({ scanId, position, choice }: NewScanProps): ReactElemen
   if (isRefusal(error, 'subscription_required')) return <CollarsLocked onUnlocked={runAgain} />;
   if (error) {
     const failure =
-      error instanceof ApiProblem && error.kind !== 'refused'
+      error instanceof ApiProblem && (error.kind === 'offline' || error.kind === 'timeout')
         ? describeFailure(error.kind, position.symbol)
         : describeRefusal(messageOf(error));
     return <ScanFailure failure={failure} onRetry={runAgain} />;

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { Position } from '@/common/api/positions';
 import type { Scan } from '@/common/api/scans';
@@ -7,6 +6,7 @@ import type { NoneWording, ScanChoice } from '@/common/wording/scan/scan-wording
 import { Button } from '@/components/Button';
 import { Stack } from '@/components/Stack';
 import type { OpenScan } from '@/src/hooks/run-scan';
+import { BackToPosition } from './BackToPosition';
 import { CollarSheet } from './CollarSheet';
 import { EndDateList } from './EndDateList';
 import { NoResultAnswer } from './NoResultAnswer';
@@ -23,7 +23,6 @@ const halfOf = (capPct: number | null): number =>
   Math.max(CAP_PCT.min, Math.floor((capPct ?? CAP_PCT.default) / 2));
 
 export function NoResult({ wording, scan, position, openScan }: NoResultProps): ReactElement {
-  const navigation = useNavigation();
   const [isAskingForCap, setIsAskingForCap] = useState(false);
   // There is nothing here to come back to, so the next scan takes this screen's place.
   const moveOn = openScan && ((choice: ScanChoice) => openScan(choice, 'replace'));
@@ -35,13 +34,6 @@ export function NoResult({ wording, scan, position, openScan }: NoResultProps): 
     ...wording.followUps.map(({ label, choice }) => ({ label, onPress: () => moveOn?.(choice) })),
   ];
   const isDeadEnd = scan.suggestedThresholdPct === null && !wording.needsLowerCap;
-  if (isDeadEnd) {
-    steps.push({
-      label: 'Back to the position',
-      onPress: () =>
-        navigation.dispatch(StackActions.popTo('PositionDetail', { positionId: position.id })),
-    });
-  }
 
   return (
     <>
@@ -51,6 +43,12 @@ export function NoResult({ wording, scan, position, openScan }: NoResultProps): 
             {steps.map((step, index) => (
               <Button key={step.label} variant={index === 0 ? 'filled' : 'soft'} {...step} />
             ))}
+            {isDeadEnd && (
+              <BackToPosition
+                positionId={position.id}
+                variant={steps.length === 0 ? 'filled' : 'soft'}
+              />
+            )}
           </Stack>
         )}
       </NoResultAnswer>

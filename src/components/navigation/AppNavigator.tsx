@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useForgetDeletedScans } from '@/src/hooks/scans';
+import { usePrepareSharing } from '@/src/hooks/share-image';
 import { useForgetLapsedLists } from '@/src/hooks/top-names';
 import type { StackRoutes } from '@/src/utils/routes';
+import { screenAddresses } from '@/src/utils/screen-addresses';
 import { PasswordScreen } from '../account/PasswordScreen';
 import { HedgeResultScreen } from '../hedge/HedgeResultScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';
@@ -20,8 +22,9 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function AppNavigator(): ReactElement {
   useForgetDeletedScans();
   useForgetLapsedLists();
+  usePrepareSharing();
   return (
-    <NavigationRoot>
+    <NavigationRoot linking={screenAddresses}>
       <Stack.Navigator
         screenOptions={stackOptions}
         screenLayout={({ route, children }) => (

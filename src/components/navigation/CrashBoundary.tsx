@@ -6,11 +6,14 @@ import { EmptyState, ErrorState } from '@/components/States';
 import { SettingsError } from '@/src/utils/api-address';
 import { reportError } from '@/src/utils/crash-reports';
 import { wipeOfflineCaches } from '@/src/utils/offline-cache';
+import { forgetOpenedAddress } from '@/src/utils/opened-address';
 
 function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   async function tryAgain(): Promise<void> {
     // Cached data may be the cause. Offline it is kept, since nothing could replace it.
     if (onlineManager.isOnline()) await wipeOfflineCaches().catch(reportError);
+    // So may the screen that the address leads to.
+    forgetOpenedAddress();
     resetErrorBoundary();
   }
 

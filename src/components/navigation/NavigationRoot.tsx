@@ -1,15 +1,20 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTheme } from '@/components/theme';
-import { linking } from './platform-options';
+import type { Linking } from '@/src/utils/routes';
 
 const DOCUMENT_TITLE = {
   formatter: (options?: { title?: string }): string =>
     [options?.title, 'Hedge Finder'].filter(Boolean).join(' · '),
 };
 
+interface NavigationRootProps {
+  linking: Linking | undefined;
+  children: ReactNode;
+}
+
 /** A navigation container in the app's colours. */
-export function NavigationRoot({ children }: { children: ReactNode }): ReactElement {
+export function NavigationRoot({ linking, children }: NavigationRootProps): ReactElement {
   const { colors, isDark } = useTheme();
   const theme = {
     ...DefaultTheme,

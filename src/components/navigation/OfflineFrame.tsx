@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/Text';
 import { spacing, useTheme } from '@/components/theme';
-import { useIsOnline, useRefreshHasFailed } from '@/src/hooks/connection';
+import { useIsOnline, useRefreshFailure } from '@/src/hooks/connection';
+
+const CAUSES = {
+  offline: 'Offline',
+  outage: 'The server is not answering',
+  unreadable: 'This app needs an update',
+};
 
 interface OfflineFrameProps {
   hasHeader: boolean;
@@ -15,7 +21,9 @@ export function OfflineFrame({ hasHeader, children }: OfflineFrameProps): ReactE
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const hasLine = useRefreshHasFailed() || !isOnline;
+  const failure = useRefreshFailure();
+  const cause = isOnline ? failure : 'offline';
+  const hasLine = cause !== null;
   const paddingTop = spacing.sm + (hasHeader ? 0 : insets.top);
 
   return (
@@ -23,7 +31,7 @@ export function OfflineFrame({ hasHeader, children }: OfflineFrameProps): ReactE
       {hasLine && (
         <View style={[styles.line, { backgroundColor: colors.cautionSoft, paddingTop }]}>
           <Text variant="caption" color="caution" align="center" strong announced>
-            {`${isOnline ? 'The server is not answering' : 'Offline'}. Showing what was last loaded.`}
+            {`${CAUSES[cause]}. Showing what was last loaded.`}
           </Text>
         </View>
       )}

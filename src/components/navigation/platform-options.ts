@@ -1,5 +1,5 @@
-import type { LinkingOptions } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { Linking } from '@/src/utils/routes';
 
 export const stackOptions: NativeStackNavigationOptions = {
   headerShadowVisible: false,
@@ -8,4 +8,4 @@ export const stackOptions: NativeStackNavigationOptions = {
   headerBackButtonMenuEnabled: false,
 };
 
-export const linking: LinkingOptions<ReactNavigation.RootParamList> | undefined = undefined;
+export const signInLinking: Linking | undefined = undefined;

@@ -1,7 +1,7 @@
-import type { LinkingOptions } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { createElement } from 'react';
 import { enableScreens } from 'react-native-screens';
+import type { Linking } from '@/src/utils/routes';
 import { BrowserHeader } from './BrowserHeader';
 
 // Otherwise a tab that is out of sight keeps its buttons in the keyboard's reach.
@@ -11,9 +11,9 @@ export const stackOptions: NativeStackNavigationOptions = {
   header: (props) => createElement(BrowserHeader, props),
 };
 
-/** Makes the browser's Back button work. Every screen has one address: the rest are the API's. */
-export const linking: LinkingOptions<ReactNavigation.RootParamList> = {
+/** Makes the browser's Back button work. The address stays as it is, for Sign-in to lead on to. */
+export const signInLinking: Linking = {
   prefixes: [],
-  getPathFromState: () => location.pathname,
+  getPathFromState: () => location.pathname + location.search,
   getStateFromPath: () => undefined,
 };

@@ -1,28 +1,35 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useLayoutEffect } from 'react';
+import type { Position } from '@/common/api/positions';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { useDeletePosition, usePosition } from '@/src/hooks/positions';
+import { useDeletePosition } from '@/src/hooks/positions';
 import { totalHoldings } from '@/src/utils/position-values';
 import type { ScreenProps } from '@/src/utils/routes';
 import { HedgeActions } from '../hedge/HedgeActions';
 import { ScanHistory } from '../hedge/ScanHistory';
 import { PositionFacts } from './PositionFacts';
-import { PositionGone } from './PositionGone';
 import { ValueSummary } from './ValueSummary';
+import { WithPosition } from './WithPosition';
 
-export function PositionDetailScreen({
+type Props = ScreenProps<'PositionDetail'>;
+
+export const PositionDetailScreen = ({ navigation, route }: Props): ReactElement => (
+  <WithPosition id={route.params.positionId}>
+    {(position) => <PositionDetail position={position} navigation={navigation} />}
+  </WithPosition>
+);
+
+function PositionDetail({
+  position,
   navigation,
-  route,
-}: ScreenProps<'PositionDetail'>): ReactElement {
-  const { positionId } = route.params;
+}: Pick<Props, 'navigation'> & { position: Position }): ReactElement {
+  const { id: positionId, symbol } = position;
   const queryClient = useQueryClient();
-  const position = usePosition(positionId);
   const { askToDelete, isDeleting } = useDeletePosition();
-  const symbol = position?.symbol;
 
   useLayoutEffect(() => {
     const editButton = (): ReactElement => (
@@ -33,12 +40,9 @@ export function PositionDetailScreen({
         onPress={() => navigation.navigate('PositionForm', { positionId })}
       />
     );
-    navigation.setOptions(
-      symbol ? { title: symbol, headerRight: editButton } : { headerRight: undefined },
-    );
+    navigation.setOptions({ title: symbol, headerRight: editButton });
+    return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, positionId, symbol]);
-
-  if (!position) return <PositionGone />;
 
   const holdings = totalHoldings([position]);
   const remove = async (): Promise<void> => {

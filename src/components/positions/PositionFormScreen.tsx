@@ -1,22 +1,24 @@
 import type { ReactElement } from 'react';
 import type { Position } from '@/common/api/positions';
-import { usePosition } from '@/src/hooks/positions';
 import type { ScreenProps } from '@/src/utils/routes';
 import { PositionForm } from './PositionForm';
-import { PositionGone } from './PositionGone';
+import { WithPosition } from './WithPosition';
 
 export function PositionFormScreen({
   navigation,
   route,
 }: ScreenProps<'PositionForm'>): ReactElement {
   const { positionId, symbol } = route.params ?? {};
-  const position = usePosition(positionId);
-  if (positionId && !position) return <PositionGone />;
 
   const leave = ({ id }: Position): void => {
     // Someone who came with a symbol came to hedge it.
     if (symbol) navigation.replace('PositionDetail', { positionId: id });
     else navigation.popTo('Tabs', { screen: 'Positions' });
   };
-  return <PositionForm position={position} symbol={symbol} onSaved={leave} />;
+  if (!positionId) return <PositionForm symbol={symbol} onSaved={leave} />;
+  return (
+    <WithPosition id={positionId}>
+      {(position) => <PositionForm position={position} onSaved={leave} />}
+    </WithPosition>
+  );
 }

@@ -2,14 +2,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { SignInRoutes } from '@/src/utils/routes';
 import { NavigationRoot } from '../navigation/NavigationRoot';
-import { stackOptions } from '../navigation/platform-options';
+import { signInLinking, stackOptions } from '../navigation/platform-options';
 import { EnterCodeScreen } from './EnterCodeScreen';
 import { SignInScreen } from './SignInScreen';
 
 const Stack = createNativeStackNavigator<SignInRoutes>();
 
 export const SignInNavigator = (): ReactElement => (
-  <NavigationRoot>
+  <NavigationRoot linking={signInLinking}>
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen
         name="SignIn"

@@ -9,10 +9,10 @@ import {
 } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 import App from '@/App';
-import { restoreSession, useSession } from '@/src/context/session-store';
+import { restoreSession, startSession, useSession } from '@/src/context/session-store';
 import type { ApiUser } from '@/tests/support/api-user';
 import { type ServerProcess, startServerProcess } from '@/tests/support/server-process';
-import { keychain, setConnected } from './phone';
+import { setConnected } from './phone';
 
 export let server: ServerProcess;
 
@@ -34,13 +34,14 @@ export async function closeApp() {
 /** A cold start: the app has only what the keychain and AsyncStorage hold. */
 export async function launchApp() {
   await closeApp();
-  restoreSession();
+  await restoreSession();
   render(<App />);
 }
 
 /** Starts the app on Positions, as a user from `server.signIn()`. */
 export async function launchAs({ token, user }: Pick<ApiUser, 'token' | 'user'>) {
-  keychain.set('session', JSON.stringify({ token, user }));
+  await closeApp();
+  startSession({ token, user });
   await launchApp();
   await screen.findByRole('button', { name: 'Add position' });
 }

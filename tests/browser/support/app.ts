@@ -8,6 +8,8 @@ export { expect };
 
 const WEB_DIR = path.resolve(process.env.WEB_DIR ?? 'dist/web');
 
+const isPage = (pathname: string) => pathname === '/' || pathname.startsWith('/app/');
+
 /** The web app in one browser tab, driven as a person would. */
 class App {
   constructor(
@@ -60,10 +62,10 @@ class App {
   /** A reload still works: the app's own files are there, as they are on a phone. */
   async goOffline() {
     await this.page.route(
-      ({ pathname }) => pathname === '/' || /^\/(_expo|assets|favicon)/.test(pathname),
+      ({ pathname }) => isPage(pathname) || /^\/(_expo|assets|favicon)/.test(pathname),
       (route) => {
         const { pathname } = new URL(route.request().url());
-        const file = pathname === '/' ? 'index.html' : decodeURIComponent(pathname);
+        const file = isPage(pathname) ? 'index.html' : decodeURIComponent(pathname);
         return route.fulfill({ path: path.join(WEB_DIR, file) });
       },
     );

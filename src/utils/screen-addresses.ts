@@ -1,0 +1,103 @@
+import {
+  getPathFromState,
+  getStateFromPath,
+  type PartialRoute,
+  type Route,
+} from '@react-navigation/native';
+import * as z from 'zod';
+import { PHONE_LINK_PREFIX, positionPath, SCREENS_PATH } from '@/common/addresses';
+import { productSchema } from '@/common/api/entitlements';
+import { idField, symbolField } from '@/common/api/fields';
+import { openedAddress } from './opened-address';
+import type { Linking, StackRoutes, TabRoutes } from './routes';
+
+type ScreenName = Exclude<keyof StackRoutes, 'Tabs'>;
+
+interface ScreenAddress {
+  path: string;
+  /** All that an address may carry. A scan's request is not among it, so no address runs a scan. */
+  params: z.ZodObject;
+  /** Where Back ends up from a screen that was opened by its address. */
+  tab: keyof TabRoutes;
+}
+
+const POSITION_PATH = positionPath(':positionId');
+
+const TAB_PATHS: Record<keyof TabRoutes, string> = {
+  Positions: '',
+  TopNames: `${SCREENS_PATH}/top-names`,
+  Account: `${SCREENS_PATH}/account`,
+};
+
+const SCREENS: Record<ScreenName, ScreenAddress> = {
+  PositionDetail: {
+    path: POSITION_PATH,
+    params: z.object({ positionId: idField }),
+    tab: 'Positions',
+  },
+  PositionForm: {
+    path: `${SCREENS_PATH}/position-form/:positionId?`,
+    params: z.object({ positionId: idField, symbol: symbolField }).partial(),
+    tab: 'Positions',
+  },
+  HedgeResult: {
+    path: `${POSITION_PATH}/scans/:scanId`,
+    params: z.object({ positionId: idField, scanId: idField }),
+    tab: 'Positions',
+  },
+  EarlierList: {
+    path: `${TAB_PATHS.TopNames}/:listId`,
+    params: z.object({ listId: z.string() }),
+    tab: 'TopNames',
+  },
+  Paywall: {
+    path: `${SCREENS_PATH}/plans/:product`,
+    params: z.object({ product: productSchema }),
+    tab: 'Account',
+  },
+  Password: { path: `${TAB_PATHS.Account}/password`, params: z.object({}), tab: 'Account' },
+};
+
+const CONFIG: Linking['config'] = {
+  screens: {
+    Tabs: { screens: TAB_PATHS },
+    ...Object.fromEntries(Object.entries(SCREENS).map(([name, { path }]) => [name, path])),
+  },
+};
+
+const addressOf = (name: string): ScreenAddress | undefined => SCREENS[name as ScreenName];
+
+/** The screen at an address, on top of those that lead to it. Empty if there is none. */
+function stackAt(path: string): PartialRoute<Route<string>>[] {
+  const route = getStateFromPath(path, CONFIG)?.routes[0];
+  if (!route) return [];
+  const address = addressOf(route.name);
+  if (!address) return [route];
+  const params = address.params.safeParse(route.params ?? {}).data;
+  if (!params) return [];
+
+  const { positionId } = params;
+  const isAbovePosition = positionId !== undefined && route.name !== 'PositionDetail';
+  return [
+    { name: 'Tabs', state: { routes: [{ name: address.tab }] } },
+    ...(isAbovePosition ? [{ name: 'PositionDetail', params: { positionId } }] : []),
+    { name: route.name, params },
+  ];
+}
+
+/** Gives each screen of a signed-in user an address, in a browser and for a phone's links. */
+export const screenAddresses: Linking = {
+  prefixes: [PHONE_LINK_PREFIX],
+  getInitialURL: openedAddress,
+  getStateFromPath(path) {
+    const routes = stackAt(path);
+    return routes.length > 0 ? { routes } : undefined;
+  },
+  getPathFromState(state) {
+    const routes = state.routes.map((route) => {
+      const address = addressOf(route.name);
+      return address ? { ...route, params: address.params.safeParse(route.params).data } : route;
+    });
+    return getPathFromState({ ...state, routes } as typeof state, CONFIG);
+  },
+};
