@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import { type Mode, MODES } from './db/mode';
 import { storeSettingsShape } from './entitlements/store-settings';
 
-const MODES = ['demo', 'production'] as const;
-export type Mode = (typeof MODES)[number];
+export type { Mode };
 
 type Environment = Record<string, string | undefined>;
 

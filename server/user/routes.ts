@@ -26,7 +26,7 @@ export const userRoutes =
       '/account',
       { schema: { summary: 'Delete the account and all that it holds', response: NO_CONTENT } },
       async ({ userId }, reply) => {
-        await deleteUser(services.db, userId);
+        await deleteUser(services, userId);
         return reply.code(204).send();
       },
     );

@@ -4,8 +4,9 @@ import { proveByCode, proveByPassword } from '../auth/proofs';
 import { hashSecret } from '../auth/secrets';
 import { endOtherSessions, findSessionUserId } from '../auth/sessions';
 import { getSignedInUser, lockUser } from '../auth/users';
-import type { Db } from '../db/tables';
 import { ApiError, signInRequired } from '../http/api-error';
+import { erasePositions } from '../positions/deletion';
+import { listPositions } from '../positions/queries';
 import type { Services } from '../services';
 
 interface Caller {
@@ -41,12 +42,18 @@ export async function setPassword(
   });
 }
 
-/** All else cascades from the user's row; codes and counts are keyed by the address instead. */
-export async function deleteUser(db: Db, userId: string): Promise<void> {
-  await db.transaction().execute(async (trx) => {
+/**
+ * Codes and counts are keyed by the address. All else cascades from the user's row, but for the
+ * positions, which may hold too many scans for one transaction.
+ */
+export async function deleteUser(services: Services, userId: string): Promise<void> {
+  const positionIds = await services.db.transaction().execute(async (trx) => {
     const { email } = await lockUser(trx, userId);
+    const positions = await listPositions(trx, userId);
     await trx.deleteFrom('users').where('id', '=', userId).execute();
     await trx.deleteFrom('sign_in_codes').where('email', '=', email).execute();
     await trx.deleteFrom('sign_in_counts').where('email', '=', email).execute();
+    return positions.map(({ id }) => id);
   });
+  await erasePositions(services, positionIds);
 }

@@ -34,6 +34,7 @@ it('leaves every table as it was before the account existed', async () => {
   const unused = Object.keys(during).filter((name) => during[name].length === before[name].length);
   expect(unused.sort()).toEqual([
     'database_mode',
+    'jobs',
     'migrations',
     'quotes',
     'top_name_items',

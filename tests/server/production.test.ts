@@ -48,6 +48,19 @@ describe('settings', () => {
     });
   });
 
+  it('must say whether there is a proxy, but only for a production server', async () => {
+    const { env } = await startSmtpServer();
+    const settings = { ...env, PORT: '0', CHAINS_DIR: folderForTest(), DATA_DIR: folderForTest() };
+    expect(await run(['serve'], settings)).toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(/Set TRUST_PROXY to .* or to none\.\n$/),
+    });
+    await (await serve({ ...settings, TRUST_PROXY: 'none' }, { demo: false })).stop();
+    await (await serve({ TRUST_PROXY: '' })).stop();
+    const copy = path.join(folderForTest(), 'copy.db');
+    expect((await run(['backup', copy], settings)).code).toBe(0);
+  });
+
   it('that name a busy port or a file as DATA_DIR stop the start with the cause', async () => {
     const PORT = new URL((await serve()).url).port;
     expect(await run(['serve', '--demo'], { PORT })).toMatchObject({
@@ -70,7 +83,6 @@ describe('outside demo mode', () => {
       ...(await databaseForTest()),
       ...smtp.env,
       CHAINS_DIR: folderForTest(),
-      TRUST_PROXY: 'none',
     };
     return { smtp, server: await serve({ ...settings, ...env }, { demo: false }) };
   }
@@ -126,6 +138,9 @@ describe('outside demo mode', () => {
       expect((await server.request('POST', '/auth/code', { body: { email } })).status).toBe(400);
     }
     expect(smtp.mails).toHaveLength(3);
+
+    await server.request('POST', '/auth/code', { body: { email: 'ada&{b}@refused.xn--p1ai' } });
+    expect((await server.stop()).stderr).toContain('<[e-mail]> is unknown');
   });
 
   it('a code is not sent to a host that is not loopback without trusted TLS', async () => {

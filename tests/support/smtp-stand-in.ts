@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
-/** A real SMTP server on loopback, for the running test. It knows no mailbox at refused.example. */
+/** A real SMTP server on loopback, for the running test. It knows no mailbox at refused.*. */
 export async function startSmtpServer() {
   const mails: { from: string; to: string[]; raw: string }[] = [];
   const smtp = new SMTPServer({
@@ -13,7 +13,7 @@ export async function startSmtpServer() {
     onAuth: ({ username, password }, _session, done) =>
       password === 'mail secret' ? done(null, { user: username }) : done(new Error('Bad login')),
     onRcptTo: ({ address }, _session, done) =>
-      done(address.endsWith('@refused.example') ? new Error(`<${address}> is unknown`) : null),
+      done(address.includes('@refused.') ? new Error(`<${address}> is unknown`) : null),
     async onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address);
       mails.push({ from: envelope.mailFrom.address, to, raw: await text(stream) });
