@@ -10,7 +10,11 @@ import { up as scanDetails } from './008-scan-details';
 import { up as sharedPrices } from './009-shared-prices';
 import { up as jobs } from './010-jobs';
 import { up as signIn } from './011-sign-in';
-import { up as purchases } from './012-purchases';
+import { up as positionDetails } from './012-position-details';
+import { up as hedges } from './013-hedges';
+import { up as shareChecks } from './014-share-checks';
+import { up as plans } from './015-plans';
+import { up as topNamesRecord } from './016-top-names-record';
 
 export type Migration = [
   name: string,
@@ -30,5 +34,9 @@ export const MIGRATIONS: Migration[] = [
   ['009-shared-prices', sharedPrices],
   ['010-jobs', jobs],
   ['011-sign-in', signIn],
-  ['012-purchases', purchases],
+  ['012-position-details', positionDetails],
+  ['013-hedges', hedges],
+  ['014-share-checks', shareChecks],
+  ['015-plans', plans],
+  ['016-top-names-record', topNamesRecord],
 ];
