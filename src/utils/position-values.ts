@@ -8,12 +8,14 @@ export interface Move {
   to: number;
 }
 
-export interface Holdings {
+export interface Valuation {
   value: number;
-  /** Null unless every price has a previous close: a part would pass for the whole. */
+  /** Null unless every price is current and has a previous close: a part would pass for the whole. */
   sincePreviousClose: Move | null;
-  /** Its label holds for the total. */
+  /** Its label holds for the total. It is a last known price only if all are. */
   oldestQuote: Quote;
+  /** The symbols that count at their last known price, beside current ones. */
+  lastKnownSymbols: string[];
   unpricedCount: number;
 }
 
@@ -21,21 +23,25 @@ const sumDollars = (amounts: number[]): number =>
   amounts.reduce((cents, dollars) => cents + Math.round(dollars * 100), 0) / 100;
 
 /** What the positions that have a price are worth together, or null if none has one. */
-export function totalHoldings(positions: Position[]): Holdings | null {
+export function valuationOf(positions: Position[]): Valuation | null {
   const priced = positions.flatMap(({ shares, quote }) => (quote ? { shares, quote } : []));
   if (priced.length === 0) return null;
 
   const value = sumDollars(priced.map(({ shares, quote }) => valueOfShares(shares, quote.price)));
   const closes = priced.flatMap(({ shares, quote }) =>
-    quote.prevClose ? valueOfShares(shares, quote.prevClose) : [],
+    quote.prevClose && !quote.noLongerQuoted ? valueOfShares(shares, quote.prevClose) : [],
   );
+  const quotes = priced.map(({ quote }) => quote);
+  const current = quotes.filter((quote) => !quote.noLongerQuoted);
+  const lastKnown = current.length > 0 ? quotes.filter((quote) => quote.noLongerQuoted) : [];
   return {
     value,
     sincePreviousClose:
       closes.length === priced.length ? { from: sumDollars(closes), to: value } : null,
-    oldestQuote: priced
-      .map(({ quote }) => quote)
-      .reduce((a, b) => (Date.parse(b.asOf) < Date.parse(a.asOf) ? b : a)),
+    oldestQuote: (current.length > 0 ? current : quotes).reduce((a, b) =>
+      Date.parse(b.asOf) < Date.parse(a.asOf) ? b : a,
+    ),
+    lastKnownSymbols: [...new Set(lastKnown.map(({ symbol }) => symbol))],
     unpricedCount: positions.length - priced.length,
   };
 }

@@ -4,6 +4,8 @@ import { countRows } from '../support/stored-rows';
 import {
   addPosition,
   answerAlert,
+  goOffline,
+  goOnline,
   launchAs,
   openPosition,
   press,
@@ -205,14 +207,15 @@ test('a position that another device deletes leaves its screen and the cache', a
   await waitFor(async () => expect(await storedText()).not.toContain(id));
 });
 
-test('going back from a form asks before typed text is lost', async () => {
-  const goBack = () =>
-    act(async () => {
-      if (Platform.OS === 'android') return DeviceEventEmitter.emit('hardwareBackPress');
-      fireEvent(screen.getByLabelText('Symbol'), 'nativeDismissCancelled', {
-        nativeEvent: { dismissCount: 1 },
-      });
+const goBack = () =>
+  act(async () => {
+    if (Platform.OS === 'android') return DeviceEventEmitter.emit('hardwareBackPress');
+    fireEvent(screen.getByLabelText('Symbol'), 'nativeDismissCancelled', {
+      nativeEvent: { dismissCount: 1 },
     });
+  });
+
+test('going back from a form asks before typed text is lost', async () => {
   await launchAs(await server.signIn());
   await press('Add position');
   await type('Symbol', 'XYZ');
@@ -224,4 +227,145 @@ test('going back from a form asks before typed text is lost', async () => {
   await goBack();
   await answerAlert('Discard');
   expect(await screen.findByText('Add your first position')).toBeOnTheScreen();
+});
+
+test('Back waits for a slow save, and after a lost reply does not call it unsaved', async () => {
+  const user = await server.signIn();
+  await launchAs(user);
+  const stored = new Promise<(error: Error) => void>((done) => {
+    network.intercept = async ({ method }, send) => {
+      const reply = await send();
+      return method === 'POST' ? new Promise((_, lose) => done(lose)) : reply;
+    };
+  });
+  await addPosition('XYZ', '250');
+  const loseReply = await stored;
+  await screen.findByRole('button', { name: 'Save', busy: true });
+
+  await goBack();
+  await screen.findByText('Still saving. One moment.');
+  expect(Alert.alert).not.toHaveBeenCalled();
+
+  loseReply(new TypeError('Lost'));
+  await screen.findByText(/The server cannot be reached/);
+  await goBack();
+  expect((await answerAlert('Leave')).message).toMatch(/may have gone through/);
+  await findRow(/^XYZ, /);
+});
+
+async function editPosition(fields: object = {}) {
+  const user = await server.signIn();
+  const { id } = await user.addPosition(fields);
+  await launchAs(user);
+  await openPosition('XYZ');
+  await press('Edit position');
+  return { user, id };
+}
+
+test('an edit leaves alone what another device saved meanwhile', async () => {
+  const { user, id } = await editPosition({ shares: 700 });
+  await user.patch(`/positions/${id}`, { shares: 900, costBasis: 50 });
+  await type('Threshold', '15');
+  await press('Save');
+  await findRow('XYZ, $90,000.00, 900 shares at $100.00, 15% threshold');
+  expect((await user.get('/positions')).body).toMatchObject([{ costBasis: 50 }]);
+});
+
+test('an open form follows another device in the fields that were left alone', async () => {
+  const { user, id } = await editPosition({ shares: 700 });
+  await type('Threshold', '15');
+  await user.patch(`/positions/${id}`, { shares: 900, thresholdPct: 30 });
+  await goOffline();
+  await goOnline();
+  await screen.findByDisplayValue('900');
+  await user.patch(`/positions/${id}`, { shares: 950 });
+  await press('Save');
+  await findRow(/^XYZ, .* 950 shares .* 15% threshold/);
+});
+
+test('a change that is taken back after its reply was lost is taken back on the server', async () => {
+  const { user } = await editPosition({ shares: 700 });
+  network.intercept = async (_, send) => (await send(), Promise.reject(new TypeError('Lost')));
+  await type('Shares', '900');
+  await press('Save');
+  await screen.findByText(/The server is not answering/);
+
+  await type('Shares', '700');
+  network.intercept = null;
+  await press('Save');
+  await findRow(/^XYZ, /);
+  expect((await user.get('/positions')).body).toMatchObject([{ shares: 700 }]);
+});
+
+test('a number that reads two ways is saved only once the user has chosen', async () => {
+  const { user } = await editPosition();
+  await type('Shares', '1.000');
+  await type('Cost basis (optional)', '85,505');
+  await press('Save');
+  await screen.findByText('1.000 can be read two ways. Enter 1 or 1000.');
+  await press('Use 1,000 shares');
+  await press('Use $85.505');
+  await screen.findByText(/^You paid \$85.505 a share, \$85,505 in all\./);
+
+  await type('Shares', '250.5');
+  await press('Use 250 shares');
+  await press('Save');
+  await findRow(/^XYZ, /);
+  expect((await user.get('/positions')).body).toMatchObject([{ shares: 250, costBasis: 85.505 }]);
+});
+
+test('shares that cost nothing show their whole value as a gain, and no percentage', async () => {
+  const { user } = await editPosition({ costBasis: 85.5 });
+  await type('Cost basis (optional)', '0');
+  await press('Save');
+  await openPosition('XYZ');
+  await screen.findByText('Bought at $0.00');
+  expect(screen.getAllByText('$25,000.00')).toHaveLength(2);
+  expect(screen.queryByText(/Infinity|NaN/)).toBeNull();
+  expect((await user.get('/positions')).body).toMatchObject([{ costBasis: 0 }]);
+});
+
+/** Starts the app on 250 XYZ and 100 WIDGET, with each symbol's quote changed as told. */
+async function launchWithQuotes(changes: Record<string, object | null>) {
+  const user = await server.signIn();
+  await user.addPosition();
+  await user.addPosition({ symbol: 'WIDGET', shares: 100 });
+  network.intercept = async ({ path }, send) => {
+    if (path !== '/positions') return send();
+    const changed = (await (await send()).json()).map(({ symbol, quote, ...rest }: any) => ({
+      ...rest,
+      symbol,
+      quote: changes[symbol] === null ? null : { ...quote, ...changes[symbol] },
+    }));
+    return Response.json(changed);
+  };
+  await launchAs(user);
+}
+
+test('a price that is no longer quoted is marked, and does not speak for the others', async () => {
+  await launchWithQuotes({ XYZ: { noLongerQuoted: true, asOf: '2020-03-02T21:00:00Z' } });
+  await findRow(/^XYZ, .*, No longer quoted: last known price$/);
+  await findRow(/^WIDGET, .* threshold$/);
+  screen.getByText('$46,240.00');
+  screen.getByText('Includes XYZ at the last known price.');
+  expect(screen.queryByText(/2020|since previous close/)).toBeNull();
+
+  await openPosition('XYZ');
+  await screen.findByText('Last known price, as of Mar 2, 2020, 4:00 PM ET');
+  screen.getByText(/may have been renamed/);
+  expect(screen.queryByText(/since previous close/)).toBeNull();
+});
+
+test('positions with no price say so in place of a value', async () => {
+  await launchWithQuotes({ XYZ: null, WIDGET: null });
+  await screen.findByText(/^There are no prices for your positions/);
+  await press('XYZ, No price, 250 shares, 20% threshold');
+  await screen.findByText(/^There is no price for XYZ right now/);
+});
+
+test('a price from a source that the app does not know costs that price alone', async () => {
+  await launchWithQuotes({ XYZ: { source: 'from_the_future' } });
+  await findRow(/^XYZ, No price/);
+  await findRow(/^WIDGET, \$21,240.00/);
+  screen.getByText('Total value, without 1 position that has no price');
 });

@@ -7,7 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useDeletePosition } from '@/src/hooks/positions';
-import { totalHoldings } from '@/src/utils/position-values';
+import { valuationOf } from '@/src/utils/position-values';
 import type { ScreenProps } from '@/src/utils/routes';
 import { HedgeActions } from '../hedge/HedgeActions';
 import { ScanHistory } from '../hedge/ScanHistory';
@@ -44,17 +44,25 @@ function PositionDetail({
     return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, positionId, symbol]);
 
-  const holdings = totalHoldings([position]);
+  const valuation = valuationOf([position]);
   const remove = async (): Promise<void> => {
     // The user may have moved on to another screen while the server was answering.
     if ((await askToDelete(position)) && navigation.isFocused()) navigation.popToTop();
   };
   return (
     <Screen onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
-      {holdings ? (
-        <ValueSummary label={position.quote?.name ?? 'Value'} holdings={holdings} />
+      {valuation ? (
+        <ValueSummary label={position.quote?.name ?? 'Value'} valuation={valuation} />
       ) : (
-        <Notice tone="caution" message={`There is no price for ${position.symbol} right now.`} />
+        <Notice
+          tone="caution"
+          message={`There is no price for ${symbol} right now, so its value is not shown.`}
+        />
+      )}
+      {position.quote?.noLongerQuoted && (
+        <Notice
+          message={`${symbol} may have been renamed, bought or delisted. If it has a new symbol, edit the position.`}
+        />
       )}
       <PositionFacts position={position} />
       <HedgeActions position={position} />

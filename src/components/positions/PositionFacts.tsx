@@ -10,7 +10,12 @@ export function PositionFacts({ position }: { position: Position }): ReactElemen
   return (
     <Group>
       <Row label="Shares" value={formatCount(shares)} />
-      {quote && <Row label="Last price" value={formatPrice(quote.price)} />}
+      {quote && (
+        <Row
+          label={quote.noLongerQuoted ? 'Last known price' : 'Last price'}
+          value={formatPrice(quote.price)}
+        />
+      )}
       <Row label="Threshold" value={formatPercent(thresholdPct)} />
       {costBasis !== null &&
         (quote ? (

@@ -3,13 +3,14 @@ import { type ReactElement, useCallback, useMemo } from 'react';
 import type { Position } from '@/common/api/positions';
 import { Button } from '@/components/Button';
 import { ListScreen } from '@/components/ListScreen';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Inline } from '@/components/Stack';
 import { EmptyState, ErrorState, LoadingState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { useDeletePosition, useLivePrices, usePositions } from '@/src/hooks/positions';
 import { messageOf } from '@/src/utils/api-problem';
-import { totalHoldings } from '@/src/utils/position-values';
+import { valuationOf } from '@/src/utils/position-values';
 import { PositionRow } from './PositionRow';
 import { ValueSummary } from './ValueSummary';
 
@@ -58,7 +59,7 @@ interface PositionListProps {
 function PositionList({ positions, onAdd, onRefresh }: PositionListProps): ReactElement {
   const { askToDelete } = useDeletePosition();
   const sorted = useMemo(() => [...positions].sort(bySymbol), [positions]);
-  const holdings = useMemo(() => totalHoldings(positions), [positions]);
+  const valuation = useMemo(() => valuationOf(positions), [positions]);
   const renderRow = useCallback(
     (position: Position) => <PositionRow position={position} onDelete={askToDelete} />,
     [askToDelete],
@@ -78,7 +79,11 @@ function PositionList({ positions, onAdd, onRefresh }: PositionListProps): React
           onPress={onAdd}
         />
       </Inline>
-      {holdings && <ValueSummary label="Total value" holdings={holdings} />}
+      {valuation ? (
+        <ValueSummary label="Total value" valuation={valuation} />
+      ) : (
+        <Notice message="There are no prices for your positions right now, so there is no total." />
+      )}
     </>
   );
   return <ListScreen header={header} items={sorted} renderRow={renderRow} onRefresh={onRefresh} />;

@@ -3,7 +3,7 @@ import { countOf, formatChange, formatPrice } from '@/common/format';
 import { Figure } from '@/components/Figure';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import type { Holdings, Move } from '@/src/utils/position-values';
+import type { Valuation, Move } from '@/src/utils/position-values';
 import { PriceLabel } from './PriceLabel';
 
 function DayMove({ from, to }: Move): ReactElement {
@@ -24,12 +24,12 @@ function DayMove({ from, to }: Move): ReactElement {
 
 interface ValueSummaryProps {
   label: string;
-  holdings: Holdings;
+  valuation: Valuation;
 }
 
 /** The large number that a screen of positions leads with. */
-export function ValueSummary({ label, holdings }: ValueSummaryProps): ReactElement {
-  const { value, sincePreviousClose, oldestQuote, unpricedCount } = holdings;
+export function ValueSummary({ label, valuation }: ValueSummaryProps): ReactElement {
+  const { value, sincePreviousClose, oldestQuote, lastKnownSymbols, unpricedCount } = valuation;
   return (
     <Stack gap="sm">
       <Stack gap="xs">
@@ -42,6 +42,11 @@ export function ValueSummary({ label, holdings }: ValueSummaryProps): ReactEleme
         {sincePreviousClose && <DayMove {...sincePreviousClose} />}
       </Stack>
       <PriceLabel stamp={oldestQuote} />
+      {lastKnownSymbols.length > 0 && (
+        <Text variant="caption" color="caution">
+          {`Includes ${lastKnownSymbols.join(', ')} at the last known price.`}
+        </Text>
+      )}
     </Stack>
   );
 }
