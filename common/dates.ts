@@ -11,6 +11,14 @@ export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>
 export const addDays = (date: CalendarDate, days: number): CalendarDate =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
+/** The same day of a later month, or that month's last day if it is shorter. */
+export function addMonths(date: CalendarDate, months: number): CalendarDate {
+  const [year = 0, month = 0, day = 0] = date.split('-').map(Number);
+  const lastDayMs = Date.UTC(year, month + months, 0);
+  const sameDayMs = Date.UTC(year, month + months - 1, day);
+  return new Date(Math.min(sameDayMs, lastDayMs)).toISOString().slice(0, 10);
+}
+
 interface NewYorkTime {
   readonly date: CalendarDate;
   readonly minuteOfDay: number;

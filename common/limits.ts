@@ -1,8 +1,12 @@
 export const SHARES_PER_CONTRACT = 100;
+export const canBeHedged = (shares: number): boolean => shares >= SHARES_PER_CONTRACT;
 export const MIN_DAYS_TO_EXPIRY = 7;
 
 export const THRESHOLD_PCT = { min: 1, max: 50, default: 20 } as const;
 export const CAP_PCT = { min: 1, max: 100, default: 10 } as const;
+export const MONTHS = { min: 1, max: 24 } as const;
+/** The periods, in months, that every scan prices beside its own. Null is the cheapest of any length. */
+export const PRICED_PERIODS = [null, 1, 3, 6, 12] as const;
 export const PASSWORD_LENGTH = { min: 15, max: 256 } as const;
 export const SCAN_PAGE_SIZE = { default: 20, max: 100 } as const;
 

@@ -76,7 +76,7 @@ export const tradingDayFrom = (date: CalendarDate, step: 1 | -1): CalendarDate =
 
 const openOf = (date: CalendarDate): number => newYorkInstant({ date, minuteOfDay: OPEN_MINUTE });
 
-function closeOf(date: CalendarDate): number {
+export function closeOf(date: CalendarDate): number {
   const isEarly = earlyClosesOf(date.slice(0, 4)).includes(date);
   return newYorkInstant({ date, minuteOfDay: isEarly ? EARLY_CLOSE_MINUTE : CLOSE_MINUTE });
 }
@@ -110,3 +110,10 @@ export function marketOpensAt(nowMs: number): number | null {
 }
 
 export const lastMarketClose = (nowMs: number): number => cycleAt(nowMs).lastCloseMs;
+
+/** Prices are too old to trade on once two regular sessions have opened since their time. */
+export function tooOldAt(asOfMs: number): number {
+  const nextTradingDay = (date: CalendarDate): CalendarDate => tradingDayFrom(addDays(date, 1), 1);
+  const day = tradingDayFrom(newYorkDate(asOfMs), 1);
+  return openOf(nextTradingDay(asOfMs < openOf(day) ? day : nextTradingDay(day)));
+}

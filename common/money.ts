@@ -1,5 +1,7 @@
 /** A price as a whole number of ten-thousandths of a dollar. */
 export type Units = number;
+/** A total as a whole number of cents. */
+export type Cents = number;
 /** A percentage as a whole number of hundredths of a percent. */
 export type BasisPoints = number;
 
@@ -11,6 +13,9 @@ export const toDollars = (units: Units): number => units / UNITS_PER_DOLLAR;
 
 export const toBasisPoints = (percent: number): BasisPoints => Math.round(percent * 100);
 export const toPercent = (basisPoints: BasisPoints): number => basisPoints / 100;
+
+/** Cents as dollars, or basis points as a percentage. */
+export const fromHundredths = (whole: Cents | BasisPoints): number => whole / 100;
 
 /** The value of some shares in dollars, to the nearest cent. The product can outgrow a double. */
 export function valueOfShares(shares: number, priceDollars: number): number {

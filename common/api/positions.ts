@@ -8,6 +8,7 @@ import {
   symbolField,
   thresholdField,
 } from './fields';
+import { monthsField } from './months';
 import { quoteSchema } from './quotes';
 
 export const positionSchema = z.object({
@@ -17,6 +18,7 @@ export const positionSchema = z.object({
   shares: z.number(),
   costBasis: z.number().nullable().describe('Dollars per share'),
   thresholdPct: z.number(),
+  months: z.number().nullable().describe('How long the user likes a hedge to last'),
   createdAt: instantField,
   updatedAt: instantField,
   quote: quoteSchema.nullable(),
@@ -30,6 +32,7 @@ export const newPositionSchema = z.strictObject({
   shares: sharesField,
   thresholdPct: thresholdField.default(THRESHOLD_PCT.default),
   costBasis: costBasisField.nullish(),
+  months: monthsField.nullish(),
 });
 
 export const positionChangeSchema = z.strictObject({
@@ -37,5 +40,6 @@ export const positionChangeSchema = z.strictObject({
   shares: sharesField.optional(),
   thresholdPct: thresholdField.optional(),
   costBasis: costBasisField.nullish(),
+  months: monthsField.nullish(),
 });
 export type PositionChange = z.infer<typeof positionChangeSchema>;

@@ -1,11 +1,14 @@
 import * as z from 'zod';
 import { SCAN_PAGE_SIZE } from '../limits';
 import { capField, dateField, idField, instantField, thresholdField } from './fields';
+import { monthsField } from './months';
 import { priceStampSchema } from './quotes';
 import { conflictIn } from './scan-conflicts';
 
 const scanKindSchema = z.enum(['put', 'collar']);
 export type ScanKind = z.infer<typeof scanKindSchema>;
+
+const optionalNumber = z.number().nullable();
 
 const legSchema = z.object({
   side: z.enum(['buy', 'sell']),
@@ -15,7 +18,12 @@ const legSchema = z.object({
   price: z.number().describe('Per share: the ask of a put, the bid of a call'),
   contracts: z.number(),
   optionSymbol: z.string(),
-  thinMarket: z.boolean().describe('Nobody holds the contract, or its bid and ask are far apart'),
+  bid: optionalNumber,
+  ask: optionalNumber,
+  openInterest: optionalNumber,
+  thinMarket: z
+    .boolean()
+    .describe('The order is larger than the open interest, or the bid and ask are far apart'),
 });
 export type HedgeLeg = z.infer<typeof legSchema>;
 
@@ -28,39 +36,14 @@ const expiryResultSchema = z.object({
 });
 export type ExpiryResult = z.infer<typeof expiryResultSchema>;
 
-const noneReasonSchema = z.enum([
-  'no_prices',
-  'no_call_to_sell',
-  'none_qualifies',
-  'costs_more_than_it_protects',
-]);
-export type NoneReason = z.infer<typeof noneReasonSchema>;
-
-const scanErrorCodeSchema = z.enum(['timeout', 'no_chain', 'offline', 'unavailable']);
-export type ScanErrorCode = z.infer<typeof scanErrorCodeSchema>;
-
-const figure = z.number().nullable();
-
-/** What the engine works out. A figure that does not apply to the status is null. */
-const scanOutcomeSchema = z.object({
-  status: z.enum(['found', 'none', 'error']),
-  legs: z.array(legSchema),
-  totalCost: figure.describe('Dollars; negative for a credit'),
-  costPct: figure.describe("Of the whole position's value"),
-  worstLoss: figure.describe('Dollars on the covered shares, cost included; negative for a gain'),
-  worstLossPct: figure,
-  wholePositionLossPct: figure.describe('The same with the unhedged shares falling to zero'),
-  unhedgedShares: figure,
-  bestGain: figure.describe('Collar: the most that the covered shares can gain, cost included'),
-  putAloneCost: figure.describe('Collar: the cheapest put for the same date, if one is a result'),
-  splitCost: figure.describe('Plain put: the total over two strikes of this expiry'),
-  splitWorstLoss: figure.describe('Plain put: worstLoss over those two strikes'),
-  byExpiry: z.array(expiryResultSchema),
-  expiriesWithoutHedge: z.array(z.string()),
-  noneReason: noneReasonSchema.nullable(),
-  suggestedThresholdPct: figure,
+const periodResultSchema = z.object({
+  months: optionalNumber.describe('Null for the cheapest hedge of any length'),
+  expiry: z
+    .string()
+    .nullable()
+    .describe("The winner's, as listed in byExpiry; null with no result"),
 });
-export type ScanOutcome = z.infer<typeof scanOutcomeSchema>;
+export type PeriodResult = z.infer<typeof periodResultSchema>;
 
 /** What was asked, with every default filled in. */
 const scanTermsSchema = z.object({
@@ -68,32 +51,125 @@ const scanTermsSchema = z.object({
   shares: z.number(),
   kind: scanKindSchema,
   thresholdPct: z.number(),
-  capPct: figure,
+  capPct: optionalNumber,
+  months: optionalNumber.describe('How long the hedge must last'),
   expiry: z.string().nullable().describe('The expiry that the request named'),
   coverAll: z.boolean(),
   split: z.boolean(),
 });
 export type ScanTerms = z.infer<typeof scanTermsSchema>;
 
-/** A finished scan. The price and its stamp are null when it ended in an error. */
-const scanReportSchema = z.object({
+const everyScanShape = {
   ...scanTermsSchema.shape,
-  ...scanOutcomeSchema.shape,
-  errorCode: scanErrorCodeSchema.nullable(),
-  spot: figure,
-  ...priceStampSchema.shape,
-  asOf: instantField.nullable(),
+  until: z.string().nullable().describe('With months: the earliest expiry that can win'),
+  byExpiry: z.array(expiryResultSchema),
+  byPeriod: z.array(periodResultSchema),
+  expiriesWithoutHedge: z.array(z.string()),
+  expiriesWithoutPrices: z.array(z.string()).describe('Listed, but with no current prices'),
+  source: priceStampSchema.shape.source,
+  delayed: priceStampSchema.shape.delayed,
+  marketOpensAt: priceStampSchema.shape.marketOpensAt,
+  isReplay: z.boolean().describe('A saved chain, scanned as on its own day'),
   createdAt: instantField,
-});
-export type ScanReport = z.infer<typeof scanReportSchema>;
+};
 
-export const scanSchema = z.object({
+const pricesShape = { spot: z.number(), asOf: instantField };
+
+const figuresShape = {
+  totalCost: z.number().describe('Dollars; negative for a credit'),
+  costPct: z.number().describe("Of the whole position's value"),
+  worstLoss: z
+    .number()
+    .describe('Dollars on the covered shares, cost included; negative for a gain'),
+  worstLossPct: z.number(),
+  wholePositionLossPct: z.number().describe('The same with the unhedged shares falling to zero'),
+  highestCost: optionalNumber.describe('The highest totalCost at which the threshold still holds'),
+  bestGain: optionalNumber.describe(
+    'Collar: the most that the covered shares can gain, cost included',
+  ),
+  putAloneCost: optionalNumber.describe(
+    'Collar: the cheapest put for the same date, if one is a result',
+  ),
+  coverAllCost: optionalNumber.describe(
+    'Put with odd shares: this scan with coverAll, if that has a result',
+  ),
+  splitCost: optionalNumber.describe('Plain put: the total over two strikes of this expiry'),
+  splitWorstLoss: optionalNumber.describe('Plain put: worstLoss over those two strikes'),
+};
+export type HedgeFigures = z.infer<z.ZodObject<typeof figuresShape>>;
+
+const hedgeShape = { ...figuresShape, unhedgedShares: z.number() };
+
+const noneShape = {
+  noneReason: z.enum([
+    'no_prices',
+    'no_expiry_that_far',
+    'no_call_to_sell',
+    'none_qualifies',
+    'costs_more_than_it_protects',
+  ]),
+  priceProblem: z.enum(['unquoted', 'disagree', 'too_old']).nullable().describe('With no_prices'),
+  suggestedThresholdPct: optionalNumber,
+  collarWouldWork: z
+    .boolean()
+    .nullable()
+    .describe('Put: a collar with the default cap has a result'),
+};
+export type NoneDetails = z.infer<z.ZodObject<typeof noneShape>>;
+export type NoneReason = NoneDetails['noneReason'];
+export type PriceProblem = NonNullable<NoneDetails['priceProblem']>;
+
+const errorShape = {
+  errorCode: z.enum(['timeout', 'no_chain', 'offline', 'unavailable']),
+  noLongerQuoted: z.boolean().describe('With no_chain: the source does not know the symbol'),
+  retryAfterSeconds: optionalNumber.describe(
+    "Set while the scan waits for the vendor's quota. It is not stored: ask again",
+  ),
+};
+export type ErrorDetails = z.infer<z.ZodObject<typeof errorShape>>;
+export type ScanErrorCode = ErrorDetails['errorCode'];
+
+const withEveryKeyAs = <Shape extends object, Value>(
+  shape: Shape,
+  value: Value,
+): Record<keyof Shape, Value> =>
+  Object.fromEntries(Object.keys(shape).map((key) => [key, value])) as Record<keyof Shape, Value>;
+
+const particularShape = { ...pricesShape, ...hedgeShape, ...noneShape, ...errorShape };
+
+/** Every scan has every field in JSON. Those of the other statuses are null. */
+export const NULL_SCAN_FIELDS = withEveryKeyAs(particularShape, null);
+
+const baseSchema = z.object({
   id: z.string(),
   positionId: z.string(),
-  ...scanReportSchema.shape,
+  ...everyScanShape,
+  ...withEveryKeyAs(particularShape, z.null()),
+  legs: z.array(legSchema).max(0),
   saved: z.boolean(),
 });
+
+export const scanSchema = z.discriminatedUnion('status', [
+  baseSchema.extend({
+    status: z.literal('found'),
+    ...pricesShape,
+    ...hedgeShape,
+    legs: z.tuple([legSchema], legSchema),
+  }),
+  baseSchema.extend({ status: z.literal('none'), ...pricesShape, ...noneShape }),
+  baseSchema.extend({ status: z.literal('error'), ...errorShape }),
+]);
 export type Scan = z.infer<typeof scanSchema>;
+
+type WithoutRecord<Stored> = Stored extends Scan
+  ? Omit<Stored, 'id' | 'positionId' | 'saved'>
+  : never;
+
+/** A finished scan, whether or not it is stored. */
+export type ScanReport = WithoutRecord<Scan>;
+export type FoundScan = Extract<ScanReport, { status: 'found' }>;
+export type NoneScan = Extract<ScanReport, { status: 'none' }>;
+export type FailedScan = Extract<ScanReport, { status: 'error' }>;
 
 export const scanRequestSchema = z
   .strictObject({
@@ -102,6 +178,7 @@ export const scanRequestSchema = z
     kind: scanKindSchema,
     thresholdPct: thresholdField.nullish(),
     capPct: capField.nullish(),
+    months: monthsField.nullish(),
     expiry: dateField.nullish(),
     coverAll: z.boolean().optional(),
     split: z.boolean().optional(),

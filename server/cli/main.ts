@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { Command } from 'commander';
-import { CAP_PCT, THRESHOLD_PCT } from '@/common/limits';
+import { CAP_PCT, MONTHS, THRESHOLD_PCT } from '@/common/limits';
 import { version } from '@/package.json';
 import { messageOf } from '../log';
 import type { ScanOptions } from './scan';
@@ -41,10 +41,15 @@ program
     '--cap <percent>',
     `find a collar that keeps at least this rise, ${CAP_PCT.min} to ${CAP_PCT.max}`,
   )
+  .option('--months <count>', `only hedges that last this long, ${MONTHS.min} to ${MONTHS.max}`)
   .option('--expiry <date>', 'only this end date')
   .option('--cover-all', 'buy an extra contract for the odd shares')
   .option('--split', 'spread the contracts over two strikes where that is cheaper')
-  .option('--chain <file>', "a saved chain: JSON, or Cboe's CSV")
+  .option(
+    '--chain <file>',
+    "a saved chain: JSON, or Cboe's CSV; repeat it for a chain saved in parts",
+    (file, earlier: string[] = []) => [...earlier, file],
+  )
   .option('--json', "print the API's JSON")
   .action(async (symbol: string | undefined, options: ScanOptions) =>
     (await import('./scan')).scan(symbol, {

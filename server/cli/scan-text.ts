@@ -63,10 +63,18 @@ function endDateLines(endDates: EndDates | null): Line[] {
 
 const followUpText = ({ label, choice }: FollowUp): string => `${label}: ${optionsFor(choice)}`;
 
-const optionsFor = ({ thresholdPct, capPct, expiry, coverAll, split }: ScanChoice): string =>
+const optionsFor = ({
+  thresholdPct,
+  capPct,
+  months,
+  expiry,
+  coverAll,
+  split,
+}: ScanChoice): string =>
   [
     `--threshold ${thresholdPct}`,
     capPct && `--cap ${capPct}`,
+    months && `--months ${months}`,
     expiry && `--expiry ${expiry}`,
     coverAll && '--cover-all',
     split && '--split',

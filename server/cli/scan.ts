@@ -1,26 +1,29 @@
 import type * as z from 'zod';
 import { SYMBOL_NOT_FOUND, TOO_FEW_SHARES } from '@/common/api/errors';
 import { capField, sharesField, symbolField, thresholdField } from '@/common/api/fields';
+import { monthsField } from '@/common/api/months';
 import { conflictIn } from '@/common/api/scan-conflicts';
 import type { ScanReport, ScanTerms } from '@/common/api/scans';
-import { SHARES_PER_CONTRACT } from '@/common/limits';
+import { canBeHedged } from '@/common/limits';
 import { optionRoot } from '@/common/symbol';
 import { typedNumber } from '@/common/typed-number';
 import { describeScan } from '@/common/wording/scan/describe-scan';
-import { createLog } from '../log';
+import { terminalLog } from '../log';
 import { indexedChain } from '../market/indexed-chain';
-import { readChainFile } from '../market/saved/chain-file';
-import { reportScan, scanMarket, termsOf } from '../scans/scan-report';
+import { readChainFiles } from '../market/saved/chain-file';
+import { scanMarket } from '../scans/scan-record';
+import { reportScan, termsOf, toReport } from '../scans/scan-report';
 import { scanText } from './scan-text';
 
 export interface ScanOptions {
   shares: string;
   threshold: string;
   cap?: string;
+  months?: string;
   expiry?: string;
   coverAll?: boolean;
   split?: boolean;
-  chain?: string;
+  chain?: string[];
   json?: boolean;
 }
 
@@ -32,7 +35,7 @@ export async function scan(typedSymbol: string | undefined, options: ScanOptions
   const report =
     options.chain === undefined
       ? await scanSource(symbol, termsFor)
-      : await scanFile(options.chain, symbol, termsFor);
+      : await scanFiles(options.chain, symbol, termsFor);
 
   if (options.json) console.log(JSON.stringify(report, null, 2));
   if (options.json && report.status !== 'error') return;
@@ -47,14 +50,15 @@ function read<Value>(name: string, rule: z.ZodType<Value>, typed: string): Value
   throw new Error(`${name} ${JSON.stringify(typed)}: ${result.error.issues[0]?.message}`);
 }
 
-function readTerms({ cap, expiry, coverAll, split, ...options }: ScanOptions): TermsFor {
+function readTerms({ cap, months, expiry, coverAll, split, ...options }: ScanOptions): TermsFor {
   const shares = read('--shares', typedNumber(sharesField), options.shares);
-  if (shares < SHARES_PER_CONTRACT) throw new Error(TOO_FEW_SHARES);
+  if (!canBeHedged(shares)) throw new Error(TOO_FEW_SHARES);
   const thresholdPct = read('--threshold', typedNumber(thresholdField), options.threshold);
   const capPct = cap === undefined ? null : read('--cap', typedNumber(capField), cap);
   const choice = {
     kind: capPct === null ? 'put' : 'collar',
     capPct,
+    months: months === undefined ? null : read('--months', typedNumber(monthsField), months),
     expiry,
     coverAll,
     split,
@@ -64,15 +68,15 @@ function readTerms({ cap, expiry, coverAll, split, ...options }: ScanOptions): T
   return (symbol) => termsOf({ symbol, shares, thresholdPct }, choice);
 }
 
-async function scanFile(
-  file: string,
+async function scanFiles(
+  files: string[],
   symbol: string | undefined,
   termsFor: TermsFor,
 ): Promise<ScanReport> {
-  const chain = indexedChain(await readChainFile(file), { isReplay: true });
+  const chain = indexedChain(await readChainFiles(files), { isReplay: true });
   // Cboe's file knows BRK.B only as BRKB.
   if (symbol && optionRoot(symbol) !== optionRoot(chain.quote.symbol)) {
-    throw new Error(`${file} holds ${chain.quote.symbol}'s chain, not ${symbol}'s.`);
+    throw new Error(`${files[0]} holds ${chain.quote.symbol}'s chain, not ${symbol}'s.`);
   }
   return reportScan(chain, termsFor(symbol ?? chain.quote.symbol), 'saved', Date.now());
 }
@@ -82,10 +86,10 @@ async function scanSource(symbol: string | undefined, termsFor: TermsFor): Promi
   const settings = (await import('../settings')).readSettings(process.env);
   const demo = !settings.chainsDir && !settings.tradierToken;
   const { openMarket } = await import('../market/open-market');
-  const market = openMarket({ ...settings, demo, now: Date.now, log: createLog() });
+  const market = openMarket({ ...settings, demo, now: Date.now, log: terminalLog });
 
-  const report = await scanMarket(market, termsFor(symbol), Date.now);
-  if (report.errorCode === 'no_chain' && !(await market.getQuote(symbol))) {
+  const report = toReport(await scanMarket(market, termsFor(symbol), Date.now));
+  if (report.noLongerQuoted) {
     const hint = demo
       ? ' Only sample companies such as XYZ are known: for real prices, set TRADIER_TOKEN or use --chain.'
       : '';

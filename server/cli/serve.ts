@@ -1,14 +1,14 @@
 import { type AddressInfo, isIPv6 } from 'node:net';
 import type { FastifyInstance } from 'fastify';
-import { HOUR_MS } from '@/common/dates';
-import { REQUEST_TIMEOUT_MS } from '@/common/limits';
-import { deleteExpiredRows } from '../auth/expired-rows';
 import { buildApp } from '../build-app';
 import { describeLocation, serverDatabase } from '../db/location';
+import { recordPriceSource } from '../db/served';
 import { findWebBuild } from '../http/web-app';
-import { messageOf } from '../log';
+import { startJobs } from '../jobs/scheduler';
+import { serverJobs } from '../jobs/server-jobs';
 import { openServices, type Services } from '../services';
 import { checkSettings, type Mode, type Settings } from '../settings';
+import { closeOnExit } from './shutdown';
 
 const PRICE_SOURCES = { sample: 'samples, not real', saved: 'saved chains', market: 'Tradier' };
 
@@ -32,52 +32,37 @@ function announce(url: string, settings: Settings, mode: Mode, { market, mailer 
   console.log(lines.filter(Boolean).join('\n'));
 }
 
-async function sweepHourly({ db, now, log }: Services): Promise<NodeJS.Timeout> {
-  const sweep = (): Promise<void> =>
-    deleteExpiredRows(db, now()).catch((error: unknown) =>
-      log.warn(`Expired sign-ins were not cleared: ${messageOf(error)}`),
-    );
-  await sweep();
-  return setInterval(sweep, HOUR_MS).unref();
-}
-
-const PARENT_CHECK_MS = 200;
-
-const stopSignal = (): Promise<void> =>
-  new Promise((stop) => {
-    // The handlers stay: under npm, one Ctrl-C arrives twice.
-    process.on('SIGTERM', () => stop()).on('SIGINT', () => stop());
-    // A signal sent to npm ends the shell that it ran us in, and goes no further.
-    if (!process.env.npm_lifecycle_script?.includes('cli/main.')) return;
-    const parent = process.ppid;
-    setInterval(() => process.ppid !== parent && stop(), PARENT_CHECK_MS).unref();
-  });
-
-/** Takes no new connection, and lets requests in flight finish for as long as the app would wait. */
+/** Takes no new connection, and lets requests in flight finish. */
 async function drain(app: FastifyInstance): Promise<void> {
   // A kept-alive connection would otherwise hold the server open after its last reply.
   const closeIdle = setInterval(() => app.server.closeIdleConnections(), 50);
-  const deadline = setTimeout(() => app.server.closeAllConnections(), REQUEST_TIMEOUT_MS);
   await app.close();
   clearInterval(closeIdle);
-  clearTimeout(deadline);
 }
 
-/** Settles when the server has stopped. */
+/** Settles when the server listens. It then runs until the process is told to stop. */
 export async function serve({ demo }: { demo?: boolean }): Promise<void> {
   const mode = demo ? 'demo' : 'production';
-  const { settings, problems } = checkSettings(process.env);
+  const { settings, problems } = checkSettings(process.env, mode);
   const services = await openServices(settings, mode, problems);
-  const sweeper = await sweepHourly(services);
+  const { db, log, market } = services;
+  const app = buildApp(services, settings);
+  const jobs = startJobs(serverJobs(services), services);
+
+  async function close(): Promise<void> {
+    await Promise.all([drain(app), jobs.stop()]);
+    await db.destroy();
+  }
+
   try {
-    const app = buildApp(services, settings);
     const url = await listen(app, settings);
-    const stopped = stopSignal();
+    // Only now: a second server that finds the port taken must not speak for the first.
+    await recordPriceSource(db, market.source);
+    closeOnExit(log, close);
+    void jobs.runDue();
     announce(url, settings, mode, services);
-    await stopped;
-    await drain(app);
-  } finally {
-    clearInterval(sweeper);
-    await services.db.destroy();
+  } catch (error) {
+    await close();
+    throw error;
   }
 }

@@ -5,7 +5,7 @@ import { formatDate } from '@/common/format';
 import { commandDatabase, type DatabaseLocation, serverDatabase } from '../db/location';
 import { servedMode } from '../db/served';
 import type { Db } from '../db/tables';
-import { createLog } from '../log';
+import { terminalLog } from '../log';
 import { openMarket } from '../market/open-market';
 import { readSettings, type Settings } from '../settings';
 import { readListFile } from '../top-names/list-file';
@@ -85,7 +85,7 @@ export async function publishTopNames(file: string, options: PublishOptions): Pr
       entries,
       listDate,
       isDateTaken: hasList && !replace,
-      market: openMarket({ ...settings, demo, now, log: createLog() }),
+      market: openMarket({ ...settings, demo, now, log: terminalLog }),
       now,
       onPriced: showProgress,
     });

@@ -1,11 +1,8 @@
 import { type Dialect, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import { MINUTE_MS } from '@/common/dates';
 import { DatabaseError, type DatabaseProblem } from './database-error';
 
 const CONNECT_TIMEOUT_MS = 5_000;
-/** One delete can cascade to years of scans, and an account must never be too big to delete. */
-const DELETE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** By SQLSTATE. */
 const PROBLEMS: [RegExp, DatabaseProblem][] = [
@@ -28,8 +25,7 @@ function watched(client: pg.PoolClient): PostgresPoolClient {
   const query = async (text: string, values: unknown[]): Promise<pg.QueryResult> => {
     // Otherwise the rollback would wait out a second timeout.
     if (outage) throw outage;
-    const patience = text.startsWith('delete') && { query_timeout: DELETE_TIMEOUT_MS };
-    return client.query({ text, values, ...patience }).catch((error: Error) => {
+    return client.query(text, values).catch((error: Error) => {
       const problem = problemOf(error);
       if (!problem) throw error;
       const named = new DatabaseError(problem, error);

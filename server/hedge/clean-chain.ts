@@ -1,7 +1,9 @@
+import type { PriceProblem } from '@/common/api/scans';
 import { type CalendarDate, daysBetween } from '@/common/dates';
 import { MIN_DAYS_TO_EXPIRY } from '@/common/limits';
 import { toUnits, type Units } from '@/common/money';
 import { type OptionContract, standardContractsOf } from './contract';
+import { spotDisagrees, withoutFreeMoney } from './free-money';
 
 export interface PricedOption {
   strike: Units;
@@ -20,26 +22,34 @@ export interface CleanExpiry {
 
 const DARK_CHAIN_MIN_ROWS = 20;
 
-/** The expiries that have a put that counts, in date order; null if no row is a standard contract. */
+/** The expiries that have a put that counts, in date order. With none, `priceProblem` may say why. */
+export interface CleanChain {
+  expiries: CleanExpiry[];
+  priceProblem?: PriceProblem;
+}
+
+/** Null if no row is a standard contract. */
 export function cleanChain(
   symbol: string,
   spot: Units,
   contracts: readonly OptionContract[],
   today: CalendarDate,
-): CleanExpiry[] | null {
+): CleanChain | null {
   const standard = contracts.filter(standardContractsOf(symbol));
   if (standard.length === 0) return null;
-  if (isDark(standard)) return [];
+  if (isDark(standard)) return { expiries: [] };
 
-  return groupQuotedByExpiry(standard, today)
+  const quoted = groupQuotedByExpiry(standard, today)
     .filter(({ days }) => days >= MIN_DAYS_TO_EXPIRY)
-    .map((expiry) => ({
-      ...expiry,
-      puts: putsThatCanBeBought(expiry.puts, spot),
-      calls: callsThatCanBeSold(expiry.calls, spot),
-    }))
-    .filter(({ puts }) => puts.length > 0)
     .sort((a, b) => a.days - b.days);
+  if (spotDisagrees(quoted, spot)) return { expiries: [], priceProblem: 'disagree' };
+
+  const expiries = quoted.map((expiry) => {
+    const puts = putsThatCanBeBought(expiry.puts, spot);
+    const calls = callsThatCanBeSold(expiry.calls, spot);
+    return { ...expiry, puts, calls: withoutFreeMoney({ ...expiry, puts, calls }, spot) };
+  });
+  return { expiries: expiries.filter(({ puts }) => puts.length > 0) };
 }
 
 /** Some feeds zero their quotes overnight, and the few left standing are leftovers. */

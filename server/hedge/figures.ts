@@ -1,15 +1,26 @@
-import type { HedgeLeg } from '@/common/api/scans';
+import type { ExpiryResult } from '@/common/api/scans';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
-import { BASIS_POINTS_IN_WHOLE, toDollars, toPercent, toUnits } from '@/common/money';
+import {
+  BASIS_POINTS_IN_WHOLE,
+  type BasisPoints,
+  type Cents,
+  fromHundredths,
+  toDollars,
+  toUnits,
+  type Units,
+} from '@/common/money';
 import { formatOptionSymbol } from '@/common/symbol';
 import type { Budget } from './budget';
+import type { Candidate } from './cheapest';
 import type { PricedOption } from './clean-chain';
 import type { IndexedExpiry } from './index-chain';
-import type { PutLot } from './split';
+import type { Figures, Found, Leg } from './outcome';
+import { cheapestTwoStrikes, type PutLots } from './two-strikes';
 
-export interface Hedge {
+interface Hedge {
+  budget: Budget;
   expiry: IndexedExpiry;
-  puts: PutLot[];
+  puts: PutLots;
   call: PricedOption | null;
 }
 
@@ -23,18 +34,28 @@ const UNITS_PER_CENT = 100n;
 const WHOLE = BigInt(BASIS_POINTS_IN_WHOLE);
 const THIN_SPREAD = toUnits(0.1);
 
-const times = (count: number, price: number): bigint => BigInt(count) * BigInt(price);
+const times = (count: number, price: Units): bigint => BigInt(count) * BigInt(price);
 
 /** Rounding up never understates a loss or a cost, and never overstates a credit. */
 const divideUp = (amount: bigint, by: bigint): number =>
   Number(amount > 0n ? (amount + by - 1n) / by : amount / by);
 
-export const dollarsUp = (amount: bigint): number => divideUp(amount, UNITS_PER_CENT) / 100;
+export const centsUp = (amount: bigint): Cents => divideUp(amount, UNITS_PER_CENT);
+const centsDown = (amount: bigint): Cents => 0 - centsUp(-amount);
 
-const percentUp = (amount: bigint, shares: number, { spot }: Budget): number =>
-  toPercent(divideUp(amount * WHOLE, times(shares, spot)));
+const basisPointsUp = (amount: bigint, shares: number, spot: Units): BasisPoints =>
+  divideUp(amount * WHOLE, times(shares, spot));
 
-export function amountsOf({ puts, call }: Hedge, budget: Budget): Amounts {
+export const hedgeFrom = (candidate: Candidate, budget: Budget, onTwoStrikes: boolean): Hedge => ({
+  budget,
+  expiry: candidate.expiry,
+  puts: onTwoStrikes
+    ? cheapestTwoStrikes(candidate, budget)
+    : [{ put: candidate.put, contracts: budget.contracts }],
+  call: candidate.call,
+});
+
+export function amountsOf({ budget, puts, call }: Hedge): Amounts {
   let cost = call ? -times(budget.contracts * SHARES_PER_CONTRACT, call.bid) : 0n;
   let fall = 0n;
   for (const { put, contracts } of puts) {
@@ -45,38 +66,62 @@ export function amountsOf({ puts, call }: Hedge, budget: Budget): Amounts {
   return { cost, worstLoss: fall + cost };
 }
 
-export const costPctOf = ({ cost }: Amounts, budget: Budget): number =>
-  percentUp(cost, budget.shares, budget);
-
-export const worstLossPctOf = ({ worstLoss }: Amounts, budget: Budget): number =>
-  percentUp(worstLoss, budget.coveredShares, budget);
-
-export function wholePositionLossPctOf({ worstLoss }: Amounts, budget: Budget): number {
-  const unhedgedValue = times(budget.shares - budget.coveredShares, budget.spot);
-  return percentUp(worstLoss + unhedgedValue, budget.shares, budget);
+export function summarize(hedge: Hedge): ExpiryResult {
+  const { shares, coveredShares, spot } = hedge.budget;
+  const { cost, worstLoss } = amountsOf(hedge);
+  return {
+    expiry: hedge.expiry.date,
+    days: hedge.expiry.days,
+    totalCost: fromHundredths(centsUp(cost)),
+    costPct: fromHundredths(basisPointsUp(cost, shares, spot)),
+    worstLossPct: fromHundredths(basisPointsUp(worstLoss, coveredShares, spot)),
+  };
 }
 
-/** Rounded down, as the mirror of a loss. */
-export const bestGainOf = (call: PricedOption, { cost }: Amounts, budget: Budget): number =>
-  0 - dollarsUp(cost - times(budget.coveredShares, call.strike - budget.spot));
+/** The others compare it with another hedge. */
+type OwnFigures = Omit<Figures, 'putAloneCost' | 'coverAllCost' | 'splitCost' | 'splitWorstLoss'>;
 
-export function legsOf({ expiry, puts, call }: Hedge, budget: Budget, root: string): HedgeLeg[] {
-  const leg = (type: 'put' | 'call', option: PricedOption, contracts: number): HedgeLeg => {
-    const strike = toDollars(option.strike);
+export function figuresOf(hedge: Hedge): OwnFigures {
+  const { shares, coveredShares, spot, maxLoss } = hedge.budget;
+  const { cost, worstLoss } = amountsOf(hedge);
+  const unhedgedValue = times(shares - coveredShares, spot);
+  return {
+    totalCost: centsUp(cost),
+    costPct: basisPointsUp(cost, shares, spot),
+    worstLoss: centsUp(worstLoss),
+    worstLossPct: basisPointsUp(worstLoss, coveredShares, spot),
+    wholePositionLossPct: basisPointsUp(worstLoss + unhedgedValue, shares, spot),
+    highestCost: centsDown(cost + maxLoss - worstLoss),
+    bestGain: hedge.call && centsDown(times(coveredShares, hedge.call.strike - spot) - cost),
+  };
+}
+
+export function legsOf({ budget, expiry, puts, call }: Hedge, root: string): Found['legs'] {
+  const leg = (type: Leg['type'], option: PricedOption, contracts: number): Leg => {
+    const { strike, bid, ask, openInterest } = option;
     return {
       side: type === 'put' ? 'buy' : 'sell',
       type,
       strike,
       expiry: expiry.date,
-      price: toDollars(type === 'put' ? option.ask : option.bid),
+      price: type === 'put' ? ask : bid,
       contracts,
-      optionSymbol: formatOptionSymbol({ root, expiry: expiry.date, type, strike }),
-      thinMarket: isThin(option),
+      optionSymbol: formatOptionSymbol({
+        root,
+        expiry: expiry.date,
+        type,
+        strike: toDollars(strike),
+      }),
+      bid,
+      ask,
+      openInterest,
+      thinMarket:
+        contracts > (openInterest ?? Infinity) || (ask > 2 * bid && ask - bid > THIN_SPREAD),
     };
   };
-  const legs = puts.map(({ put, contracts }) => leg('put', put, contracts));
-  return call ? [...legs, leg('call', call, budget.contracts)] : legs;
+  const [upper, lower] = puts;
+  const legs: Found['legs'] = [leg('put', upper.put, upper.contracts)];
+  if (lower) legs.push(leg('put', lower.put, lower.contracts));
+  if (call) legs.push(leg('call', call, budget.contracts));
+  return legs;
 }
-
-const isThin = ({ bid, ask, openInterest }: PricedOption): boolean =>
-  openInterest === 0 || (ask > 2 * bid && ask - bid > THIN_SPREAD);

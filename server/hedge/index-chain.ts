@@ -1,4 +1,5 @@
-import type { CalendarDate } from '@/common/dates';
+import type { PriceProblem } from '@/common/api/scans';
+import { addMonths, type CalendarDate } from '@/common/dates';
 import { toUnits, type Units } from '@/common/money';
 import { optionRoot } from '@/common/symbol';
 import { cleanChain, type CleanExpiry, type PricedOption } from './clean-chain';
@@ -32,6 +33,10 @@ export interface ChainIndex {
   root: string;
   spot: Units;
   expiries: IndexedExpiry[];
+  /** Why there is no expiry, where the cause is not simply a lack of quotes. */
+  priceProblem: PriceProblem | undefined;
+  /** For a period of so many months, the earliest expiry that lasts. */
+  untilAfter: (months: number) => CalendarDate;
 }
 
 /**
@@ -44,12 +49,15 @@ export function indexChain(
   today: CalendarDate,
 ): ChainIndex | null {
   const spot = toUnits(quote.price);
-  const expiries = cleanChain(quote.symbol, spot, contracts, today);
+  const clean = cleanChain(quote.symbol, spot, contracts, today);
+  const periodEnds: CalendarDate[] = [];
   return (
-    expiries && {
+    clean && {
       root: optionRoot(quote.symbol),
       spot,
-      expiries: expiries.map((expiry) => indexExpiry(expiry, spot)),
+      expiries: clean.expiries.map((expiry) => indexExpiry(expiry, spot)),
+      priceProblem: clean.priceProblem,
+      untilAfter: (months) => (periodEnds[months] ??= addMonths(today, months)),
     }
   );
 }

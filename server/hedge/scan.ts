@@ -1,145 +1,110 @@
-import type { ExpiryResult, NoneReason, ScanOutcome, ScanTerms } from '@/common/api/scans';
-import { THRESHOLD_PCT } from '@/common/limits';
-import { priceAtCap, toBasisPoints, type Units } from '@/common/money';
-import { type Budget, budgetOf, coverOf } from './budget';
-import { bestCallFrom, type Candidate, cheapestCollar, cheapestPut } from './cheapest';
-import {
-  amountsOf,
-  bestGainOf,
-  costPctOf,
-  dollarsUp,
-  type Hedge,
-  legsOf,
-  wholePositionLossPctOf,
-  worstLossPctOf,
-} from './figures';
+import type { NoneReason, ScanTerms } from '@/common/api/scans';
+import { CAP_PCT, PRICED_PERIODS, THRESHOLD_PCT } from '@/common/limits';
+import type { Cents } from '@/common/money';
+import { bestCallFrom, type Candidate } from './cheapest';
+import { amountsOf, centsUp, figuresOf, hedgeFrom, legsOf, summarize } from './figures';
 import { firstIndex } from './first-index';
 import type { ChainIndex, IndexedExpiry } from './index-chain';
-import { cheapestSplit } from './split';
-
-/** An outcome with no figures. Every outcome starts from it, so that all have the same fields. */
-export const blankOutcome = (status: ScanOutcome['status']): ScanOutcome => ({
-  status,
-  legs: [],
-  totalCost: null,
-  costPct: null,
-  worstLoss: null,
-  worstLossPct: null,
-  wholePositionLossPct: null,
-  unhedgedShares: null,
-  bestGain: null,
-  putAloneCost: null,
-  splitCost: null,
-  splitWorstLoss: null,
-  byExpiry: [],
-  expiriesWithoutHedge: [],
-  noneReason: null,
-  suggestedThresholdPct: null,
-});
+import type { Found, None, Outcome, Overview } from './outcome';
+import { isWorthBuying, type Search, searchExpiries, untilOf, winnerOf } from './search';
 
 const WHOLE_THRESHOLDS = Array.from({ length: THRESHOLD_PCT.max }, (_, index) => index + 1);
 
-/** The cheapest hedge on these terms, which need 100 shares or more and no `conflictIn` them. */
-export function scanChain(index: ChainIndex, terms: ScanTerms): ScanOutcome {
-  const cover = coverOf(terms.shares, terms.coverAll);
-  const budgetAt = (percent: number): Budget => budgetOf(cover, index.spot, toBasisPoints(percent));
-  const minCallStrike =
-    terms.capPct === null ? null : priceAtCap(index.spot, toBasisPoints(terms.capPct));
-  const cheapestAt = (expiry: IndexedExpiry, budget: Budget): Candidate | null =>
-    minCallStrike === null
-      ? cheapestPut(expiry, budget)
-      : cheapestCollar(expiry, budget, minCallStrike);
-  const isAskedFor = ({ date }: IndexedExpiry): boolean => (terms.expiry ?? date) === date;
-
-  const budget = budgetAt(terms.thresholdPct);
-  const outcome = blankOutcome('none');
-  let winner: Candidate | null = null;
-  for (const expiry of index.expiries) {
-    const candidate = cheapestAt(expiry, budget);
-    if (candidate && isWorthBuying(candidate, budget)) {
-      outcome.byExpiry.push(summarize(hedgeFrom(candidate, budget, terms.split), budget));
-    } else {
-      outcome.expiriesWithoutHedge.push(expiry.date);
-    }
-    // Expiries come in date order, so the later one takes a tie.
-    if (candidate && isAskedFor(expiry) && candidate.netPrice <= (winner?.netPrice ?? Infinity)) {
-      winner = candidate;
-    }
-  }
-  if (winner && isWorthBuying(winner, budget)) {
-    return Object.assign(outcome, figuresOf(winner, budget, terms, index.root));
-  }
-
-  const askedFor = index.expiries.filter(isAskedFor);
-  // What works at one threshold works at every higher one, and so never at a lower one than this.
-  const lowestThatWorks = firstIndex(WHOLE_THRESHOLDS, (percent) => {
-    const wider = budgetAt(percent);
-    return askedFor.some((expiry) => isWorthBuying(cheapestAt(expiry, wider), wider));
-  });
-  outcome.noneReason = winner ? 'costs_more_than_it_protects' : whyNone(askedFor, minCallStrike);
-  outcome.suggestedThresholdPct = WHOLE_THRESHOLDS[lowestThatWorks] ?? null;
-  return outcome;
+/** A request, and the expiries that can win it. */
+interface Question {
+  index: ChainIndex;
+  terms: ScanTerms;
+  eligible: IndexedExpiry[];
 }
 
-const isWorthBuying = (candidate: Candidate | null, budget: Budget): boolean =>
-  candidate !== null && candidate.netPrice <= budget.maxNetPrice;
+/** The cheapest hedge on these terms, which need 100 shares or more and no `conflictIn` them. */
+export function scanChain(index: ChainIndex, terms: ScanTerms): Outcome {
+  const until = untilOf(index, terms.months);
+  const isEligible = ({ date }: IndexedExpiry): boolean =>
+    terms.expiry ? date === terms.expiry : date >= (until ?? date);
+  const question = { index, terms, eligible: index.expiries.filter(isEligible) };
 
-function whyNone(expiries: IndexedExpiry[], minCallStrike: Units | null): NoneReason {
-  if (expiries.length === 0) return 'no_prices';
-  if (minCallStrike !== null && !expiries.some((expiry) => bestCallFrom(expiry, minCallStrike))) {
+  const everywhere = searchExpiries(index.expiries, index.spot, terms);
+  const candidates = everywhere.candidates.filter(({ expiry }) => isEligible(expiry));
+  const search = { ...everywhere, candidates };
+  const winner = winnerOf(search, until);
+  return {
+    ...(winner ? found(question, search, winner) : none(question, search)),
+    overview: overviewOf(question, everywhere),
+  };
+}
+
+function overviewOf({ index, terms }: Question, search: Search): Overview {
+  const results = search.candidates.filter((candidate) => isWorthBuying(candidate, search.budget));
+  const withHedge = new Set(results.map(({ expiry }) => expiry));
+  return {
+    until: untilOf(index, terms.months),
+    byExpiry: results.map((result) => summarize(hedgeFrom(result, search.budget, terms.split))),
+    byPeriod: PRICED_PERIODS.map((months) => ({
+      months,
+      expiry: winnerOf(search, untilOf(index, months))?.expiry.date ?? null,
+    })),
+    expiriesWithoutHedge: index.expiries.filter((it) => !withHedge.has(it)).map(({ date }) => date),
+  };
+}
+
+/** The cost of the question's result with some terms changed, before any split; null with no result. */
+function costWith({ index, terms, eligible }: Question, changes: Partial<ScanTerms>): Cents | null {
+  const search = searchExpiries(eligible, index.spot, { ...terms, ...changes });
+  const winner = winnerOf(search, untilOf(index, terms.months));
+  return winner && centsUp(amountsOf(hedgeFrom(winner, search.budget, false)).cost);
+}
+
+function found(question: Question, { budget }: Search, winner: Candidate): Found {
+  const { index, terms } = question;
+  const hedge = hedgeFrom(winner, budget, terms.split);
+  const unhedgedShares = budget.shares - budget.coveredShares;
+  const isPlainPut = !winner.call && !terms.coverAll && !terms.split;
+  const twoStrikes = isPlainPut ? amountsOf(hedgeFrom(winner, budget, true)) : null;
+  return {
+    status: 'found',
+    legs: legsOf(hedge, index.root),
+    unhedgedShares,
+    figures: {
+      ...figuresOf(hedge),
+      putAloneCost:
+        winner.call && costWith({ ...question, eligible: [winner.expiry] }, { capPct: null }),
+      coverAllCost:
+        !winner.call && unhedgedShares > 0 ? costWith(question, { coverAll: true }) : null,
+      splitCost: twoStrikes && centsUp(twoStrikes.cost),
+      splitWorstLoss: twoStrikes && centsUp(twoStrikes.worstLoss),
+    },
+  };
+}
+
+function none(question: Question, search: Search): None {
+  const worksWith = (changes: Partial<ScanTerms>): boolean => costWith(question, changes) !== null;
+  const noneReason = whyNone(question, search);
+  // What works at one threshold works at every higher one, and so never at a lower one than this.
+  const lowestThatWorks = firstIndex(WHOLE_THRESHOLDS, (thresholdPct) =>
+    worksWith({ thresholdPct }),
+  );
+  return {
+    status: 'none',
+    noneReason,
+    priceProblem: noneReason === 'no_prices' ? (question.index.priceProblem ?? 'unquoted') : null,
+    suggestedThresholdPct: WHOLE_THRESHOLDS[lowestThatWorks] ?? null,
+    collarWouldWork:
+      question.terms.kind === 'put'
+        ? worksWith({ capPct: CAP_PCT.default, coverAll: false })
+        : null,
+  };
+}
+
+function whyNone(
+  { index, terms, eligible }: Question,
+  { candidates, minCallStrike }: Search,
+): NoneReason {
+  if (eligible.length === 0) {
+    return terms.months !== null && index.expiries.length > 0 ? 'no_expiry_that_far' : 'no_prices';
+  }
+  if (minCallStrike !== null && !eligible.some((expiry) => bestCallFrom(expiry, minCallStrike))) {
     return 'no_call_to_sell';
   }
-  return 'none_qualifies';
-}
-
-const hedgeFrom = (candidate: Candidate, budget: Budget, split: boolean): Hedge => ({
-  expiry: candidate.expiry,
-  puts: split
-    ? cheapestSplit(candidate, budget)
-    : [{ put: candidate.put, contracts: budget.contracts }],
-  call: candidate.call,
-});
-
-function summarize(hedge: Hedge, budget: Budget): ExpiryResult {
-  const amounts = amountsOf(hedge, budget);
-  return {
-    expiry: hedge.expiry.date,
-    days: hedge.expiry.days,
-    totalCost: dollarsUp(amounts.cost),
-    costPct: costPctOf(amounts, budget),
-    worstLossPct: worstLossPctOf(amounts, budget),
-  };
-}
-
-function figuresOf(
-  winner: Candidate,
-  budget: Budget,
-  terms: ScanTerms,
-  root: string,
-): Partial<ScanOutcome> {
-  const hedge = hedgeFrom(winner, budget, terms.split);
-  const amounts = amountsOf(hedge, budget);
-  const figures: Partial<ScanOutcome> = {
-    status: 'found',
-    legs: legsOf(hedge, budget, root),
-    totalCost: dollarsUp(amounts.cost),
-    costPct: costPctOf(amounts, budget),
-    worstLoss: dollarsUp(amounts.worstLoss),
-    worstLossPct: worstLossPctOf(amounts, budget),
-    wholePositionLossPct: wholePositionLossPctOf(amounts, budget),
-    unhedgedShares: budget.shares - budget.coveredShares,
-  };
-
-  if (winner.call) {
-    figures.bestGain = bestGainOf(winner.call, amounts, budget);
-    const putAlone = cheapestPut(winner.expiry, budget);
-    if (putAlone && isWorthBuying(putAlone, budget)) {
-      figures.putAloneCost = summarize(hedgeFrom(putAlone, budget, false), budget).totalCost;
-    }
-  } else if (!terms.coverAll && !terms.split) {
-    const split = amountsOf(hedgeFrom(winner, budget, true), budget);
-    figures.splitCost = dollarsUp(split.cost);
-    figures.splitWorstLoss = dollarsUp(split.worstLoss);
-  }
-  return figures;
+  return candidates.length > 0 ? 'costs_more_than_it_protects' : 'none_qualifies';
 }

@@ -1,9 +1,11 @@
 import type { CalendarDate } from '@/common/dates';
+import { tooOldAt } from '@/common/market-calendar';
 import { type ChainIndex, indexChain } from '../hedge/index-chain';
 import { type Chain, type IndexedChain, scanDateOf } from './market-data';
 
 /** Whoever keeps the result has the chain cleaned and indexed once per New York date. */
 export function indexedChain(chain: Chain, { isReplay = false } = {}): IndexedChain {
+  const tooOldAtMs = isReplay ? Infinity : tooOldAt(chain.quote.asOfMs);
   let kept: { today: CalendarDate; index: ChainIndex | null } | undefined;
   return {
     ...chain,
@@ -13,7 +15,10 @@ export function indexedChain(chain: Chain, { isReplay = false } = {}): IndexedCh
       if (kept?.today !== today) {
         kept = { today, index: indexChain(chain.quote, chain.contracts, today) };
       }
-      return kept.index;
+      const { index } = kept;
+      return index && nowMs >= tooOldAtMs
+        ? { ...index, expiries: [], priceProblem: 'too_old' }
+        : index;
     },
   };
 }

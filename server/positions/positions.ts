@@ -23,6 +23,7 @@ const toPosition = (row: PositionRow, quote: Quote | undefined): Position => ({
   shares: row.shares,
   costBasis: row.cost_basis === null ? null : toDollars(row.cost_basis),
   thresholdPct: toPercent(row.threshold_bp),
+  months: row.months,
   createdAt: new Date(row.created_at).toISOString(),
   updatedAt: new Date(row.updated_at).toISOString(),
   quote: quote ?? null,
@@ -56,6 +57,7 @@ export async function addPosition(
     shares,
     thresholdPct,
     costBasis,
+    months = null,
   }: z.output<typeof newPositionSchema>,
 ): Promise<Position> {
   const { db, now } = services;
@@ -64,6 +66,7 @@ export async function addPosition(
     shares,
     threshold_bp: toBasisPoints(thresholdPct),
     cost_basis: typeof costBasis === 'number' ? toUnits(costBasis) : null,
+    months,
   };
   const quote = await quoteFor(services, userId, symbol, await findPosition(db, userId, id));
   const nowMs = now();
@@ -85,7 +88,7 @@ export async function changePosition(
   services: Services,
   userId: string,
   id: string,
-  { symbol, shares, thresholdPct, costBasis }: PositionChange,
+  { symbol, shares, thresholdPct, costBasis, months }: PositionChange,
 ): Promise<Position> {
   const { db, now } = services;
   const current = await getPosition(db, userId, id);
@@ -95,6 +98,7 @@ export async function changePosition(
     shares,
     threshold_bp: thresholdPct && toBasisPoints(thresholdPct),
     cost_basis: costBasis && toUnits(costBasis),
+    months,
     updated_at: now(),
   });
   // Another request may have changed the symbol in the meantime.

@@ -8,7 +8,7 @@ import { ApiError } from '../http/api-error';
 export type PositionRow = PositionTables['positions'];
 
 /** Also the answer for another user's position. */
-const positionNotFound = (): ApiError => new ApiError('not_found', 'Position not found.');
+export const positionNotFound = (): ApiError => new ApiError('not_found', 'Position not found.');
 
 export const listPositions = (db: Db, userId: string): Promise<PositionRow[]> =>
   db
@@ -77,13 +77,3 @@ export const updatePosition = (
     .where('user_id', '=', userId)
     .returningAll()
     .executeTakeFirstOrThrow(() => positionNotFound());
-
-/** Its scans cascade. */
-export async function deletePosition(db: Db, userId: string, id: string): Promise<void> {
-  await db
-    .deleteFrom('positions')
-    .where('id', '=', id)
-    .where('user_id', '=', userId)
-    .returning('id')
-    .executeTakeFirstOrThrow(() => positionNotFound());
-}

@@ -4,8 +4,8 @@ import { idParams } from '@/common/api/fields';
 import { newPositionSchema, positionChangeSchema, positionSchema } from '@/common/api/positions';
 import { NO_CONTENT } from '../http/openapi';
 import type { Services } from '../services';
+import { deletePosition } from './deletion';
 import { addPosition, changePosition, readPositions } from './positions';
-import { deletePosition } from './queries';
 
 export const positionRoutes =
   (services: Services): FastifyPluginAsyncZod =>
@@ -59,7 +59,7 @@ export const positionRoutes =
         },
       },
       async ({ userId, params }, reply) => {
-        await deletePosition(services.db, userId, params.id);
+        await deletePosition(services, userId, params.id);
         return reply.code(204).send();
       },
     );

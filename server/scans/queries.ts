@@ -1,8 +1,11 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Scan, ScanHistoryQuery } from '@/common/api/scans';
 import type { Db } from '../db/tables';
-import type { ScanRow, ScanTables } from '../db/tables/scans';
+import type { HedgeLegRow, ScanRow, ScanTables } from '../db/tables/scans';
 import { ApiError } from '../http/api-error';
+import { countScan, type DailyLimit } from './daily-limit';
+import type { StoredScan } from './scan-record';
+import { toScan } from './scan-report';
 import { fromScanRow, toLegRows, toScanRow } from './scan-rows';
 
 /** Also the answer for another user's scan. */
@@ -25,7 +28,7 @@ export const isScanStored = async (db: Db, id: string): Promise<boolean> =>
   (await sql`select 1 from scans where id = ${id}`.execute(db)).rows.length > 0;
 
 /** False, with nothing stored, if a scan has this id already. */
-export const insertScan = (db: Db, scan: Scan): Promise<boolean> =>
+export const insertScan = (db: Db, scan: StoredScan, limit: DailyLimit): Promise<boolean> =>
   db.transaction().execute(async (trx) => {
     const { numInsertedOrUpdatedRows } = await trx
       .insertInto('scans')
@@ -33,7 +36,10 @@ export const insertScan = (db: Db, scan: Scan): Promise<boolean> =>
       .onConflict((conflict) => conflict.column('id').doNothing())
       .executeTakeFirstOrThrow();
     if (!numInsertedOrUpdatedRows) return false;
-    if (scan.legs.length > 0) await trx.insertInto('hedge_legs').values(toLegRows(scan)).execute();
+    if (scan.result.status === 'found') {
+      await trx.insertInto('hedge_legs').values(toLegRows(scan.id, scan.result.legs)).execute();
+    }
+    await countScan(trx, limit);
     return true;
   });
 
@@ -46,17 +52,8 @@ async function withLegs(db: Db, rows: ScanRow[]): Promise<Scan[]> {
     .where('scan_id', 'in', ids)
     .orderBy('leg_number')
     .execute();
-  return (
-    rows
-      .map((row) =>
-        fromScanRow(
-          row,
-          legs.filter((leg) => leg.scan_id === row.id),
-        ),
-      )
-      // A hedge without legs was deleted between the two reads.
-      .filter((scan) => scan.status !== 'found' || scan.legs.length > 0)
-  );
+  const legsOf = (row: ScanRow): HedgeLegRow[] => legs.filter((leg) => leg.scan_id === row.id);
+  return rows.flatMap((row) => fromScanRow(row, legsOf(row)) ?? []).map(toScan);
 }
 
 export async function getScan(db: Db, userId: string, id: string): Promise<Scan> {
@@ -78,6 +75,12 @@ export async function setScanSaved(
     .where('id', '=', scan.id)
     .execute();
   return { ...scan, saved };
+}
+
+/** Its legs cascade. */
+export async function deleteScan(db: Db, userId: string, id: string): Promise<void> {
+  const scan = await getScan(db, userId, id);
+  await db.deleteFrom('scans').where('id', '=', scan.id).execute();
 }
 
 export async function listScans(

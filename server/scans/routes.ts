@@ -7,13 +7,15 @@ import {
   scanRequestSchema,
   scanSchema,
 } from '@/common/api/scans';
+import { NO_CONTENT } from '../http/openapi';
 import { getPosition } from '../positions/queries';
 import type { Services } from '../services';
-import { getScan, listScans, setScanSaved } from './queries';
+import type { Settings } from '../settings';
+import { deleteScan, getScan, listScans, setScanSaved } from './queries';
 import { runScan } from './run-scan';
 
 export const scanRoutes =
-  (services: Services): FastifyPluginAsyncZod =>
+  (services: Services, { scansPerDay }: Settings): FastifyPluginAsyncZod =>
   async (api) => {
     const { db } = services;
 
@@ -27,7 +29,7 @@ export const scanRoutes =
         },
       },
       async ({ userId, body }, reply) =>
-        reply.code(201).send(await runScan(services, userId, body)),
+        reply.code(201).send(await runScan(services, scansPerDay, userId, body)),
     );
 
     api.get(
@@ -47,6 +49,15 @@ export const scanRoutes =
         },
       },
       ({ userId, params, body }) => setScanSaved(db, userId, params.id, body.saved),
+    );
+
+    api.delete(
+      '/scans/:id',
+      { schema: { summary: 'Delete a scan', params: idParams, response: NO_CONTENT } },
+      async ({ userId, params }, reply) => {
+        await deleteScan(db, userId, params.id);
+        return reply.code(204).send();
+      },
     );
 
     api.get(

@@ -2,19 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { TOO_FEW_SHARES } from '@/common/api/errors';
 import type { Scan, ScanRequest } from '@/common/api/scans';
-import { SHARES_PER_CONTRACT } from '@/common/limits';
+import { canBeHedged } from '@/common/limits';
 import { toPercent } from '@/common/money';
 import type { Db } from '../db/tables';
 import { requireEntitlement } from '../entitlements/require-entitlement';
 import { ApiError } from '../http/api-error';
 import { getPosition } from '../positions/queries';
 import type { Services } from '../services';
+import { checkDailyLimit } from './daily-limit';
 import { getScan, insertScan, isScanStored } from './queries';
-import { scanMarket, termsOf } from './scan-report';
+import { scanMarket } from './scan-record';
+import { termsOf, toScan } from './scan-report';
 
 /** Scans a user's position and stores the result. A repeated id gives the scan stored under it. */
 export async function runScan(
   services: Services,
+  scansPerDay: number,
   userId: string,
   request: ScanRequest,
 ): Promise<Scan> {
@@ -28,14 +31,18 @@ export async function runScan(
     shares,
     threshold_bp,
   } = await getPosition(db, userId, request.positionId);
-  if (shares < SHARES_PER_CONTRACT) throw new ApiError('too_few_shares', TOO_FEW_SHARES);
+  if (!canBeHedged(shares)) throw new ApiError('too_few_shares', TOO_FEW_SHARES);
   if (request.kind === 'collar') await requireEntitlement(services, userId, 'collars');
+  const limit = { userId, scansPerDay, nowMs: now() };
+  await checkDailyLimit(db, limit);
 
   const terms = termsOf({ symbol, shares, thresholdPct: toPercent(threshold_bp) }, request);
-  const report = await scanMarket(market, terms, now, userId);
-  const scan = { id: request.id ?? randomUUID(), positionId, ...report, saved: false };
-  // The repeat may have arrived while the first request was still waiting for prices.
-  return (await insertScan(db, scan)) ? scan : repeatOf(db, userId, scan.id, request);
+  const record = await scanMarket(market, terms, now, userId);
+  const scan = { id: request.id ?? randomUUID(), positionId, saved: false, ...record };
+  const isWaiting = record.result.status === 'error' && record.result.retryAfterSeconds !== null;
+  if (isWaiting || (await insertScan(db, scan, limit))) return toScan(scan);
+  // The repeat arrived while the first request was still waiting for prices.
+  return repeatOf(db, userId, scan.id, request);
 }
 
 /** Answering a different question with the earlier scan would be a wrong result. */

@@ -1,122 +1,183 @@
-import type { HedgeLeg, Scan } from '@/common/api/scans';
-import { toBasisPoints, toDollars, toPercent, toUnits } from '@/common/money';
+import type { Insertable } from 'kysely';
+import { toBasisPoints, toPercent } from '@/common/money';
 import type { HedgeLegRow, ScanRow } from '../db/tables/scans';
+import type { Figures, Leg } from '../hedge/outcome';
+import type { StoredScan } from './scan-record';
 
-const orNull =
-  <From, To>(convert: (value: From) => To) =>
-  (value: From | null): To | null =>
-    value === null ? null : convert(value);
+type Result = StoredScan['result'];
 
-const cents = orNull((dollars: number) => Math.round(dollars * 100));
-const dollars = orNull((cents: number) => cents / 100);
-const basisPoints = orNull(toBasisPoints);
-const percent = orNull(toPercent);
-const milliseconds = orNull(Date.parse);
-const instant = (ms: number): string => new Date(ms).toISOString();
+const FIGURE_COLUMNS = Object.entries({
+  totalCost: 'total_cost_cents',
+  costPct: 'cost_bp',
+  worstLoss: 'worst_loss_cents',
+  worstLossPct: 'worst_loss_bp',
+  wholePositionLossPct: 'whole_position_loss_bp',
+  highestCost: 'highest_cost_cents',
+  bestGain: 'best_gain_cents',
+  putAloneCost: 'put_alone_cost_cents',
+  coverAllCost: 'cover_all_cost_cents',
+  splitCost: 'split_cost_cents',
+  splitWorstLoss: 'split_worst_loss_cents',
+} satisfies Record<keyof Figures, keyof ScanRow>) as [keyof Figures, keyof ScanRow][];
 
-let lastCreatedAt = '';
+let lastCreatedAtMs = 0;
 let earlierInSameMs = 0;
 
-function creationOrderOf({ createdAt }: Scan): number {
-  earlierInSameMs = createdAt === lastCreatedAt ? (earlierInSameMs + 1) % 1000 : 0;
-  lastCreatedAt = createdAt;
-  return Date.parse(createdAt) * 1000 + earlierInSameMs;
+function creationOrderOf(createdAtMs: number): number {
+  earlierInSameMs = createdAtMs === lastCreatedAtMs ? (earlierInSameMs + 1) % 1000 : 0;
+  lastCreatedAtMs = createdAtMs;
+  return createdAtMs * 1000 + earlierInSameMs;
 }
 
-export const toScanRow = (scan: Scan): ScanRow => ({
-  id: scan.id,
-  position_id: scan.positionId,
-  created_at_us: creationOrderOf(scan),
-  saved: Number(scan.saved),
-  symbol: scan.symbol,
-  shares: scan.shares,
-  kind: scan.kind,
-  threshold_bp: toBasisPoints(scan.thresholdPct),
-  cap_bp: basisPoints(scan.capPct),
-  expiry: scan.expiry,
-  cover_all: Number(scan.coverAll),
-  split: Number(scan.split),
-  source: scan.source,
-  spot: orNull(toUnits)(scan.spot),
-  as_of: milliseconds(scan.asOf),
-  delayed: Number(scan.delayed),
-  market_opens_at: milliseconds(scan.marketOpensAt),
-  status: scan.status,
-  error_code: scan.errorCode,
-  none_reason: scan.noneReason,
-  suggested_threshold_bp: basisPoints(scan.suggestedThresholdPct),
-  total_cost_cents: cents(scan.totalCost),
-  cost_bp: basisPoints(scan.costPct),
-  worst_loss_cents: cents(scan.worstLoss),
-  worst_loss_bp: basisPoints(scan.worstLossPct),
-  whole_position_loss_bp: basisPoints(scan.wholePositionLossPct),
-  unhedged_shares: scan.unhedgedShares,
-  best_gain_cents: cents(scan.bestGain),
-  put_alone_cost_cents: cents(scan.putAloneCost),
-  split_cost_cents: cents(scan.splitCost),
-  split_worst_loss_cents: cents(scan.splitWorstLoss),
-  by_expiry: JSON.stringify(scan.byExpiry),
-  expiries_without_hedge: JSON.stringify(scan.expiriesWithoutHedge),
-});
+function statusColumns(result: Result): Partial<ScanRow> {
+  switch (result.status) {
+    case 'found':
+      return {
+        unhedged_shares: result.unhedgedShares,
+        ...Object.fromEntries(
+          FIGURE_COLUMNS.map(([name, column]) => [column, result.figures[name]]),
+        ),
+      };
+    case 'none':
+      return {
+        none_reason: result.noneReason,
+        price_problem: result.priceProblem,
+        suggested_threshold_bp:
+          result.suggestedThresholdPct && toBasisPoints(result.suggestedThresholdPct),
+        collar_would_work: result.collarWouldWork === null ? null : Number(result.collarWouldWork),
+      };
+    case 'error':
+      return { error_code: result.errorCode, no_longer_quoted: Number(result.noLongerQuoted) };
+  }
+}
 
-export const toLegRows = (scan: Scan): HedgeLegRow[] =>
-  scan.legs.map((leg, index) => ({
-    scan_id: scan.id,
+export function toScanRow({ terms, result, ...scan }: StoredScan): Insertable<ScanRow> {
+  const { prices, overview } = result.status === 'error' ? {} : result;
+  return {
+    id: scan.id,
+    position_id: scan.positionId,
+    created_at_us: creationOrderOf(scan.createdAtMs),
+    saved: Number(scan.saved),
+    symbol: terms.symbol,
+    shares: terms.shares,
+    kind: terms.kind,
+    threshold_bp: toBasisPoints(terms.thresholdPct),
+    cap_bp: terms.capPct && toBasisPoints(terms.capPct),
+    months: terms.months,
+    expiry: terms.expiry,
+    cover_all: Number(terms.coverAll),
+    split: Number(terms.split),
+    source: scan.source,
+    spot: prices?.spot,
+    as_of: prices?.asOfMs,
+    delayed: prices?.delayed ? 1 : 0,
+    market_opens_at: prices?.opensAtMs,
+    is_replay: prices?.isReplay ? 1 : 0,
+    expiries_without_prices: JSON.stringify(prices?.expiriesWithoutPrices ?? []),
+    until_date: overview?.until,
+    by_expiry: JSON.stringify(overview?.byExpiry ?? []),
+    by_period: JSON.stringify(overview?.byPeriod ?? []),
+    expiries_without_hedge: JSON.stringify(overview?.expiriesWithoutHedge ?? []),
+    status: result.status,
+    ...statusColumns(result),
+  };
+}
+
+export const toLegRows = (scanId: string, legs: Leg[]): HedgeLegRow[] =>
+  legs.map(({ optionSymbol, openInterest, thinMarket, ...leg }, index) => ({
+    scan_id: scanId,
     leg_number: index + 1,
-    side: leg.side,
-    type: leg.type,
-    strike: toUnits(leg.strike),
-    expiry: leg.expiry,
-    price: toUnits(leg.price),
-    contracts: leg.contracts,
-    option_symbol: leg.optionSymbol,
-    thin_market: Number(leg.thinMarket),
+    ...leg,
+    option_symbol: optionSymbol,
+    open_interest: openInterest,
+    thin_market: Number(thinMarket),
   }));
 
-export const fromScanRow = (row: ScanRow, legs: HedgeLegRow[]): Scan => ({
-  id: row.id,
-  positionId: row.position_id,
-  symbol: row.symbol,
-  shares: row.shares,
-  kind: row.kind,
-  thresholdPct: toPercent(row.threshold_bp),
-  capPct: percent(row.cap_bp),
-  expiry: row.expiry,
-  coverAll: Boolean(row.cover_all),
-  split: Boolean(row.split),
-  status: row.status,
-  legs: legs.map(fromLegRow),
-  totalCost: dollars(row.total_cost_cents),
-  costPct: percent(row.cost_bp),
-  worstLoss: dollars(row.worst_loss_cents),
-  worstLossPct: percent(row.worst_loss_bp),
-  wholePositionLossPct: percent(row.whole_position_loss_bp),
-  unhedgedShares: row.unhedged_shares,
-  bestGain: dollars(row.best_gain_cents),
-  putAloneCost: dollars(row.put_alone_cost_cents),
-  splitCost: dollars(row.split_cost_cents),
-  splitWorstLoss: dollars(row.split_worst_loss_cents),
-  byExpiry: JSON.parse(row.by_expiry) as Scan['byExpiry'],
-  expiriesWithoutHedge: JSON.parse(row.expiries_without_hedge) as string[],
-  noneReason: row.none_reason,
-  suggestedThresholdPct: percent(row.suggested_threshold_bp),
-  errorCode: row.error_code,
-  spot: orNull(toDollars)(row.spot),
-  source: row.source,
-  asOf: orNull(instant)(row.as_of),
-  delayed: Boolean(row.delayed),
-  marketOpensAt: orNull(instant)(row.market_opens_at),
-  createdAt: instant(Math.floor(row.created_at_us / 1000)),
-  saved: Boolean(row.saved),
-});
-
-const fromLegRow = (row: HedgeLegRow): HedgeLeg => ({
+const fromLegRow = (row: HedgeLegRow): Leg => ({
   side: row.side,
   type: row.type,
-  strike: toDollars(row.strike),
+  strike: row.strike,
   expiry: row.expiry,
-  price: toDollars(row.price),
+  price: row.price,
   contracts: row.contracts,
   optionSymbol: row.option_symbol,
+  bid: row.bid,
+  ask: row.ask,
+  openInterest: row.open_interest,
   thinMarket: Boolean(row.thin_market),
 });
+
+/** A row has the columns of its status, since `toScanRow` wrote it. */
+function resultIn(row: ScanRow, legRows: HedgeLegRow[]): Result | null {
+  if (row.status === 'error') {
+    return {
+      status: 'error',
+      errorCode: row.error_code!,
+      noLongerQuoted: Boolean(row.no_longer_quoted),
+      retryAfterSeconds: null,
+    };
+  }
+  const priced = {
+    prices: {
+      spot: row.spot!,
+      asOfMs: row.as_of!,
+      delayed: Boolean(row.delayed),
+      opensAtMs: row.market_opens_at,
+      isReplay: Boolean(row.is_replay),
+      expiriesWithoutPrices: JSON.parse(row.expiries_without_prices),
+    },
+    overview: {
+      until: row.until_date,
+      byExpiry: JSON.parse(row.by_expiry),
+      byPeriod: JSON.parse(row.by_period),
+      expiriesWithoutHedge: JSON.parse(row.expiries_without_hedge),
+    },
+  };
+  if (row.status === 'none') {
+    return {
+      ...priced,
+      status: 'none',
+      noneReason: row.none_reason!,
+      priceProblem: row.price_problem,
+      suggestedThresholdPct: row.suggested_threshold_bp && toPercent(row.suggested_threshold_bp),
+      collarWouldWork: row.collar_would_work === null ? null : Boolean(row.collar_would_work),
+    };
+  }
+  const [first, ...others] = legRows.map(fromLegRow);
+  if (!first) return null;
+  return {
+    ...priced,
+    status: 'found',
+    legs: [first, ...others],
+    unhedgedShares: row.unhedged_shares!,
+    figures: Object.fromEntries(
+      FIGURE_COLUMNS.map(([name, column]) => [name, row[column]]),
+    ) as Figures,
+  };
+}
+
+/** Null for a hedge without legs, which was deleted between the reads of the two tables. */
+export function fromScanRow(row: ScanRow, legRows: HedgeLegRow[]): StoredScan | null {
+  const result = resultIn(row, legRows);
+  return (
+    result && {
+      id: row.id,
+      positionId: row.position_id,
+      saved: Boolean(row.saved),
+      terms: {
+        symbol: row.symbol,
+        shares: row.shares,
+        kind: row.kind,
+        thresholdPct: toPercent(row.threshold_bp),
+        capPct: row.cap_bp && toPercent(row.cap_bp),
+        months: row.months,
+        expiry: row.expiry,
+        coverAll: Boolean(row.cover_all),
+        split: Boolean(row.split),
+      },
+      source: row.source,
+      createdAtMs: Math.floor(row.created_at_us / 1000),
+      result,
+    }
+  );
+}

@@ -7,7 +7,7 @@ import {
   MarketError,
   type MarketQuote,
 } from '../market/market-data';
-import { reportScan } from '../scans/scan-report';
+import { reportScan, termsOf } from '../scans/scan-report';
 
 const SIX_MONTHS_IN_DAYS = 182;
 
@@ -19,16 +19,14 @@ function protectionAt(
 ): Protection {
   const { totalCost, costPct, noneReason, errorCode } = reportScan(
     chain,
-    {
-      symbol: chain.quote.symbol,
-      shares: SHARES_PER_CONTRACT,
-      kind: 'put',
-      thresholdPct: TOP_NAMES_THRESHOLD_PCT,
-      capPct: null,
-      expiry,
-      coverAll: false,
-      split: false,
-    },
+    termsOf(
+      {
+        symbol: chain.quote.symbol,
+        shares: SHARES_PER_CONTRACT,
+        thresholdPct: TOP_NAMES_THRESHOLD_PCT,
+      },
+      { kind: 'put', expiry },
+    ),
     market.source,
     nowMs,
   );

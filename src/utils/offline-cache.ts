@@ -6,10 +6,9 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { DAY_MS } from '@/common/dates';
+import { CACHE_VERSION, readCache } from './cache-migrations';
 import { queryKeys } from './query-keys';
 
-/** Raise this when cached data changes shape. A cache of another version is thrown away. */
-const CACHE_VERSION = '1';
 const KEY_PREFIX = 'cache.';
 const MAX_AGE_MS = 30 * DAY_MS;
 /** Android cannot read back a row of over 2 MB. */
@@ -55,6 +54,7 @@ export const offlineCacheOptions = (
   persister: createAsyncStoragePersister({
     key: KEY_PREFIX + userId,
     serialize: serializeWithinLimit,
+    deserialize: readCache,
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       // Writes are throttled, so one can fall due after sign-out has wiped the cache.

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { addDays, MINUTE_MS } from '@/common/dates';
-import { isTradingDay, lastMarketClose, marketOpensAt } from '@/common/market-calendar';
+import { isTradingDay, lastMarketClose, marketOpensAt, tooOldAt } from '@/common/market-calendar';
 import { priceStamp } from '@/server/market/price-stamp';
 
 const closedWeekdays = (year: number) =>
@@ -72,4 +72,14 @@ describe('a price stamp', () => {
       marketOpensAt: '2027-01-07T14:30:00.000Z',
     });
   });
+});
+
+test.each([
+  ['in a session', '2027-01-05T20:00:00Z', '2027-01-07T14:30:00Z'],
+  ['before an open', '2027-01-05T14:29:00Z', '2027-01-06T14:30:00Z'],
+  ['at an open', '2027-01-05T14:30:00Z', '2027-01-07T14:30:00Z'],
+  ['on a Friday before a holiday', '2027-01-15T21:00:00Z', '2027-01-20T14:30:00Z'],
+  ['on a Saturday', '2027-01-09T12:00:00Z', '2027-01-12T14:30:00Z'],
+])('prices from %s are too old at the second open after them', (_when, asOf, tooOld) => {
+  expect(tooOldAt(Date.parse(asOf))).toBe(Date.parse(tooOld));
 });

@@ -5,11 +5,11 @@ import { indexedChain } from '@/server/market/indexed-chain';
 import { scanDateOf } from '@/server/market/market-data';
 import { readChainFile } from '@/server/market/saved/chain-file';
 import { reportScan, termsOf } from '@/server/scans/scan-report';
-import { hasReferenceData, referencePath } from '../support/reference-data';
+import { hasReferenceData, referencePath, withReferenceData } from '../support/reference-data';
 import { bruteClean, bruteScan } from './brute-force';
 
-const answersIn = (folder: string) =>
-  readFileSync(path.join(folder, 'answers.jsonl'), 'utf8')
+const answersIn = (folder: string, file = 'answers.jsonl') =>
+  readFileSync(path.join(folder, file), 'utf8')
     .trim()
     .split('\n')
     .map((line) => JSON.parse(line));
@@ -29,10 +29,13 @@ describe('made-up chains', () => {
   });
 });
 
-describe.skipIf(!hasReferenceData)('real chains', () => {
-  test('every recorded answer matches', async () => {
-    const answers = answersIn(referencePath('chains'));
-    expect(answers.length).toBeGreaterThan(100);
+describe.skipIf(!hasReferenceData)(withReferenceData('real chains'), () => {
+  test.for([
+    ['answers.jsonl', 136],
+    ['answers-months.jsonl', 84],
+  ] as const)('every answer in %s matches', async ([file, count]) => {
+    const answers = answersIn(referencePath('chains'), file);
+    expect(answers).toHaveLength(count);
     for (const { chain, request, expect: expected } of answers) {
       const { scan } = await scanFile(referencePath('chains', chain), request);
       expect.soft(scan, `${chain} ${JSON.stringify(request)}`).toMatchObject(expected);

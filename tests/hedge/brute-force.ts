@@ -19,6 +19,7 @@ export interface BruteRequest {
   shares: number;
   thresholdPct: number;
   capPct?: number | null;
+  months?: number | null;
   expiry?: string | null;
   coverAll?: boolean;
   split?: boolean;
@@ -27,7 +28,7 @@ export interface BruteRequest {
 type Row = { type: 'put' | 'call'; strike: bigint; expiry: string; bid: bigint; ask: bigint };
 type Leg = { row: Row; contracts: bigint };
 type Choice = { legs: Leg[]; cost: bigint; loss: bigint };
-export type BruteMarket = { spot: bigint; today: string; rows: Row[] };
+export type BruteMarket = { spot: bigint; today: string; rows: Row[]; disagrees: boolean };
 
 const exact = (value: number | null, scale: number) => BigInt(Math.round((value ?? 0) * scale));
 const letters = (name: string) => name.replace(/[^A-Za-z0-9]/g, '').toUpperCase();
@@ -51,7 +52,8 @@ export function bruteClean({ quote, contracts }: BruteChain, today: string): Bru
   if (rows.length >= 20 && 3 * rows.filter((row) => !row.ask).length > 2 * rows.length) rows = [];
 
   const quoted = rows.filter((r) => r.ask > 0n && r.bid <= r.ask && daysFrom(today, r.expiry) >= 7);
-  rows = quoted.filter((row) => {
+  if (disagrees(quoted, spot, today)) return { spot, today, rows: [], disagrees: true };
+  const counted = quoted.filter((row) => {
     const lower = quoted.filter(
       (other) =>
         other.expiry === row.expiry && other.type === row.type && other.strike < row.strike,
@@ -60,7 +62,51 @@ export function bruteClean({ quote, contracts }: BruteChain, today: string): Bru
       ? row.ask >= row.strike - spot && lower.filter((other) => other.bid > row.ask).length < 2
       : row.bid > 0n && row.bid < spot && lower.filter((other) => other.ask < row.bid).length < 2;
   });
-  return { spot, today, rows };
+  rows = counted.filter(
+    (call) =>
+      !counted.some(
+        (put) => isPair(put, call) && put.strike <= call.strike && isFree(put, call, spot, today),
+      ),
+  );
+  return { spot, today, rows, disagrees: false };
+}
+
+const isPair = (put: Row, call: Row) =>
+  put.type === 'put' && call.type === 'call' && put.expiry === call.expiry;
+
+const isFree = (put: Row, call: Row, spot: bigint, today: string) =>
+  (put.strike + call.bid - put.ask - spot) * 36_500n >
+  spot * BigInt(730 + 8 * daysFrom(today, put.expiry));
+
+function disagrees(rows: Row[], spot: bigint, today: string) {
+  const distance = (strike: bigint) => (strike > spot ? strike - spot : spot - strike);
+  for (const expiry of [...new Set(rows.map((row) => row.expiry))].sort()) {
+    const dated = rows.filter((row) => row.expiry === expiry);
+    const pairs = dated.flatMap((put) =>
+      dated
+        .filter((call) => isPair(put, call) && call.strike === put.strike)
+        .map((call) => ({ put, call })),
+    );
+    const strikes = [...new Set(pairs.map(({ put }) => put.strike))]
+      .sort((a, b) => Number(distance(a) - distance(b) || a - b))
+      .slice(0, 7);
+    if (strikes.length < 3) continue;
+    const free = strikes.filter((strike) =>
+      pairs.some(({ put, call }) => put.strike === strike && isFree(put, call, spot, today)),
+    );
+    return free.length >= 3 && free.length > strikes.length / 2;
+  }
+  return false;
+}
+
+function untilOf(today: string, months?: number | null) {
+  if (!months) return null;
+  const [year, month, day] = today.split('-').map(Number);
+  const index = year * 12 + month - 1 + months;
+  const on = (date: number) => new Date(Date.UTC(Math.floor(index / 12), index % 12, date));
+  let date = day;
+  while (on(date).getUTCDate() !== date) date--;
+  return on(date).toISOString().slice(0, 10);
 }
 
 function sizeOf({ shares, coverAll }: BruteRequest) {
@@ -83,10 +129,14 @@ function beats(a: Choice, b: Choice | null) {
   return differs >= 0 && rankA[differs] < rankB[differs];
 }
 
-function search({ spot, rows }: BruteMarket, request: BruteRequest) {
+function search(market: BruteMarket, request: BruteRequest): Choice | string {
+  const { spot, today, rows } = market;
+  const until = untilOf(today, request.months) ?? '';
   const { contracts, covered } = sizeOf(request);
   const allowed = covered * spot * exact(request.thresholdPct, 100);
-  const dated = rows.filter((row) => !request.expiry || row.expiry === request.expiry);
+  const dated = rows.filter(
+    (row) => (!request.expiry || row.expiry === request.expiry) && row.expiry >= until,
+  );
   const puts = dated.filter((row) => row.type === 'put');
   const lowestCall = spot * (10_000n + exact(request.capPct ?? 0, 100));
   const calls = dated.filter((row) => row.type === 'call' && row.strike * 10_000n >= lowestCall);
@@ -114,12 +164,21 @@ function search({ spot, rows }: BruteMarket, request: BruteRequest) {
     }
   }
 
-  if (puts.length === 0) return 'no_prices';
+  if (puts.length === 0) {
+    return until && rows.some((row) => row.type === 'put') ? 'no_expiry_that_far' : 'no_prices';
+  }
   if (request.capPct && !calls.some((call) => puts.some((put) => put.expiry === call.expiry))) {
     return 'no_call_to_sell';
   }
   if (!best) return 'none_qualifies';
   if (best.cost * 10_000n > allowed) return 'costs_more_than_it_protects';
+
+  if (request.capPct && until) {
+    return [...new Set(puts.map((put) => put.expiry))]
+      .sort()
+      .map((expiry) => search(market, { ...request, months: null, expiry }))
+      .find((result) => typeof result !== 'string')!;
+  }
 
   if (request.split) {
     const { expiry } = best.legs[0].row;
@@ -156,14 +215,19 @@ export function bruteScan(market: BruteMarket, request: BruteRequest) {
   const expiriesWithoutHedge = [];
   const puts = market.rows.filter((row) => row.type === 'put');
   for (const expiry of [...new Set(puts.map((put) => put.expiry))].sort()) {
-    const result = search(market, { ...request, expiry });
+    const result = search(market, { ...request, months: null, expiry });
     if (typeof result === 'string') expiriesWithoutHedge.push(expiry);
     else {
       const days = daysFrom(market.today, expiry);
       byExpiry.push({ expiry, days, ...figures(market, request, result) });
     }
   }
-  return { ...headline(market, request), byExpiry, expiriesWithoutHedge };
+  const byPeriod = [null, 1, 3, 6, 12].map((months) => {
+    const result = search(market, { ...request, months, expiry: null, split: false });
+    return { months, expiry: typeof result === 'string' ? null : result.legs[0].row.expiry };
+  });
+  const until = untilOf(market.today, request.months);
+  return { ...headline(market, request), until, byPeriod, byExpiry, expiriesWithoutHedge };
 }
 
 function headline(market: BruteMarket, request: BruteRequest) {
@@ -173,7 +237,15 @@ function headline(market: BruteMarket, request: BruteRequest) {
       thresholdPct > request.thresholdPct &&
       typeof search(market, { ...request, thresholdPct }) !== 'string';
     const suggestedThresholdPct = Array.from({ length: 50 }, (_, at) => at + 1).find(works) ?? null;
-    return { status: 'none', noneReason: result, suggestedThresholdPct, legs: [] };
+    const collar = { ...request, capPct: 10, coverAll: false, split: false };
+    return {
+      status: 'none',
+      noneReason: result,
+      priceProblem: result !== 'no_prices' ? null : market.disagrees ? 'disagree' : 'unquoted',
+      suggestedThresholdPct,
+      collarWouldWork: request.capPct ? null : typeof search(market, collar) !== 'string',
+      legs: [],
+    };
   }
 
   const costOf = (changes: Partial<BruteRequest>) => {
@@ -199,6 +271,10 @@ function headline(market: BruteMarket, request: BruteRequest) {
     ),
     unhedgedShares: Number(unhedged),
     splitCost: isPlainPut ? costOf({ split: true }) : null,
+    coverAllCost:
+      !request.capPct && unhedged > 0n
+        ? costOf({ coverAll: true, split: false, expiry: request.expiry })
+        : null,
     putAloneCost: request.capPct ? costOf({ capPct: null }) : null,
   };
 }

@@ -66,8 +66,10 @@ const smoothChain = fc
     width: fc.integer({ min: 3, max: 30 }),
     noise: fc.array(fc.integer({ min: 0, max: 3 }), { minLength: 7, maxLength: 23 }),
     dark: fc.integer({ min: 0, max: 14 }),
+    // The share has since moved from the $100 for which the options are priced.
+    price: fc.constantFrom(100, 100, 100, 100, 103, 97, 96, 95.5, 95, 88),
   })
-  .map(({ scale, tick, width, noise, dark }) => {
+  .map(({ scale, tick, width, noise, dark, price }) => {
     const contracts = EXPIRIES.slice(2).flatMap((expiry, later) =>
       Array.from({ length: 18 }, (_, step) => 62 + step * 4).flatMap((strike, step) =>
         (['put', 'call'] as const).map((type) => {
@@ -86,7 +88,7 @@ const smoothChain = fc
         }),
       ),
     );
-    return chainOf(100 * scale, contracts);
+    return chainOf(price * scale, contracts);
   });
 
 export const anyChain = fc.oneof(roughChain, smoothChain);
@@ -102,14 +104,17 @@ export const anyRequest = (options: {
   coverAll?: boolean;
   split?: boolean;
 }) =>
-  fc.record({
-    symbol: fc.constant('XYZ'),
-    shares: fc.integer({ min: 100, max: options.maxShares }),
-    kind: fc.constant(options.kind),
-    thresholdPct: anyThreshold,
-    capPct:
-      options.kind === 'collar' ? fc.constantFrom(1, 5, 10, 10.01, 20, 100) : fc.constant(null),
-    expiry: fc.constantFrom(null, null, null, null, ...EXPIRIES),
-    coverAll: fc.constant(options.coverAll ?? false),
-    split: fc.constant(options.split ?? false),
-  });
+  fc
+    .record({
+      symbol: fc.constant('XYZ'),
+      shares: fc.integer({ min: 100, max: options.maxShares }),
+      kind: fc.constant(options.kind),
+      thresholdPct: anyThreshold,
+      capPct:
+        options.kind === 'collar' ? fc.constantFrom(1, 5, 10, 10.01, 20, 100) : fc.constant(null),
+      months: fc.constantFrom(null, null, 1, 2, 3, 6),
+      expiry: fc.constantFrom(null, null, null, null, null, null, ...EXPIRIES),
+      coverAll: fc.constant(options.coverAll ?? false),
+      split: fc.constant(options.split ?? false),
+    })
+    .map((terms) => (terms.expiry ? { ...terms, months: null } : terms));

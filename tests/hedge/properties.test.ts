@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { indexChain } from '@/server/hedge/index-chain';
-import { scanChain } from '@/server/hedge/scan';
+import { indexedChain } from '@/server/market/indexed-chain';
+import { reportScan } from '@/server/scans/scan-report';
 import { bruteClean, bruteScan } from './brute-force';
 import { anyChain, anyRequest, TODAY } from './generated-chains';
 
@@ -9,6 +9,11 @@ const runs = {
   seed: Number(process.env.PROPERTY_SEED ?? 20270105),
   numRuns: Number(process.env.PROPERTY_RUNS ?? 500),
 };
+
+const NOW = Date.parse(`${TODAY}T16:00:00Z`);
+
+const scanOf = ({ quote, contracts }: any, terms: any) =>
+  reportScan(indexedChain({ quote: { ...quote, asOfMs: NOW }, contracts }), terms, 'saved', NOW);
 
 const REQUESTS = {
   'a put': anyRequest({ kind: 'put', maxShares: 1_300 }),
@@ -23,20 +28,19 @@ describe.each(Object.entries(REQUESTS))('%s', (_name, request) => {
     const statuses = new Set();
     fc.assert(
       fc.property(anyChain, request, (chain, terms) => {
-        const index = indexChain(chain.quote, chain.contracts, TODAY);
+        const scan = scanOf(chain, terms);
         const market = bruteClean(chain, TODAY);
-        expect(index === null).toBe(market === null);
-        if (!index || !market) return;
-        const outcome = scanChain(index, terms);
-        expect(outcome).toMatchObject(bruteScan(market, terms));
-        statuses.add(outcome.noneReason ?? outcome.status);
+        expect(scan).toMatchObject(market ? bruteScan(market, terms) : { errorCode: 'no_chain' });
+        statuses.add(scan.priceProblem ?? scan.noneReason ?? scan.status);
       }),
       runs,
     );
     expect([...statuses]).toEqual(
       expect.arrayContaining([
         'found',
-        'no_prices',
+        'unquoted',
+        'disagree',
+        'no_expiry_that_far',
         'none_qualifies',
         'costs_more_than_it_protects',
       ]),
@@ -49,9 +53,8 @@ describe.each(Object.entries(REQUESTS))('%s', (_name, request) => {
     const basisPoints = (percent: number) => BigInt(Math.round(percent * 100));
     fc.assert(
       fc.property(anyChain, request, fc.nat(300), (chain, terms, finalPct) => {
-        const index = indexChain(chain.quote, chain.contracts, TODAY);
-        const scan = index && scanChain(index, terms);
-        if (scan?.status !== 'found') return;
+        const scan = scanOf(chain, terms);
+        if (scan.status !== 'found') return;
 
         const spot = units(chain.quote.price);
         const covered = BigInt(terms.shares - scan.unhedgedShares!);
@@ -86,6 +89,13 @@ describe.each(Object.entries(REQUESTS))('%s', (_name, request) => {
           if (scan.bestGain !== null) expect(-loss).toBeLessThan(fromCents(scan.bestGain) + 100n);
         }
         expect(scan.worstLossPct).toBeLessThanOrEqual(terms.thresholdPct);
+        // At the highest cost the threshold still holds, and at a cent more it does not.
+        const floor = units(scan.legs.findLast((leg) => leg.type === 'put')!.strike);
+        const allowed = basisPoints(terms.thresholdPct) * covered * spot;
+        const lossAtHighest =
+          fromCents(scan.highestCost!) - profitAt(floor, covered) - fromCents(scan.totalCost);
+        expect(lossAtHighest * 10_000n).toBeLessThanOrEqual(allowed);
+        expect((lossAtHighest + 100n) * 10_000n).toBeGreaterThan(allowed);
         const callsSold = scan.legs.find((leg) => leg.side === 'sell')?.contracts ?? 0;
         expect(callsSold * 100).toBeLessThanOrEqual(terms.shares);
       }),
@@ -101,9 +111,8 @@ test('a split of a huge position costs what the best pair of strikes does', () =
       anyChain,
       anyRequest({ kind: 'put', split: true, maxShares: 1e7 }),
       (chain, terms) => {
-        const index = indexChain(chain.quote, chain.contracts, TODAY);
-        const scan = index && scanChain(index, terms);
-        if (scan?.status !== 'found') return;
+        const scan = scanOf(chain, terms);
+        if (scan.status !== 'found') return;
 
         // Too many contracts to try each count, so the most that fit is worked out for every pair.
         const { spot, rows } = bruteClean(chain, TODAY)!;

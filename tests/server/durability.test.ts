@@ -7,11 +7,21 @@ import Sqlite from 'better-sqlite3';
 import { describe, expect, it, vi } from 'vitest';
 import { times } from '../support/api-user';
 import { withBuiltCommand } from '../support/built-command';
+import { runCli } from '../support/server-process';
 import { databaseForTest, POSTGRES_URL } from '../support/test-database';
 import { folderForTest } from '../support/test-folder';
 import { writeLedger } from '../support/write-ledger';
 
 const { command, run, serve } = withBuiltCommand();
+
+/** A limit on file size fails writes as a full disk does, and needs no privileges. */
+const withFilesUpTo = (blocks: number) => [
+  'sh',
+  '-c',
+  `ulimit -f ${blocks} && exec "$@"`,
+  'sh',
+  ...command,
+];
 
 type Ledger = ReturnType<typeof writeLedger>;
 
@@ -65,6 +75,8 @@ it('on SIGTERM takes no new connection, finishes the request in flight, and exit
 
   const ended = server.stop('SIGTERM');
   await vi.waitFor(() => expect(server.request('GET', '/health')).rejects.toThrow(), 10_000);
+  // As under npm, which passes on the signal that the server has also had.
+  process.kill(server.pid, 'SIGTERM');
   const [response] = await once(request.end('{"symbol":"XYZ","shares":700}'), 'response');
   expect(await json(response)).toMatchObject({ shares: 700 });
   expect(await ended).toMatchObject({ code: 0, stderr: '' });
@@ -78,9 +90,7 @@ it('on SIGTERM takes no new connection, finishes the request in flight, and exit
 describe.skipIf(POSTGRES_URL)('the embedded database', () => {
   it('on a full disk refuses writes clearly, still reads, and loses nothing', async () => {
     const env = await databaseForTest();
-    // A limit on file size fails writes as a full disk does, and needs no privileges.
-    const cramped = ['sh', '-c', 'ulimit -f 2000 && exec "$@"', 'sh', ...command];
-    const server = await serve(env, { command: cramped });
+    const server = await serve(env, { command: withFilesUpTo(2000) });
     const ledger = writeLedger((await server.signIn()).token);
 
     expect((await ledger.writeUntilRefused(server)).message).toContain(
@@ -93,6 +103,24 @@ describe.skipIf(POSTGRES_URL)('the embedded database', () => {
     await ledger.expectAllIn(roomy);
     await expect(roomy.signIn()).resolves.toHaveProperty('token');
     expectSound(path.join(env.DATA_DIR!, 'demo.db'));
+  });
+
+  it.each([
+    ['a new database', 0],
+    ['a new database', 8],
+    ['a new database', 80],
+    ['a database in use', 0],
+    ['a database in use', 8],
+  ])('says that the disk is full when %s is opened with %i blocks', async (kind, blocks) => {
+    const env = await databaseForTest();
+    if (kind.endsWith('in use')) await (await serve(env)).stop();
+    const { code, stderr } = await runCli(['serve', '--demo'], {
+      env: { ...env, PORT: '0' },
+      command: withFilesUpTo(blocks),
+    });
+    expect(code).toBe(1);
+    expect(stderr).toMatch(/demo\.db: Its disk is full.*Free some space there, and start again/);
+    await expect((await serve(env)).signIn()).resolves.toHaveProperty('token');
   });
 
   it('is backed up under load, and the copy restores', async () => {

@@ -23,7 +23,7 @@ const EXAMPLES: Record<string, (ids: Ids) => { param?: string; query?: object; b
   }),
   'PATCH /positions/:id': ({ position }) => ({
     param: position,
-    body: { symbol: 'XYZ', shares: 300, thresholdPct: 15, costBasis: 80 },
+    body: { symbol: 'XYZ', shares: 300, thresholdPct: 15, costBasis: 80, months: 6 },
   }),
   'DELETE /positions/:id': ({ position }) => ({ param: position }),
   'GET /positions/:id/scans': ({ position, scan }) => ({
@@ -37,6 +37,7 @@ const EXAMPLES: Record<string, (ids: Ids) => { param?: string; query?: object; b
       kind: 'put',
       thresholdPct: 20,
       capPct: null,
+      months: null,
       expiry: null,
       coverAll: false,
       split: false,
@@ -44,6 +45,7 @@ const EXAMPLES: Record<string, (ids: Ids) => { param?: string; query?: object; b
   }),
   'GET /scans/:id': ({ scan }) => ({ param: scan }),
   'PATCH /scans/:id': ({ scan }) => ({ param: scan, body: { saved: true } }),
+  'DELETE /scans/:id': ({ scan }) => ({ param: scan }),
   'POST /entitlements/verify': () => ({
     body: { store: 'local', product: 'collars', transactionId: 'a-purchase' },
   }),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { describeScan } from '@/common/wording/scan/describe-scan';
 import { indexedChain } from '@/server/market/indexed-chain';
 import { type MarketData, MarketError } from '@/server/market/market-data';
 import { sampleMarket } from '@/server/market/sample/sample-market';
@@ -13,8 +14,8 @@ const marketWith = (getChain: MarketData['getChain']) => ({
 const fixture = (name: string) =>
   marketWith(async () => indexedChain(await readChainFile(`tests/fixtures/chains/${name}.json`)));
 
-async function investor(market?: MarketData, fields = {}) {
-  const server = await serverForTest({ market });
+async function investor(market?: MarketData, fields = {}, env = {}) {
+  const server = await serverForTest({ market, env });
   const user = await server.signIn();
   const position = await user.addPosition(fields);
   return {
@@ -125,6 +126,95 @@ describe('POST /scans', () => {
     },
   );
 
+  test('says when the source no longer knows the symbol', async () => {
+    const market = marketWith(() => Promise.reject(new MarketError('no_chain', '')));
+    const { scan, history } = await investor(market);
+    expect((await scan()).body).toMatchObject({ errorCode: 'no_chain', noLongerQuoted: false });
+    market.getQuote = async () => null;
+    const { body } = await scan();
+    expect(body).toMatchObject({ errorCode: 'no_chain', noLongerQuoted: true });
+    expect((await history())[0]).toEqual(body);
+    expect(describeScan(body, TEST_NOW)).toMatchObject({ heading: 'XYZ is no longer quoted' });
+  });
+
+  test('does not store a scan that waits for the quota, so its id can ask again', async () => {
+    const market = marketWith(() => Promise.reject(new MarketError('unavailable', '', 40)));
+    const { scan, history } = await investor(market, {}, { SCANS_PER_DAY: '1' });
+    const id = randomUUID();
+    expect(await scan({ id })).toMatchObject({
+      status: 201,
+      body: { id, status: 'error', errorCode: 'unavailable', retryAfterSeconds: 40 },
+    });
+    expect(await history()).toEqual([]);
+    market.getChain = fixture('one-put-qualifies').getChain;
+    expect((await scan({ id })).body).toMatchObject({ status: 'found', retryAfterSeconds: null });
+  });
+
+  test("gives no hedge on Tuesday's prices once Thursday's session has opened", async () => {
+    const { scan, server, history } = await investor(fixture('one-put-qualifies'));
+    server.clock.set('2027-01-07T14:29:59Z');
+    expect((await scan()).body.status).toBe('found');
+    server.clock.set('2027-01-07T14:30:00Z');
+    const { body } = await scan();
+    expect(body).toMatchObject({ noneReason: 'no_prices', priceProblem: 'too_old', byExpiry: [] });
+    expect((await history())[0]).toEqual(body);
+  });
+
+  test('takes a period, prices the others, and stores it all', async () => {
+    const { scan, history } = await investor(fixture('months-later-is-cheaper'));
+    const { body } = await scan({ months: 3 });
+    expect(body).toMatchObject({
+      months: 3,
+      until: '2027-04-06',
+      totalCost: 720,
+      // $85 put, spot $100: at $5 a share the loss is exactly 20%.
+      highestCost: 1000,
+      legs: [{ expiry: '2027-06-17', ask: 3.6 }],
+    });
+    expect(body.byPeriod.map(({ expiry }) => expiry)).toEqual([
+      '2027-03-19',
+      '2027-03-19',
+      '2027-06-17',
+      null,
+      null,
+    ]);
+    expect(await history()).toEqual([body]);
+    expect((await scan({ months: 3, expiry: '2027-06-17' })).status).toBe(400);
+  });
+
+  test('marks an order that is larger than the open interest', async () => {
+    const { scan, user, position } = await investor(fixture('one-put-qualifies'));
+    const { openInterest } = (await scan()).body.legs[0];
+    const isThinFor = async (contracts: number) => {
+      await user.patch(`/positions/${position.id}`, { shares: contracts * 100 });
+      return (await scan()).body.legs[0].thinMarket;
+    };
+    expect([await isThinFor(openInterest), await isThinFor(openInterest + 1)]).toEqual([
+      false,
+      true,
+    ]);
+  });
+
+  test("stops at a user's daily limit, also in a race, until midnight in New York", async () => {
+    const { scan, history, server, user } = await investor(undefined, {}, { SCANS_PER_DAY: '3' });
+    const replies = await Promise.all(Array.from({ length: 6 }, () => scan()));
+    expect(replies.map(({ status }) => status).sort()).toEqual([201, 201, 201, 429, 429, 429]);
+    const [kept, deleted] = await history();
+    expect((await scan({ id: kept.id })).body).toEqual(kept);
+
+    await user.delete(`/scans/${deleted.id}`);
+    expect(await scan()).toMatchObject({
+      status: 429,
+      headers: { 'retry-after': String(13 * 3600) },
+      body: { message: 'Too many scans today: the limit is 3. Try again in 13 hours.' },
+    });
+    const other = await server.signIn();
+    const positionId = (await other.addPosition()).id;
+    expect((await other.post('/scans', { positionId, kind: 'put' })).status).toBe(201);
+    server.clock.set('2027-01-07T05:00:00Z');
+    expect((await scan()).status).toBe(201);
+  });
+
   test('counts days from the new date once midnight passes in New York', async () => {
     const chain = indexedChain(await readChainFile('tests/fixtures/chains/seven-days.json'));
     const { scan, server } = await investor(marketWith(async () => chain));
@@ -185,4 +275,15 @@ describe('earlier scans', () => {
       expect(await server.db.selectFrom(table).selectAll().execute()).toEqual([]);
     }
   });
+});
+
+test('DELETE /scans/:id removes that scan and its legs', async () => {
+  const { scan, history, server, user } = await investor();
+  const [kept, deleted] = [(await scan()).body, (await scan()).body];
+  expect((await user.delete(`/scans/${deleted.id}`)).status).toBe(204);
+  expect(await history()).toEqual([kept]);
+  expect(await server.db.selectFrom('hedge_legs').select('scan_id').execute()).toEqual([
+    { scan_id: kept.id },
+  ]);
+  expect((await user.delete(`/scans/${deleted.id}`)).status).toBe(404);
 });

@@ -12,3 +12,7 @@ export const hasReferenceData = existsSync(referencePath('chains', 'answers.json
 if (!hasReferenceData && process.env.REQUIRE_REFERENCE_DATA) {
   throw new Error(`The real chains are required, but ${folder} does not hold them.`);
 }
+
+/** The title of tests that need the folder. Without it, the title says why they were skipped. */
+export const withReferenceData = (title: string) =>
+  hasReferenceData ? title : `${title} (skipped: REFERENCE_DATA_DIR holds no real chains)`;

@@ -73,6 +73,7 @@ export async function startServerProcess(options: CommandOptions & { demo?: bool
   const { demo = true, command } = options;
   const env: Env = {
     PORT: '0',
+    TRUST_PROXY: 'none',
     RATE_LIMIT_PER_MINUTE: '1000000000',
     SCANS_PER_DAY: '1000000000',
     ...options.env,

@@ -1,5 +1,5 @@
+import type { FoundScan } from '@/common/api/scans';
 import { formatMoney, formatPercent } from '@/common/format';
-import type { FoundScan } from '../scan/found-scan';
 import { choiceOf, lossInDollars } from '../scan/phrases';
 import type { Alternative } from '../scan/scan-wording';
 

@@ -1,3 +1,4 @@
+import type { FoundScan } from '@/common/api/scans';
 import {
   countOf,
   formatCount,
@@ -8,7 +9,6 @@ import {
 } from '@/common/format';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
 import { valueOfShares } from '@/common/money';
-import type { FoundScan } from '../scan/found-scan';
 import { choiceOf } from '../scan/phrases';
 import type { Caution } from '../scan/scan-wording';
 

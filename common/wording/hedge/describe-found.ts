@@ -1,10 +1,11 @@
 import type { PriceStamp } from '@/common/api/quotes';
+import type { FoundScan } from '@/common/api/scans';
 import { formatDate, formatPrice } from '@/common/format';
 import { describePrices } from '../prices';
 import { endDatesOf } from '../scan/end-dates';
-import { daysLeftUntil } from '../scan/expiry';
-import type { FoundScan } from '../scan/found-scan';
+import { daysLeftUntil, type Reading } from '../scan/expiry';
 import { termOf } from '../scan/phrases';
+import { priceNotesOf } from '../scan/price-notes';
 import type { Answer, FoundWording } from '../scan/scan-wording';
 import { alternativeTo } from './alternative';
 import { cautionsOf } from './cautions';
@@ -17,8 +18,9 @@ const LONG_COLLAR_DAYS = 365;
 export function describeFound(
   scan: FoundScan,
   stamp: PriceStamp,
-  nowMs: number,
-): Omit<FoundWording, keyof Answer> {
+  reading: Reading,
+): Omit<FoundWording, keyof Answer | 'stamp'> {
+  const { nowMs } = reading;
   const { expiry } = scan.legs[0];
   const daysLeft = daysLeftUntil(expiry, nowMs);
   // An expired result is read as it was made, so its length of cover is that of its own day.
@@ -26,8 +28,8 @@ export function describeFound(
     daysLeft ?? scan.byExpiry.find((result) => result.expiry === expiry)?.days ?? 0;
   return {
     status: 'found',
-    stamp,
-    alert: alertOf(scan, daysLeft),
+    alert:
+      [...priceNotesOf(scan, reading), alertOf(scan, daysLeft)].filter(Boolean).join(' ') || null,
     headline: headlineOf(scan),
     keyFigures: keyFiguresOf(scan, daysLeft),
     outcome: outcomeOf(scan),
@@ -40,7 +42,7 @@ export function describeFound(
     cautions: cautionsOf(scan, daysOfCover),
     endDates: endDatesOf(scan, nowMs),
     alternative: alternativeTo(scan),
-    brokerOrder: daysLeft === null ? null : brokerOrderOf(scan, describePrices(stamp)),
+    brokerOrder: reading.prices === 'current' ? brokerOrderOf(scan, describePrices(stamp)) : null,
     smallPrint: [
       `Losses are counted from the price when scanned, ${formatPrice(scan.spot)} a share.`,
       'Option prices are per share, and a contract covers 100 shares.',

@@ -1,3 +1,4 @@
+import type { FoundScan } from '@/common/api/scans';
 import {
   countOf,
   formatCount,
@@ -6,7 +7,7 @@ import {
   formatPercent,
   formatStrike,
 } from '@/common/format';
-import { callOf, coveredSharesOf, type FoundScan } from '../scan/found-scan';
+import { callOf, coveredSharesOf } from '../scan/found-scan';
 import { termOf } from '../scan/phrases';
 import type { Cover, Fact } from '../scan/scan-wording';
 

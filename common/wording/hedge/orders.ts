@@ -1,9 +1,9 @@
-import type { HedgeLeg } from '@/common/api/scans';
+import type { FoundScan, HedgeLeg } from '@/common/api/scans';
 import { countOf, formatCount, formatDate, formatExactPrice, formatStrike } from '@/common/format';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
 import { toDollars, toUnits } from '@/common/money';
 import type { PriceLabel } from '../prices';
-import { callOf, type FoundScan } from '../scan/found-scan';
+import { callOf } from '../scan/found-scan';
 import type { Fact, Order } from '../scan/scan-wording';
 
 const verbOf = (leg: HedgeLeg): string => (leg.side === 'buy' ? 'Buy' : 'Sell');

@@ -1,4 +1,4 @@
-import type { HedgeLeg } from '@/common/api/scans';
+import type { FoundScan, HedgeLeg } from '@/common/api/scans';
 import {
   countOf,
   formatCount,
@@ -7,7 +7,7 @@ import {
   formatPercent,
   formatStrike,
 } from '@/common/format';
-import { callOf, coveredSharesOf, type FoundScan } from '../scan/found-scan';
+import { callOf, coveredSharesOf } from '../scan/found-scan';
 import { gainInDollars, lossInDollars, termOf } from '../scan/phrases';
 import type { Fact } from '../scan/scan-wording';
 

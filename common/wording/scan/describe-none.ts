@@ -1,35 +1,40 @@
-import type { PriceStamp } from '@/common/api/quotes';
-import type { ScanReport } from '@/common/api/scans';
-import { formatDate, formatInstant, formatPercent } from '@/common/format';
+import type { NoneScan } from '@/common/api/scans';
+import { formatDate, formatPercent } from '@/common/format';
 import { CAP_PCT, THRESHOLD_PCT } from '@/common/limits';
 import { endDatesOf } from './end-dates';
+import type { Reading } from './expiry';
 import { choiceOf } from './phrases';
+import { describePriceProblem, priceNotesOf } from './price-notes';
 import type { Answer, FollowUp, NoneWording } from './scan-wording';
 
 export function describeNone(
-  scan: ScanReport,
-  stamp: PriceStamp,
-  nowMs: number,
-): Omit<NoneWording, keyof Answer> {
+  scan: NoneScan,
+  reading: Reading,
+): Omit<NoneWording, keyof Answer | 'stamp'> {
+  const words = scan.priceProblem
+    ? describePriceProblem(scan, scan.priceProblem, reading)
+    : {
+        heading: 'No optimal protection available at this threshold',
+        explanation: explanationOf(scan),
+        advice: adviceOf(scan),
+      };
   return {
     status: 'none',
-    stamp,
-    heading: 'No optimal protection available at this threshold',
-    explanation: explanationOf(scan),
-    advice: adviceOf(scan, nowMs),
+    ...words,
+    explanation: [...priceNotesOf(scan, reading), words.explanation].join(' '),
     needsLowerCap: scan.noneReason === 'no_call_to_sell' && (scan.capPct ?? 0) > CAP_PCT.min,
-    followUps: followUpsOf(scan),
-    endDates: endDatesOf(scan, nowMs),
+    followUps: scan.priceProblem ? [] : followUpsOf(scan),
+    endDates: endDatesOf(scan, reading.nowMs),
   };
 }
 
-function explanationOf(scan: ScanReport): string {
+function explanationOf(scan: NoneScan): string {
   const threshold = formatPercent(scan.thresholdPct);
   const until = scan.expiry ? ` until ${formatDate(scan.expiry)}` : '';
   const forDate = scan.expiry ? ` for ${formatDate(scan.expiry)}` : '';
   switch (scan.noneReason) {
-    case 'no_prices':
-      return `There are no usable option prices${forDate} right now.`;
+    case 'no_expiry_that_far':
+      return `No put on ${scan.symbol} lasts that long.`;
     case 'no_call_to_sell':
       return `Nobody is bidding for calls that far above today's price${forDate}.`;
     case 'costs_more_than_it_protects':
@@ -39,19 +44,15 @@ function explanationOf(scan: ScanReport): string {
   }
 }
 
-function adviceOf(scan: ScanReport, nowMs: number): string | null {
-  if (scan.noneReason === 'no_call_to_sell') return null;
-  if (scan.noneReason === 'no_prices') {
-    return scan.marketOpensAt && Date.parse(scan.marketOpensAt) > nowMs
-      ? `The market is closed. It next opens ${formatInstant(scan.marketOpensAt)}.`
-      : null;
-  }
+function adviceOf(scan: NoneScan): string | null {
+  if (scan.noneReason === 'no_call_to_sell' || scan.noneReason === 'no_expiry_that_far')
+    return null;
   return scan.suggestedThresholdPct === null
     ? `Not even a ${THRESHOLD_PCT.max}% threshold works ${scan.expiry ? 'for this date' : 'today'}.`
     : `The lowest threshold that works is ${formatPercent(scan.suggestedThresholdPct)}.`;
 }
 
-function followUpsOf(scan: ScanReport): FollowUp[] {
+function followUpsOf(scan: NoneScan): FollowUp[] {
   const followUps: FollowUp[] = [];
   const thresholdPct = scan.suggestedThresholdPct;
   if (thresholdPct !== null) {

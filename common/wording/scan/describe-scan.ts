@@ -3,10 +3,9 @@ import { formatInstant } from '@/common/format';
 import { describeFound } from '../hedge/describe-found';
 import { describeFailure } from './describe-failure';
 import { describeNone } from './describe-none';
-import { isOpenToScan } from './expiry';
-import { isFound } from './found-scan';
+import { isOpenToScan, readingOf } from './expiry';
 import { choiceOf, subjectOf } from './phrases';
-import type { Answer, ScanWording } from './scan-wording';
+import type { Answer, Failure, ScanWording } from './scan-wording';
 
 /** Puts a scan into words, for the app and the command line alike. `nowMs` is when it is read. */
 export function describeScan(scan: ScanReport, nowMs: number): ScanWording {
@@ -16,14 +15,22 @@ export function describeScan(scan: ScanReport, nowMs: number): ScanWording {
     scannedAt: `Scanned ${formatInstant(scan.createdAt)}`,
     rerun: choiceOf(scan, isDateOpen ? {} : { expiry: null }),
   };
-  if (scan.status === 'error' || scan.asOf === null) {
-    const failure = describeFailure(scan.errorCode ?? 'unavailable', scan.symbol);
+  if (scan.status === 'error') {
+    const failure = scan.noLongerQuoted
+      ? noLongerQuoted(scan.symbol)
+      : describeFailure(scan.errorCode, scan.symbol);
     return { status: 'error', ...answer, ...failure };
   }
+  const reading = readingOf(scan, nowMs);
   const { source, asOf, delayed, marketOpensAt } = scan;
-  const stamp = { source, asOf, delayed, marketOpensAt };
-  return {
-    ...answer,
-    ...(isFound(scan) ? describeFound(scan, stamp, nowMs) : describeNone(scan, stamp, nowMs)),
-  };
+  const priced = { ...answer, stamp: { source, asOf, delayed, marketOpensAt } };
+  return scan.status === 'found'
+    ? { ...priced, ...describeFound(scan, priced.stamp, reading) }
+    : { ...priced, ...describeNone(scan, reading) };
 }
+
+const noLongerQuoted = (symbol: string): Failure => ({
+  heading: `${symbol} is no longer quoted`,
+  explanation:
+    'The price source does not know this symbol any more. The company may have changed its symbol, been bought or left the exchange.',
+});

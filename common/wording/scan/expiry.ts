@@ -1,20 +1,30 @@
 import type { ScanReport } from '@/common/api/scans';
-import { type CalendarDate, daysBetween, newYorkDate, newYorkTime } from '@/common/dates';
+import { type CalendarDate, daysBetween, newYorkDate } from '@/common/dates';
 import { MIN_DAYS_TO_EXPIRY } from '@/common/limits';
+import { closeOf, tooOldAt } from '@/common/market-calendar';
 
-const MARKET_CLOSE_MINUTE = 16 * 60;
+/** The one clock by which a scan is worded. */
+export interface Reading {
+  nowMs: number;
+  /** `replay`: the prices are too old, and `nowMs` is their own time. */
+  prices: 'current' | 'too_old' | 'replay';
+}
+
+export function readingOf({ asOf, isReplay }: ScanReport, nowMs: number): Reading {
+  if (asOf === null || nowMs < tooOldAt(Date.parse(asOf))) return { nowMs, prices: 'current' };
+  return isReplay ? { nowMs: Date.parse(asOf), prices: 'replay' } : { nowMs, prices: 'too_old' };
+}
 
 /** Null once trading has ended on the expiry date. */
 export function daysLeftUntil(expiry: CalendarDate, nowMs: number): number | null {
-  const { date, minuteOfDay } = newYorkTime(nowMs);
-  const days = daysBetween(date, expiry);
-  return days > 0 || (days === 0 && minuteOfDay < MARKET_CLOSE_MINUTE) ? days : null;
+  const days = daysBetween(newYorkDate(nowMs), expiry);
+  return days > 0 || (days === 0 && nowMs < closeOf(expiry)) ? days : null;
 }
 
 /** Tells whether a new scan could still name one of this scan's dates. */
 export function isOpenToScan(scan: ScanReport, nowMs: number): (expiry: CalendarDate) => boolean {
-  // Saved prices are replayed on their own day, so their dates never draw nearer.
-  if (scan.source === 'saved') return () => true;
+  // A replay is scanned on its own day, so its dates never draw nearer.
+  if (scan.isReplay) return () => true;
   const today = newYorkDate(nowMs);
   return (expiry) => daysBetween(today, expiry) >= MIN_DAYS_TO_EXPIRY;
 }

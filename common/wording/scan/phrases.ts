@@ -30,6 +30,7 @@ export const choiceOf = (scan: ScanTerms, changes: Partial<ScanChoice> = {}): Sc
   kind: scan.kind,
   thresholdPct: scan.thresholdPct,
   capPct: scan.capPct,
+  months: changes.expiry ? null : scan.months,
   expiry: scan.expiry,
   coverAll: scan.coverAll,
   split: scan.split,

@@ -1,7 +1,6 @@
 import type { ScanReport } from '@/common/api/scans';
 import { formatDate, formatInstant } from '@/common/format';
-import { daysLeftUntil } from './expiry';
-import { isFound } from './found-scan';
+import { daysLeftUntil, readingOf } from './expiry';
 import { costOrCredit, subjectOf } from './phrases';
 
 interface ScanSummary {
@@ -22,7 +21,7 @@ function nameOf({ kind, coverAll, legs }: ScanReport): string {
 /** A scan as one row of a list. `nowMs` is when it is read. */
 export function summarizeScan(scan: ScanReport, nowMs: number): ScanSummary {
   const made = { subject: subjectOf(scan), time: formatInstant(scan.createdAt) };
-  if (!isFound(scan)) {
+  if (scan.status !== 'found') {
     const title = scan.status === 'none' ? `No optimal ${scan.kind}` : 'Scan failed';
     return { ...made, title, cost: null, isExpired: false };
   }
@@ -31,6 +30,6 @@ export function summarizeScan(scan: ScanReport, nowMs: number): ScanSummary {
     ...made,
     title: `${nameOf(scan)} until ${formatDate(expiry)}`,
     cost: costOrCredit(scan.totalCost),
-    isExpired: daysLeftUntil(expiry, nowMs) === null,
+    isExpired: daysLeftUntil(expiry, readingOf(scan, nowMs).nowMs) === null,
   };
 }

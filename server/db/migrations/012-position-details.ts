@@ -1,1 +1,5 @@
-export async function up(): Promise<void> {}
+import { type Kysely, sql } from 'kysely';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`alter table positions add months integer`.execute(db);
+}

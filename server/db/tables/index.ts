@@ -1,7 +1,9 @@
 import type { Kysely } from 'kysely';
+import type { PriceSource } from '@/common/api/quotes';
 import type { Mode } from '../mode';
 import type { AuthTables } from './auth';
 import type { EntitlementTables } from './entitlements';
+import type { JobTables } from './jobs';
 import type { PositionTables } from './positions';
 import type { PriceTables } from './prices';
 import type { QuoteTables } from './quotes';
@@ -11,6 +13,7 @@ import type { TopNameTables } from './top-names';
 interface Tables
   extends
     AuthTables,
+    JobTables,
     PriceTables,
     QuoteTables,
     PositionTables,
@@ -18,8 +21,8 @@ interface Tables
     EntitlementTables,
     TopNameTables {
   migrations: { name: string };
-  /** One row, from the first `serve`. */
-  database_mode: { mode: Mode };
+  /** One row, from the first `serve`. The source is that of the last one. */
+  database_mode: { mode: Mode; price_source: PriceSource | null };
 }
 
 /**

@@ -2,10 +2,10 @@ import type { Budget } from './budget';
 import type { Put } from './index-chain';
 
 /** Costs are contracts × ask. They only rule pairs out: the exact search picks among the rest. */
-interface SplitBounds {
-  /** No split costs less than this, plus the surcharge of each of its contracts. */
+interface CostBounds {
+  /** No pair costs less than this, plus the surcharge of each of its contracts. */
   lowest: number;
-  /** Some split costs no more than this. */
+  /** Some pair costs no more than this. */
   highest: number;
   surcharge: (put: Put) => number;
 }
@@ -17,34 +17,34 @@ const ROUNDING = 1e-14;
  * If contracts could be cut into fractions, the best pair would be the one whose line of ask against
  * loss has no put below it. A put's surcharge is its height above that line.
  */
-export function boundsOnSplit(
+export function boundsOnTwoStrikes(
   frontier: readonly Put[],
   single: Put,
   { contracts, maxLossPerShare }: Budget,
-  roomLeftBy: (dear: Put) => number,
-): SplitBounds {
+  roomLeftBy: (upper: Put) => number,
+): CostBounds {
   const tolerance = frontier.at(-1)!.ask * ROUNDING;
-  let dear = single;
-  let cheap = frontier[0]!;
+  let upper = single;
+  let lower = frontier[0]!;
   for (;;) {
-    const below = furthestBelow(frontier, dear, slopeBetween(dear, cheap), tolerance);
+    const below = furthestBelow(frontier, upper, slopeBetween(upper, lower), tolerance);
     if (!below) break;
-    if (below.loss <= maxLossPerShare) dear = below;
-    else cheap = below;
+    if (below.loss <= maxLossPerShare) upper = below;
+    else lower = below;
   }
 
-  const slope = slopeBetween(dear, cheap);
-  const room = roomLeftBy(dear);
-  const cheapCount = Math.floor(room / (cheap.loss - dear.loss));
+  const slope = slopeBetween(upper, lower);
+  const room = roomLeftBy(upper);
+  const lowerCount = Math.floor(room / (lower.loss - upper.loss));
   return {
-    lowest: contracts * dear.ask - slope * room - 2 * contracts * tolerance,
-    highest: contracts * dear.ask - cheapCount * (dear.ask - cheap.ask),
-    surcharge: (put) => heightOf(put, dear, slope),
+    lowest: contracts * upper.ask - slope * room - 2 * contracts * tolerance,
+    highest: contracts * upper.ask - lowerCount * (upper.ask - lower.ask),
+    surcharge: (put) => heightOf(put, upper, slope),
   };
 }
 
-const slopeBetween = (dear: Put, cheap: Put): number =>
-  (dear.ask - cheap.ask) / (cheap.loss - dear.loss);
+const slopeBetween = (upper: Put, lower: Put): number =>
+  (upper.ask - lower.ask) / (lower.loss - upper.loss);
 
 const heightOf = (put: Put, onLine: Put, slope: number): number =>
   put.ask - onLine.ask + slope * (put.loss - onLine.loss);

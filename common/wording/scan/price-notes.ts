@@ -1,0 +1,73 @@
+import type { FoundScan, NoneScan, PriceProblem } from '@/common/api/scans';
+import { newYorkDate } from '@/common/dates';
+import { formatDate, formatInstant, formatPrice } from '@/common/format';
+import type { Reading } from './expiry';
+import type { NoneWording } from './scan-wording';
+
+type PricedScan = FoundScan | NoneScan;
+
+const MOST_DATES_NAMED = 4;
+
+const dayOfPrices = ({ asOf }: PricedScan): string => formatDate(newYorkDate(Date.parse(asOf)));
+
+/** What must be read before an answer: that its prices are gone, or that some were missing. */
+export const priceNotesOf = (scan: PricedScan, reading: Reading): string[] =>
+  [ageNote(scan, reading), missingDatesNote(scan)].filter((note) => note !== null);
+
+function ageNote(scan: PricedScan, { prices }: Reading): string | null {
+  if (prices === 'replay') {
+    return `This is a replay of ${dayOfPrices(scan)}. It reads as on that day, and its prices can no longer be traded.`;
+  }
+  return prices === 'too_old' && scan.priceProblem !== 'too_old'
+    ? `These prices, from ${dayOfPrices(scan)}, are too old to trade on.`
+    : null;
+}
+
+function missingDatesNote({ expiriesWithoutPrices, expiry, until }: PricedScan): string | null {
+  const dates = expiriesWithoutPrices.filter((date) =>
+    expiry ? date === expiry : date >= (until ?? date),
+  );
+  if (dates.length === 0) return null;
+  const named = dates.slice(0, MOST_DATES_NAMED).map(formatDate);
+  if (dates.length > named.length) named.push(`${dates.length - named.length} more`);
+  const list = named.length > 1 ? `${named.slice(0, -1).join('; ')} and ${named.at(-1)}` : named[0];
+  return `There were no current prices for ${list}, so a cheaper hedge may end then.`;
+}
+
+type Words = Pick<NoneWording, 'heading' | 'explanation' | 'advice'>;
+
+export function describePriceProblem(
+  scan: NoneScan,
+  problem: PriceProblem,
+  { nowMs, prices }: Reading,
+): Words {
+  const opening =
+    prices === 'current' && scan.marketOpensAt && Date.parse(scan.marketOpensAt) > nowMs
+      ? `The market is closed. It next opens ${formatInstant(scan.marketOpensAt)}.`
+      : null;
+  switch (problem) {
+    case 'unquoted': {
+      const forDate = scan.expiry ? ` for ${formatDate(scan.expiry)}` : '';
+      return {
+        heading: 'No option prices',
+        explanation: `There are no usable option prices${forDate} right now.`,
+        advice: opening,
+      };
+    }
+    case 'disagree':
+      return {
+        heading: 'The prices do not agree',
+        explanation: `${scan.symbol} is quoted at ${formatPrice(scan.spot)}, but its options are priced for a higher share price. Nobody would trade at those prices now.`,
+        advice: opening ?? 'Try again once both have been updated.',
+      };
+    case 'too_old':
+      return {
+        heading: 'The prices are too old',
+        explanation: `The latest prices for ${scan.symbol} are from ${dayOfPrices(scan)}. Nobody can trade at them now.`,
+        advice:
+          scan.source === 'saved'
+            ? 'A newer chain must be saved before it can be scanned.'
+            : 'Trading in it may have stopped. Check with your broker.',
+      };
+  }
+}

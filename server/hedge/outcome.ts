@@ -1,0 +1,36 @@
+import type {
+  ExpiryResult,
+  HedgeFigures,
+  HedgeLeg,
+  NoneDetails,
+  PeriodResult,
+} from '@/common/api/scans';
+import type { CalendarDate } from '@/common/dates';
+
+/** As in the API, but with its strike and prices in `Units`. */
+export type Leg = HedgeLeg;
+
+/** As in the API, but whole: each is in `Cents`, or in `BasisPoints` if its name ends in Pct. */
+export type Figures = HedgeFigures;
+
+/** What the same request would find for other dates. It is only ever shown, so it is in the API's form. */
+export interface Overview {
+  until: CalendarDate | null;
+  byExpiry: ExpiryResult[];
+  byPeriod: PeriodResult[];
+  expiriesWithoutHedge: CalendarDate[];
+}
+
+export interface Found {
+  status: 'found';
+  legs: [Leg, ...Leg[]];
+  unhedgedShares: number;
+  figures: Figures;
+}
+
+export interface None extends NoneDetails {
+  status: 'none';
+}
+
+/** What the engine works out. */
+export type Outcome = (Found | None) & { overview: Overview };

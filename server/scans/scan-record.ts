@@ -1,0 +1,86 @@
+import type { PriceSource } from '@/common/api/quotes';
+import type { ErrorDetails, ScanTerms } from '@/common/api/scans';
+import type { CalendarDate } from '@/common/dates';
+import type { Units } from '@/common/money';
+import type { Outcome } from '../hedge/outcome';
+import { scanChain } from '../hedge/scan';
+import { type IndexedChain, type MarketData, MarketError } from '../market/market-data';
+import { freshnessAt, type Freshness } from '../market/price-stamp';
+
+/** The prices that a scan used, as they stood when it ran. */
+export interface ScanPrices extends Freshness {
+  spot: Units;
+  asOfMs: number;
+  isReplay: boolean;
+  expiriesWithoutPrices: readonly CalendarDate[];
+}
+
+/** A finished scan, in whole numbers. */
+export interface ScanRecord {
+  terms: ScanTerms;
+  source: PriceSource;
+  createdAtMs: number;
+  result: (Outcome & { prices: ScanPrices }) | (ErrorDetails & { status: 'error' });
+}
+
+export interface StoredScan extends ScanRecord {
+  id: string;
+  positionId: string;
+  saved: boolean;
+}
+
+const failure = (
+  errorCode: ErrorDetails['errorCode'],
+  details?: Partial<ErrorDetails>,
+): ScanRecord['result'] => ({
+  status: 'error',
+  errorCode,
+  noLongerQuoted: false,
+  retryAfterSeconds: null,
+  ...details,
+});
+
+export function resultOn(
+  chain: IndexedChain,
+  terms: ScanTerms,
+  nowMs: number,
+): ScanRecord['result'] {
+  const index = chain.indexAt(nowMs);
+  if (!index) return failure('no_chain');
+  const {
+    quote: { asOfMs },
+    isReplay,
+    expiriesWithoutPrices = [],
+  } = chain;
+  const prices = {
+    spot: index.spot,
+    asOfMs,
+    isReplay,
+    expiriesWithoutPrices,
+    ...freshnessAt(asOfMs, nowMs),
+  };
+  return Object.assign(scanChain(index, terms), { prices });
+}
+
+/** Fetches the chain and scans it. A source that fails gives a scan with the status `error`. */
+export async function scanMarket(
+  market: MarketData,
+  terms: ScanTerms,
+  now: () => number,
+  userId?: string,
+): Promise<ScanRecord> {
+  async function failureFrom(error: unknown): Promise<ScanRecord['result']> {
+    if (!(error instanceof MarketError)) throw error;
+    const { code, retryAfterSeconds = null } = error;
+    if (code === 'unsupported_symbol') return failure('no_chain');
+    if (code !== 'no_chain') return failure(code, { retryAfterSeconds });
+    // A source that fails just now has not said that the symbol is gone.
+    const quote = await market.getQuote(terms.symbol, { userId }).catch(() => undefined);
+    return failure(code, { noLongerQuoted: quote === null });
+  }
+
+  const result = await market
+    .getChain(terms.symbol, { userId })
+    .then((chain) => resultOn(chain, terms, now()), failureFrom);
+  return { terms, source: market.source, createdAtMs: now(), result };
+}

@@ -1,0 +1,53 @@
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+
+// What a release cached must open in every later one. Never change a released migration: add one.
+
+type Fields = Record<string, unknown>;
+/** Brings one cached object, at any depth, up by one version. */
+type Migration = (cached: Fields) => Fields;
+
+function fromRelease1(cached: Fields): Fields {
+  const isPosition = 'costBasis' in cached;
+  const isQuote = 'prevClose' in cached && 'delayed' in cached;
+  const isLeg = 'optionSymbol' in cached;
+  const isScan = 'byExpiry' in cached;
+  return {
+    ...cached,
+    ...(isPosition && { months: null }),
+    ...(isQuote && { noLongerQuoted: false }),
+    ...(isLeg && { bid: null, ask: null, openInterest: null }),
+    ...(isScan && {
+      months: null,
+      until: null,
+      byPeriod: [],
+      expiriesWithoutPrices: [],
+      isReplay: false,
+      highestCost: null,
+      coverAllCost: null,
+      priceProblem: cached.noneReason === 'no_prices' ? 'unquoted' : null,
+      collarWouldWork: null,
+      noLongerQuoted: cached.status === 'error' ? false : null,
+      retryAfterSeconds: null,
+    }),
+  };
+}
+
+const MIGRATIONS: Migration[] = [fromRelease1];
+
+/** A cache of a later version than this is thrown away. */
+export const CACHE_VERSION = String(MIGRATIONS.length + 1);
+
+const isFields = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+function migrate(client: PersistedClient, migration: Migration): PersistedClient {
+  const migrated = JSON.parse(JSON.stringify(client), (_key, value: unknown) =>
+    isFields(value) ? migration(value) : value,
+  ) as PersistedClient;
+  return { ...migrated, buster: String(Number(client.buster) + 1) };
+}
+
+export function readCache(stored: string): PersistedClient {
+  const client = JSON.parse(stored) as PersistedClient;
+  return MIGRATIONS.slice(Number(client.buster) - 1).reduce(migrate, client);
+}
