@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { THRESHOLD_PCT } from '../limits';
+import { accountLabel } from '../account-label';
+import { MAX_ACCOUNT_LENGTH, THRESHOLD_PCT } from '../limits';
 import {
   costBasisField,
   idField,
@@ -11,6 +12,11 @@ import {
 import { monthsField } from './months';
 import { quoteSchema } from './quotes';
 
+export const accountField = z
+  .string('Enter a name for the account.')
+  .max(MAX_ACCOUNT_LENGTH, `An account's name has ${MAX_ACCOUNT_LENGTH} characters at most.`)
+  .transform((typed) => accountLabel(typed) || null);
+
 export const positionSchema = z.object({
   id: z.string(),
   userId: z.string(),
@@ -19,6 +25,7 @@ export const positionSchema = z.object({
   costBasis: z.number().nullable().describe('Dollars per share'),
   thresholdPct: z.number(),
   months: z.number().nullable().describe('How long the user likes a hedge to last'),
+  account: z.string().nullable().describe('A label for the brokerage account that holds it'),
   createdAt: instantField,
   updatedAt: instantField,
   quote: quoteSchema.nullable(),
@@ -33,6 +40,7 @@ export const newPositionSchema = z.strictObject({
   thresholdPct: thresholdField.default(THRESHOLD_PCT.default),
   costBasis: costBasisField.nullish(),
   months: monthsField.nullish(),
+  account: accountField.nullish(),
 });
 
 export const positionChangeSchema = z.strictObject({
@@ -41,5 +49,6 @@ export const positionChangeSchema = z.strictObject({
   thresholdPct: thresholdField.optional(),
   costBasis: costBasisField.nullish(),
   months: monthsField.nullish(),
+  account: accountField.nullish(),
 });
 export type PositionChange = z.infer<typeof positionChangeSchema>;

@@ -1,12 +1,12 @@
 import type * as z from 'zod';
 import { SYMBOL_NOT_FOUND, TOO_FEW_SHARES } from '@/common/api/errors';
-import { capField, sharesField, symbolField, thresholdField } from '@/common/api/fields';
+import { symbolField } from '@/common/api/fields';
 import { monthsField } from '@/common/api/months';
 import { conflictIn } from '@/common/api/scan-conflicts';
 import type { ScanReport, ScanTerms } from '@/common/api/scans';
 import { canBeHedged } from '@/common/limits';
 import { optionRoot } from '@/common/symbol';
-import { typedNumber } from '@/common/typed-number';
+import { typedCap, typedNumber, typedShares, typedThreshold } from '@/common/typed-number';
 import { describeScan } from '@/common/wording/scan/describe-scan';
 import { terminalLog } from '../log';
 import { indexedChain } from '../market/indexed-chain';
@@ -51,10 +51,10 @@ function read<Value>(name: string, rule: z.ZodType<Value>, typed: string): Value
 }
 
 function readTerms({ cap, months, expiry, coverAll, split, ...options }: ScanOptions): TermsFor {
-  const shares = read('--shares', typedNumber(sharesField), options.shares);
+  const shares = read('--shares', typedShares, options.shares);
   if (!canBeHedged(shares)) throw new Error(TOO_FEW_SHARES);
-  const thresholdPct = read('--threshold', typedNumber(thresholdField), options.threshold);
-  const capPct = cap === undefined ? null : read('--cap', typedNumber(capField), cap);
+  const thresholdPct = read('--threshold', typedThreshold, options.threshold);
+  const capPct = cap === undefined ? null : read('--cap', typedCap, cap);
   const choice = {
     kind: capPct === null ? 'put' : 'collar',
     capPct,

@@ -24,6 +24,7 @@ const toPosition = (row: PositionRow, quote: Quote | undefined): Position => ({
   costBasis: row.cost_basis === null ? null : toDollars(row.cost_basis),
   thresholdPct: toPercent(row.threshold_bp),
   months: row.months,
+  account: row.account,
   createdAt: new Date(row.created_at).toISOString(),
   updatedAt: new Date(row.updated_at).toISOString(),
   quote: quote ?? null,
@@ -58,6 +59,7 @@ export async function addPosition(
     thresholdPct,
     costBasis,
     months = null,
+    account = null,
   }: z.output<typeof newPositionSchema>,
 ): Promise<Position> {
   const { db, now } = services;
@@ -67,6 +69,7 @@ export async function addPosition(
     threshold_bp: toBasisPoints(thresholdPct),
     cost_basis: typeof costBasis === 'number' ? toUnits(costBasis) : null,
     months,
+    account,
   };
   const quote = await quoteFor(services, userId, symbol, await findPosition(db, userId, id));
   const nowMs = now();
@@ -88,7 +91,7 @@ export async function changePosition(
   services: Services,
   userId: string,
   id: string,
-  { symbol, shares, thresholdPct, costBasis, months }: PositionChange,
+  { symbol, shares, thresholdPct, costBasis, months, account }: PositionChange,
 ): Promise<Position> {
   const { db, now } = services;
   const current = await getPosition(db, userId, id);
@@ -99,6 +102,7 @@ export async function changePosition(
     threshold_bp: thresholdPct && toBasisPoints(thresholdPct),
     cost_basis: costBasis && toUnits(costBasis),
     months,
+    account,
     updated_at: now(),
   });
   // Another request may have changed the symbol in the meantime.

@@ -13,7 +13,7 @@ function fromRelease1(cached: Fields): Fields {
   const isScan = 'byExpiry' in cached;
   return {
     ...cached,
-    ...(isPosition && { months: null }),
+    ...(isPosition && { months: null, account: null }),
     ...(isQuote && { noLongerQuoted: false }),
     ...(isLeg && { bid: null, ask: null, openInterest: null }),
     ...(isScan && {

@@ -153,3 +153,15 @@ it('remembers how long the user likes a hedge to last, until that is cleared', a
     expect((await user.patch(`/positions/${id}`, { months })).body.message).toMatch(/from 1 to 24/);
   }
 });
+
+it.each([
+  ['Z00000001', '...0001'],
+  ['Roth  IRA 1234-5678', 'Roth IRA ...5678'],
+  ['00X-00002', '...0002'],
+  ['Individual ...001', 'Individual ...001'],
+  ['401k', '401k'],
+  [' ', null],
+])('keeps the account %j as %j', async (account, kept) => {
+  const user = await (await serverForTest()).signIn();
+  expect((await user.addPosition({ account })).account).toBe(kept);
+});

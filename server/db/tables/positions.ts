@@ -10,6 +10,8 @@ export interface PositionTables {
     cost_basis: Units | null;
     threshold_bp: BasisPoints;
     months: number | null;
+    /** The user's label for the brokerage account that holds it. */
+    account: string | null;
     created_at: number;
     updated_at: number;
   };

@@ -1,0 +1,1 @@
+export type HedgeTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ShareCheckTables = Record<never, never>;
