@@ -5,7 +5,7 @@ import { isTicker, normalizeSymbol } from '@/common/symbol';
 
 // What a chain may hold, whichever source it comes from.
 
-const MAX_OPEN_INTEREST = 1_000_000_000;
+export const MAX_OPEN_INTEREST = 1_000_000_000;
 const LONGEST_VALUE_SHOWN = 60;
 
 /** For an LRU cache of chains or their parts: about 80 MB of rows, and no chain too big to keep. */

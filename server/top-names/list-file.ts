@@ -1,10 +1,8 @@
 import * as z from 'zod';
 import { formatCount } from '@/common/format';
 import { MAX_TOP_NAMES_BYTES, TOP_NAMES_COUNT } from '@/common/limits';
-import { decodeText } from '../files/decode-text';
-import { readLimited } from '../files/read-limited';
+import { readDataFile } from '../files/read-data-file';
 import { readTable } from '../files/read-table';
-import { messageOf } from '../log';
 import { plainText } from './plain-text';
 
 /** The headings that each column goes by, in order of preference and without punctuation. */
@@ -50,23 +48,22 @@ const isNote = ({ rank, symbol, name }: FileEntry): boolean =>
   symbol === '' && name === '' && !/^#?\d/.test(rank);
 
 async function readCsv(text: string): Promise<FileEntry[]> {
-  const table = await readTable(text, (headings) => {
+  const table = readTable(text, (headings) => {
     const { rank, symbol } = findColumns(headings);
     return rank >= 0 && symbol >= 0;
   });
   if (!table) {
     throw new Error('No row has the headings rank and symbol. Start with "rank,symbol,name".');
   }
-  const columns = findColumns(table.columns);
   const entries: FileEntry[] = [];
-  for await (const { line, cells } of table.rows) {
+  for await (const { line, cells, columns } of table.rows) {
     if (entries.length === MAX_ROWS) {
       throw new Error(
         `It has over ${formatCount(MAX_ROWS)} rows, and a list needs ${TOP_NAMES_COUNT}.`,
       );
     }
-    const hasStrayCells = cells.slice(table.columns.length).some(Boolean);
-    entries.push({ ...toEntry(`line ${line}`, columns, cells), hasStrayCells });
+    const hasStrayCells = cells.slice(columns.length).some(Boolean);
+    entries.push({ ...toEntry(`line ${line}`, findColumns(columns), cells), hasStrayCells });
   }
   return entries.filter((entry) => !isNote(entry));
 }
@@ -80,8 +77,8 @@ const jsonList = z.union([
 const cellOf = (value: unknown): string =>
   typeof value === 'string' || typeof value === 'number' ? String(value) : '';
 
-function readJson(text: string): FileEntry[] {
-  const { data: items } = jsonList.safeParse(JSON.parse(text));
+function readJson(json: unknown): FileEntry[] {
+  const { data: items } = jsonList.safeParse(json);
   if (!items) {
     throw new Error('The JSON must be an array of {rank, symbol, name}, or have one as "items".');
   }
@@ -91,16 +88,10 @@ function readJson(text: string): FileEntry[] {
 }
 
 /** The names in a publisher's CSV or JSON file, which may be a pipe with no extension. */
-export async function readListFile(path: string): Promise<FileEntry[]> {
-  const bytes = await readLimited(path, MAX_TOP_NAMES_BYTES);
-  try {
-    const text = decodeText(bytes);
-    if (text.trim() === '') throw new Error('The file is empty.');
-    const isJson = /\.json$/i.test(path) || /^\s*(\{|\[\s*[{["\]])/.test(text);
-    return isJson ? readJson(text) : await readCsv(text);
-  } catch (cause) {
-    const reason = `${cause instanceof SyntaxError ? 'It is not valid JSON. ' : ''}${messageOf(cause)}`;
-    // A parser's message can quote the file.
-    throw new Error(plainText(`Cannot read ${path}. ${reason}`), { cause });
-  }
-}
+export const readListFile = (path: string): Promise<FileEntry[]> =>
+  readDataFile(path, {
+    maxBytes: MAX_TOP_NAMES_BYTES,
+    maxRows: MAX_ROWS,
+    fromJson: readJson,
+    fromTable: readCsv,
+  });

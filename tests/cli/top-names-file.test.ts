@@ -1,3 +1,4 @@
+import { encode } from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import { MAX_TOP_NAMES_BYTES } from '@/common/limits';
 import { csvOf, EXAMPLE_ROWS, type ListRow } from '../support/top-names';
@@ -42,6 +43,18 @@ describe('a list as people save it', () => {
   });
 });
 
+test.each([
+  ['windows-1252', 'Estée Lauder'],
+  ['windows-1252', 'McDonald’s'],
+  ['windows-1252', 'Møller–Mærsk'],
+  ['utf-16le', 'Estée Lauder'],
+  ['utf-16be', 'McDonald’s'],
+])('Excel’s %s keeps %s', async (encoding, name) => {
+  const { publish, latest } = await publisherForTest();
+  await publish(encode(csvOf(withFirstName(name)), encoding, { addBOM: true }));
+  expect((await latest()).items[0].name).toBe(name);
+});
+
 describe('names stay text', () => {
   test.each([
     ['markup', '<b>=A1</b>', '<b>=A1</b>'],
@@ -69,11 +82,9 @@ test.each(
     ['', 'The file is empty.'],
     ['symbol,name\nXYZ,', 'No row has the headings rank and symbol.'],
     ['rank,symbol,Symbol\n1,XYZ,WIDGET', 'Two columns are headed "symbol".'],
-    ['[{"rank": 1,}]', 'It is not valid JSON.'],
+    ['[{"rank": 1,}]', 'The file is not valid JSON'],
     ['["XYZ"]', 'must be an array of {rank, symbol, name}'],
-    [Buffer.from(csvOf(withFirstName('Société')), 'latin1'), 'not UTF-8'],
     [csvOf([...EXAMPLE_ROWS, ...Array(490).fill([1, 'XYZ'])]), 'The file has 500 names'],
-    [Buffer.from(`\ufeff${csvOf(EXAMPLE_ROWS)}`, 'utf16le'), '"CSV UTF-8" in Excel'],
     [`${csvOf(EXAMPLE_ROWS)}${'\nx'.repeat(500_000)}`, 'over 10,000 rows'],
     [' '.repeat(MAX_TOP_NAMES_BYTES + 1), 'over the limit of 1 MB'],
   ].map(([list, cause]) => ({ list, cause })),

@@ -45,6 +45,8 @@ test('the older layout names its symbol', async () => {
 
 test.each([
   ['a byte-order mark and CRLF', `\uFEFF${CBOE_CSV.replaceAll('\n', '\r\n')}`],
+  ['UTF-16', Buffer.from(`\uFEFF${withSeparator('\t')}`, 'utf16le')],
+  ['the header repeated', CBOE_CSV.replace(/^(Expiration.*\n)(.*\n)/m, '$1$2$1')],
   ['old Mac line ends', CBOE_CSV.replaceAll('\n', '\r')],
   ['tabs', withSeparator('\t')],
   ['spaces after separators', withSeparator(', ')],
@@ -112,11 +114,6 @@ test.each([
   ],
   ['a download cut short', CBOE_CSV.slice(0, -14), /Line 7 has 17 cells, but the header has 22/],
   ['a row of totals', `${CBOE_CSV}Total,,18`, /Line 8 names no contract/],
-  [
-    'a bad row before it parses the rest',
-    `${CBOE_CSV}${'x\n'.repeat(100_000)}"`,
-    /Line 8 names no/,
-  ],
   ['a shifted row', CBOE_CSV.replace('0.95', '0,95'), /Line 5 has 23 cells/],
   [
     'a price turned into a date',
@@ -131,8 +128,17 @@ test.each([
   ['no heading', CBOE_CSV.slice(CBOE_CSV.indexOf('Expiration')), /"Last:" price .* is missing/],
   ['no date', CBOE_CSV.replace(/^"Date.*/m, ''), /"Date:" line .* is missing/],
   ['no rows', inRows(CBOE_CSV, () => ''), /no contracts/],
-  ['another table', 'rank,symbol\n1,ABC\n', /neither JSON nor a Cboe table/],
-  ['UTF-16', Buffer.from(`\uFEFF${CBOE_CSV}`, 'utf16le'), /not UTF-8/],
+  [
+    'another vendor’s export',
+    'Contract Name,Strike,Bid,Ask\nABC270319P00085000,85,1,2\n',
+    /neither JSON nor a Cboe table.*cboe.com.*Download CSV/,
+  ],
+  ['an open quote in the name', CBOE_CSV.replace('Inc."', 'Inc.'), /Line 2 has a quote mark/],
+  ['an open quote in the date', CBOE_CSV.replace('EST"', 'EST'), /Line 3 has a quote mark/],
+  ['an open quote in the volume', CBOE_CSV.replace('567"', '567'), /Line 3 has a quote mark/],
+  ['an open quote in the header', CBOE_CSV.replace('Expir', '"Expir'), /Line 4 has a quote mark/],
+  ['an open quote in a row', CBOE_CSV.replace(',13.1', ',"13.1'), /Line 6 has a quote mark/],
+  ['one huge row', CBOE_CSV + '1,'.repeat(100_000), /row is over the limit of 100,000 characters/],
   ['too many rows', CBOE_CSV + 'ABC270319P00085000\n'.repeat(125_000), /limit of 250,000 rows/],
 ])('refuses %s', async (_, csv, cause) => {
   await expect(read(csv)).rejects.toThrow(cause);

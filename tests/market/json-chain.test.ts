@@ -41,6 +41,7 @@ test('a chain is replayed, with its symbol in our spelling and its price rounded
 
 test.each([
   ['a byte-order mark and CRLF', `\uFEFF${json().replaceAll('\n', '\r\n')}`],
+  ['UTF-16', Buffer.from(`\uFEFF${json()}`, 'utf16le')],
   ['numbers as text', json({ price: '492.6605' }, { strike: '400', ask: '2.50' })],
   [
     'other letter case and spaces',
@@ -62,7 +63,6 @@ test.each(
     ['', 'The file is empty'],
     [json().slice(0, -20), 'not valid JSON'],
     [`// note\n${json()}`, 'not valid JSON'],
-    [Buffer.from(`\uFEFF${json()}`, 'utf16le'), 'not UTF-8'],
     ['[]', 'must be an object with quote and contracts'],
     [JSON.stringify({ contracts: [] }), 'quote is missing'],
     [JSON.stringify({ quote: QUOTE }), 'contracts is missing'],

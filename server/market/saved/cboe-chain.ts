@@ -13,7 +13,7 @@ import {
   type Rule,
   stockSymbol,
 } from '../chain-values';
-import type { Chain } from '../market-data';
+import type { Chain, MarketQuote } from '../market-data';
 import { readCboeHeading } from './cboe-heading';
 
 type NumberField = 'bid' | 'ask' | 'openInterest';
@@ -34,6 +34,8 @@ type NamedContract = OptionContract & { root: string };
 
 /** Roots of cash-settled index options, which protect no shares. */
 const INDEX_ROOTS = /^(SPXW?|XSP|NDXP?|XND|RUTW?|MRUT|DJX|OEX|XEO|VIXW?)$/;
+
+const FIRST_CONTRACT = /\b([A-Z0-9]{1,6}?) *\d{6}[CP]\d{8}\b/;
 
 const LINES_BEFORE_ROWS = 3;
 /** Between turns, a server answers its other requests. */
@@ -104,7 +106,7 @@ function readContract(written: WrittenContract, read: ReadNumber): NamedContract
 }
 
 /** A row that was cut short or has shifted would put another column's number in a price. */
-function checkRow({ line, cells }: TableRow, { columns }: Table): void {
+function checkRow({ line, cells, columns }: TableRow): void {
   if (!cells.some(parseOptionSymbol)) {
     throw new Error(`Line ${line} names no contract. If it is a note or a total, remove it.`);
   }
@@ -132,31 +134,57 @@ function underlyingOf(contracts: NamedContract[]): string | undefined {
   return [...counts].sort((a, b) => b[1] - a[1])[0]?.[0];
 }
 
+function cboeTable(text: string): Table {
+  const table = readTable(text, isHeader);
+  if (table) return table;
+  throw new Error(
+    "The file is neither JSON nor a Cboe table with Calls, Strike and Puts. Other vendors' exports " +
+      'are not read. For one that works, open the symbol at cboe.com/delayed_quotes, show all ' +
+      'expirations and strikes, and choose Download CSV.',
+  );
+}
+
+function quoteOf({ above }: Table, readNumber: ReadNumber, root?: string): MarketQuote {
+  const heading = readCboeHeading(above, readNumber);
+  const symbol = stockSymbol('The symbol', heading.symbol ?? root);
+  if (INDEX_ROOTS.test(symbol)) refuseIndex(symbol);
+  return { ...heading, symbol, prevClose: null };
+}
+
+/** Null if the first contract is an adjusted one, whose root may be another company's. */
+export function previewCboeQuote(start: string): MarketQuote | null {
+  const first = FIRST_CONTRACT.exec(start);
+  const root = first?.[1];
+  if (!root || /\d$/.test(root)) return null;
+  const aboveRows = start.slice(0, first.index).replace(/[\r\n].*$/, '');
+  return quoteOf(cboeTable(aboveRows), parseTypedNumber, root);
+}
+
 /** The CSV that a person saves from Cboe's delayed-quotes page: a call and a put on each row. */
-export async function parseCboeChain(text: string): Promise<Chain> {
+export async function readCboeChain(text: string): Promise<Chain> {
   checkLength(text);
-  const table = await readTable(text, isHeader);
-  if (!table) {
-    throw new Error('The file is neither JSON nor a Cboe table with Calls, Strike and Puts.');
-  }
-  const sides = [sideOf(table.columns, 'call'), sideOf(table.columns, 'put')];
+  const table = cboeTable(text);
   const written: WrittenContract[] = [];
+  let columns: string[] | undefined;
+  let sides: Side[] = [];
   for await (const row of table.rows) {
-    checkRow(row, table);
+    if (row.columns !== columns) {
+      columns = row.columns;
+      sides = [sideOf(columns, 'call'), sideOf(columns, 'put')];
+    }
+    checkRow(row);
     const pair = sides.map((side) => writtenOn(row, side));
     written.push(...pair.filter(({ name, ask }) => name || ask));
   }
 
   const readNumber = numberReader(written);
-  const heading = readCboeHeading(table.above, readNumber);
   const contracts: NamedContract[] = [];
   for (const contract of written) {
     contracts.push(readContract(contract, readNumber));
     if (contracts.length % CONTRACTS_PER_TURN === 0) await nextTurn();
   }
   if (contracts.length === 0) throw new Error('The table has no contracts.');
-  const symbol = stockSymbol('The symbol', heading.symbol ?? underlyingOf(contracts));
-  if (INDEX_ROOTS.test(symbol)) refuseIndex(symbol);
-  for (const contract of contracts) contract.symbol = symbol;
-  return { quote: { ...heading, symbol, prevClose: null }, contracts };
+  const quote = quoteOf(table, readNumber, underlyingOf(contracts));
+  for (const contract of contracts) contract.symbol = quote.symbol;
+  return { quote, contracts };
 }

@@ -1,5 +1,5 @@
 import { parseTypedNumber } from '@/common/typed-number';
-import type { TableRow } from '@/server/files/read-table';
+import type { Row } from '@/server/files/read-table';
 import { A_SHARE_PRICE, refuse, refuseIndex, sharePrice } from '../chain-values';
 import type { MarketQuote } from '../market-data';
 import { readCboeDate } from './cboe-date';
@@ -8,13 +8,13 @@ import { readCboeDate } from './cboe-date';
 type CboeHeading = Pick<MarketQuote, 'name' | 'price' | 'asOfMs'> & { symbol?: string };
 
 interface Found {
-  row: TableRow;
+  row: Row;
   column: number;
   match: RegExpExecArray;
 }
 
 /** The cell nearest the table that fits, since a person's own title may stand higher up. */
-function findCell(rows: TableRow[], pattern: RegExp): Found | undefined {
+function findCell(rows: Row[], pattern: RegExp): Found | undefined {
   for (const row of [...rows].reverse()) {
     for (const [column, cell] of row.cells.entries()) {
       const match = pattern.exec(cell);
@@ -24,13 +24,13 @@ function findCell(rows: TableRow[], pattern: RegExp): Found | undefined {
   return undefined;
 }
 
-function readTime(rows: TableRow[]): number {
+function readTime(rows: Row[]): number {
   const date = findCell(rows, /^date: ?(.*)/i) ?? findCell(rows, /^(.* @ \d.*)/);
   if (!date) throw new Error('The "Date:" line that Cboe writes above the table is missing.');
   return readCboeDate(date.row.line, date.match[1] ?? '');
 }
 
-const readPrice = ({ line }: TableRow, text: string, number: number | null): number =>
+const readPrice = ({ line }: Row, text: string, number: number | null): number =>
   sharePrice(number) ?? refuse(`Line ${line}: the last price`, text, A_SHARE_PRICE);
 
 /**
@@ -38,7 +38,7 @@ const readPrice = ({ line }: TableRow, text: string, number: number | null): num
  * The change is ignored: after hours it belongs to the close, not to the last price.
  */
 export function readCboeHeading(
-  rows: TableRow[],
+  rows: Row[],
   readNumber: (cell: string) => number | null,
 ): CboeHeading {
   const last = findCell(rows, /^last: ?(.*)/i);

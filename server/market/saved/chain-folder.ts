@@ -1,34 +1,44 @@
-import { watch } from 'node:fs';
+import { type Stats, watch } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
 import { optionRoot } from '@/common/symbol';
 import { type Log, messageOf } from '@/server/log';
-import { MarketError, type MarketQuote } from '../market-data';
-import { readChainFile } from './chain-file';
+import { type Chain, MarketError, type MarketQuote } from '../market-data';
+import { previewQuote, readChainFile } from './chain-file';
 
 /** One version of a file. A file that has changed is a new object. */
 export interface SavedFile {
   readonly path: string;
   readonly version: string;
+  readonly size: number;
   /** Null if the file cannot be used. */
   quote: MarketQuote | null;
+  /** Until then the quote comes from the first lines, and a later row may yet rule the file out. */
+  wasReadWhole: boolean;
 }
 
+export type UsableFile = SavedFile & { quote: MarketQuote };
+
 const CHAIN_FILE_NAME = /^[^.~].*\.(json|csv|tsv|txt|dat)$/i;
-const FILES_AT_ONCE = 8;
+const FILES_AT_ONCE = 16;
 /** Network drives and some containers report no changes, so an old listing is not trusted. */
 const LISTING_TRUSTED_MS = 10_000;
+
+const statsOf = (file: string): Promise<Stats | null> => stat(file).catch(() => null);
+const versionOf = (stats: Stats | null): string => `${stats?.ino} ${stats?.size} ${stats?.ctimeMs}`;
+
+/** Cboe's time is to the minute. Of two files with one time, the fuller counts as the newer. */
+const newestFirst = (a: SavedFile, b: SavedFile): number =>
+  (b.quote?.asOfMs ?? 0) - (a.quote?.asOfMs ?? 0) || b.size - a.size;
 
 /** Knows which files in a folder hold which symbol. It keeps their quotes, not their contracts. */
 export class ChainFolder {
   private files = new Map<string, SavedFile>();
-  /** Usable files by option root, newest first. */
   private byRoot = new Map<string, SavedFile[]>();
   private changesSeen = 0;
-  private updatesAsked = 0;
-  /** The two counts as they stood when the present listing began. */
-  private listed = { changesSeen: -1, updatesAsked: 0, atMs: 0 };
+  /** How things stood when the present listing began. */
+  private listed = { changesSeen: -1, folderVersion: '', atMs: 0 };
   private listing: Promise<void> | undefined;
   /** A file at the size limit takes over 100 MB to read. */
   private readonly oneAtATime = pLimit(1);
@@ -48,35 +58,61 @@ export class ChainFolder {
     }
   }
 
-  get isCurrent(): boolean {
+  /** Whether the listing can answer for this symbol with no look at the disk. */
+  knows(symbol: string): boolean {
+    return this.isCurrent && this.filesOf(symbol).length > 0;
+  }
+
+  /** Lists the folder again if it may have changed. Callers share listings. */
+  async update(): Promise<void> {
+    // A file may have arrived this instant, or on a drive that reports no changes.
+    const version = versionOf(await statsOf(this.folder));
+    await this.listing;
+    if (this.isCurrent && version === this.listed.folderVersion) return;
+    await (this.listing ??= this.list().finally(() => (this.listing = undefined)));
+  }
+
+  /** Newest first. Cboe's current layout gives only the root, so BRK.B is also in a CSV of BRKB. */
+  filesOf(symbol: string): UsableFile[] {
+    const root = optionRoot(symbol);
+    const holdsSymbol = (file: SavedFile): file is UsableFile =>
+      file.quote?.symbol === symbol || (file.quote?.symbol === root && !/\.json$/i.test(file.path));
+    return this.byRoot.get(root)?.filter(holdsSymbol) ?? [];
+  }
+
+  /** Null if the file is not what the listing says, which is then put right. */
+  async read(file: SavedFile): Promise<Chain | null> {
+    const listed = file.quote;
+    const chain = await this.readWhole(file);
+    if (chain?.quote.symbol === listed?.symbol && chain?.quote.asOfMs === listed?.asOfMs) {
+      return chain;
+    }
+    this.index();
+    return null;
+  }
+
+  private get isCurrent(): boolean {
     const { changesSeen, atMs } = this.listed;
     return changesSeen === this.changesSeen && performance.now() - atMs < LISTING_TRUSTED_MS;
   }
 
-  /** Resolves after a listing that began no earlier than this call. Callers share listings. */
-  async update(): Promise<void> {
-    const turn = (this.updatesAsked += 1);
-    while (this.listed.updatesAsked < turn) {
-      await (this.listing ??= this.list().finally(() => (this.listing = undefined)));
-    }
-  }
-
-  /** Cboe's current layout gives only the root, so BRK.B is also found in a CSV of BRKB. */
-  newest(symbol: string): SavedFile | undefined {
-    const root = optionRoot(symbol);
-    const holdsSymbol = ({ quote, path }: SavedFile): boolean =>
-      quote?.symbol === symbol || (quote?.symbol === root && !/\.json$/i.test(path));
-    return this.byRoot.get(root)?.find(holdsSymbol);
-  }
-
-  /** Leaves a file out until it changes. */
-  skip(file: SavedFile, error: unknown): void {
-    file.quote = null;
-    this.log.warn(`Skipped a file in CHAINS_DIR. ${messageOf(error)}`);
+  /** A file that cannot be read is logged, and left out until it changes. */
+  private readWhole(file: SavedFile): Promise<Chain | null> {
+    return this.oneAtATime(async () => {
+      if (file.wasReadWhole && !file.quote) return null;
+      const chain = await readChainFile(file.path).catch((error: unknown) => {
+        this.log.warn(`Skipped a file in CHAINS_DIR. ${messageOf(error)}`);
+        return null;
+      });
+      file.quote = chain?.quote ?? null;
+      file.wasReadWhole = true;
+      return chain;
+    });
   }
 
   private async list(): Promise<void> {
-    const { changesSeen, updatesAsked } = this;
+    const { changesSeen } = this;
+    const folderVersion = versionOf(await statsOf(this.folder));
     const names = await readdir(this.folder).catch((error: Error) => {
       this.log.warn(`CHAINS_DIR cannot be read (${error.message}). Restore the folder.`);
       throw new MarketError('unavailable', 'The saved prices cannot be read.');
@@ -87,35 +123,36 @@ export class ChainFolder {
       .map((name) => path.join(this.folder, name));
     const files = await pLimit(FILES_AT_ONCE).map(paths, (file) => this.lookAt(file));
     this.files = new Map(files.map((file) => [file.path, file]));
-    this.byRoot = newestFirstByRoot(files);
-    this.listed = { changesSeen, updatesAsked, atMs: performance.now() };
+    this.index();
+    this.listed = { changesSeen, folderVersion, atMs: performance.now() };
   }
 
   private async lookAt(filePath: string): Promise<SavedFile> {
-    const stats = await stat(filePath).catch(() => null);
-    const version = `${stats?.ino} ${stats?.size} ${stats?.ctimeMs}`;
+    const stats = await statsOf(filePath);
+    const version = versionOf(stats);
     const known = this.files.get(filePath);
     if (known?.version === version) return known;
-    const file: SavedFile = { path: filePath, version, quote: null };
+    const file: SavedFile = {
+      path: filePath,
+      version,
+      size: stats?.size ?? 0,
+      quote: null,
+      wasReadWhole: false,
+    };
     if (!stats?.isFile()) return file;
-    try {
-      file.quote = (await this.oneAtATime(readChainFile, filePath)).quote;
-    } catch (error) {
-      this.skip(file, error);
-    }
+    file.quote = await previewQuote(filePath);
+    if (!file.quote) await this.readWhole(file);
     return file;
   }
-}
 
-function newestFirstByRoot(files: SavedFile[]): Map<string, SavedFile[]> {
-  const byRoot = new Map<string, SavedFile[]>();
-  const timeOf = (file: SavedFile): number => file.quote?.asOfMs ?? 0;
-  for (const file of [...files].sort((a, b) => timeOf(b) - timeOf(a))) {
-    if (!file.quote) continue;
-    const root = optionRoot(file.quote.symbol);
-    const sameRoot = byRoot.get(root) ?? [];
-    sameRoot.push(file);
-    byRoot.set(root, sameRoot);
+  private index(): void {
+    this.byRoot = new Map();
+    for (const file of [...this.files.values()].sort(newestFirst)) {
+      if (!file.quote) continue;
+      const root = optionRoot(file.quote.symbol);
+      const sameRoot = this.byRoot.get(root) ?? [];
+      sameRoot.push(file);
+      this.byRoot.set(root, sameRoot);
+    }
   }
-  return byRoot;
 }

@@ -1,135 +1,94 @@
-import type { CalendarDate } from '@/common/dates';
+import * as z from 'zod';
+import { MAX_PRICE_DOLLARS } from '@/common/limits';
 import type { OptionContract } from '@/server/hedge/contract';
 import {
   A_SHARE_PRICE,
   checkContractCount,
   COUNT,
-  isCount,
   isDate,
-  isPrice,
+  MAX_OPEN_INTEREST,
   PRICE,
   refuse,
-  type Rule,
   sharePrice,
   stockSymbol,
 } from '../chain-values';
 import type { Chain, MarketQuote } from '../market-data';
 
-// Checked without zod: in a process that has just started, it takes longer than the scan itself.
-
-type Fields = Record<string, unknown>;
+// Each message is what belongs in the field.
 
 const NUMBER_AS_TEXT = /^\s*\d+(\.\d+)?\s*$/;
 const INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[+-]\d\d:?\d\d)$/i;
+const AN_INSTANT = 'a time with its zone, such as 2026-07-14T19:56:09Z';
 
+function instantOf(text: string): number {
+  const [, date = '', time, zone = ''] = INSTANT.exec(text.trim()) ?? [];
+  return isDate(date) ? Date.parse(`${date}T${time}${zone.toUpperCase()}`) : NaN;
+}
+
+/** Takes the spellings that people and other programs use for a number, or for none. */
+function respelled(value: unknown): unknown {
+  if (typeof value !== 'string') return value;
+  return NUMBER_AS_TEXT.test(value) ? Number(value) : value || null;
+}
+const lenient = <Value>(rule: z.ZodType<Value>): z.ZodType<Value> => z.preprocess(respelled, rule);
+
+const price = z.number(PRICE.expected).min(0).max(MAX_PRICE_DOLLARS);
+const count = z.int(COUNT.expected).min(0).max(MAX_OPEN_INTEREST);
 // A garbled name would pass for another company's, and its row would drop out unnoticed.
-const NAME: Rule<string> = {
-  accepts: (value): value is string => typeof value === 'string' && /^[ -~]+$/.test(value),
-  expected: 'a symbol',
-};
-const TYPE: Rule<OptionContract['type']> = {
-  accepts: (value) => value === 'put' || value === 'call',
-  expected: '"put" or "call"',
-};
-const EXPIRY: Rule<CalendarDate> = {
-  accepts: (value): value is CalendarDate => isDate(String(value)),
-  expected: 'a date written as YYYY-MM-DD',
-};
+const symbol = z.string('a symbol').regex(/^[ -~]*$/);
 
-const isFields = (value: unknown): value is Fields =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
+const quoteSchema = z.object(
+  {
+    symbol: z.unknown().transform((written) => stockSymbol('quote.symbol', written)),
+    name: z.string().trim().catch(''),
+    price: lenient(z.unknown().transform(sharePrice).pipe(z.number(A_SHARE_PRICE))),
+    prevClose: lenient(price.nullish()).transform(sharePrice),
+    asOf: z.string(AN_INSTANT).transform(instantOf).pipe(z.number(AN_INSTANT).positive()),
+  },
+  'an object with symbol, price and asOf',
+);
 
-const numeric = (value: unknown): unknown =>
-  typeof value === 'string' && NUMBER_AS_TEXT.test(value) ? Number(value) : value;
+const contractSchema = z.object(
+  {
+    symbol: symbol.min(1),
+    type: z.preprocess(
+      (type) => String(type).trim().toLowerCase(),
+      z.enum(['put', 'call'], '"put" or "call"'),
+    ),
+    strike: lenient(price),
+    expiry: z.preprocess((date) => String(date).trim(), z.iso.date('a date written as YYYY-MM-DD')),
+    bid: lenient(price.nullable().default(null)),
+    ask: lenient(price.nullable().default(null)),
+    openInterest: lenient(count.nullable().default(null)),
+    root: symbol.nullish().transform((root) => root || undefined),
+    contractSize: lenient(count.nullish()).transform((size) => size ?? undefined),
+  },
+  'an object',
+);
 
-const isAbsent = (value: unknown): boolean => value === null || value === undefined || value === '';
+const fileSchema = z.looseObject({}, 'an object with quote and contracts');
 
-function readInstant(value: unknown): number {
-  const [, date = '', time, zone = ''] = INSTANT.exec(String(value).trim()) ?? [];
-  const instantMs = isDate(date) ? Date.parse(`${date}T${time}${zone.toUpperCase()}`) : NaN;
-  return instantMs > 0
-    ? instantMs
-    : refuse('quote.asOf', value, 'a time with its zone, such as 2026-07-14T19:56:09Z');
+function read<Value>(place: string, schema: z.ZodType<Value>, written: unknown): Value {
+  const { data, error } = schema.safeParse(written);
+  if (!error) return data;
+  const { path, message } = error.issues[0]!;
+  const found = path.length > 0 ? (written as Record<PropertyKey, unknown>)[path[0]!] : written;
+  return refuse([place, ...path].join('.'), found, message);
 }
 
-function readQuote(quote: unknown): MarketQuote {
-  if (!isFields(quote)) refuse('quote', quote, 'an object with symbol, price and asOf');
-  const prevClose = isAbsent(quote.prevClose) ? 0 : numeric(quote.prevClose);
-  if (!isPrice(prevClose)) refuse('quote.prevClose', prevClose, PRICE.expected);
-  return {
-    symbol: stockSymbol('quote.symbol', quote.symbol),
-    name: (typeof quote.name === 'string' && quote.name.trim()) || null,
-    price: sharePrice(numeric(quote.price)) ?? refuse('quote.price', quote.price, A_SHARE_PRICE),
-    prevClose: sharePrice(prevClose),
-    asOfMs: readInstant(quote.asOf),
-  };
+export function readJsonQuote(written: unknown): MarketQuote {
+  const { asOf, name, ...quote } = read('quote', quoteSchema, written);
+  return { ...quote, name: name || null, asOfMs: asOf };
 }
 
-/** Takes the spellings that people and other programs use, and names what it cannot take. */
-function readContract(row: unknown, place: string): OptionContract {
-  if (!isFields(row)) refuse(place, row, 'an object');
-  const field = <Value>(key: string, value: unknown, rule: Rule<Value>): Value =>
-    rule.accepts(value) ? value : refuse(`${place}.${key}`, row[key], rule.expected);
-  const optional = <Value>(key: string, value: unknown, rule: Rule<Value>): Value | undefined =>
-    isAbsent(value) ? undefined : field(key, value, rule);
-  return {
-    symbol: field('symbol', row.symbol, NAME),
-    type: field('type', String(row.type).trim().toLowerCase(), TYPE),
-    strike: field('strike', numeric(row.strike), PRICE),
-    expiry: field('expiry', String(row.expiry).trim(), EXPIRY),
-    bid: optional('bid', numeric(row.bid), PRICE) ?? null,
-    ask: optional('ask', numeric(row.ask), PRICE) ?? null,
-    openInterest: optional('openInterest', numeric(row.openInterest), COUNT) ?? null,
-    root: optional('root', row.root, NAME),
-    contractSize: optional('contractSize', numeric(row.contractSize), COUNT),
-  };
-}
-
-/** Most rows differ from the one before only in type and numbers, and need no more than this. */
-function followOn(row: unknown, before: OptionContract): OptionContract | null {
-  const { symbol, type, strike, expiry, bid, ask, openInterest, root, contractSize } = (row ??
-    {}) as Fields;
-  const isPlain =
-    symbol === before.symbol &&
-    expiry === before.expiry &&
-    root === before.root &&
-    contractSize === before.contractSize &&
-    (type === 'put' || type === 'call') &&
-    isPrice(strike) &&
-    (bid === null || isPrice(bid)) &&
-    (ask === null || isPrice(ask)) &&
-    (openInterest === null || isCount(openInterest));
-  if (!isPlain) return null;
-  return {
-    symbol,
-    type,
-    strike,
-    expiry,
-    bid,
-    ask,
-    openInterest,
-    root,
-    contractSize,
-  } as OptionContract;
-}
-
+/** Row by row, since zod would list every fault of a long file before we could name the first. */
 function readContracts(rows: unknown): OptionContract[] {
   if (!Array.isArray(rows)) refuse('contracts', rows, 'a list');
   checkContractCount(rows.length);
-  let last: OptionContract | undefined;
-  return rows.map((row: unknown, index) => {
-    last = (last && followOn(row, last)) ?? readContract(row, `contracts[${index}]`);
-    return last;
-  });
+  return rows.map((row, index) => read(`contracts[${index}]`, contractSchema, row));
 }
 
-export function parseJsonChain(text: string): Chain {
-  let file: unknown;
-  try {
-    file = JSON.parse(text);
-  } catch (cause) {
-    throw new Error(`The file is not valid JSON: ${(cause as Error).message}.`, { cause });
-  }
-  if (!isFields(file)) refuse('The JSON', file, 'an object with quote and contracts');
-  return { quote: readQuote(file.quote), contracts: readContracts(file.contracts) };
+export function readJsonChain(json: unknown): Chain {
+  const { quote, contracts } = read('The JSON', fileSchema, json);
+  return { quote: readJsonQuote(quote), contracts: readContracts(contracts) };
 }

@@ -1,14 +1,8 @@
-import { LRUCache } from 'lru-cache';
-import { MARKET_TIMEOUT_MS } from '@/common/limits';
 import type { Log } from '@/server/log';
-import { CHAIN_CACHE_LIMITS } from '../chain-values';
-import { within } from '../deadline';
 import { expiryNearIn, noChain } from '../expiries';
 import { indexedChain } from '../indexed-chain';
 import type { IndexedChain, MarketData, MarketQuote } from '../market-data';
-import { sharedWork } from '../shared-work';
-import { readChainFile } from './chain-file';
-import { ChainFolder, type SavedFile } from './chain-folder';
+import { savedSource } from './saved-source';
 
 interface SavedMarketOptions {
   chainsDir: string;
@@ -20,71 +14,29 @@ interface SavedMarketOptions {
 
 /** The newest chain file of each symbol in a folder. */
 export function savedMarket({ chainsDir, demo, now, log }: SavedMarketOptions): MarketData {
-  const folder = new ChainFolder(chainsDir, log);
-  const chains = new LRUCache<string, IndexedChain & { file: SavedFile }>(CHAIN_CACHE_LIMITS);
-  const share = sharedWork<IndexedChain>();
-  // A big folder is then ready by the first request, which meets any failure again.
-  folder.update().catch(() => undefined);
+  const source = savedSource({ chainsDir, log });
+  const chains = new Map<string, { version: string; chain: Promise<IndexedChain> }>();
 
-  /** An unknown symbol's file may have arrived this instant, so the folder is looked at again. */
-  async function find(symbol: string): Promise<SavedFile | undefined> {
-    if (!folder.isCurrent || !folder.newest(symbol))
-      await within(MARKET_TIMEOUT_MS, folder.update());
-    return folder.newest(symbol);
-  }
-
-  function quoteIn(file: SavedFile | undefined, symbol: string): MarketQuote | null {
-    return file?.quote ? { ...file.quote, symbol } : null;
-  }
-
-  async function read(file: SavedFile, symbol: string): Promise<IndexedChain> {
-    const saved = await readChainFile(file.path).catch((error) => folder.skip(file, error));
-    if (!saved || saved.quote.symbol !== file.quote?.symbol) {
-      // The file was removed or replaced after it was listed.
-      file.quote = null;
-      await folder.update();
-      return newestChain(symbol);
-    }
-    const chain = {
-      ...indexedChain({ ...saved, quote: { ...saved.quote, symbol } }, { isReplay: demo }),
-      file,
-    };
-    chains.set(symbol, chain);
-    return chain;
-  }
-
-  async function newestChain(symbol: string): Promise<IndexedChain> {
-    const file = await find(symbol);
-    if (!file) throw noChain(symbol);
-    const kept = chains.get(symbol);
-    return kept?.file === file ? kept : read(file, symbol);
+  async function read(symbol: string): Promise<IndexedChain> {
+    const chain = await source.fetchChain(symbol);
+    if (!chain?.contracts.length) throw noChain(symbol);
+    return indexedChain(chain, { isReplay: demo });
   }
 
   async function getChain(symbol: string): Promise<IndexedChain> {
-    const kept = chains.get(symbol);
-    const isWarm = kept && folder.isCurrent && kept.file === folder.newest(symbol);
-    const chain = isWarm
-      ? kept
-      : await within(
-          MARKET_TIMEOUT_MS,
-          share(symbol, () => newestChain(symbol)),
-        );
-    if (chain.contracts.length === 0) throw noChain(symbol);
-    return chain;
+    const version = await source.versionOf(symbol);
+    if (chains.get(symbol)?.version !== version)
+      chains.set(symbol, { version, chain: read(symbol) });
+    return chains.get(symbol)!.chain;
   }
 
+  const getQuotes = source.fetchQuotes as (
+    symbols: readonly string[],
+  ) => Promise<Map<string, MarketQuote>>;
   return {
     source: 'saved',
-    getQuote: async (symbol) => quoteIn(await find(symbol), symbol),
-    async getQuotes(symbols) {
-      if (!folder.isCurrent) await within(MARKET_TIMEOUT_MS, folder.update());
-      const quotes = new Map<string, MarketQuote>();
-      for (const symbol of symbols) {
-        const quote = quoteIn(folder.newest(symbol), symbol);
-        if (quote) quotes.set(symbol, quote);
-      }
-      return quotes;
-    },
+    getQuote: async (symbol) => (await getQuotes([symbol])).get(symbol) ?? null,
+    getQuotes,
     getChain,
     getExpiryNear: async (symbol, days) => expiryNearIn(await getChain(symbol), days, now()),
   };

@@ -1,0 +1,56 @@
+import { formatCount } from '@/common/format';
+import { decodeText } from './decode-text';
+import { readLimited } from './read-limited';
+
+/** A kind of file that users give as JSON or as a table. */
+export interface DataFormat<Data> {
+  maxBytes: number;
+  maxRows: number;
+  fromJson(json: unknown): Data;
+  fromTable(text: string): Promise<Data>;
+}
+
+const JSON_START = /^\s*(\{|\[\s*[{["\]])/;
+/** What a row may hold on average, fields that we ignore included. */
+const OBJECTS_PER_ROW = 3;
+const VALUES_PER_ROW = 16;
+
+export const isJson = (path: string, text: string): boolean =>
+  /\.json$/i.test(path) || JSON_START.test(text);
+
+function countOf(mark: string, text: string): number {
+  let count = 0;
+  for (let at = text.indexOf(mark); at >= 0; at = text.indexOf(mark, at + 1)) count += 1;
+  return count;
+}
+
+function parseJson(text: string, maxRows: number): unknown {
+  // Parsed, `{},` takes twenty times its size, so the file's size alone does not limit memory.
+  if (
+    countOf('{', text) + countOf('[', text) > OBJECTS_PER_ROW * maxRows ||
+    countOf(',', text) > VALUES_PER_ROW * maxRows
+  ) {
+    throw new Error(`The file holds more than the limit of ${formatCount(maxRows)} rows allows.`);
+  }
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    throw new Error(`The file is not valid JSON: ${(cause as Error).message}.`, { cause });
+  }
+}
+
+/** Reads a user's file or pipe. An error is one line that names the file and the cause. */
+export async function readDataFile<Data>(path: string, format: DataFormat<Data>): Promise<Data> {
+  const bytes = await readLimited(path, format.maxBytes);
+  try {
+    const text = await decodeText(bytes);
+    if (!/\S/.test(text)) throw new Error('The file is empty.');
+    return isJson(path, text)
+      ? format.fromJson(parseJson(text, format.maxRows))
+      : await format.fromTable(text);
+  } catch (cause) {
+    // A message can quote the file, which must not reach a terminal as commands.
+    const message = (cause as Error).message.replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ');
+    throw new Error(`${path}: ${message}`, { cause });
+  }
+}
