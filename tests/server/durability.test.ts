@@ -87,7 +87,7 @@ it('on SIGTERM takes no new connection, finishes the request in flight, and exit
   ]);
 });
 
-describe.skipIf(POSTGRES_URL)('the embedded database', () => {
+describe.skipIf(POSTGRES_URL)('the embedded database (not with TEST_DATABASE_URL)', () => {
   it('on a full disk refuses writes clearly, still reads, and loses nothing', async () => {
     const env = await databaseForTest();
     const server = await serve(env, { command: withFilesUpTo(2000) });

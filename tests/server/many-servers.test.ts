@@ -47,7 +47,7 @@ it('two servers that start together on one empty database behave as one', async 
   expect((await user(1).get('/positions')).status).toBe(401);
 });
 
-describe.runIf(POSTGRES_URL)('losing PostgreSQL', () => {
+describe.runIf(POSTGRES_URL)('losing PostgreSQL (needs TEST_DATABASE_URL)', () => {
   async function serverBehindRelay() {
     const relay = await startTcpRelay((await databaseForTest()).DATABASE_URL!);
     const server = await serve({ DATABASE_URL: relay.url });

@@ -85,7 +85,13 @@ it('lists and edits a position with no quote when none can be had', async () => 
 it('does not wait for a hung source, and stores its late answer', async () => {
   const { source, server, user, position } = await holdingOnePosition();
   const release = source.hold();
-  expect((await user.get('/positions')).body[0].quote.asOf).toBe(position.quote.asOf);
+  source.calls.length = 0;
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const reply = user.get('/positions');
+  await vi.waitUntil(() => source.calls.length > 0, { timeout: 10_000, interval: 1 });
+  vi.advanceTimersByTime(2_000).useRealTimers();
+  const { asOf, noLongerQuoted } = (await reply).body[0].quote;
+  expect([asOf, noLongerQuoted]).toEqual([position.quote.asOf, false]);
 
   release();
   await vi.waitFor(async () => {
