@@ -8,10 +8,13 @@ import type { Db } from '../db/tables';
 import { terminalLog } from '../log';
 import { openMarket } from '../market/open-market';
 import { readSettings, type Settings } from '../settings';
+import { checkReplacement } from '../top-names/check-replacement';
+import { sourceMismatch } from '../top-names/check-source';
 import { readListFile } from '../top-names/list-file';
 import {
   endList,
   listsPostedFor,
+  liveListOf,
   liveListsUpTo,
   scheduledDates,
   storeList,
@@ -77,21 +80,26 @@ export async function publishTopNames(file: string, options: PublishOptions): Pr
 
   async function publish(db: Db | null): Promise<void> {
     const lists = db ? await liveListsUpTo(db, listDate, 2) : [];
-    const hasList = lists[0]?.listDate === listDate;
+    const live = lists.find((list) => list.listDate === listDate);
     const previous = lists.find((list) => list.listDate < listDate);
 
     const demo = await isDemo(db, location, settings);
+    const market = openMarket({ ...settings, demo, now, log: terminalLog });
+    const mismatch = db && (await sourceMismatch(db, market.source));
+    if (mismatch) throw new Error(`Nothing was posted. ${mismatch}`);
     const { names, failures } = await prepareList({
       entries,
       listDate,
-      isDateTaken: hasList && !replace,
-      market: openMarket({ ...settings, demo, now, log: terminalLog }),
+      isDateTaken: live !== undefined && !replace,
+      market,
       now,
       onPriced: showProgress,
     });
 
+    if (live && dryRun) checkReplacement(live, names);
+
     const outcome = dryRun
-      ? `Dry run: nothing was posted. This would ${hasList ? 'replace' : 'be'} the list for ${day}.`
+      ? `Dry run: nothing was posted. This would ${live ? 'replace' : 'be'} the list for ${day}.`
       : await (db ? post(db, names) : withDatabase((made) => post(made, names), { create: true }));
     console.log(`${listText({ listDate, names }, previous)}\n${outcome}`);
     if (failures.length > 0) {
@@ -138,7 +146,8 @@ export const showTopNames = ({ date }: { date?: CalendarDate | undefined }): Pro
 
 export const withdrawTopNames = (date: CalendarDate): Promise<void> =>
   withDatabase(async (db) => {
-    if (!(await endList(db, date, 'withdrawn', Date.now()))) {
+    const list = await liveListOf(db, date);
+    if (!list || !(await endList(db, list, 'withdrawn', Date.now()))) {
       throw new Error(`There is no list for ${date} to withdraw.`);
     }
     const [latest] = await liveListsUpTo(db, today(), 1);

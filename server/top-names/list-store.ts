@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { CalendarDate } from '@/common/dates';
 import type { Db } from '../db/tables';
 import type { ListStatus, TopNameTables } from '../db/tables/top-names';
+import { checkReplacement } from './check-replacement';
 import { fromItemRow, toItemRow } from './item-rows';
 import type { DatedNames, PostedList } from './posted-list';
 
@@ -62,17 +63,22 @@ export async function scheduledDates(db: Db, today: CalendarDate): Promise<Calen
   return lists.map((list) => list.list_date);
 }
 
-/** Marks a date's live list, and says whether there was one. */
+export async function liveListOf(db: Db, date: CalendarDate): Promise<PostedList | undefined> {
+  const [latest] = await liveListsUpTo(db, date, 1);
+  return latest?.listDate === date ? latest : undefined;
+}
+
+/** Marks a list, and says whether it was still live. */
 export async function endList(
   db: Db,
-  date: CalendarDate,
+  { id }: PostedList,
   status: Exclude<ListStatus, 'live'>,
   nowMs: number,
 ): Promise<boolean> {
   const { numUpdatedRows } = await db
     .updateTable('top_name_lists')
     .set({ status, ended_at: nowMs })
-    .where('list_date', '=', date)
+    .where('id', '=', id)
     .where('status', '=', 'live')
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0n;
@@ -85,7 +91,10 @@ export function storeList(
   { replace, nowMs }: { replace: boolean; nowMs: number },
 ): Promise<{ replaced: boolean }> {
   return db.transaction().execute(async (trx) => {
-    const replaced = replace && (await endList(trx, listDate, 'replaced', nowMs));
+    // Read here, as another list may have been posted while this one waited for its prices.
+    const live = replace ? await liveListOf(trx, listDate) : undefined;
+    if (live) checkReplacement(live, names);
+    const replaced = live !== undefined && (await endList(trx, live, 'replaced', nowMs));
     const list = await trx
       .insertInto('top_name_lists')
       .values({

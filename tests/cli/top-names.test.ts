@@ -1,7 +1,7 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { hasReferenceData, referencePath } from '../support/reference-data';
+import { hasReferenceData, referencePath, withReferenceData } from '../support/reference-data';
 import { runCli, startServerProcess } from '../support/server-process';
 import { folderForTest } from '../support/test-folder';
 import {
@@ -42,6 +42,21 @@ test('beside a running demo with no market setting, a posting is seen at once', 
   expect((await latestListOf(subscriber)).isSample).toBe(true);
 });
 
+test("a terminal that lacks the server's price settings posts nothing", async () => {
+  const env = { ...onTradingDay(), DATA_DIR: folderForTest() };
+  await (await serverWith(env)).stop();
+  const { url } = await serverWith({ ...env, CHAINS_DIR: folderForTest() });
+  // A second server, on samples, that finds the port taken.
+  expect(
+    (await runCli(['serve', '--demo'], { env: { ...env, PORT: new URL(url).port } })).code,
+  ).toBe(1);
+
+  expect(await runCli(PUBLISH, { env })).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/Nothing was posted.*sample prices.*server uses saved chains/),
+  });
+});
+
 test('before any server has run, only a posting makes the database, and says that nobody sees it', async () => {
   const env = { ...onTradingDay(), DATA_DIR: folderForTest() };
   expect((await runCli([...PUBLISH, '--date', '2026-03-14'], { env })).code).toBe(1);
@@ -66,7 +81,7 @@ test.each([
 });
 
 test.skipIf(!hasReferenceData)(
-  'ten real chains post with the costs that a scan gives',
+  withReferenceData('ten real chains post with the costs that a scan gives'),
   async () => {
     const server = await serverWith({ ...onTradingDay(), CHAINS_DIR: referencePath('chains') });
     const file = path.join(folderForTest(), 'list.csv');

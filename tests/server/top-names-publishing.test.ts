@@ -70,6 +70,32 @@ describe('refusals', () => {
   });
 });
 
+describe("the server's source of prices", () => {
+  test.each([
+    ['saved', 'saved chains (CHAINS_DIR)'],
+    ['market', 'Tradier (TRADIER_TOKEN)'],
+  ] as const)('when %s, refuses made-up prices, naming both', async (source, name) => {
+    const { refusal, stored } = await publisherForTest({}, source);
+    const both = `would use sample prices (no source is set), but the server uses ${name}.`;
+    expect(await refusal()).toContain(both);
+    expect(await refusal(EXAMPLE_ROWS, { dryRun: true })).toContain(both);
+    expect(await stored()).toEqual(NOTHING);
+  });
+
+  test('is judged by the stored quotes where release 1.0.0 served last', async () => {
+    const { server, subscriber, publish, refusal } = await publisherForTest();
+    await server.db.updateTable('database_mode').set({ price_source: null }).execute();
+    expect(await refusal()).toContain('has not recorded its own source. Restart the server');
+
+    await subscriber.addPosition({ symbol: 'XYZ' });
+    expect(await publish(EXAMPLE_ROWS, { dryRun: true })).toContain('This would be the list');
+
+    await subscriber.addPosition({ symbol: 'WIDGET' });
+    await sql`update quotes set source = 'saved' where symbol = 'WIDGET'`.execute(server.db);
+    expect(await refusal()).toMatch(/would use sample prices.*server has used saved chains/);
+  });
+});
+
 describe('the record', () => {
   test('replaced and withdrawn lists stay, marked, with all their names', async () => {
     const { server, publish, refusal, withdraw, show, latest, stored } = await publisherForTest();
@@ -169,7 +195,7 @@ describe('prices at posting', () => {
       listings: await Promise.all(symbols.map((symbol) => sample.getChain(symbol))),
     });
     onTestFinished(tradier.close);
-    return { tradier, ...(await publisherForTest({ demo: false, env: tradier.env })) };
+    return { tradier, ...(await publisherForTest({ demo: false, env: tradier.env }, 'market')) };
   }
 
   test('from Tradier, each name costs one expiry, and gives what a scan of that expiry gives', async () => {
@@ -206,6 +232,31 @@ describe('prices at posting', () => {
     tradier.recover();
     await publish(EXAMPLE_ROWS, { replace: true });
     expect((await latest()).items[1].posted.protection.status).toBe('found');
+  });
+
+  test('a replacement that would lose a cost is refused, until the list is withdrawn', async () => {
+    const { server, tradier, publish, refusal, withdraw, stored } = await withTradier();
+    await publish();
+    const before = await stored();
+    server.clock.advance(30 * MINUTE_MS);
+    tradier.fail({ route: 'options/chains', symbol: 'XYZ' }, { status: 502, body: 'Bad Gateway' });
+    for (const dryRun of [true, false]) {
+      expect(await refusal(reversed, { replace: true, dryRun })).toContain(
+        'has costs of protection, and this one has none for XYZ.',
+      );
+    }
+    expect(await stored()).toEqual(before);
+
+    await withdraw(TODAY);
+    expect(await publish(reversed)).toContain('Posted the list');
+  });
+
+  test('a replacement may bring in names that have no options or prices, and keep them', async () => {
+    const { publish } = await publisherForTest();
+    await publish();
+    const corrected = ranked(['UNSEEN', 'CORNER', ...EXAMPLE_SYMBOLS.slice(2)]);
+    expect(await publish(corrected, { replace: true })).toContain('Replaced');
+    expect(await publish(corrected, { replace: true })).toContain('Replaced');
   });
 
   test('quotes that fail refuse the posting, and no symbol is called unknown', async () => {

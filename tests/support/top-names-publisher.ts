@@ -1,8 +1,10 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { onTestFinished, vi } from 'vitest';
+import type { PriceSource } from '@/common/api/quotes';
 import { grant } from '@/server/cli/grant';
 import { publishTopNames, showTopNames, withdrawTopNames } from '@/server/cli/top-names';
+import { recordPriceSource } from '@/server/db/served';
 import { dumpTables } from './test-database';
 import { folderForTest } from './test-folder';
 import { serverForTest } from './test-server';
@@ -14,8 +16,12 @@ type PublishOptions = Partial<Parameters<typeof publishTopNames>[1]> & { fileNam
 const SETTINGS = ['DATA_DIR', 'DATABASE_URL', 'USE_DATABASE', 'CHAINS_DIR', 'TRADIER_TOKEN'];
 
 /** A server, a subscriber, and the publisher's commands in this process on the server's clock. */
-export async function publisherForTest(options?: ServerOptions) {
+export async function publisherForTest(
+  options?: ServerOptions,
+  servedSource: PriceSource = 'sample',
+) {
   const server = await serverForTest(options);
+  await recordPriceSource(server.db, servedSource);
   for (const name of SETTINGS) vi.stubEnv(name, undefined);
   for (const [name, value] of Object.entries(server.env)) vi.stubEnv(name, value);
   vi.spyOn(Date, 'now').mockImplementation(server.clock.now);
