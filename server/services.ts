@@ -5,7 +5,7 @@ import type { Db } from './db/tables';
 import { openStores, type Stores } from './entitlements/stores';
 import { createLog, type Log, messageOf } from './log';
 import type { MarketData } from './market/market-data';
-import { openMarket } from './market/open-market';
+import { marketOn, openSource } from './market/open-market';
 import type { Mode, Settings } from './settings';
 
 /** All that the routes know of the world outside them. */
@@ -36,10 +36,10 @@ export async function openServices(
 
   const shared = { demo: mode === 'demo', now: Date.now, log: createLog() };
   const mailer = attempt(() => openMailer(settings, shared.demo));
-  const market = attempt(() => openMarket({ ...settings, ...shared }));
+  const source = attempt(() => openSource({ ...settings, ...shared }));
   const stores = attempt(() => openStores(settings.stores, shared));
-  if (!mailer || !market || !stores || problems.length > 0) throw new Error(problems.join(' '));
+  if (!mailer || !source || !stores || problems.length > 0) throw new Error(problems.join(' '));
 
   const db = await openDatabase(serverDatabase(settings, mode), mode);
-  return { ...shared, db, market, mailer, stores };
+  return { ...shared, db, market: marketOn(source, { ...shared, db }), mailer, stores };
 }

@@ -48,8 +48,18 @@ export interface CloseHistory {
 }
 
 export interface MarketRequest {
-  /** Whose share of a vendor's quota the request spends. Commands have none. */
-  userId?: string;
+  /** Whose turn at a vendor's quota the request takes. Without it, this process's. */
+  userId?: string | undefined;
+  /** A job's request, which goes behind every user's. */
+  isBackground?: boolean;
+}
+
+export interface ChainRequest extends MarketRequest {
+  /**
+   * Only these expiries are needed, which may be under 7 days away. The chain may hold others, and
+   * always holds the nearest that counts.
+   */
+  expiries?: DateRange;
 }
 
 /** Every method settles within MARKET_TIMEOUT_MS, and fails only with a MarketError. */
@@ -59,13 +69,18 @@ export interface MarketData {
   getQuote(symbol: string, request?: MarketRequest): Promise<MarketQuote | null>;
   /** One batch. Unknown and unsupported symbols are left out. */
   getQuotes(symbols: readonly string[], request?: MarketRequest): Promise<Map<string, MarketQuote>>;
-  /** Every expiry that could count, or an error: never part of a chain. */
-  getChain(symbol: string, request?: MarketRequest): Promise<IndexedChain>;
-  /** The listed expiry nearest to `days` away, in a chain that need hold no other. */
+  /** Every expiry that could count, or that was asked for; else an error. */
+  getChain(symbol: string, request?: ChainRequest): Promise<IndexedChain>;
+  /** The priced expiry nearest to `days` away, in a chain that need hold no other. */
   getExpiryNear(
     symbol: string,
     days: number,
+    request?: MarketRequest,
   ): Promise<{ chain: IndexedChain; expiry: CalendarDate }>;
+  /** The closes of sessions that have ended. Empty for an unknown symbol. */
+  getCloses(symbol: string, range: DateRange, request?: MarketRequest): Promise<CloseHistory>;
+  /** Ends the fetches that wait or run. Call it before closing the database. */
+  close(): Promise<void>;
 }
 
 /** `unsupported_symbol` is an index, mutual fund or option contract. */
@@ -82,3 +97,9 @@ export class MarketError extends Error {
     super(message);
   }
 }
+
+export const timedOut = (): MarketError =>
+  new MarketError('timeout', 'The price source took too long to answer.');
+
+export const unavailable = (): MarketError =>
+  new MarketError('unavailable', 'Prices are unavailable right now.');

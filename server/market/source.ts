@@ -1,41 +1,112 @@
 import type { PriceSource } from '@/common/api/quotes';
 import type { CalendarDate } from '@/common/dates';
+import type { OptionContract } from '../hedge/contract';
 import type { Chain, CloseHistory, DateRange, MarketQuote } from './market-data';
+
+// A source only fetches. The cache, shared work, deadlines, retries, the quota, replays and the
+// index belong to the market above it. Symbols are in our spelling.
 
 /** A symbol's quote, or why a symbol that the source knows has none. */
 export type QuoteAnswer = MarketQuote | 'no_price' | 'index' | 'mutual_fund' | 'option';
 
-/** The least that a fetched chain must hold. More does no harm: a file gives all that it has. */
-export interface WantedExpiries {
-  /** Every expiry in this range. */
-  range?: DateRange;
-  /** The first expiry with standard contracts on or after this date. */
-  firstFrom: CalendarDate;
-  /** The expiry with standard contracts that is nearest to this date; of two, the later. */
-  nearestTo?: CalendarDate;
-}
-
-/**
- * Fetches prices, and nothing else: the cache, shared work, deadlines, the quota, replays and the
- * index belong to the market above it. Symbols are in our spelling. It fails with a MarketError.
- */
-export interface Source {
+/** A source on this machine. It has no quota, is asked for every quote, and fails with a MarketError. */
+export interface LocalSource {
   readonly kind: PriceSource;
   /** Unknown symbols are left out. */
   fetchQuotes(symbols: readonly string[]): Promise<Map<string, QuoteAnswer>>;
-  /** Null for an unknown symbol. One without options has no contracts. */
-  fetchChain(symbol: string, wanted: WantedExpiries): Promise<Chain | null>;
-  /** From one fetch, so that a split cannot fall between two parts. Empty for an unknown symbol. */
-  fetchCloses(symbol: string, range: DateRange): Promise<CloseHistory>;
-}
-
-/** A source on this machine. It has no quota, and is asked for every quote. */
-export interface LocalSource extends Source {
-  /** A symbol's whole chain. */
+  /** A symbol's whole chain; null if the symbol is unknown. */
   fetchChain(symbol: string): Promise<Chain | null>;
+  /** Empty for an unknown symbol. */
+  fetchCloses(symbol: string, range: DateRange): Promise<CloseHistory>;
   /**
    * Changes whenever `fetchChain` would give something else; until then the chain is kept.
    * It is asked before every scan, so it returns a promise only when it has to look.
    */
   versionOf(symbol: string): string | Promise<string>;
+}
+
+/** A vendor's API, behind a quota. It fails with a VendorError. */
+export interface VendorSource {
+  readonly kind: 'market';
+  /** For the log. */
+  readonly name: string;
+  /** Equal for all who have the same quota and prices. Only its hash is stored. */
+  readonly identity: string;
+  /** Assumed until a reply gives the real figure. */
+  readonly requestsPerMinute: number;
+  /** Assumed of a chain until its fetch reserves what it needs. */
+  readonly requestsPerChain: number;
+  /** Unknown symbols are left out. */
+  fetchQuotes(symbols: readonly string[], call: VendorCall): Promise<Map<string, QuoteAnswer>>;
+  fetchChain(symbol: string, wanted: WantedExpiries, call: ChainCall): Promise<VendorChain>;
+  /** From one fetch, so that a stock split cannot fall between two parts. */
+  fetchCloses(symbol: string, range: Required<DateRange>, call: VendorCall): Promise<CloseHistory>;
+}
+
+export type Source = LocalSource | VendorSource;
+
+/** The least that a fetched chain must hold. More does no harm. */
+export interface WantedExpiries {
+  /** Every expiry in this range. */
+  range?: DateRange | undefined;
+  /** The first expiry with prices on or after this date; failing that, the last before it. */
+  firstFrom: CalendarDate;
+  /** The expiry with prices that is nearest to this date; of two, the later. */
+  nearestTo?: CalendarDate | undefined;
+}
+
+export interface VendorChain {
+  /** Fetched with the expiries. Null for an unknown symbol. */
+  quote: QuoteAnswer | null;
+  expiries: FetchedExpiry[];
+}
+
+export interface FetchedExpiry {
+  date: CalendarDate;
+  /** The standard contracts. Null if the vendor lists the date but gave nothing at all for it. */
+  contracts: OptionContract[] | null;
+  /** The time of the latest bid or ask among them; 0 if the vendor gives none. */
+  quotedAtMs: number;
+  fetchedAtMs: number;
+}
+
+/** What a vendor's reply says of the quota. */
+export interface QuotaReport {
+  allowed: number;
+  available: number;
+  resetsAtMs: number;
+}
+
+/** What the market lends a vendor source for one fetch. */
+export interface VendorCall {
+  /** Makes one request within the quota and the deadline, and repeats it after a temporary fault. */
+  request<Reply>(send: (signal: AbortSignal) => Promise<Reply>): Promise<Reply>;
+  reportQuota(report: QuotaReport): void;
+}
+
+export interface ChainCall extends VendorCall {
+  /** Waits until this many requests can be made together. Call it before asking for any price. */
+  reserve(requests: number): Promise<void>;
+  /** For JSON that changes only overnight, such as a list of expiries. Null is not kept. */
+  keptForDay<Value>(name: string, fetch: () => Promise<Value | null>): Promise<Value | null>;
+  /** Expiries put here are still here if this fetch fails and is soon tried again. */
+  readonly arrived: Map<CalendarDate, FetchedExpiry>;
+  now(): number;
+}
+
+/** The message tells the operator what to do, and holds no key. Users never see it. */
+export class VendorError extends Error {
+  constructor(
+    advice: string,
+    readonly isTemporary = false,
+  ) {
+    super(advice);
+  }
+}
+
+/** The vendor refused a request for lack of quota, until this time if it named one. */
+export class QuotaExceededError extends Error {
+  constructor(readonly untilMs?: number) {
+    super('The quota is used up.');
+  }
 }

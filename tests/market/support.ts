@@ -4,7 +4,7 @@ import { onTestFinished } from 'vitest';
 import { addDays } from '@/common/dates';
 import { indexedChain } from '@/server/market/indexed-chain';
 import type { Chain } from '@/server/market/market-data';
-import { tradierMarket } from '@/server/market/tradier/tradier-market';
+import { openMarket } from '@/server/market/open-market';
 import { reportScan, termsOf } from '@/server/scans/scan-report';
 import { folderForTest } from '../support/test-folder';
 import { type StandInOptions, startTradierStandIn } from '../support/tradier-stand-in';
@@ -63,13 +63,15 @@ export async function tradierForTest(
   onTestFinished(tradier.close);
   const clock = { nowMs: options.nowMs ?? OPEN_NOW };
   const { log, warnings } = recordedLog();
-  const market = tradierMarket({
-    url: tradier.url,
-    token: options.token ?? tradier.token,
+  const market = openMarket({
+    demo: false,
+    tradierUrl: tradier.url,
+    tradierToken: options.token ?? tradier.token,
     timeoutMs: options.timeoutMs,
     now: () => clock.nowMs,
     log,
   });
+  onTestFinished(market.close);
   const asked = (route: string) => tradier.requests.filter((request) => request.route === route);
   return { tradier, market, clock, warnings, asked };
 }

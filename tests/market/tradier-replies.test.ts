@@ -1,8 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { HOUR_MS } from '@/common/dates';
-import { standardContractsOf } from '@/server/hedge/contract';
+import { DAY_MS, HOUR_MS } from '@/common/dates';
+import type { Chain } from '@/server/market/market-data';
 import { readChainFile } from '@/server/market/saved/chain-file';
+import { sessionTime } from '@/server/market/session-time';
 import { hasReferenceData, referencePath } from '../support/reference-data';
 import { OPEN_NOW, scanOf, smallChain, tradierForTest } from './support';
 
@@ -47,6 +48,15 @@ describe('quotes', () => {
   );
 });
 
+test('a day whose close is NaN is left out', async () => {
+  const closes = [
+    { date: '2027-01-04', close: 'NaN' as const },
+    { date: '2027-01-05', close: 99 },
+  ];
+  const { market } = await tradierForTest({ listings: [{ ...smallChain('BRK.B'), closes }] });
+  expect((await market.getCloses('BRK.B', { from: '2027-01-01' })).closes).toEqual([closes[1]]);
+});
+
 describe('chains', () => {
   const secondExpiry = { expiration: '2027-01-22' };
 
@@ -63,14 +73,91 @@ describe('chains', () => {
   });
 
   test.each(['{"options":null}', '{"options":"null"}', '{"options":{"option":null}}'])(
-    '%s is an expiry with no contracts',
+    'an expiry that is %s twice is named as having no prices',
     async (body) => {
-      const { market, tradier } = await tradierForTest();
+      const { market, tradier, asked } = await tradierForTest();
       tradier.fail(secondExpiry, { body });
-      expect((await market.getChain('ABC')).contracts).toHaveLength(2);
-      expect((await market.getExpiryNear('ABC', 16)).expiry).toBe('2027-01-29');
+      const chain = await market.getChain('ABC');
+      expect(chain.contracts).toHaveLength(2);
+      expect(chain.expiriesWithoutPrices).toEqual(['2027-01-22']);
+      expect(asked('options/chains')).toHaveLength(4);
     },
   );
+
+  test('an expiry that is empty once is asked for again, and can win', async () => {
+    const { market, tradier } = await tradierForTest();
+    tradier.fail({ expiration: '2027-01-15' }, { body: '{"options":null}' }, 1);
+    const chain = await market.getChain('ABC');
+    expect(scanOf(chain).totalCost).toBe(220);
+    expect(chain.expiriesWithoutPrices).toEqual([]);
+  });
+
+  test.each([
+    ['six days old', OPEN_NOW - 6 * DAY_MS],
+    ['from before today’s open', OPEN_NOW - 3 * HOUR_MS],
+    ['undated', 0],
+  ])('an expiry whose quotes are %s is left out and named', async (_, quotedAtMs) => {
+    const listing = { ...smallChain('ABC'), expiriesAsOfMs: { '2027-01-15': quotedAtMs } };
+    const { market } = await tradierForTest({ listings: [listing] });
+    const chain = await market.getChain('ABC');
+    expect(scanOf(chain)).toMatchObject({ totalCost: 222, asOf: '2027-01-06T16:00:00.000Z' });
+    expect(chain.expiriesWithoutPrices).toEqual(['2027-01-15']);
+  });
+
+  test('one expiry touched overnight does not make the others stale', async () => {
+    const nowMs = Date.parse('2027-01-07T13:00:00Z');
+    const listing = { ...smallChain('ABC'), expiriesAsOfMs: { '2027-01-22': nowMs } };
+    const { market } = await tradierForTest({ listings: [listing], nowMs });
+    expect((await market.getChain('ABC')).contracts).toHaveLength(3);
+  });
+
+  test('a wanted expiry with no prices yields to the next nearest', async () => {
+    const listing = {
+      ...smallChain('ABC', 9),
+      expiriesAsOfMs: { '2027-02-26': OPEN_NOW - DAY_MS },
+    };
+    const { market, tradier } = await tradierForTest({ listings: [listing] });
+    tradier.fail({ expiration: '2027-02-19' }, { body: '{"options":null}' });
+    expect((await market.getExpiryNear('ABC', 44)).expiry).toBe('2027-02-12');
+  });
+
+  test('expiries that only an adjusted root has do no harm', async () => {
+    const { quote, contracts } = smallChain('ABC', 2, { asOfMs: OPEN_NOW - DAY_MS });
+    const adjusted = ['2027-01-14', '2027-06-17'].map((expiry) => ({
+      ...contracts[0]!,
+      expiry,
+      root: 'ABC1',
+      contractSize: 0,
+    }));
+    const expiriesAsOfMs = { '2027-01-14': OPEN_NOW, '2027-06-17': 1 };
+    const listings = [{ quote, contracts: [...contracts, ...adjusted], expiriesAsOfMs }];
+    const { market } = await tradierForTest({ listings });
+    const near = await market.getExpiryNear('ABC', 182);
+    expect(near).toMatchObject({ expiry: '2027-01-22', chain: { contracts } });
+    expect(await market.getChain('ABC')).toMatchObject({ contracts, expiriesWithoutPrices: [] });
+  });
+
+  test.each([
+    ['2027-01-07T00:00:00Z', '2027-01-06T21:00:00Z'],
+    ['2027-01-07T13:00:00Z', '2027-01-06T21:00:00Z'],
+    ['2026-11-27T20:00:00Z', '2026-11-27T18:00:00Z'],
+  ])('a price dated %s is stamped with the close at %s', async (dated, close) => {
+    const nowMs = Date.parse(dated);
+    const listings = [smallChain('ABC', 3, { asOfMs: nowMs })];
+    const { market } = await tradierForTest({ listings, nowMs });
+    expect((await market.getQuote('ABC'))?.asOfMs).toBe(Date.parse(close));
+    expect((await market.getChain('ABC')).quote.asOfMs).toBe(Date.parse(close));
+  });
+
+  test('options that stopped weeks ago are too old, though the share trades', async () => {
+    const listing = { ...smallChain('ABC'), optionsAsOfMs: OPEN_NOW - 21 * DAY_MS };
+    const { market } = await tradierForTest({ listings: [listing] });
+    expect(scanOf(await market.getChain('ABC'), {}, OPEN_NOW)).toMatchObject({
+      priceProblem: 'too_old',
+      asOf: '2026-12-16T16:00:00.000Z',
+    });
+    expect((await market.getQuote('ABC'))?.asOfMs).toBe(OPEN_NOW);
+  });
 
   test.each([
     { root_symbol: 'ABC1' },
@@ -148,14 +235,34 @@ describe.skipIf(!hasReferenceData)('real data', () => {
       'chain-AAPL-with-minis-2013.json',
       true,
     ],
-  ])('every recorded row of %s is read', async (symbol, today, days, dates, rows, hasMinis) => {
-    const nowMs = Date.parse(`${today}T16:00:00Z`);
-    const { market, tradier } = await tradierForTest({ listings: [smallChain(symbol)], nowMs });
-    tradier.fail({ route: 'options/expirations' }, recorded(dates));
-    tradier.fail({ route: 'options/chains' }, recorded(rows));
-    const { contracts } = (await market.getExpiryNear(symbol, days)).chain;
-    expect(contracts).toHaveLength(JSON.parse(recorded(rows).body).options.option.length);
-    expect(contracts.every(standardContractsOf(symbol))).toBe(!hasMinis);
+  ])(
+    'every standard row recorded of %s is read',
+    async (symbol, today, days, dates, rows, hasMinis) => {
+      const nowMs = Date.parse(`${today}T16:00:00Z`);
+      const { market, tradier } = await tradierForTest({ listings: [smallChain(symbol)], nowMs });
+      const expiration = JSON.parse(recorded(rows).body).options.option[0].symbol.replace(
+        /^.*(\d\d)(\d\d)(\d\d)[CP]\d+$/,
+        '20$1-$2-$3',
+      );
+      tradier.fail({ route: 'options/expirations' }, recorded(dates));
+      tradier.fail({ expiration }, recorded(rows));
+      const { contracts } = (await market.getExpiryNear(symbol, days)).chain;
+      const all = JSON.parse(recorded(rows).body).options.option;
+      const standard = all.filter((row: any) => /^[A-Z]+\d{6}[CP]/.test(row.symbol));
+      expect(contracts).toHaveLength(standard.length);
+      expect(standard.length < all.length).toBe(hasMinis);
+    },
+  );
+
+  test('recorded closes are read', async () => {
+    const { market, tradier } = await tradierForTest();
+    tradier.fail({}, recorded('history-AAPL-daily-2024-02.json'));
+    expect(
+      (await market.getCloses('AAPL', { from: '2024-02-01', to: '2024-02-02' })).closes,
+    ).toEqual([
+      { date: '2024-02-01', close: 186.86 },
+      { date: '2024-02-02', close: 185.85 },
+    ]);
   });
 
   test('every real chain scans through the stand-in as from its file', async () => {
@@ -166,7 +273,9 @@ describe.skipIf(!hasReferenceData)('real data', () => {
       const { market } = await tradierForTest({ listings: [saved], nowMs: saved.quote.asOfMs });
       const fetched = await market.getChain(saved.quote.symbol);
       for (const request of [{}, { thresholdPct: 3 }, { kind: 'collar' }]) {
-        expect(scanOf(fetched, request), name).toEqual(scanOf(saved, request));
+        const quote = { ...saved.quote, asOfMs: sessionTime(saved.quote.asOfMs) };
+        const scan = (chain: Chain) => scanOf(chain, request, saved.quote.asOfMs);
+        expect(scan(fetched), name).toEqual(scan({ ...saved, quote }));
       }
     }
   });

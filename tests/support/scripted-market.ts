@@ -31,6 +31,8 @@ export function scriptedMarket() {
         getQuotes: scripted('getQuotes'),
         getChain: scripted('getChain'),
         getExpiryNear: scripted('getExpiryNear'),
+        getCloses: scripted('getCloses'),
+        close: sample.close,
       };
     },
   };

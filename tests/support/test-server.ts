@@ -102,6 +102,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     signIn: (email = newEmail()) => signInWith(request, lastCode, email),
     async close() {
       await app.close();
+      await services.market.close();
       await services.db.destroy();
       await database.drop();
     },

@@ -13,6 +13,10 @@ export interface Listing {
   type?: 'stock' | 'etf' | 'index' | 'mutual_fund' | 'option';
   /** When the options were last quoted; the quote's time by default. */
   optionsAsOfMs?: number;
+  /** The same for single expiries, by date. */
+  expiriesAsOfMs?: Record<string, number>;
+  /** A close that Tradier lacks is the text NaN. */
+  closes?: readonly { date: string; close: number | 'NaN' }[];
 }
 
 export interface StandInRequest {
@@ -42,6 +46,7 @@ const TOKEN = 'stand-in-token-7c1f9a';
 /** A list of one goes out as its bare item. */
 const listOrItem = <Item>(items: Item[]) => (items.length === 1 ? items[0] : items);
 const spelled = (symbol: string) => symbol.replaceAll('.', '/');
+const rootOf = (row: OptionContract) => row.root ?? optionRoot(row.symbol);
 
 const quoteRow = ({ quote, type = 'stock' }: Listing) => ({
   symbol: spelled(quote.symbol),
@@ -52,8 +57,11 @@ const quoteRow = ({ quote, type = 'stock' }: Listing) => ({
   trade_date: quote.asOfMs,
 });
 
-function optionRow(row: OptionContract, { quote, optionsAsOfMs = quote.asOfMs }: Listing) {
-  const root = row.root ?? optionRoot(row.symbol);
+function optionRow(row: OptionContract, listing: Listing) {
+  const { quote } = listing;
+  const optionsAsOfMs =
+    listing.expiriesAsOfMs?.[row.expiry] ?? listing.optionsAsOfMs ?? quote.asOfMs;
+  const root = rootOf(row);
   return {
     symbol: formatOptionSymbol({ ...row, root }),
     type: 'option',
@@ -71,7 +79,7 @@ function optionRow(row: OptionContract, { quote, optionsAsOfMs = quote.asOfMs }:
   };
 }
 
-/** Tradier's three market routes on loopback, with their documented shapes, quota and errors. */
+/** Tradier's market routes on loopback, with their documented shapes, quota and errors. */
 export async function startTradierStandIn(options: StandInOptions = {}) {
   const { latencyMs = 0, quota = 120, windowMs = 60_000 } = options;
   const listings = new Map<string, Listing>();
@@ -89,7 +97,7 @@ export async function startTradierStandIn(options: StandInOptions = {}) {
     return { ...window };
   }
 
-  function usualReply({ route, symbol, expiration }: StandInRequest) {
+  function usualReply({ route, symbol, expiration }: StandInRequest, query: URLSearchParams) {
     const listing = listings.get(symbol);
     const contracts = listing?.contracts ?? [];
     if (route === 'quotes') {
@@ -103,8 +111,17 @@ export async function startTradierStandIn(options: StandInOptions = {}) {
       };
     }
     if (route === 'options/expirations') {
-      const dates = [...new Set(contracts.map((row) => row.expiry))].sort();
+      // By default only the root that is spelled like the symbol counts, and BRK/B has none.
+      const hasAllRoots = query.get('includeAllRoots') === 'true';
+      const rows = contracts.filter((row) => hasAllRoots || rootOf(row) === symbol);
+      const dates = [...new Set(rows.map((row) => row.expiry))].sort();
       return { expirations: dates.length ? { date: listOrItem(dates) } : null };
+    }
+    if (route === 'history' && query.get('interval') === 'daily') {
+      const days = (listing?.closes ?? []).filter(
+        ({ date }) => date >= query.get('start')! && date <= query.get('end')!,
+      );
+      return { history: days.length ? { day: listOrItem(days) } : null };
     }
     if (route !== 'options/chains') return undefined;
     const rows = contracts
@@ -153,7 +170,7 @@ export async function startTradierStandIn(options: StandInOptions = {}) {
     if (fault && 'body' in fault) {
       return void response.writeHead(fault.status ?? 200, fault.headers).end(fault.body);
     }
-    const reply = usualReply(request);
+    const reply = usualReply(request, searchParams);
     if (!reply) return send(404, 'Not Found');
     if (headers.accept !== 'application/json') return send(200, '<?xml version="1.0"?><reply/>');
     fault?.edit(reply);

@@ -1,1 +1,7 @@
-export type PriceTables = Record<never, never>;
+/** What the processes on a database share of a price vendor. Deleting a row loses no user's data. */
+export interface PriceTables {
+  /** The vendor's quota and who waits for it, as JSON. `version` rises with every change. */
+  price_lines: { vendor: string; version: number; line: string };
+  /** Chains and lists of expiries as JSON, while they are fresh. */
+  fetched_prices: { key: string; expires_at: number; value: string };
+}

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import type { CalendarDate } from '@/common/dates';
-import { normalizeSymbol, parseOptionSymbol } from '@/common/symbol';
-import { type OptionContract, standardContractsOf } from '@/server/hedge/contract';
+import { normalizeSymbol, optionRoot, parseOptionSymbol } from '@/common/symbol';
+import { standardContractsOf } from '@/server/hedge/contract';
 import { isCount, isPrice, sharePrice } from '../chain-values';
-import type { MarketQuote } from '../market-data';
+import type { FetchedExpiry, QuoteAnswer } from '../source';
 
 /** Tradier sends a list of one as its bare item, and an empty one as null or "null". */
 const isEmpty = (value: unknown): boolean => value === null || value === 'null';
@@ -33,9 +33,6 @@ const time = z
   .transform((ms) => ms ?? 0);
 
 const price = z.number().refine(isPrice, 'Not a price');
-
-/** What Tradier says of a symbol: its quote, or why there is none. */
-export type QuoteAnswer = MarketQuote | 'unknown' | 'no_price' | 'index' | 'mutual_fund' | 'option';
 
 const unsupportedType = z.enum(['index', 'mutual_fund', 'option']);
 
@@ -71,6 +68,17 @@ export const quotesReply = z
 
 export const expirationsReply = wrappedList('expirations', 'date', z.iso.date());
 
+/** A day whose close is missing, as the text NaN, is left out. */
+export const historyReply = wrappedList(
+  'history',
+  'day',
+  z.object({ date: z.iso.date(), close: z.unknown().optional().transform(sharePrice) }),
+).transform((days) =>
+  days
+    .flatMap(({ date, close }) => (close ? [{ date, close }] : []))
+    .sort((a, b) => a.date.localeCompare(b.date)),
+);
+
 /** Older replies describe a contract by its option symbol alone. */
 function withSymbolParts(row: Record<string, unknown>): Record<string, unknown> {
   const parts = parseOptionSymbol(String(row.symbol));
@@ -85,39 +93,41 @@ function withSymbolParts(row: Record<string, unknown>): Record<string, unknown> 
 }
 
 /** A row that cannot be read fails its whole reply: left out, it might be the cheapest put. */
-const optionRow = z
-  .looseObject({})
-  .transform(withSymbolParts)
-  .pipe(
-    z.object({
-      root_symbol: z.string().min(1),
-      contract_size: z.number().positive().nullish(),
-      option_type: z.enum(['put', 'call']),
-      strike: price,
-      expiration_date: z.iso.date(),
-      bid: price.nullish(),
-      ask: price.nullish(),
-      open_interest: z.number().refine(isCount).nullish().catch(null),
-      bid_date: time.catch(0),
-      ask_date: time.catch(0),
-    }),
-  );
+const optionRow = z.object({
+  root_symbol: z.string().min(1),
+  contract_size: z.number().positive().nullish(),
+  option_type: z.enum(['put', 'call']),
+  strike: price,
+  expiration_date: z.iso.date(),
+  bid: price.nullish(),
+  ask: price.nullish(),
+  open_interest: z.number().refine(isCount).nullish().catch(null),
+  bid_date: time.catch(0),
+  ask_date: time.catch(0),
+});
 
-const optionRows = wrappedList('options', 'option', optionRow);
+/** Null for a row of another root, such as an adjusted one, which is not read at all. */
+const rowOfRoot = (root: string): z.ZodType<z.infer<typeof optionRow> | null> =>
+  z
+    .looseObject({})
+    .transform(withSymbolParts)
+    .transform((row): unknown => {
+      const written = typeof row.root_symbol === 'string' && row.root_symbol;
+      return written && optionRoot(written) !== root ? null : row;
+    })
+    .pipe(optionRow.nullable());
 
-/** The contracts of one expiry, and when the latest standard one was priced (0 if unknown). */
-export interface ExpiryRows {
-  contracts: OptionContract[];
-  quotedAtMs: number;
-}
-
-export const chainReply = (symbol: string, expiry: CalendarDate): z.ZodType<ExpiryRows> =>
-  optionRows
-    .refine((rows) => rows.every((row) => row.expiration_date === expiry), 'Wrong expiry')
+export const chainReply = (
+  symbol: string,
+  expiry: CalendarDate,
+): z.ZodType<Pick<FetchedExpiry, 'contracts' | 'quotedAtMs'>> =>
+  wrappedList('options', 'option', rowOfRoot(optionRoot(symbol)))
+    .refine((rows) => rows.every((row) => !row || row.expiration_date === expiry), 'Wrong expiry')
     .transform((rows) => {
       const isStandard = standardContractsOf(symbol);
       let quotedAtMs = 0;
-      const contracts = rows.map((row) => {
+      const contracts = rows.flatMap((row) => {
+        if (!row) return [];
         const contract = {
           symbol,
           type: row.option_type,
@@ -126,11 +136,10 @@ export const chainReply = (symbol: string, expiry: CalendarDate): z.ZodType<Expi
           bid: row.bid ?? null,
           ask: row.ask ?? null,
           openInterest: row.open_interest ?? null,
-          root: row.root_symbol,
-          contractSize: row.contract_size ?? undefined,
         };
-        if (isStandard(contract)) quotedAtMs = Math.max(quotedAtMs, row.bid_date, row.ask_date);
-        return contract;
+        if (!isStandard({ ...contract, contractSize: row.contract_size ?? undefined })) return [];
+        quotedAtMs = Math.max(quotedAtMs, row.bid_date, row.ask_date);
+        return [contract];
       });
-      return { contracts, quotedAtMs };
+      return { contracts: rows.length > 0 ? contracts : null, quotedAtMs };
     });

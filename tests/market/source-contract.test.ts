@@ -1,5 +1,5 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { MarketError } from '@/server/market/market-data';
+import { type Chain, MarketError } from '@/server/market/market-data';
 import { openMarket } from '@/server/market/open-market';
 import { sampleMarket } from '@/server/market/sample/sample-market';
 import { startTradierStandIn } from '../support/tradier-stand-in';
@@ -14,16 +14,26 @@ const xyz = await sample.getChain('XYZ');
 const noodle = await sample.getChain('NOODLE');
 const corner = { quote: (await sample.getQuote('CORNER'))!, contracts: [] };
 const chains = [xyz, noodle, corner];
+const LAST_DAYS = { from: '2027-01-04' };
+const { closes } = await sample.getCloses('XYZ', LAST_DAYS);
+
+const rowsOf = ({ contracts }: Chain, expiry: string) =>
+  contracts.filter((row) => row.expiry === expiry);
 
 const SOURCES = {
   sample: async () => openMarket({ ...base, demo: true }),
   async saved() {
     const { folder, write } = scratchFolder();
     for (const chain of chains) write(`${chain.quote.symbol}.json`, chainJson(chain));
+    for (const { date, close } of closes) {
+      const quote = { ...xyz.quote, price: close, asOfMs: Date.parse(`${date}T21:00:00Z`) };
+      write(`XYZ-${date}.json`, chainJson({ quote, contracts: [] }));
+    }
     return openMarket({ ...base, chainsDir: folder });
   },
   async market() {
     const tradier = await startTradierStandIn({ listings: chains });
+    tradier.list({ ...xyz, closes: [...closes, { date: '2027-01-06', close: 100 }] });
     onTestFinished(tradier.close);
     return openMarket({ ...base, tradierToken: tradier.token, tradierUrl: tradier.url });
   },
@@ -70,6 +80,35 @@ describe.each(Object.entries(SOURCES))('the %s source', (source, open) => {
     const { chain, expiry } = await (await open()).getExpiryNear('NOODLE', 182);
     expect(expiry).toBe('2027-07-16');
     expect(scanOf(chain, { expiry }).legs).toEqual(scanOf(noodle, { expiry }).legs);
+  });
+
+  test('gives a range of expiries whole, with the nearest that counts', async () => {
+    const expiries = { from: '2027-06-01', to: '2027-07-16' };
+    const chain = await (await open()).getChain('NOODLE', { expiries });
+    for (const expiry of ['2027-01-15', '2027-06-17', '2027-07-16']) {
+      expect(rowsOf(chain, expiry)).toEqual(rowsOf(noodle, expiry));
+      expect(rowsOf(chain, expiry).length).toBeGreaterThan(0);
+    }
+  });
+
+  test('gives expiries under 7 days away when asked, though a whole chain is kept', async () => {
+    const market = await open();
+    await market.getChain('XYZ');
+    const chain = await market.getChain('XYZ', { expiries: { from: '2027-01-06' } });
+    expect(chain.contracts).toEqual(xyz.contracts);
+    expect(rowsOf(chain, '2027-01-08').length).toBeGreaterThan(0);
+  });
+
+  test('gives the closes of a range, but none for a session under way', async () => {
+    const market = await open();
+    expect(closes.map(({ date }) => date)).toEqual(['2027-01-04', '2027-01-05']);
+    expect(await market.getCloses('XYZ', LAST_DAYS)).toEqual({
+      closes,
+      isSplitAdjusted: source !== 'saved',
+    });
+    const oneDay = { from: '2027-01-04', to: '2027-01-04' };
+    expect((await market.getCloses('XYZ', oneDay)).closes).toEqual([closes[0]]);
+    expect((await market.getCloses('NOPE', LAST_DAYS)).closes).toEqual([]);
   });
 
   test.each(['CORNER', 'NOPE'])('has no chain for %s', async (symbol) => {

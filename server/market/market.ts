@@ -1,0 +1,115 @@
+import type { PriceSource } from '@/common/api/quotes';
+import { addDays, newYorkDate } from '@/common/dates';
+import { lastMarketClose } from '@/common/market-calendar';
+import { standardContractsOf } from '../hedge/contract';
+import { nearestFirst } from './expiries';
+import {
+  type ChainRequest,
+  type CloseHistory,
+  type DateRange,
+  type IndexedChain,
+  type MarketData,
+  MarketError,
+  type MarketQuote,
+  type MarketRequest,
+  scanDateOf,
+} from './market-data';
+import type { QuoteAnswer } from './source';
+
+/** A chain, or why there is none: null for an unknown symbol. */
+export type ChainAnswer = IndexedChain | Exclude<QuoteAnswer, MarketQuote> | null;
+
+export type PricesChainRequest = ChainRequest & { nearestToDays?: number };
+
+/** A source with its cache, shared work and deadlines. */
+export interface Prices {
+  readonly kind: PriceSource;
+  /** A `lookup` is of a symbol that a user has typed. A `refresh` has stored quotes to fall back on. */
+  quotes(
+    symbols: readonly string[],
+    purpose: 'lookup' | 'refresh',
+    request: MarketRequest,
+  ): Promise<Map<string, QuoteAnswer>>;
+  chain(symbol: string, request: PricesChainRequest): Promise<ChainAnswer>;
+  closes(symbol: string, range: Required<DateRange>, request: MarketRequest): Promise<CloseHistory>;
+  close(): Promise<void>;
+}
+
+export interface MarketOptions {
+  now: () => number;
+  /** With this, a request that must wait for its turn says so here, sleeps and asks again. */
+  onWait?: ((seconds: number) => void) | undefined;
+}
+
+const UNSUPPORTED = {
+  index: 'an index',
+  mutual_fund: 'a mutual fund',
+  option: 'an option contract',
+};
+
+function refusal(symbol: string, reason: Exclude<QuoteAnswer, MarketQuote>): MarketError {
+  if (reason === 'no_price') {
+    return new MarketError('unavailable', `There is no price for ${symbol} right now.`);
+  }
+  const message = `${symbol} is ${UNSUPPORTED[reason]}. Enter a stock or ETF that you own.`;
+  return new MarketError('unsupported_symbol', message);
+}
+
+const noChain = (symbol: string): MarketError =>
+  new MarketError('no_chain', `No options are listed for ${symbol}.`);
+
+/** The market as the rest of the server sees it, whatever the source. */
+export function marketOf(prices: Prices, { now, onWait }: MarketOptions): MarketData {
+  function inTurn<Result>(ask: () => Promise<Result>): Promise<Result> {
+    if (!onWait) return ask();
+    return ask().catch(async (error: unknown) => {
+      if (!(error instanceof MarketError && error.retryAfterSeconds)) throw error;
+      onWait(error.retryAfterSeconds);
+      const waitMs = error.retryAfterSeconds * 1000;
+      await new Promise((resolve) => setTimeout(resolve, waitMs));
+      return inTurn(ask);
+    });
+  }
+
+  async function getChain(symbol: string, request: PricesChainRequest = {}): Promise<IndexedChain> {
+    const chain = await inTurn(() => prices.chain(symbol, request));
+    if (typeof chain === 'string') throw refusal(symbol, chain);
+    if (!chain?.contracts.length && !chain?.expiriesWithoutPrices?.length) throw noChain(symbol);
+    return chain;
+  }
+
+  return {
+    source: prices.kind,
+    getChain,
+    close: () => prices.close(),
+
+    async getQuote(symbol, request = {}) {
+      const answer = (await inTurn(() => prices.quotes([symbol], 'lookup', request))).get(symbol);
+      if (typeof answer === 'string') throw refusal(symbol, answer);
+      return answer ?? null;
+    },
+
+    async getQuotes(symbols, request = {}) {
+      const answers = await inTurn(() => prices.quotes([...new Set(symbols)], 'refresh', request));
+      return new Map(
+        [...answers].filter((it): it is [string, MarketQuote] => typeof it[1] === 'object'),
+      );
+    },
+
+    async getExpiryNear(symbol, days, request) {
+      const chain = await getChain(symbol, { ...request, nearestToDays: days });
+      const priced = chain.contracts.filter(standardContractsOf(symbol)).map((row) => row.expiry);
+      const [expiry] = nearestFirst(new Set(priced), addDays(scanDateOf(chain, now()), days));
+      if (expiry) return { chain, expiry };
+      throw chain.expiriesWithoutPrices?.length ? refusal(symbol, 'no_price') : noChain(symbol);
+    },
+
+    async getCloses(symbol, { from, to }, request = {}) {
+      // A vendor gives the latest price of a session under way as that day's close.
+      const lastClosed = newYorkDate(lastMarketClose(now()));
+      const range = { from, to: to && to < lastClosed ? to : lastClosed };
+      if (range.from > range.to) return { closes: [], isSplitAdjusted: true };
+      return inTurn(() => prices.closes(symbol, range, request));
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { type CalendarDate, newYorkDate } from '@/common/dates';
+import type { Chain, MarketQuote } from '../market-data';
+import { sessionTime } from '../session-time';
+import type { FetchedExpiry } from '../source';
+
+const latestQuoteMs = (expiries: FetchedExpiry[]): number =>
+  Math.max(0, ...expiries.map(({ quotedAtMs }) => quotedAtMs));
+
+const quotingDay = (quotedAtMs: number): CalendarDate => newYorkDate(sessionTime(quotedAtMs));
+
+/** A test for expiries that came empty, or with no quote from the latest day on which any had one. */
+export function withoutPricesAmong(expiries: FetchedExpiry[]): (expiry: FetchedExpiry) => boolean {
+  const latestMs = latestQuoteMs(expiries);
+  const latestDay = latestMs > 0 && quotingDay(latestMs);
+  return ({ contracts, quotedAtMs }) => {
+    if (!contracts) return true;
+    if (quotedAtMs > 0) return quotingDay(quotedAtMs) !== latestDay;
+    // Rows with no price stay, as the sign of a feed that has gone dark.
+    return latestMs > 0 && contracts.some(({ bid, ask }) => bid || ask);
+  };
+}
+
+/** As old as the oldest of the share's price, the latest option price, and any expiry's fetch. */
+export function assembleChain(quote: MarketQuote, fetched: FetchedExpiry[]): Chain {
+  const expiries = [...fetched].sort((a, b) => a.date.localeCompare(b.date));
+  const hasNoPrices = withoutPricesAmong(expiries);
+  const oldestMs = Math.min(
+    quote.asOfMs,
+    latestQuoteMs(expiries) || Infinity,
+    ...expiries.map(({ fetchedAtMs }) => fetchedAtMs),
+  );
+  return {
+    quote: { ...quote, asOfMs: sessionTime(oldestMs) },
+    contracts: expiries.flatMap((expiry) => (hasNoPrices(expiry) ? [] : (expiry.contracts ?? []))),
+    expiriesWithoutPrices: expiries.filter(hasNoPrices).map(({ date }) => date),
+  };
+}

@@ -1,0 +1,39 @@
+import { LRUCache } from 'lru-cache';
+import { CHAIN_CACHE_LIMITS } from '../chain-values';
+import type { Kept } from './shared-store';
+
+/** Values in memory, each until its own time by the given clock. The least recently used go first. */
+export class ExpiringCache<Value> {
+  private readonly entries: LRUCache<string, Kept<Value>>;
+
+  constructor(
+    private readonly now: () => number,
+    /** In rows, such as contracts. */
+    sizeOf: (value: Value) => number,
+    max = CHAIN_CACHE_LIMITS.max,
+  ) {
+    this.entries = new LRUCache({
+      max,
+      maxSize: CHAIN_CACHE_LIMITS.maxSize,
+      sizeCalculation: ({ value }) => sizeOf(value) + 1,
+    });
+  }
+
+  get(key: string): Value | undefined {
+    const kept = this.entries.get(key);
+    return kept && this.now() < kept.expiresAtMs ? kept.value : undefined;
+  }
+
+  /** For a value that has only just been set, though its time may have come meanwhile. */
+  lastKnown(key: string): Value | undefined {
+    return this.entries.get(key)?.value;
+  }
+
+  set(key: string, value: Value, expiresAtMs: number): void {
+    this.entries.set(key, { value, expiresAtMs });
+  }
+
+  delete(key: string): void {
+    this.entries.delete(key);
+  }
+}
