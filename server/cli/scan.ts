@@ -1,4 +1,3 @@
-import type * as z from 'zod';
 import { SYMBOL_NOT_FOUND, TOO_FEW_SHARES } from '@/common/api/errors';
 import { symbolField } from '@/common/api/fields';
 import { monthsField } from '@/common/api/months';
@@ -8,11 +7,11 @@ import { canBeHedged } from '@/common/limits';
 import { optionRoot } from '@/common/symbol';
 import { typedCap, typedNumber, typedShares, typedThreshold } from '@/common/typed-number';
 import { describeScan } from '@/common/wording/scan/describe-scan';
-import { terminalLog } from '../log';
 import { indexedChain } from '../market/indexed-chain';
 import { readChainFiles } from '../market/saved/chain-file';
 import { scanMarket } from '../scans/scan-record';
 import { reportScan, termsOf, toReport } from '../scans/scan-report';
+import { readOption } from './read-option';
 import { scanText } from './scan-text';
 
 export interface ScanOptions {
@@ -30,7 +29,8 @@ export interface ScanOptions {
 type TermsFor = (symbol: string) => ScanTerms;
 
 export async function scan(typedSymbol: string | undefined, options: ScanOptions): Promise<void> {
-  const symbol = typedSymbol === undefined ? undefined : read('Symbol', symbolField, typedSymbol);
+  const symbol =
+    typedSymbol === undefined ? undefined : readOption('Symbol', symbolField, typedSymbol);
   const termsFor = readTerms(options);
   const report =
     options.chain === undefined
@@ -44,21 +44,15 @@ export async function scan(typedSymbol: string | undefined, options: ScanOptions
   console.log(scanText(wording));
 }
 
-function read<Value>(name: string, rule: z.ZodType<Value>, typed: string): Value {
-  const result = rule.safeParse(typed);
-  if (result.success) return result.data;
-  throw new Error(`${name} ${JSON.stringify(typed)}: ${result.error.issues[0]?.message}`);
-}
-
 function readTerms({ cap, months, expiry, coverAll, split, ...options }: ScanOptions): TermsFor {
-  const shares = read('--shares', typedShares, options.shares);
+  const shares = readOption('--shares', typedShares, options.shares);
   if (!canBeHedged(shares)) throw new Error(TOO_FEW_SHARES);
-  const thresholdPct = read('--threshold', typedThreshold, options.threshold);
-  const capPct = cap === undefined ? null : read('--cap', typedCap, cap);
+  const thresholdPct = readOption('--threshold', typedThreshold, options.threshold);
+  const capPct = cap === undefined ? null : readOption('--cap', typedCap, cap);
   const choice = {
     kind: capPct === null ? 'put' : 'collar',
     capPct,
-    months: months === undefined ? null : read('--months', typedNumber(monthsField), months),
+    months: months === undefined ? null : readOption('--months', typedNumber(monthsField), months),
     expiry,
     coverAll,
     split,
@@ -83,16 +77,15 @@ async function scanFiles(
 
 async function scanSource(symbol: string | undefined, termsFor: TermsFor): Promise<ScanReport> {
   if (!symbol) throw new Error('Name a symbol, such as XYZ, or a file with --chain.');
-  const settings = (await import('../settings')).readSettings(process.env);
-  const demo = !settings.chainsDir && !settings.tradierToken;
-  const { openMarket } = await import('../market/open-market');
-  const market = openMarket({ ...settings, demo, now: Date.now, log: terminalLog });
-
-  const report = toReport(await scanMarket(market, termsFor(symbol), Date.now));
+  const { withMarket } = await import('./with-market');
+  const report = toReport(
+    await withMarket((market) => scanMarket(market, termsFor(symbol), Date.now)),
+  );
   if (report.noLongerQuoted) {
-    const hint = demo
-      ? ' Only sample companies such as XYZ are known: for real prices, set TRADIER_TOKEN or use --chain.'
-      : '';
+    const hint =
+      report.source === 'sample'
+        ? ' Only sample companies such as XYZ are known: for real prices, set TRADIER_TOKEN or use --chain.'
+        : '';
     throw new Error(`${SYMBOL_NOT_FOUND}: ${symbol}.${hint}`);
   }
   return report;

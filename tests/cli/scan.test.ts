@@ -1,7 +1,9 @@
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { parseTypedDate } from '@/server/cli/typed-date';
 import { runCli } from '../support/server-process';
+import { makeTempFolder, removeFolder } from '../support/temp-folder';
 
 const chain = (name: string) => ['--chain', path.resolve(`tests/fixtures/chains/${name}.json`)];
 const scan = (...args: string[]) => runCli(['scan', ...args]);
@@ -42,16 +44,50 @@ describe.concurrent('hedge-finder scan', () => {
     expect(stdout).toContain('--threshold 22');
   });
 
+  test('takes a period', async () => {
+    const args = [
+      ...chain('months-later-is-cheaper'),
+      '--shares',
+      '250',
+      '--months',
+      '3',
+      '--json',
+    ];
+    expect(JSON.parse((await scan(...args)).stdout)).toMatchObject({
+      until: '2027-04-05',
+      totalCost: 720,
+    });
+  });
+
+  test('gives no hedge on an old chain in CHAINS_DIR, and replays it with --chain', async () => {
+    const CHAINS_DIR = makeTempFolder();
+    const file = path.join(CHAINS_DIR, 'old.json');
+    writeFileSync(
+      file,
+      readFileSync(chain('one-put-qualifies')[1]!, 'utf8').replaceAll('2027', '2021'),
+    );
+    const [live, replay] = await Promise.all([
+      runCli(['scan', 'XYZ', '--shares', '200'], { env: { CHAINS_DIR } }),
+      scan('--chain', file, '--shares', '200'),
+    ]).finally(() => removeFolder(CHAINS_DIR));
+    expect(live.stdout).toContain('The prices are too old');
+    expect(live.stdout).not.toContain('Buy');
+    expect(replay.stdout).toContain('This is a replay of Jan 5, 2021.');
+    expect(replay.stdout).not.toMatch(/expired|For your broker/);
+  });
+
   test('labels sample prices where no source is set', async () => {
     expect((await scan('XYZ', '--shares', '100')).stdout).toContain('Sample prices, not real');
   });
 
   test.each([
     [['XYZ', '--shares', '60'], 'Hedging needs at least 100 shares.'],
-    [['XYZ', '--shares', '100.5'], 'whole number'],
+    [['XYZ', '--shares', '100.5'], 'Only whole shares count. Enter 100.'],
     [['XYZ', '--shares', '100', '--threshold', '51'], 'between 1% and 50%'],
     [['XYZ', '--shares', '250', '--cap', '10', '--cover-all'], 'A collar cannot'],
     [['XYZ', '--shares', '100', '--treshold', '5'], '--threshold'],
+    [['XYZ', '--shares', '100', '--months', '25'], 'from 1 to 24'],
+    [['XYZ', '--shares', '100', '--months', '6', '--expiry', '2027-03-19'], 'not both'],
     [['XYZ'], '--shares'],
     [['--shares', '100'], 'Name a symbol'],
     [['NOSUCH', '--shares', '100'], 'Symbol not found'],
