@@ -51,6 +51,7 @@ export async function serve({ demo }: { demo?: boolean }): Promise<void> {
 
   async function close(): Promise<void> {
     await Promise.all([drain(app), jobs.stop()]);
+    await market.close();
     await db.destroy();
   }
 

@@ -6,7 +6,7 @@ import { commandDatabase, type DatabaseLocation, serverDatabase } from '../db/lo
 import { servedMode } from '../db/served';
 import type { Db } from '../db/tables';
 import { terminalLog } from '../log';
-import { openMarket } from '../market/open-market';
+import { openMarket, priceSourceOf } from '../market/open-market';
 import { readSettings, type Settings } from '../settings';
 import { checkReplacement } from '../top-names/check-replacement';
 import { sourceMismatch } from '../top-names/check-source';
@@ -22,6 +22,7 @@ import {
 import { listText, recordText } from '../top-names/list-text';
 import type { PostedName } from '../top-names/posted-list';
 import { prepareList } from '../top-names/prepare-list';
+import { showProgress } from '../top-names/progress';
 import { withDatabase } from './with-database';
 
 interface PublishOptions {
@@ -34,18 +35,9 @@ const NOTHING_ON_SHOW = 'No posted list is on show to subscribers.';
 
 const today = (): CalendarDate => newYorkDate(Date.now());
 
-/** A terminal gets one line that counts up, and a log gets one line in all. */
-function showProgress(done: number, total: number): void {
-  if (process.stderr.isTTY) {
-    process.stderr.write(`\rPriced ${done} of ${total} names${done === total ? '\n' : ''}`);
-  } else if (done === 0) {
-    console.error(`Pricing ${total} names…`);
-  }
-}
-
 /** Only a demo database may get sample prices. Before its first `serve`, its file name tells. */
 async function isDemo(
-  db: Db | null,
+  db: Db | undefined,
   location: DatabaseLocation,
   settings: Settings,
 ): Promise<boolean> {
@@ -78,24 +70,25 @@ export async function publishTopNames(file: string, options: PublishOptions): Pr
     return `${replaced ? 'Replaced' : 'Posted'} the list for ${day}. ${await audienceOf(db, listDate)}`;
   }
 
-  async function publish(db: Db | null): Promise<void> {
+  async function publish(db?: Db): Promise<void> {
+    const mismatch = db && (await sourceMismatch(db, priceSourceOf(settings)));
+    if (mismatch) throw new Error(`Nothing was posted. ${mismatch}`);
+
     const lists = db ? await liveListsUpTo(db, listDate, 2) : [];
     const live = lists.find((list) => list.listDate === listDate);
     const previous = lists.find((list) => list.listDate < listDate);
 
     const demo = await isDemo(db, location, settings);
-    const market = openMarket({ ...settings, demo, now, log: terminalLog });
-    const mismatch = db && (await sourceMismatch(db, market.source));
-    if (mismatch) throw new Error(`Nothing was posted. ${mismatch}`);
+    const { onPriced, onWait } = showProgress();
+    const market = openMarket({ ...settings, db, demo, now, log: terminalLog, onWait });
     const { names, failures } = await prepareList({
       entries,
       listDate,
       isDateTaken: live !== undefined && !replace,
       market,
       now,
-      onPriced: showProgress,
-    });
-
+      onPriced,
+    }).finally(() => market.close());
     if (live && dryRun) checkReplacement(live, names);
 
     const outcome = dryRun
@@ -115,7 +108,7 @@ export async function publishTopNames(file: string, options: PublishOptions): Pr
 
   // A refusal or a dry run must not leave a new database behind.
   const isNew = 'file' in location && !existsSync(location.file);
-  await (isNew ? publish(null) : withDatabase(publish));
+  await (isNew ? publish() : withDatabase(publish));
 }
 
 async function showLatest(db: Db): Promise<void> {

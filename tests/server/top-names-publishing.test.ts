@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { daysBetween, MINUTE_MS } from '@/common/dates';
 import { SAMPLE_COMPANIES } from '@/server/market/sample/sample-companies';
 import { sampleMarket } from '@/server/market/sample/sample-market';
@@ -198,12 +198,14 @@ describe('prices at posting', () => {
     return { tradier, ...(await publisherForTest({ demo: false, env: tradier.env }, 'market')) };
   }
 
-  test('from Tradier, each name costs one expiry, and gives what a scan of that expiry gives', async () => {
+  test('from Tradier, each name costs two expiries, and gives what a scan gives', async () => {
     const { tradier, subscriber, publish, latest } = await withTradier();
     await publish(ranked(EXAMPLE_SYMBOLS));
     const chainRequests = tradier.requests.filter(({ route }) => route === 'options/chains');
-    expect(chainRequests.map(({ symbol }) => symbol).sort()).toEqual(EXAMPLE_SYMBOLS.toSorted());
-    expect(tradier.requests).toHaveLength(31);
+    expect(chainRequests.map(({ symbol }) => symbol).sort()).toEqual(
+      [...EXAMPLE_SYMBOLS, ...EXAMPLE_SYMBOLS].sort(),
+    );
+    expect(tradier.requests).toHaveLength(41);
 
     const { items } = await latest();
     expect(items.map(({ name }) => name)).toEqual(EXAMPLE_ROWS.map(([, , name]) => name));
@@ -219,6 +221,21 @@ describe('prices at posting', () => {
       expect(scan.body).toMatchObject({ status: 'found', totalCost, costPct, spot: posted.price });
       expect(posted.source).toBe('market');
     }
+  });
+
+  test('with the quota used up, the script says so, waits its turn and prices every name', async () => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+    onTestFinished(() => void vi.useRealTimers());
+    const { server, tradier, printed, publish, latest } = await withTradier();
+    tradier.spendQuota(120);
+    const output = publish();
+    await vi.waitUntil(() => printed.join().includes('Waiting'), { timeout: 30_000, interval: 1 });
+    server.clock.advance(2 * MINUTE_MS);
+    vi.advanceTimersByTime(2 * MINUTE_MS);
+
+    expect(await output).toMatch(/^Waiting \d+ seconds for a turn[^]*Posted the list/m);
+    const { items } = await latest();
+    expect(items.map(({ posted }) => posted.protection.status)).toEqual(Array(10).fill('found'));
   });
 
   test('a chain that fails is recorded as not checked, and a replacement fills it in', async () => {

@@ -52,6 +52,7 @@ export async function publisherForTest(
   return {
     server,
     subscriber,
+    printed,
     publish,
     /** The message with which a posting is refused. */
     refusal: (...args: Parameters<typeof publish>) =>
