@@ -9,6 +9,7 @@ import {
   symbolField,
   thresholdField,
 } from './fields';
+import { protectionSchema } from './hedges';
 import { monthsField } from './months';
 import { quoteSchema } from './quotes';
 
@@ -16,6 +17,17 @@ export const accountField = z
   .string('Enter a name for the account.')
   .max(MAX_ACCOUNT_LENGTH, `An account's name has ${MAX_ACCOUNT_LENGTH} characters at most.`)
   .transform((typed) => accountLabel(typed) || null);
+
+const shareCheckSchema = z.object({
+  reason: z.enum(['split', 'price_jump', 'exercised', 'renamed']),
+  ratio: z.number().nullable().describe('With split: 4 for 4-for-1, and 0.1 for 1-for-10'),
+  suggestedShares: z.number().nullable().describe('With a whole-number split: the shares after it'),
+  formerName: z.string().nullable().describe('With renamed: the company that had the symbol'),
+  expiredOn: z.string().nullable().describe('With exercised: the expiry in question'),
+});
+export type ShareCheck = z.infer<typeof shareCheckSchema>;
+
+export const shareCheckAnswerSchema = z.strictObject({ shares: sharesField });
 
 export const positionSchema = z.object({
   id: z.string(),
@@ -29,6 +41,8 @@ export const positionSchema = z.object({
   createdAt: instantField,
   updatedAt: instantField,
   quote: quoteSchema.nullable(),
+  protection: protectionSchema.nullable().describe('Null with no open hedge'),
+  shareCheck: shareCheckSchema.nullable().describe('Set until the owner confirms the shares'),
 });
 export type Position = z.infer<typeof positionSchema>;
 

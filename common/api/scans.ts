@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { SCAN_PAGE_SIZE } from '../limits';
 import { capField, dateField, idField, instantField, thresholdField } from './fields';
+import { tradeSchema } from './hedges';
 import { monthsField } from './months';
 import { priceStampSchema } from './quotes';
 import { conflictIn } from './scan-conflicts';
@@ -10,7 +11,7 @@ export type ScanKind = z.infer<typeof scanKindSchema>;
 
 const optionalNumber = z.number().nullable();
 
-const legSchema = z.object({
+export const legSchema = z.object({
   side: z.enum(['buy', 'sell']),
   type: z.enum(['put', 'call']),
   strike: z.number(),
@@ -70,6 +71,18 @@ const everyScanShape = {
   delayed: priceStampSchema.shape.delayed,
   marketOpensAt: priceStampSchema.shape.marketOpensAt,
   isReplay: z.boolean().describe('A saved chain, scanned as on its own day'),
+  trades: z
+    .array(tradeSchema)
+    .nullable()
+    .describe('A hedge found for a position with live legs: the order that replaces them'),
+  netCost: optionalNumber.describe(
+    'Dollars for all the trades; negative for a credit. Null if one has no price: offer no order',
+  ),
+  heldEndsOn: z.string().nullable().describe('With trades: when the held protection would end'),
+  beforeSplit: z.boolean().describe('The stock has split since: offer no order'),
+  positionChanged: z
+    .boolean()
+    .describe('Its symbol, shares or hedges have changed since, or are in doubt: offer no order'),
   createdAt: instantField,
 };
 

@@ -1,4 +1,5 @@
 import type { ExpiryResult } from '@/common/api/scans';
+import type { CalendarDate } from '@/common/dates';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
 import {
   BASIS_POINTS_IN_WHOLE,
@@ -34,16 +35,16 @@ const UNITS_PER_CENT = 100n;
 const WHOLE = BigInt(BASIS_POINTS_IN_WHOLE);
 const THIN_SPREAD = toUnits(0.1);
 
-const times = (count: number, price: Units): bigint => BigInt(count) * BigInt(price);
+export const times = (count: number, price: Units): bigint => BigInt(count) * BigInt(price);
 
 /** Rounding up never understates a loss or a cost, and never overstates a credit. */
-const divideUp = (amount: bigint, by: bigint): number =>
+export const divideUp = (amount: bigint, by: bigint): number =>
   Number(amount > 0n ? (amount + by - 1n) / by : amount / by);
 
 export const centsUp = (amount: bigint): Cents => divideUp(amount, UNITS_PER_CENT);
-const centsDown = (amount: bigint): Cents => 0 - centsUp(-amount);
+export const centsDown = (amount: bigint): Cents => 0 - centsUp(-amount);
 
-const basisPointsUp = (amount: bigint, shares: number, spot: Units): BasisPoints =>
+export const basisPointsUp = (amount: bigint, shares: number, spot: Units): BasisPoints =>
   divideUp(amount * WHOLE, times(shares, spot));
 
 export const hedgeFrom = (candidate: Candidate, budget: Budget, onTwoStrikes: boolean): Hedge => ({
@@ -96,29 +97,33 @@ export function figuresOf(hedge: Hedge): OwnFigures {
   };
 }
 
-export function legsOf({ budget, expiry, puts, call }: Hedge, root: string): Found['legs'] {
-  const leg = (type: Leg['type'], option: PricedOption, contracts: number): Leg => {
-    const { strike, bid, ask, openInterest } = option;
-    return {
-      side: type === 'put' ? 'buy' : 'sell',
-      type,
-      strike,
-      expiry: expiry.date,
-      price: type === 'put' ? ask : bid,
-      contracts,
-      optionSymbol: formatOptionSymbol({
-        root,
-        expiry: expiry.date,
-        type,
-        strike: toDollars(strike),
-      }),
-      bid,
-      ask,
-      openInterest,
-      thinMarket:
-        contracts > (openInterest ?? Infinity) || (ask > 2 * bid && ask - bid > THIN_SPREAD),
-    };
+export function legOf(
+  root: string,
+  expiry: CalendarDate,
+  type: Leg['type'],
+  option: PricedOption,
+  contracts: number,
+): Leg {
+  const { strike, bid, ask, openInterest } = option;
+  return {
+    side: type === 'put' ? 'buy' : 'sell',
+    type,
+    strike,
+    expiry,
+    price: type === 'put' ? ask : bid,
+    contracts,
+    optionSymbol: formatOptionSymbol({ root, expiry, type, strike: toDollars(strike) }),
+    bid,
+    ask,
+    openInterest,
+    thinMarket:
+      contracts > (openInterest ?? Infinity) || (ask > 2 * bid && ask - bid > THIN_SPREAD),
   };
+}
+
+export function legsOf({ budget, expiry, puts, call }: Hedge, root: string): Found['legs'] {
+  const leg = (type: Leg['type'], option: PricedOption, contracts: number): Leg =>
+    legOf(root, expiry.date, type, option, contracts);
   const [upper, lower] = puts;
   const legs: Found['legs'] = [leg('put', upper.put, upper.contracts)];
   if (lower) legs.push(leg('put', lower.put, lower.contracts));

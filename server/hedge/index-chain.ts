@@ -62,7 +62,7 @@ export function indexChain(
   );
 }
 
-function indexExpiry({ date, days, puts, calls }: CleanExpiry, spot: Units): IndexedExpiry {
+export function indexExpiry({ date, days, puts, calls }: CleanExpiry, spot: Units): IndexedExpiry {
   const frontier: Put[] = [];
   let leastLoss = Infinity;
   const preferred = puts

@@ -28,6 +28,8 @@ const toPosition = (row: PositionRow, quote: Quote | undefined): Position => ({
   createdAt: new Date(row.created_at).toISOString(),
   updatedAt: new Date(row.updated_at).toISOString(),
   quote: quote ?? null,
+  protection: null,
+  shareCheck: null,
 });
 
 /** Only a symbol that is new to a position is checked, so a delisted one can still be edited. */

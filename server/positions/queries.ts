@@ -1,3 +1,4 @@
+import type { Insertable, Selectable } from 'kysely';
 import { formatCount } from '@/common/format';
 import { MAX_POSITIONS_PER_USER } from '@/common/limits';
 import { lockUser } from '../auth/users';
@@ -5,10 +6,16 @@ import type { Db } from '../db/tables';
 import type { PositionTables } from '../db/tables/positions';
 import { ApiError } from '../http/api-error';
 
-export type PositionRow = PositionTables['positions'];
+export type PositionRow = Selectable<PositionTables['positions']>;
+export type NewPositionRow = Insertable<PositionTables['positions']>;
 
 /** Also the answer for another user's position. */
 export const positionNotFound = (): ApiError => new ApiError('not_found', 'Position not found.');
+
+export function requireCheckedShares({ symbol, share_check }: PositionRow): void {
+  if (share_check === null) return;
+  throw new ApiError('check_shares', `Your ${symbol} shares may have changed. Confirm them first.`);
+}
 
 export const listPositions = (db: Db, userId: string): Promise<PositionRow[]> =>
   db
@@ -38,7 +45,7 @@ export async function getPosition(db: Db, userId: string, id: string): Promise<P
 }
 
 /** Stores the row, or returns the one that the user already has under its id. */
-export const insertPosition = (db: Db, row: PositionRow): Promise<PositionRow> =>
+export const insertPosition = (db: Db, row: NewPositionRow): Promise<PositionRow> =>
   db.transaction().execute(async (trx) => {
     await lockUser(trx, row.user_id);
     const earlier = await findPosition(trx, row.user_id, row.id);

@@ -25,12 +25,8 @@ export async function runScan(
   if (request.id && (await isScanStored(db, request.id)))
     return repeatOf(db, userId, request.id, request);
 
-  const {
-    id: positionId,
-    symbol,
-    shares,
-    threshold_bp,
-  } = await getPosition(db, userId, request.positionId);
+  const position = await getPosition(db, userId, request.positionId);
+  const { id: positionId, symbol, shares, threshold_bp } = position;
   if (!canBeHedged(shares)) throw new ApiError('too_few_shares', TOO_FEW_SHARES);
   if (request.kind === 'collar') await requireEntitlement(services, userId, 'collars');
   const limit = { userId, scansPerDay, nowMs: now() };
@@ -38,7 +34,14 @@ export async function runScan(
 
   const terms = termsOf({ symbol, shares, thresholdPct: toPercent(threshold_bp) }, request);
   const record = await scanMarket(market, terms, now, userId);
-  const scan = { id: request.id ?? randomUUID(), positionId, saved: false, ...record };
+  const scan = {
+    id: request.id ?? randomUUID(),
+    positionId,
+    saved: false,
+    hedgeVersion: position.hedge_version,
+    splitCount: position.split_count,
+    ...record,
+  };
   const isWaiting = record.result.status === 'error' && record.result.retryAfterSeconds !== null;
   if (isWaiting || (await insertScan(db, scan, limit))) return toScan(scan);
   // The repeat arrived while the first request was still waiting for prices.

@@ -3,7 +3,9 @@ import type { ErrorDetails, ScanTerms } from '@/common/api/scans';
 import type { CalendarDate } from '@/common/dates';
 import type { Units } from '@/common/money';
 import type { Outcome } from '../hedge/outcome';
+import type { OwnedLeg } from '../hedge/owned-legs';
 import { scanChain } from '../hedge/scan';
+import { type Replacement, replacementOf } from '../hedge/trades';
 import { type IndexedChain, type MarketData, MarketError } from '../market/market-data';
 import { freshnessAt, type Freshness } from '../market/price-stamp';
 
@@ -20,13 +22,18 @@ export interface ScanRecord {
   terms: ScanTerms;
   source: PriceSource;
   createdAtMs: number;
-  result: (Outcome & { prices: ScanPrices }) | (ErrorDetails & { status: 'error' });
+  result:
+    | (Outcome & { prices: ScanPrices; replacement?: Replacement })
+    | (ErrorDetails & { status: 'error' });
 }
 
 export interface StoredScan extends ScanRecord {
   id: string;
   positionId: string;
   saved: boolean;
+  /** The position's counts when it ran. */
+  hedgeVersion: number;
+  splitCount: number;
 }
 
 const failure = (
@@ -44,6 +51,7 @@ export function resultOn(
   chain: IndexedChain,
   terms: ScanTerms,
   nowMs: number,
+  liveLegs: readonly OwnedLeg[] = [],
 ): ScanRecord['result'] {
   const index = chain.indexAt(nowMs);
   if (!index) return failure('no_chain');
@@ -59,7 +67,9 @@ export function resultOn(
     expiriesWithoutPrices,
     ...freshnessAt(asOfMs, nowMs),
   };
-  return Object.assign(scanChain(index, terms), { prices });
+  const result = Object.assign(scanChain(index, terms), { prices });
+  if (result.status !== 'found' || liveLegs.length === 0) return result;
+  return { ...result, replacement: replacementOf(terms, liveLegs, result.legs, chain.contracts) };
 }
 
 /** Fetches the chain and scans it. A source that fails gives a scan with the status `error`. */

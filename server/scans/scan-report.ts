@@ -36,7 +36,7 @@ export function termsOf(
   };
 }
 
-const legInDollars = (leg: Leg): HedgeLeg => ({
+export const legInDollars = (leg: Leg): HedgeLeg => ({
   ...leg,
   strike: toDollars(leg.strike),
   price: toDollars(leg.price),
@@ -65,12 +65,27 @@ const WITHOUT_PRICES = {
   isReplay: false,
 };
 
+const AS_FOR_UNHEDGED_SHARES = {
+  trades: null,
+  netCost: null,
+  heldEndsOn: null,
+  beforeSplit: false,
+  positionChanged: false,
+};
+
 export function toReport({ terms, source, createdAtMs, result }: ScanRecord): ScanReport {
   const createdAt = new Date(createdAtMs).toISOString();
-  const asked = { ...terms, ...NULL_SCAN_FIELDS, legs: [], source, createdAt };
+  const asked = {
+    ...terms,
+    ...NULL_SCAN_FIELDS,
+    ...AS_FOR_UNHEDGED_SHARES,
+    legs: [],
+    source,
+    createdAt,
+  };
   if (result.status === 'error') return { ...asked, ...WITHOUT_PRICES, ...result };
 
-  const { overview, prices, ...answer } = result;
+  const { overview, prices, replacement, ...answer } = result;
   const priced = {
     ...asked,
     ...overview,
@@ -89,6 +104,7 @@ export function toReport({ terms, source, createdAtMs, result }: ScanRecord): Sc
   return {
     ...priced,
     ...cover,
+    ...replacement,
     ...figuresInDollars(figures),
     legs: [legInDollars(first), ...others.map(legInDollars)],
   };

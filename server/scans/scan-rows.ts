@@ -52,7 +52,7 @@ function statusColumns(result: Result): Partial<ScanRow> {
 }
 
 export function toScanRow({ terms, result, ...scan }: StoredScan): Insertable<ScanRow> {
-  const { prices, overview } = result.status === 'error' ? {} : result;
+  const { prices, overview, replacement } = result.status === 'error' ? {} : result;
   return {
     id: scan.id,
     position_id: scan.positionId,
@@ -67,6 +67,8 @@ export function toScanRow({ terms, result, ...scan }: StoredScan): Insertable<Sc
     expiry: terms.expiry,
     cover_all: Number(terms.coverAll),
     split: Number(terms.split),
+    hedge_version: scan.hedgeVersion,
+    split_count: scan.splitCount,
     source: scan.source,
     spot: prices?.spot,
     as_of: prices?.asOfMs,
@@ -78,6 +80,7 @@ export function toScanRow({ terms, result, ...scan }: StoredScan): Insertable<Sc
     by_expiry: JSON.stringify(overview?.byExpiry ?? []),
     by_period: JSON.stringify(overview?.byPeriod ?? []),
     expiries_without_hedge: JSON.stringify(overview?.expiriesWithoutHedge ?? []),
+    replacement: replacement && JSON.stringify(replacement),
     status: result.status,
     ...statusColumns(result),
   };
@@ -149,6 +152,7 @@ function resultIn(row: ScanRow, legRows: HedgeLegRow[]): Result | null {
     ...priced,
     status: 'found',
     legs: [first, ...others],
+    ...(row.replacement && { replacement: JSON.parse(row.replacement) }),
     unhedgedShares: row.unhedged_shares!,
     figures: Object.fromEntries(
       FIGURE_COLUMNS.map(([name, column]) => [name, row[column]]),
@@ -164,6 +168,8 @@ export function fromScanRow(row: ScanRow, legRows: HedgeLegRow[]): StoredScan | 
       id: row.id,
       positionId: row.position_id,
       saved: Boolean(row.saved),
+      hedgeVersion: row.hedge_version,
+      splitCount: row.split_count,
       terms: {
         symbol: row.symbol,
         shares: row.shares,

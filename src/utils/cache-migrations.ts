@@ -13,7 +13,7 @@ function fromRelease1(cached: Fields): Fields {
   const isScan = 'byExpiry' in cached;
   return {
     ...cached,
-    ...(isPosition && { months: null, account: null }),
+    ...(isPosition && { months: null, account: null, protection: null, shareCheck: null }),
     ...(isQuote && { noLongerQuoted: false }),
     ...(isLeg && { bid: null, ask: null, openInterest: null }),
     ...(isScan && {
@@ -28,6 +28,11 @@ function fromRelease1(cached: Fields): Fields {
       collarWouldWork: null,
       noLongerQuoted: cached.status === 'error' ? false : null,
       retryAfterSeconds: null,
+      trades: null,
+      netCost: null,
+      heldEndsOn: null,
+      beforeSplit: false,
+      positionChanged: false,
     }),
   };
 }

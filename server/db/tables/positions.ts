@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { BasisPoints, Units } from '@/common/money';
 
 export interface PositionTables {
@@ -12,6 +13,14 @@ export interface PositionTables {
     months: number | null;
     /** The user's label for the brokerage account that holds it. */
     account: string | null;
+    /** Rises with every change to its hedges, so 0 means that it never had one. */
+    hedge_version: Generated<number>;
+    /** How many stock splits have been noticed. */
+    split_count: Generated<number>;
+    /** JSON of `PriceWatch`. Null until a price of the symbol is seen. */
+    price_watch: string | null;
+    /** JSON of `PendingCheck`. */
+    share_check: string | null;
     created_at: number;
     updated_at: number;
   };

@@ -20,6 +20,9 @@ export interface ScanRow {
   expiry: CalendarDate | null;
   cover_all: number;
   split: number;
+  // The position's counts at the time, which show whether the scan's order still fits it.
+  hedge_version: number;
+  split_count: number;
 
   source: Scan['source'];
   spot: Units | null;
@@ -53,6 +56,7 @@ export interface ScanRow {
   by_period: string;
   expiries_without_hedge: string;
   expiries_without_prices: string;
+  replacement: string | null;
 }
 
 export interface HedgeLegRow {
