@@ -1,46 +1,166 @@
-import { DateTime } from 'luxon';
+import { DAY_MS, MINUTE_MS, newYorkInstant } from '@/common/dates';
 import { refuse } from '../chain-values';
+import {
+  commonSpellings,
+  dayPeriodsOf,
+  englishSpelling,
+  numbersIn,
+  plainDate,
+  rareSpellings,
+  regionalZoneNamesOf,
+  type Spelling,
+  wordsOf,
+  zoneNamesOf,
+} from './date-spellings';
 
-// The page writes its date with the browser's language and clock. Only spellings with a month's
-// name and a certain zone are read: 01/02/2024 or "IST" could each mean two things.
+// The page writes its date in the browser's language. Browsers differ in their joining words, so
+// the locale that fits best reads it. 01/02/2024 or "IST" could mean two things, and is refused.
 
-/** As an English browser abbreviates them. Other zones come as "GMT+1" or "UTC−5". */
-// prettier-ignore
-const ZONES: Record<string, string> = {
-  ET: 'America/New_York',
-  EST: 'UTC-5', EDT: 'UTC-4', CST: 'UTC-6', CDT: 'UTC-5', MST: 'UTC-7', MDT: 'UTC-6',
-  PST: 'UTC-8', PDT: 'UTC-7', AKST: 'UTC-9', AKDT: 'UTC-8', HST: 'UTC-10',
-  BST: 'UTC+1', CET: 'UTC+1', CEST: 'UTC+2', EET: 'UTC+2', EEST: 'UTC+3',
-  AEST: 'UTC+10', AEDT: 'UTC+11', NZST: 'UTC+12', NZDT: 'UTC+13',
-};
-
-const LANGUAGES = ['en', 'fr', 'de', 'es', 'it', 'pt', 'nl'];
-const DAY_FORMATS = ['MMMM d yyyy', 'd MMMM yyyy', 'MMM d yyyy'];
-const JOINING_WORDS = / (?:at|@|à|um|de|a las?|alle ore|às|om)(?= )/giu;
-const DAY_TIME_ZONE = /^(.+) (\d{1,2}:\d\d)(?: ?([ap])\.? ?m\.?)? (\S+)$/i;
-
-function zoneNamed(name: string): string | undefined {
-  const offset = /^(?:GMT|UTC)([+-]\d{1,2}(?::\d\d)?)?$/.exec(name.replace('−', '-'));
-  return offset ? `UTC${offset[1] ?? ''}` : ZONES[name];
+/** What a date line says if it is in this locale. */
+interface Reading {
+  locale: string;
+  /** The date and time as if they were in UTC. */
+  clockMs: number;
+  /** A word that we do not know might be this clock's "pm". */
+  isInDoubt: boolean;
+  /** The words that the locale does not explain, of which one is the zone. */
+  otherWords: string[];
+  /** How many words are missing or left over. */
+  misfit: number;
 }
 
-function parseInstant(text: string): number | undefined {
-  const plain = text.replaceAll(',', '').replace(JOINING_WORDS, '');
-  const [, day = '', time = '', half, zoneName = ''] = DAY_TIME_ZONE.exec(plain) ?? [];
-  const zone = zoneNamed(zoneName.toUpperCase());
-  const clock = half
-    ? DateTime.fromFormat(`${time} ${half}m`, 'h:mm a', { locale: 'en', zone: 'utc' })
-    : DateTime.fromFormat(time, 'H:mm', { locale: 'en', zone: 'utc' });
-  // Luxon would take "15:00 AM" for the afternoon.
-  const isAtOdds = half?.toLowerCase() === 'a' && clock.hour >= 12;
-  if (!zone || !clock.isValid || isAtOdds) return undefined;
-  for (const locale of LANGUAGES) {
-    for (const format of DAY_FORMATS) {
-      const date = DateTime.fromFormat(day.replaceAll('.', ''), format, { locale, zone });
-      if (date.isValid) return date.set({ hour: clock.hour, minute: clock.minute }).toMillis();
+/** The last one, since some languages have hyphens in their dates. */
+const OFFSET = /([+-])(\d{1,2})(?:[:.](\d\d))?(?!\d)(?!.*[+-]\d)/;
+const DAYS_SEARCHED = 2 ** 16;
+
+function offsetMinutesIn(text: string): number | undefined {
+  const [, sign, hours, minutes = 0] = OFFSET.exec(text) ?? [];
+  if (!sign || Number(hours) > 14) return undefined;
+  return Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes));
+}
+
+/** The words without a name's first occurrence; undefined if it has none. */
+function without(words: string[], name: string): string[] | undefined {
+  const text = ` ${words.join(' ')} `;
+  if (!name || !text.includes(` ${name} `)) return undefined;
+  return text.replace(` ${name} `, ' ').match(/\S+/g) ?? [];
+}
+
+const theOnly = (values: (number | undefined)[]): number | undefined => {
+  const [value, ...others] = new Set(values.filter((each) => each !== undefined));
+  return others.length === 0 ? value : undefined;
+};
+
+const hasMoreThanZone = (words: string[]): boolean =>
+  words.filter((word) => word !== '.').length > 1;
+
+function dayIn(calendar: string, year: number, month: number, day: number): number | undefined {
+  if (calendar === 'gregory') {
+    const dayMs = Date.UTC(year, month - 1, day);
+    return year >= 1970 && year < 2100 && new Date(dayMs).getUTCDate() === day ? dayMs : undefined;
+  }
+  const past = (days: number): number => {
+    const [y = 0, m = 0, d = 0] = numbersIn(calendar)(days * DAY_MS);
+    return y - year || m - month || d - day;
+  };
+  let days = 0;
+  for (let step = DAYS_SEARCHED / 2; step >= 1; step /= 2) {
+    if (past(days + step) <= 0) days += step;
+  }
+  return past(days) === 0 ? days * DAY_MS : undefined;
+}
+
+/** The hour of the day, and the words that are left without its "pm". */
+function readHour(hour: number, words: string[], locale: string): [number, string[]] | undefined {
+  const periods = dayPeriodsOf(locale).filter(([name]) => without(words, name));
+  const [name] = periods.map(([each]) => each).sort((a, b) => b.length - a.length);
+  if (!name) return [hour, words];
+  const covered = periods.filter(([each]) => each === name).map(([, at]) => at);
+  // Browsers differ on where an afternoon ends, but not on its half of the day.
+  const half = theOnly(covered.map((at) => at - (at % 12)));
+  const read =
+    half === undefined ? covered.find((at) => at % 12 === hour % 12) : half + (hour % 12);
+  return read === undefined || (hour > 12 && read !== hour)
+    ? undefined
+    : [read, without(words, name)!];
+}
+
+function readAs(spelling: Spelling, words: string[], month: number): Reading | undefined {
+  const { locale, order, joiningWords } = spelling;
+  const isNumber = (word: string): boolean => /^\d/.test(word);
+  const numbers = words.filter(isNumber).map(Number);
+  if (numbers.length !== order.length) return undefined;
+  const numberOf = (field: Spelling['order'][number]): number => numbers[order.indexOf(field)]!;
+
+  const letters = words.filter((word) => !isNumber(word));
+  const rest = joiningWords.reduce((left, word) => without(left, word) ?? left, letters);
+  const [hour = NaN, otherWords = []] = readHour(numberOf('hour'), rest, locale) ?? [];
+  const isInDoubt =
+    spelling.isTwelveHour && hour <= 12 && otherWords === rest && hasMoreThanZone(rest);
+
+  const dayMs = dayIn(spelling.calendar, numberOf('year'), month, numberOf('day'));
+  if (dayMs === undefined || !(hour < 24) || numberOf('minute') >= 60) return undefined;
+  const missing = joiningWords.length - (letters.length - rest.length);
+  return {
+    locale,
+    clockMs: dayMs + (hour * 60 + numberOf('minute')) * MINUTE_MS,
+    isInDoubt,
+    otherWords,
+    misfit: missing + Math.abs(otherWords.length - 1),
+  };
+}
+
+function bestReadings(words: string[], spellings: Iterable<Spelling>): Reading[] {
+  const text = ` ${words.join(' ')} `;
+  const readings: Reading[] = [];
+  for (const spelling of spellings) {
+    for (const [name, month] of spelling.months) {
+      if (!text.includes(` ${name} `)) continue;
+      const reading = readAs(spelling, without(words, name)!, month);
+      if (reading?.misfit === 0) return [reading];
+      if (reading) readings.push(reading);
     }
   }
+  const least = Math.min(...readings.map(({ misfit }) => misfit));
+  return readings.filter(({ misfit }) => misfit === least);
+}
+
+/** Listing a language's zones takes a moment, so the likeliest names are tried first. */
+function namedOffset({ locale, otherWords }: Reading): number | undefined {
+  const { language } = new Intl.Locale(locale);
+  for (const names of [
+    () => [['gmt', ''], ['utc', ''], ...zoneNamesOf('en'), ...zoneNamesOf(locale)],
+    () => regionalZoneNamesOf(language),
+    () => regionalZoneNamesOf('en'),
+  ]) {
+    const named = names().filter(([name = '']) => without(otherWords, name));
+    if (named.length > 0)
+      return theOnly(named.map(([, offset = '']) => offsetMinutesIn(offset) ?? 0));
+  }
   return undefined;
+}
+
+function instantOf(reading: Reading, offset: number | undefined): number | undefined {
+  const { clockMs, otherWords } = reading;
+  if (offset === undefined && otherWords.includes('et')) {
+    const date = new Date(clockMs).toISOString().slice(0, 10);
+    return newYorkInstant({ date, minuteOfDay: (clockMs % DAY_MS) / MINUTE_MS });
+  }
+  const minutes = offset ?? namedOffset(reading);
+  return minutes === undefined ? undefined : clockMs - minutes * MINUTE_MS;
+}
+
+function parseInstant(written: string): number | undefined {
+  const text = plainDate(written).replace(' @ ', ' at ');
+  const offset = offsetMinutesIn(text);
+  const words = wordsOf(offset === undefined ? text : text.replace(OFFSET, ' '));
+  let readings = bestReadings(words, englishSpelling());
+  if (readings[0]?.otherWords.length !== 1) readings = bestReadings(words, commonSpellings());
+  if (readings.every(({ otherWords }) => hasMoreThanZone(otherWords))) {
+    readings = bestReadings(words, [...commonSpellings(), ...rareSpellings()]);
+  }
+  if (readings.some(({ isInDoubt }) => isInDoubt)) return undefined;
+  return theOnly(readings.map((reading) => instantOf(reading, offset)));
 }
 
 /** The instant in a date line: "August 20, 2023 at 10:35 PM EDT" or "Aug 25 2019 @ 10:55 ET". */
