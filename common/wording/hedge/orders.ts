@@ -35,20 +35,25 @@ export function ticketOf(scan: FoundScan): Fact[][] {
   ];
 }
 
+const contractOf = (symbol: string, leg: HedgeLeg): string =>
+  `${verbOf(leg)} to open ${leg.contracts} ${symbol} ${formatDate(leg.expiry)} ${formatStrike(leg.strike)} ${leg.type}`;
+
+export const limitOrderOf = (symbol: string, leg: HedgeLeg): string =>
+  `${contractOf(symbol, leg)}, limit ${formatExactPrice(leg.price)} (${leg.optionSymbol})`;
+
 /** It ends with the price label, because the text will be read far from the screen that warned. */
+export const brokerTextOf = (lines: string[], prices: PriceLabel): string =>
+  [...lines, [prices.time, prices.warning].filter(Boolean).join('. ')].join('\n');
+
 export function brokerOrderOf(scan: FoundScan, prices: PriceLabel): string {
-  const contract = (leg: HedgeLeg): string =>
-    `${verbOf(leg)} to open ${leg.contracts} ${scan.symbol} ${formatDate(leg.expiry)} ${formatStrike(leg.strike)} ${leg.type}`;
   const call = callOf(scan);
   const lines = call
     ? [
         `One order of two legs, limit ${netLimit(scan.legs[0], call)}:`,
-        ...scan.legs.map((leg) => `${contract(leg)} (${leg.optionSymbol})`),
+        ...scan.legs.map((leg) => `${contractOf(scan.symbol, leg)} (${leg.optionSymbol})`),
       ]
-    : scan.legs.map(
-        (leg) => `${contract(leg)}, limit ${formatExactPrice(leg.price)} (${leg.optionSymbol})`,
-      );
-  return [...lines, [prices.time, prices.warning].filter(Boolean).join('. ')].join('\n');
+    : scan.legs.map((leg) => limitOrderOf(scan.symbol, leg));
+  return brokerTextOf(lines, prices);
 }
 
 function netLimit(put: HedgeLeg, call: HedgeLeg): string {

@@ -10,7 +10,10 @@ export interface Reading {
   prices: 'current' | 'too_old' | 'replay';
 }
 
-export function readingOf({ asOf, isReplay }: ScanReport, nowMs: number): Reading {
+export function readingOf(
+  { asOf, isReplay }: Pick<ScanReport, 'asOf' | 'isReplay'>,
+  nowMs: number,
+): Reading {
   if (asOf === null || nowMs < tooOldAt(Date.parse(asOf))) return { nowMs, prices: 'current' };
   return isReplay ? { nowMs: Date.parse(asOf), prices: 'replay' } : { nowMs, prices: 'too_old' };
 }

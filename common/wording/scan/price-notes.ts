@@ -8,13 +8,15 @@ type PricedScan = FoundScan | NoneScan;
 
 const MOST_DATES_NAMED = 4;
 
-const dayOfPrices = ({ asOf }: PricedScan): string => formatDate(newYorkDate(Date.parse(asOf)));
+type Dated = Pick<PricedScan, 'asOf'> & Partial<Pick<PricedScan, 'priceProblem'>>;
+
+const dayOfPrices = ({ asOf }: Dated): string => formatDate(newYorkDate(Date.parse(asOf)));
 
 /** What must be read before an answer: that its prices are gone, or that some were missing. */
 export const priceNotesOf = (scan: PricedScan, reading: Reading): string[] =>
   [ageNote(scan, reading), missingDatesNote(scan)].filter((note) => note !== null);
 
-function ageNote(scan: PricedScan, { prices }: Reading): string | null {
+export function ageNote(scan: Dated, { prices }: Reading): string | null {
   if (prices === 'replay') {
     return `This is a replay of ${dayOfPrices(scan)}. It reads as on that day, and its prices can no longer be traded.`;
   }
