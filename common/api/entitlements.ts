@@ -39,9 +39,7 @@ export const purchaseSchema = z.object({
 });
 export type Purchase = z.infer<typeof purchaseSchema>;
 
-/** Whether a subscription unlocks its feature: active or in grace, and not past its date. */
-export const unlocks = (entitlement: Entitlement, nowMs: number): boolean =>
-  entitlement.status !== 'expired' && Date.parse(entitlement.expiresAt) > nowMs;
+export const cancellationSchema = z.object({ product: productSchema });
 
 /** A local purchase names its buyer in its id, as the real stores do in their replies. */
 export const localTransactionId = (buyerId: string, uniquePart: string): string =>

@@ -3,8 +3,8 @@ import { PRODUCT_NAMES, productSchema } from '@/common/api/entitlements';
 import { addDays, type CalendarDate, newYorkInstant } from '@/common/dates';
 import { formatDate } from '@/common/format';
 import { findUserByEmail } from '../auth/users';
-import { withDatabase } from '../db/with-database';
 import { saveEntitlement } from '../entitlements/queries';
+import { withDatabase } from './with-database';
 
 const lastMomentOf = (date: CalendarDate): number =>
   newYorkInstant({ date: addDays(date, 1), minuteOfDay: 0 }) - 1;

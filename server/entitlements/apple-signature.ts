@@ -31,7 +31,11 @@ export async function readAppleSigned(jws: string, rootSha256: string): Promise<
     intermediate.raw.includes(INTERMEDIATE_MARKER) &&
     leaf.raw.includes(LEAF_MARKER) &&
     chain.every((certificate) => isValidAt(certificate, Number(payload.signedDate)));
-  if (!isTrusted) throw new Error("The App Store's reply does not carry Apple's certificates.");
+  if (!isTrusted) {
+    throw new Error(
+      "The App Store's reply does not carry Apple's certificates. Is APPLE_ROOT_SHA256 right?",
+    );
+  }
   await compactVerify(jws, leaf.publicKey, { algorithms: ['ES256'] });
   return payload;
 }

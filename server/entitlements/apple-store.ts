@@ -8,6 +8,7 @@ import {
   type StoreClient,
   type StoreQuestion,
   unexpectedReply,
+  WrongSettingError,
 } from './store-client';
 
 interface AppleConfig {
@@ -24,8 +25,12 @@ type Environment = 'Production' | 'Sandbox';
 /** The others are 2 expired, 3 billing retry and 5 revoked. */
 const STATUS_WITH_ACCESS: Record<number, Entitlement['status']> = { 1: 'active', 4: 'grace' };
 
-/** Invalid transaction id, and transaction id not found. */
-const NO_SUCH_TRANSACTION = [4000006, 4040010];
+/** Invalid transaction id, and not found: the customer, the original transaction, the transaction. */
+const NO_SUCH_TRANSACTION = [4000006, 4040001, 4040005, 4040010];
+/** The customer, the app or the original transaction is not found yet. */
+const TRY_AGAIN = [4040002, 4040004, 4040006];
+
+const SETTINGS = 'APPLE_BUNDLE_ID, APPLE_ISSUER_ID, APPLE_KEY_ID, APPLE_KEY_FILE and APPLE_URL';
 
 const errorSchema = z.object({ errorCode: z.number() });
 
@@ -101,15 +106,17 @@ export function appleStore(config: AppleConfig, now: () => number): StoreClient 
   }
 
   /** The reply covers all of the customer's subscriptions, of which one may be for the product. */
-  async function readReply(
-    reply: Response,
+  async function lookUpIn(
     environment: Environment,
     question: StoreQuestion,
   ): Promise<StoreAnswer | null> {
+    const reply = await request(environment, question);
     if (!reply.ok) {
-      const error = errorSchema.safeParse(await reply.json().catch(() => null));
-      if (error.success && NO_SUCH_TRANSACTION.includes(error.data.errorCode)) return null;
-      throw unexpectedReply('The App Store', reply);
+      const reason =
+        errorSchema.safeParse(await reply.json().catch(() => null)).data?.errorCode ?? 0;
+      if (NO_SUCH_TRANSACTION.includes(reason)) return null;
+      const suspectSettings = TRY_AGAIN.includes(reason) ? undefined : SETTINGS;
+      throw unexpectedReply('The App Store', reply, { reason, suspectSettings });
     }
     const answers = await Promise.all(
       statusesSchema
@@ -122,16 +129,21 @@ export function appleStore(config: AppleConfig, now: () => number): StoreClient 
   }
 
   return {
+    appIdSetting: 'APPLE_BUNDLE_ID',
     async lookUp(question) {
       if (!/^\d{1,32}$/.test(question.transactionId)) return null;
-      const environment = question.known?.is_test ? 'Sandbox' : 'Production';
-      const reply = await request(environment, question);
-      // App reviewers buy in the sandbox, and production answers 401 until the first release.
-      if (!question.known && [401, 404].includes(reply.status)) {
-        await reply.body?.cancel();
-        return readReply(await request('Sandbox', question), 'Sandbox', question);
-      }
-      return readReply(reply, environment, question);
+      const { known } = question;
+      if (known) return lookUpIn(known.is_test ? 'Sandbox' : 'Production', question);
+      return lookUpIn('Production', question).then(
+        (answer) => answer ?? lookUpIn('Sandbox', question),
+        async (error: unknown) => {
+          // App reviewers buy in the sandbox, and production answers 401 until the first release.
+          const answer =
+            error instanceof WrongSettingError && (await lookUpIn('Sandbox', question));
+          if (answer) return answer;
+          throw error;
+        },
+      );
     },
   };
 }

@@ -4,7 +4,12 @@ import * as z from 'zod';
 import type { Entitlement } from '@/common/api/entitlements';
 import { MINUTE_MS } from '@/common/dates';
 import { ApiError } from '../http/api-error';
-import { type StoreClient, unexpectedReply } from './store-client';
+import {
+  type StoreAnswer,
+  type StoreClient,
+  type StoreQuestion,
+  unexpectedReply,
+} from './store-client';
 
 interface GoogleConfig {
   packageName: string;
@@ -21,8 +26,13 @@ const STATUS_WITH_ACCESS: Record<string, Entitlement['status']> = {
   SUBSCRIPTION_STATE_IN_GRACE_PERIOD: 'grace',
 };
 
-/** A malformed token, another app's token, and one that expired over 60 days ago. */
-const NO_SUCH_PURCHASE = [400, 404, 410];
+/** The status alone does not tell: a wrong package name or address gives a 404 too. */
+const NO_SUCH_PURCHASE = ['invalid', 'notFound', 'purchaseTokenNotFound'];
+const ANOTHER_APPS_PURCHASE = 'purchaseTokenDoesNotMatchPackageName';
+
+const errorSchema = z.object({
+  error: z.object({ errors: z.array(z.object({ reason: z.string() })) }),
+});
 
 const accessTokenSchema = z.object({ access_token: z.string(), expires_in: z.number() });
 
@@ -42,6 +52,34 @@ const subscriptionSchema = z.object({
     }),
   ),
 });
+
+/** What a failed look-up says about the purchase. Throws if it says nothing. */
+async function readFailure(
+  reply: Response,
+  { transactionId, known }: StoreQuestion,
+): Promise<StoreAnswer | null> {
+  // A token is gone 60 days after its subscription ended.
+  if (reply.status === 410) {
+    if (!known) return null;
+    const { expires_at: expiresAtMs, is_test } = known;
+    return {
+      transactionId,
+      status: 'expired',
+      expiresAtMs,
+      willRenew: false,
+      isTest: is_test === 1,
+    };
+  }
+  const failure = errorSchema.safeParse(await reply.json().catch(() => null)).data;
+  const reason = failure?.error.errors[0]?.reason ?? '';
+  if (NO_SUCH_PURCHASE.includes(reason) || (reason === ANOTHER_APPS_PURCHASE && !known))
+    return null;
+  // A spent quota is a 403, as a missing permission is.
+  const suspectSettings = reason.endsWith('Exceeded')
+    ? undefined
+    : 'GOOGLE_PACKAGE, GOOGLE_KEY_FILE and GOOGLE_URL';
+  throw unexpectedReply('Google Play', reply, { reason, suspectSettings });
+}
 
 /** Asks the Google Play Developer API about a purchase token. */
 export function googleStore(config: GoogleConfig, now: () => number): StoreClient {
@@ -64,7 +102,10 @@ export function googleStore(config: GoogleConfig, now: () => number): StoreClien
       assertion,
     });
     const reply = await fetch(config.tokenUrl, { method: 'POST', body, signal });
-    if (!reply.ok) throw unexpectedReply("Google's token service", reply);
+    if (!reply.ok) {
+      const suspectSettings = 'GOOGLE_KEY_FILE and GOOGLE_TOKEN_URL';
+      throw unexpectedReply("Google's token service", reply, { suspectSettings });
+    }
     const { access_token, expires_in } = accessTokenSchema.parse(await reply.json());
     access = { token: access_token, renewAtMs: now() + expires_in * 1000 - MINUTE_MS };
     return access_token;
@@ -79,14 +120,15 @@ export function googleStore(config: GoogleConfig, now: () => number): StoreClien
   }
 
   return {
-    async lookUp({ product, transactionId, known, signal }) {
+    appIdSetting: 'GOOGLE_PACKAGE',
+    async lookUp(question) {
+      const { product, transactionId, known, signal } = question;
       // Google can go on calling a token active after another has replaced it.
       if (known?.next_check_at === null) return null;
       // The token becomes part of an address, where "/" or ".." would name something else.
       if (!/^[\w-][\w.-]*$/.test(transactionId)) return null;
       const reply = await request('GET', `/subscriptionsv2/tokens/${transactionId}`, signal);
-      if (NO_SUCH_PURCHASE.includes(reply.status)) return null;
-      if (!reply.ok) throw unexpectedReply('Google Play', reply);
+      if (!reply.ok) return readFailure(reply, question);
 
       const subscription = subscriptionSchema.parse(await reply.json());
       const item = subscription.lineItems.find(({ productId }) => productId === product);

@@ -62,7 +62,18 @@ export async function updateTransaction(
     .execute();
 }
 
-/** The account that the store names as the buyer, unless it has since been deleted. */
+/** False if the user has never bought the product from the local store. */
+export async function stopLocalRenewal(db: Db, userId: string, product: Product): Promise<boolean> {
+  const stopped = await db
+    .updateTable('entitlements')
+    .set({ will_renew: 0, next_check_at: null, trusted_until: null })
+    .where((where) => where.and({ user_id: userId, product, source: 'local' }))
+    .returning('user_id')
+    .executeTakeFirst();
+  return stopped !== undefined;
+}
+
+/** The user that the store names as the buyer, unless they have since been deleted. */
 export async function findBuyer(db: Db, buyerId: string | undefined): Promise<string | undefined> {
   if (buyerId === undefined) return undefined;
   const user = await db

@@ -1,8 +1,8 @@
 import { type Product, PRODUCT_NAMES } from '@/common/api/entitlements';
+import { isUnlocked } from '@/common/subscription-access';
 import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
 import { currentEntitlements } from './current-entitlements';
-import { givesAccess } from './rules';
 
 /** Throws a 403 unless the user's subscription to the product is active or in grace. */
 export async function requireEntitlement(
@@ -10,8 +10,7 @@ export async function requireEntitlement(
   userId: string,
   product: Product,
 ): Promise<void> {
-  const rows = await currentEntitlements(services, userId, [product]);
-  if (rows.some((row) => givesAccess(row, services.now()))) return;
+  if (isUnlocked(await currentEntitlements(services, userId, [product]), product)) return;
   throw new ApiError(
     'subscription_required',
     `This needs the ${PRODUCT_NAMES[product]} subscription.`,

@@ -1,37 +1,25 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import {
   acceptedStoresSchema,
-  type Entitlement,
+  cancellationSchema,
   entitlementsSchema,
-  productSchema,
+  PRODUCT_NAMES,
   purchaseSchema,
   storeSchema,
 } from '@/common/api/entitlements';
-import type { EntitlementRow } from '../db/tables/entitlements';
+import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
 import { currentEntitlements } from './current-entitlements';
-import { findEntitlements } from './queries';
-import { mostTelling, toEntitlement } from './rules';
+import { stopLocalRenewal } from './queries';
 import { verifyPurchase } from './verify-purchase';
 
-const PRODUCTS = productSchema.options;
-
-function onePerProduct(rows: EntitlementRow[], nowMs: number): Entitlement[] {
-  return PRODUCTS.flatMap((product) => {
-    const ofProduct = rows.filter((row) => row.product === product);
-    const shown = mostTelling(ofProduct, nowMs);
-    return shown ? [toEntitlement(shown, nowMs)] : [];
-  });
-}
-
 export function entitlementRoutes(services: Services): FastifyPluginAsyncZod {
-  const { db, now, stores } = services;
+  const { db, stores } = services;
   return async (app) => {
     app.get(
       '/entitlements',
       { schema: { summary: "The user's subscriptions", response: { 200: entitlementsSchema } } },
-      async ({ userId }) =>
-        onePerProduct(await currentEntitlements(services, userId, PRODUCTS), now()),
+      ({ userId }) => currentEntitlements(services, userId),
     );
 
     app.get(
@@ -56,7 +44,27 @@ export function entitlementRoutes(services: Services): FastifyPluginAsyncZod {
       },
       async ({ userId, body }) => {
         await verifyPurchase(services, userId, body);
-        return onePerProduct(await findEntitlements(db, userId, PRODUCTS), now());
+        return currentEntitlements(services, userId);
+      },
+    );
+
+    app.post(
+      '/entitlements/cancel',
+      {
+        schema: {
+          summary: "Stop a subscription from the demo's test store from renewing",
+          body: cancellationSchema,
+          response: { 200: entitlementsSchema },
+        },
+      },
+      async ({ userId, body: { product } }) => {
+        // Records a renewal that is due, so that the period under way is kept.
+        await currentEntitlements(services, userId, [product]);
+        if (!(await stopLocalRenewal(db, userId, product))) {
+          const message = `You have no ${PRODUCT_NAMES[product]} subscription from the test store.`;
+          throw new ApiError('not_found', message);
+        }
+        return currentEntitlements(services, userId);
       },
     );
   };

@@ -4,14 +4,14 @@ import { ApiError } from '../http/api-error';
 import { messageOf } from '../log';
 import type { Services } from '../services';
 import { updateTransaction } from './queries';
-import { endedStanding } from './rules';
-import type { StoreAnswer } from './store-client';
+import { endedState } from './rules';
+import { type StoreAnswer, WrongSettingError } from './store-client';
 
 /** Covers every request of one look-up, and ends before the app gives up. */
 const STORE_TIMEOUT_MS = 10_000;
 
-export function askStore(
-  { stores }: Services,
+export async function askStore(
+  { stores, log }: Services,
   { store, product, transactionId }: Purchase,
   known: EntitlementRow | undefined,
 ): Promise<StoreAnswer | null> {
@@ -21,17 +21,23 @@ export function askStore(
     throw new ApiError('store_not_accepted', message);
   }
   const signal = AbortSignal.timeout(STORE_TIMEOUT_MS);
-  return client.lookUp({ product, transactionId, known, signal });
+  const answer = await client.lookUp({ product, transactionId, known, signal });
+  if (!answer && client.appIdSetting) {
+    const which = known ? 'a purchase that it once confirmed' : 'a new purchase';
+    log.warn(`The store "${store}" does not know ${which}. Is ${client.appIdSetting} right?`);
+  }
+  return answer;
 }
 
 export function logStoreFailure({ log }: Services, store: string, error: unknown): void {
   // A failed fetch gives its reason only as the cause.
   const reason = messageOf((error as Error).cause ?? error);
-  log.warn(`A subscription could not be checked with the store "${store}": ${reason}`);
+  const level = error instanceof WrongSettingError ? 'error' : 'warn';
+  log[level](`A subscription could not be checked with the store "${store}": ${reason}`);
 }
 
 /** What follows recording an answer. A failed acknowledgement is sent again at the next check. */
-export async function settleWithStore(
+export async function finishPurchase(
   services: Services,
   store: Store,
   { replacesTransactionId, acknowledge }: StoreAnswer,
@@ -40,7 +46,7 @@ export async function settleWithStore(
     await updateTransaction(
       services.db,
       { source: store, transaction_id: replacesTransactionId },
-      { ...endedStanding(services.now(), services.now()), next_check_at: null },
+      { ...endedState(services.now(), services.now()), next_check_at: null },
     );
   }
   await acknowledge?.().catch((error) => logStoreFailure(services, store, error));

@@ -26,10 +26,23 @@ export interface StoreAnswer {
 }
 
 export interface StoreClient {
+  /** The setting that tells the store which app's purchases to look among. */
+  appIdSetting?: string;
   /** Null if the store knows no such purchase of this product. Throws if it cannot say. */
   lookUp(question: StoreQuestion): Promise<StoreAnswer | null>;
 }
 
-/** Leaves the address out, since it holds the purchase's token and the message goes to the log. */
-export const unexpectedReply = (who: string, reply: Response): Error =>
-  new Error(`${who} answered with HTTP ${reply.status}.`);
+/** The store refuses the server itself, and will until the operator mends a setting. */
+export class WrongSettingError extends Error {}
+
+/** The message goes to the log, so it leaves out the address, which holds the purchase's token. */
+export function unexpectedReply(
+  who: string,
+  { status }: Response,
+  { reason, suspectSettings }: { reason?: string | number; suspectSettings?: string } = {},
+): Error {
+  const message = `${who} answered with HTTP ${status}${reason ? ` (${reason})` : ''}.`;
+  return suspectSettings && [400, 401, 403, 404].includes(status)
+    ? new WrongSettingError(`${message} Check ${suspectSettings}.`)
+    : new Error(message);
+}

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { emailField } from '@/common/api/auth';
 
 const address = (fallback: string): z.ZodDefault<z.ZodURL> =>
   z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).default(fallback);
@@ -21,6 +22,14 @@ export const storeSettingsShape = {
   GOOGLE_KEY_FILE: z.string().optional(),
   GOOGLE_URL: address('https://androidpublisher.googleapis.com'),
   GOOGLE_TOKEN_URL: address('https://oauth2.googleapis.com/token'),
+  TEST_PURCHASE_EMAILS: z
+    .string()
+    .transform((text) => text.toLowerCase().match(/[^\s,;]+/g) ?? [])
+    .refine(
+      (emails) => emails.every((email) => emailField.safeParse(email).success),
+      'must list e-mail addresses, with commas between them',
+    )
+    .default([]),
 };
 
 export type StoreSettings = z.infer<z.ZodObject<typeof storeSettingsShape>>;

@@ -8,8 +8,10 @@ import { localStore } from './local-store';
 import type { StoreClient } from './store-client';
 import type { StoreSettings } from './store-settings';
 
-/** The stores whose purchases this server accepts. */
-export type Stores = Partial<Record<Store, StoreClient>>;
+/** The stores whose purchases this server accepts, and the users whose test purchases it does. */
+export interface Stores extends Partial<Record<Store, StoreClient>> {
+  testPurchaseEmails: string[];
+}
 
 const serviceAccountSchema = z.object({ client_email: z.string(), private_key: z.string() });
 
@@ -67,7 +69,7 @@ function openApple(settings: StoreSettings, now: () => number): StoreClient | un
 function openGoogle(settings: StoreSettings, now: () => number): StoreClient | undefined {
   const google = allOrNone(settings, ['GOOGLE_PACKAGE', 'GOOGLE_KEY_FILE']);
   if (!google) return undefined;
-  const account = readKeyFile(
+  const credentials = readKeyFile(
     google.GOOGLE_KEY_FILE,
     "GOOGLE_KEY_FILE must be a service account's JSON key",
     (text) => {
@@ -77,7 +79,7 @@ function openGoogle(settings: StoreSettings, now: () => number): StoreClient | u
   );
   return googleStore(
     {
-      ...account,
+      ...credentials,
       packageName: google.GOOGLE_PACKAGE,
       url: settings.GOOGLE_URL,
       tokenUrl: settings.GOOGLE_TOKEN_URL,
@@ -94,5 +96,6 @@ export function openStores(
     local: demo ? localStore(now) : undefined,
     apple: openApple(settings, now),
     google: openGoogle(settings, now),
+    testPurchaseEmails: settings.TEST_PURCHASE_EMAILS,
   };
 }

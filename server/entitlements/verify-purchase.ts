@@ -8,9 +8,10 @@ import type { EntitlementRow } from '../db/tables/entitlements';
 import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
 import { findBuyer, findEntitlements, saveEntitlement } from './queries';
-import { answeredStanding } from './rules';
-import { askStore, logStoreFailure, settleWithStore } from './store-calls';
+import { stateFromAnswer } from './rules';
+import { askStore, logStoreFailure, finishPurchase } from './store-calls';
 import type { StoreAnswer } from './store-client';
+import { mayMakeTestPurchases } from './test-purchases';
 
 async function confirmWithStore(
   services: Services,
@@ -40,6 +41,12 @@ export async function verifyPurchase(
 ): Promise<void> {
   const { db, now } = services;
   const answer = await confirmWithStore(services, userId, purchase);
+  if (answer.isTest && !(await mayMakeTestPurchases(services, userId))) {
+    throw new ApiError(
+      'purchase_not_valid',
+      'This is a test purchase, and your account is not set up for testing.',
+    );
+  }
   const buyerId = await findBuyer(db, answer.buyerId);
   const row: EntitlementRow = {
     source: purchase.store,
@@ -47,7 +54,7 @@ export async function verifyPurchase(
     transaction_id: answer.transactionId,
     user_id: userId,
     product: purchase.product,
-    ...answeredStanding(answer, now()),
+    ...stateFromAnswer(answer, now()),
   };
   // Apple keeps a subscription's id when it is bought again, so the buyer it names has the last word.
   const isOwner =
@@ -59,5 +66,5 @@ export async function verifyPurchase(
       'This purchase belongs to another account. Sign in with the e-mail address that made it.',
     );
   }
-  await settleWithStore(services, purchase.store, answer);
+  await finishPurchase(services, purchase.store, answer);
 }

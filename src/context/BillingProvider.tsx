@@ -1,4 +1,4 @@
-import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
   type ReactElement,
@@ -11,7 +11,7 @@ import {
 import type { Billing } from '@/src/utils/billing';
 import { reportError } from '@/src/utils/crash-reports';
 import { ApiContext, useApi } from './api-context';
-import { resetEntitlementStore } from './entitlement-store';
+import { resetEntitlementStore, useEntitlementStore } from './entitlement-store';
 import { lockingOnRefusal, useEntitlementSync } from './entitlement-sync';
 import { createPurchaseSender, type PurchaseSender } from './purchase-sender';
 import { useSession } from './session-store';
@@ -28,6 +28,17 @@ export function useBilling(): UserBilling {
   const value = use(BillingContext);
   if (!value) throw new Error('useBilling needs a BillingProvider above it.');
   return value;
+}
+
+/** A purchase can be made in the store's own settings, and Google refunds one that is never sent. */
+async function sendKnownPurchases({ billing, sender }: UserBilling): Promise<void> {
+  // Closing the store's dialog is also a return to the app, and Subscribe sends that purchase.
+  if (useEntitlementStore.getState().busyWith) return;
+  const running = await billing.currentEntitlements().catch((error: unknown) => {
+    reportError(error);
+    return [];
+  });
+  await sender.sendWithUnsent(running);
 }
 
 interface Props {
@@ -50,9 +61,12 @@ export function BillingProvider({ billing, children }: Props): ReactElement {
   useEntitlementSync(api);
   useLayoutEffect(() => resetEntitlementStore, []);
   useEffect(() => {
-    const sendUnsent = (): void => void value.sender.sendUnsent().catch(reportError);
-    sendUnsent();
-    return onlineManager.subscribe((isOnline) => isOnline && sendUnsent());
+    const send = (isReady: boolean): void => {
+      if (isReady) sendKnownPurchases(value).catch(reportError);
+    };
+    send(true);
+    const subscriptions = [onlineManager.subscribe(send), focusManager.subscribe(send)];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [value]);
 
   return (

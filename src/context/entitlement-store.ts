@@ -1,8 +1,8 @@
 import { create } from 'zustand';
-import { type Entitlement, type Product, type Purchase, unlocks } from '@/common/api/entitlements';
+import type { Entitlement, Product, Purchase } from '@/common/api/entitlements';
 
 interface EntitlementState {
-  /** The server's last word, with whatever has lapsed since marked expired. Null until known. */
+  /** The server's last word, brought up to the present. Null until known. */
   entitlements: Entitlement[] | null;
   /** Why the server could not be asked, the last time that was tried. */
   problem: string | null;
@@ -22,9 +22,3 @@ export const useEntitlementStore = create<EntitlementState>(() => ({
 
 export const resetEntitlementStore = (): void =>
   useEntitlementStore.setState(useEntitlementStore.getInitialState());
-
-export const isUnlocked = (entitlements: Entitlement[] | null, product: Product): boolean =>
-  entitlements?.some((held) => held.product === product && held.status !== 'expired') ?? false;
-
-export const withLapses = (entitlements: Entitlement[], nowMs: number): Entitlement[] =>
-  entitlements.map((held) => (unlocks(held, nowMs) ? held : { ...held, status: 'expired' }));

@@ -1,38 +1,54 @@
 import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
-import { type Entitlement, entitlementsSchema, unlocks } from '@/common/api/entitlements';
+import { type Entitlement, entitlementsSchema } from '@/common/api/entitlements';
 import { DAY_MS } from '@/common/dates';
+import { entitlementAt, givesAccess } from '@/common/subscription-access';
 import type { ApiClient } from '@/src/utils/api-client';
 import { ApiProblem, messageOf } from '@/src/utils/api-problem';
 import { queryKeys } from '@/src/utils/query-keys';
-import { useEntitlementStore, withLapses } from './entitlement-store';
+import { readableItems } from '@/src/utils/reply-schemas';
+import { useEntitlementStore } from './entitlement-store';
+
+/** A product that this app does not know must not lock those that it does. */
+export const entitlementsReply = readableItems(entitlementsSchema.element);
+
+export const readEntitlements = (api: ApiClient): Promise<Entitlement[]> =>
+  api.request('GET', '/entitlements', { schema: entitlementsReply });
+
+/** Shows the server's newest word, which the reply to an older read would otherwise undo. */
+export async function replaceEntitlements(
+  queryClient: QueryClient,
+  entitlements: Entitlement[],
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: queryKeys.entitlements, exact: true });
+  queryClient.setQueryData(queryKeys.entitlements, entitlements);
+}
 
 /** At most a day, since a timer of over 24 days fires at once. */
-function msUntilNextLapse(entitlements: Entitlement[], nowMs: number): number {
-  const running = entitlements.filter((held) => unlocks(held, nowMs));
+function msUntilNextDate(entitlements: Entitlement[], nowMs: number): number {
+  const running = entitlements.filter(givesAccess);
   return Math.min(DAY_MS, ...running.map((held) => Date.parse(held.expiresAt) - nowMs));
 }
 
-/** Fills the entitlement store from the server or the offline cache, and again at each lapse. */
+/** Fills the entitlement store from the server or the offline cache, and again at each one's date. */
 export function useEntitlementSync(api: ApiClient): void {
   const { data, error, refetch, dataUpdatedAt, errorUpdatedAt } = useQuery({
     queryKey: queryKeys.entitlements,
-    queryFn: () => api.request('GET', '/entitlements', { schema: entitlementsSchema }),
+    queryFn: () => readEntitlements(api),
   });
 
   // Runs after every attempt to fetch, failed ones too, so a lapse also locks offline.
   useLayoutEffect(() => {
-    const publish = (): void =>
-      useEntitlementStore.setState({
-        entitlements: data ? withLapses(data, Date.now()) : null,
-        problem: error && messageOf(error),
-      });
-    publish();
-    const lapse = (): void => {
+    function publish(): Entitlement[] {
+      const entitlements = data?.map((held) => entitlementAt(held, Date.now())) ?? null;
+      useEntitlementStore.setState({ entitlements, problem: error && messageOf(error) });
+      return entitlements ?? [];
+    }
+    const onDate = (): void => {
       publish();
       void refetch();
     };
-    const timer = setTimeout(lapse, msUntilNextLapse(data ?? [], Date.now()));
+    const timer = setTimeout(onDate, msUntilNextDate(publish(), Date.now()));
     return () => clearTimeout(timer);
   }, [data, error, refetch, dataUpdatedAt, errorUpdatedAt]);
 }

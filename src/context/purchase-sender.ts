@@ -1,11 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { type Entitlement, entitlementsSchema, type Purchase } from '@/common/api/entitlements';
+import type { Entitlement, Product, Purchase } from '@/common/api/entitlements';
+import { isUnlocked } from '@/common/subscription-access';
 import type { ApiClient } from '@/src/utils/api-client';
 import { ApiProblem, isRefusal } from '@/src/utils/api-problem';
 import { reportError } from '@/src/utils/crash-reports';
 import { queryKeys } from '@/src/utils/query-keys';
 import { forgetUnsent, keepUnsent, readUnsent } from '@/src/utils/unsent-purchases';
-import { isUnlocked, useEntitlementStore } from './entitlement-store';
+import { useEntitlementStore } from './entitlement-store';
+import { entitlementsReply } from './entitlement-sync';
 import { useSession } from './session-store';
 
 /** `rejected` is final. An `unanswered` purchase may be good, and is worth sending again. */
@@ -14,10 +16,10 @@ export type Verdict =
   | { kind: 'rejected' | 'unanswered'; purchase: Purchase; error: unknown };
 
 export interface PurchaseSender {
-  send(purchase: Purchase): Promise<Verdict>;
   /** Keeps the purchase on the device until the server has answered about it. */
   sendNew(purchase: Purchase): Promise<Verdict>;
-  sendUnsent(): Promise<void>;
+  /** Sends these and the kept purchases once each: all of them, or those of one product. */
+  sendWithUnsent(purchases: Purchase[], product?: Product): Promise<Verdict[]>;
 }
 
 const isFinal = (error: unknown): boolean =>
@@ -37,7 +39,7 @@ export function createPurchaseSender(
       if (!isSignedIn()) throw new ApiProblem('refused', 'Sign in again.', 'unauthorized');
       const entitlements = await api.request('POST', '/entitlements/verify', {
         body: purchase,
-        schema: entitlementsSchema,
+        schema: entitlementsReply,
       });
       // Replies about two purchases can cross, so each speaks for its own product alone.
       queryClient.setQueryData<Entitlement[]>(queryKeys.entitlements, (held = entitlements) => [
@@ -52,10 +54,9 @@ export function createPurchaseSender(
     }
   }
 
-  async function refreshUnsent(): Promise<Purchase[]> {
+  async function refreshUnsent(): Promise<void> {
     const unsent = await readUnsent(userId);
     if (isSignedIn()) useEntitlementStore.setState({ unsent });
-    return unsent;
   }
 
   async function send(purchase: Purchase): Promise<Verdict> {
@@ -66,13 +67,16 @@ export function createPurchaseSender(
   }
 
   return {
-    send,
     async sendNew(purchase) {
       await keepUnsent(userId, purchase).catch(reportError);
       return send(purchase);
     },
-    async sendUnsent() {
-      await Promise.all((await refreshUnsent()).map(send));
+    async sendWithUnsent(purchases, product) {
+      await refreshUnsent().catch(reportError);
+      const all = [...useEntitlementStore.getState().unsent, ...purchases];
+      const distinct = new Map(all.map((purchase) => [purchase.transactionId, purchase]));
+      const wanted = [...distinct.values()].filter((one) => !product || one.product === product);
+      return Promise.all(wanted.map(send));
     },
   };
 }

@@ -1,19 +1,23 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import {
-  acceptedStoresSchema,
+  type Entitlement,
   type Product,
   PRODUCT_NAMES,
   type Purchase,
   type Store,
+  storeSchema,
 } from '@/common/api/entitlements';
+import { givesAccess, isUnlocked } from '@/common/subscription-access';
 import { useApi } from '@/src/context/api-context';
 import { useBilling } from '@/src/context/BillingProvider';
 import { useEntitlementStore } from '@/src/context/entitlement-store';
+import { readEntitlements, replaceEntitlements } from '@/src/context/entitlement-sync';
 import type { Verdict } from '@/src/context/purchase-sender';
-import { messageOf } from '@/src/utils/api-problem';
+import { ApiProblem, messageOf } from '@/src/utils/api-problem';
 import type { Plan } from '@/src/utils/billing';
 import { reportError } from '@/src/utils/crash-reports';
 import { queryKeys } from '@/src/utils/query-keys';
+import { readableItems } from '@/src/utils/reply-schemas';
 import { requireOnline } from '@/src/utils/require-online';
 import { showToast } from '@/src/utils/toast';
 
@@ -31,7 +35,7 @@ export function usePlans(): UseQueryResult<Offer> {
     queryFn: async () => {
       const { store } = billing;
       const accepted = await api.request('GET', '/entitlements/stores', {
-        schema: acceptedStoresSchema,
+        schema: readableItems(storeSchema),
       });
       return { store, plans: accepted.includes(store) ? await billing.getProducts() : [] };
     },
@@ -54,19 +58,24 @@ function sayBought(verdict: Verdict | null): void {
   showToast(`You are subscribed to ${name}.`, 'success');
 }
 
-function sayRestored(verdicts: Verdict[]): void {
+const namesOf = (items: { product: Product }[]): string =>
+  [...new Set(items.map(({ product }) => PRODUCT_NAMES[product]))].join(' and ');
+
+function sayRestored(verdicts: Verdict[], heldBefore: Entitlement[]): void {
   const failures = verdicts.filter((verdict) => 'error' in verdict);
   const unanswered = failures.find(({ kind }) => kind === 'unanswered');
   if (unanswered) return showToast(messageOf(unanswered.error));
 
-  const restored = verdicts.filter(({ kind }) => kind === 'unlocked');
-  const names = [...new Set(restored.map(({ purchase }) => PRODUCT_NAMES[purchase.product]))];
-  if (names.length > 0) return showToast(`${names.join(' and ')} restored.`, 'success');
+  const purchasesThat = (outcome: Verdict['kind']): Purchase[] =>
+    verdicts.filter(({ kind }) => kind === outcome).map(({ purchase }) => purchase);
+  const restored = purchasesThat('unlocked');
+  if (restored.length > 0) return showToast(`${namesOf(restored)} restored.`, 'success');
   if (failures[0]) return showToast(messageOf(failures[0].error));
 
-  const held = useEntitlementStore.getState().entitlements ?? [];
-  if (held.some(({ status }) => status !== 'expired')) {
-    return showToast('There is nothing more to restore.', 'success');
+  const ended = purchasesThat('ended').map(({ product }) => product);
+  const active = heldBefore.filter((held) => givesAccess(held) && !ended.includes(held.product));
+  if (active.length > 0) {
+    return showToast(`${namesOf(active)} ${active.length > 1 ? 'are' : 'is'} active.`, 'success');
   }
   showToast('There are no purchases to restore.', 'info');
 }
@@ -77,6 +86,7 @@ async function runAlone(task: Task, storeFailure: string, run: () => Promise<voi
   try {
     await run();
   } catch (error) {
+    if (error instanceof ApiProblem) return showToast(error.message);
     reportError(error);
     showToast(storeFailure);
   } finally {
@@ -87,31 +97,40 @@ async function runAlone(task: Task, storeFailure: string, run: () => Promise<voi
 /** Buys and restores subscriptions, and says in a toast how it went. */
 export function usePurchases(): Purchases {
   const { billing, sender, userId } = useBilling();
-  const sendWithUnsent = (purchases: Purchase[], product?: Product): Promise<Verdict[]> => {
-    const all = [...useEntitlementStore.getState().unsent, ...purchases];
-    const distinct = new Map(all.map((purchase) => [purchase.transactionId, purchase]));
-    const wanted = [...distinct.values()].filter((one) => !product || one.product === product);
-    return Promise.all(wanted.map(sender.send));
-  };
+  const api = useApi();
+  const queryClient = useQueryClient();
 
-  async function buy(product: Product): Promise<Verdict | null> {
-    // What has been paid for is claimed, not bought a second time.
-    const earlier = await sendWithUnsent(await billing.currentEntitlements(), product);
+  /** Another device may have subscribed since this screen was loaded. */
+  async function askServer(): Promise<Entitlement[]> {
+    const entitlements = await readEntitlements(api);
+    await replaceEntitlements(queryClient, entitlements);
+    return entitlements;
+  }
+
+  async function subscribe(product: Product): Promise<void> {
+    // What has been paid for, on any device, is claimed and not bought a second time.
+    if (isUnlocked(await askServer(), product)) {
+      return showToast(`You already have ${PRODUCT_NAMES[product]}.`, 'success');
+    }
+    const earlier = await sender.sendWithUnsent(await billing.currentEntitlements(), product);
     const claimed = earlier.find(({ kind }) => kind === 'unlocked' || kind === 'unanswered');
-    if (claimed) return claimed;
+    if (claimed) return sayBought(claimed);
     const purchase = await billing.purchase(product, userId);
-    return purchase && sender.sendNew(purchase);
+    sayBought(purchase && (await sender.sendNew(purchase)));
+  }
+
+  async function restore(): Promise<void> {
+    const held = await askServer();
+    sayRestored(await sender.sendWithUnsent(await billing.restore()), held);
   }
 
   return {
     subscribe: (product) =>
-      runAlone(product, 'The purchase did not go through. Nothing has changed.', async () =>
-        sayBought(await buy(product)),
+      runAlone(product, 'The purchase did not go through. Nothing has changed.', () =>
+        subscribe(product),
       ),
     restore: () =>
-      runAlone('restore', 'The store could not list your purchases. Try again.', async () =>
-        sayRestored(await sendWithUnsent(await billing.restore())),
-      ),
+      runAlone('restore', 'The store could not list your purchases. Try again.', restore),
     busyWith: useEntitlementStore(({ busyWith }) => busyWith),
   };
 }

@@ -2,11 +2,9 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import type { Entitlement, Product } from '@/common/api/entitlements';
-import { useBilling } from '@/src/context/BillingProvider';
-import { isUnlocked, useEntitlementStore } from '@/src/context/entitlement-store';
-import { openLink } from '@/src/utils/open-link';
+import { isUnlocked } from '@/common/subscription-access';
+import { useEntitlementStore } from '@/src/context/entitlement-store';
 import { queryKeys } from '@/src/utils/query-keys';
-import { showToast } from '@/src/utils/toast';
 
 /** Whether to offer a paid feature. The server checks again before it serves one. */
 export function useEntitlement(product: Product): { unlocked: boolean; isLoading: boolean } {
@@ -50,25 +48,6 @@ export function useSubscriptions(): Subscriptions {
     };
   }
   return { subscriptionTo: entitlements && subscriptionTo, problem, refresh };
-}
-
-const SETTINGS_PAGES: Partial<Record<Entitlement['source'], string>> = {
-  apple: 'https://apps.apple.com/account/subscriptions',
-  google: 'https://play.google.com/store/account/subscriptions',
-};
-
-/** Opens the settings of the store that bills the user, which need not be this device's. */
-export function useManageSubscriptions(): () => void {
-  const { billing } = useBilling();
-  return () => {
-    const entitlements = useEntitlementStore.getState().entitlements ?? [];
-    const running = entitlements.filter(({ status }) => status !== 'expired');
-    const page = [...running, { source: billing.store }, ...entitlements]
-      .map(({ source }) => SETTINGS_PAGES[source])
-      .find((url) => url !== undefined);
-    if (page) openLink(page);
-    else showToast('No store is billing you, so there is nothing to manage.', 'info');
-  };
 }
 
 /** Gives a function that opens the Paywall. If the user returns subscribed, `carryOn` is called. */

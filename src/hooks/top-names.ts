@@ -1,12 +1,29 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { type TopNamesList, topNamesListSchema, topNamesListsSchema } from '@/common/api/top-names';
+import { type TopNamesList, topNamesListSchema } from '@/common/api/top-names';
 import { MINUTE_MS } from '@/common/dates';
 import { useApi } from '@/src/context/api-context';
 import { isRefusal } from '@/src/utils/api-problem';
 import { queryKeys } from '@/src/utils/query-keys';
+import { quoteIfReadable, readableItems } from '@/src/utils/reply-schemas';
 import { useEntitlement } from './subscriptions';
+
+const nameSchema = topNamesListSchema.shape.items.element;
+const { move, posted } = nameSchema.shape;
+
+/** A value that this app does not know costs a name one detail, and not the whole list. */
+const listReply = topNamesListSchema.extend({
+  items: nameSchema
+    .extend({
+      quote: quoteIfReadable,
+      move: move.catch(null),
+      posted: posted.extend({
+        protection: posted.shape.protection.catch({ status: 'unavailable' }),
+      }),
+    })
+    .array(),
+});
 
 /** Today's list or the latest; null while there is none. Kept current while it is on screen. */
 export function useLatestList(): UseQueryResult<TopNamesList | null> {
@@ -14,7 +31,7 @@ export function useLatestList(): UseQueryResult<TopNamesList | null> {
   return useQuery({
     queryKey: [...queryKeys.topNames, 'latest'],
     queryFn: () =>
-      api.request('GET', '/top-names/today', { schema: topNamesListSchema }).catch((error) => {
+      api.request('GET', '/top-names/today', { schema: listReply }).catch((error) => {
         // As data and not as an error, so that a withdrawn list leaves the cache.
         if (isRefusal(error, 'not_found')) return null;
         throw error;
@@ -29,7 +46,7 @@ export function useRecentLists(): UseQueryResult<TopNamesList[]> {
   const api = useApi();
   return useQuery({
     queryKey: [...queryKeys.topNames, 'recent'],
-    queryFn: () => api.request('GET', '/top-names', { schema: topNamesListsSchema }),
+    queryFn: () => api.request('GET', '/top-names', { schema: readableItems(listReply) }),
     subscribed: useIsFocused(),
   });
 }

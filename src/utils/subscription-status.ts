@@ -1,6 +1,7 @@
-import type { Entitlement } from '@/common/api/entitlements';
+import { type Entitlement, type Product, PRODUCT_NAMES } from '@/common/api/entitlements';
 import { newYorkDate } from '@/common/dates';
 import { formatDate } from '@/common/format';
+import { givesAccess } from '@/common/subscription-access';
 
 interface StatusWords {
   status: string;
@@ -8,9 +9,17 @@ interface StatusWords {
   detail?: string;
 }
 
+export const endDateOf = ({ expiresAt }: Entitlement): string =>
+  formatDate(newYorkDate(Date.parse(expiresAt)));
+
+/** Locked by the device's clock alone: the server calls nothing both expired and renewing. */
+export const isRenewalUnchecked = (entitlement: Entitlement | undefined): boolean =>
+  entitlement !== undefined && entitlement.willRenew && !givesAccess(entitlement);
+
 export function describeEntitlement(entitlement: Entitlement | undefined): StatusWords {
   if (!entitlement) return { status: 'Not subscribed' };
-  const date = formatDate(newYorkDate(Date.parse(entitlement.expiresAt)));
+  if (isRenewalUnchecked(entitlement)) return { status: 'Renewal not checked' };
+  const date = endDateOf(entitlement);
   switch (entitlement.status) {
     case 'active':
       return { status: 'Active', detail: `${entitlement.willRenew ? 'Renews' : 'Ends'} ${date}` };
@@ -22,4 +31,13 @@ export function describeEntitlement(entitlement: Entitlement | undefined): Statu
     case 'expired':
       return { status: 'Expired', detail: `Ended ${date}` };
   }
+}
+
+/** Why a feature is locked, as a heading. */
+export function describeLock(product: Product, entitlement: Entitlement | undefined): string {
+  const name = PRODUCT_NAMES[product];
+  if (!entitlement) return `${name} needs a subscription`;
+  return isRenewalUnchecked(entitlement)
+    ? `Your ${name} renewal could not be checked`
+    : `Your ${name} subscription ended on ${endDateOf(entitlement)}`;
 }

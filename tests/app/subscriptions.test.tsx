@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import type { Product } from '@/common/api/entitlements';
 import type { Billing } from '@/src/utils/billing';
 import type { ApiUser } from '../support/api-user';
 import {
+  answerAlert,
   goOffline,
-  launchApp,
   launchAs,
   openPosition,
   press,
@@ -31,6 +32,15 @@ afterEach(() => jest.restoreAllMocks());
 
 const heldOnServer = async (holder = user) => (await holder.get('/entitlements')).body;
 
+const buyElsewhere = async (product: string) =>
+  user.post('/entitlements/verify', await newStore().purchase(product, user.id));
+
+/** As after a reinstall: the store has the purchase, and the device learns of it only by Restore. */
+async function buyBeforeReinstall(product: Product) {
+  await mockBilling.purchase(product, user.id);
+  mockBilling.currentEntitlements = async () => [];
+}
+
 async function openCollarPaywall(as = user) {
   await launchAs(as);
   await press(/^Account/);
@@ -47,7 +57,10 @@ function reportEntitlement(fields: object) {
   const expiresAt = '2099-03-05T17:00:00.000Z';
   network.intercept = async ({ path }, send) =>
     path === '/entitlements'
-      ? Response.json([{ ...held, source: 'apple', expiresAt, ...fields }])
+      ? Response.json([
+          { ...held, source: 'apple', expiresAt, ...fields },
+          { product: 'a later product' },
+        ])
       : send();
 }
 
@@ -69,7 +82,7 @@ test('Acceptance check 6: Collar locked', async () => {
 });
 
 test('Acceptance check 9: Restore purchases', async () => {
-  await mockBilling.purchase('collars', user.id);
+  await buyBeforeReinstall('collars');
   await launchAs(user);
   await press(/^Account/);
   await screen.findByRole('button', { name: 'Collars, Not subscribed' });
@@ -82,15 +95,16 @@ test('Acceptance check 9: Restore purchases', async () => {
 });
 
 test('Restore brings back both subscriptions, in whichever order the replies come', async () => {
-  await mockBilling.purchase('collars', user.id);
-  await mockBilling.purchase('topnames', user.id);
+  await buyBeforeReinstall('collars');
+  await buyBeforeReinstall('topnames');
   await launchAs(user);
   await press(/^Account/);
   await screen.findByRole('button', { name: 'Collars, Not subscribed' });
 
   let olderReply: Promise<Response>;
   network.intercept = async ({ body }, send) => {
-    if (!body) throw new TypeError('Lost');
+    // Only the two replies may bring the news, so later reads are lost.
+    if (!body) return olderReply ? Promise.reject(new TypeError('Lost')) : send();
     if (body.product === 'topnames') return olderReply.then(send);
     olderReply = send();
     await screen.findAllByText('Active');
@@ -101,7 +115,7 @@ test('Restore brings back both subscriptions, in whichever order the replies com
   await waitFor(() => expect(screen.getAllByText('Active')).toHaveLength(2));
 });
 
-test('a purchase that is cancelled, fails or is tried offline changes nothing and says so', async () => {
+test('a purchase that is cancelled, fails or is tried without the server changes nothing and says so', async () => {
   const purchase = jest.spyOn(mockBilling, 'purchase');
   await openCollarPaywall();
 
@@ -112,6 +126,11 @@ test('a purchase that is cancelled, fails or is tried offline changes nothing an
   purchase.mockRejectedValueOnce(new Error('The card was declined.'));
   await press('Subscribe to Collars');
   await screen.findByText('The purchase did not go through. Nothing has changed.');
+
+  network.intercept = async () =>
+    Response.json({ code: 'unavailable', message: 'Down.' }, { status: 503 });
+  await press('Subscribe to Collars');
+  await screen.findByText('Down.');
 
   await goOffline();
   await press('Subscribe to Collars');
@@ -175,16 +194,53 @@ test('a refusal by the server locks the feature and opens the Paywall', async ()
   await screen.findByText('Ended Jan 1, 2020');
 });
 
-test('a subscription that reaches its date is locked offline too', async () => {
-  const expiresAt = new Date(Date.now() + 5_000).toISOString();
-  reportEntitlement({ expiresAt });
+test('a refusal locks the product that it names, whatever was asked for', async () => {
+  await buyElsewhere('collars');
+  await buyElsewhere('topnames');
   await launchAs(user);
-  await waitUntilStored(expiresAt);
-
-  await goOffline();
-  await launchApp();
   await press(/^Account/);
-  await screen.findByRole('button', { name: /^Collars, Expired/ });
+  await screen.findAllByText('Active');
+
+  const refusal = { code: 'subscription_required', message: 'No.', product: 'collars' };
+  network.intercept = async ({ path }) => {
+    if (path.startsWith('/top-names')) return Response.json(refusal, { status: 403 });
+    throw new TypeError('Lost');
+  };
+  await press('Top Names');
+  await screen.findByText('No.');
+  await press(/^Account/);
+  await screen.findByRole('button', { name: 'Collars, Not subscribed' });
+  screen.getByText('Active');
+});
+
+test.each([
+  ['Subscribe to Collars', 'You already have Collars.'],
+  ['Restore Purchases', 'Collars is active.'],
+])('%s finds what another device has just bought, and sells nothing', async (button, words) => {
+  const purchase = jest.spyOn(mockBilling, 'purchase');
+  await openCollarPaywall();
+  await screen.findByText('$4.99');
+  await buyElsewhere('collars');
+
+  await press(button);
+  await screen.findByText(words);
+  await screen.findByText(/^Renews \w{3} \d+/);
+  expect(purchase).not.toHaveBeenCalled();
+});
+
+test('in the demo, a reinstall finds both plans active, and one can be cancelled', async () => {
+  await buyElsewhere('collars');
+  await buyElsewhere('topnames');
+  await launchAs(user);
+  await press(/^Account/);
+  await press('Restore Purchases');
+  await screen.findByText('Collars and Top Names are active.');
+
+  await press('Manage Subscriptions');
+  expect((await answerAlert('Keep')).title).toBe('Cancel Collars?');
+  expect((await answerAlert('Stop renewing')).title).toBe('Cancel Top Names?');
+  await screen.findByText(/^Ends \w{3} \d+/);
+  expect(await heldOnServer()).toMatchObject([{ willRenew: true }, { willRenew: false }]);
 });
 
 test('Account gives the date of each status, and opens the settings of the store that bills', async () => {

@@ -20,6 +20,7 @@ import {
   waitUntilStored,
   withServer,
 } from './support/app';
+import { movePhoneClock } from './support/clock';
 import { network } from './support/phone';
 
 const TODAY = /^Today, Mar 11/;
@@ -49,12 +50,6 @@ async function openAs(user: Parameters<typeof launchAs>[0]) {
 async function reopen() {
   await launchApp();
   await press('Top Names');
-}
-
-/** Moves the phone's clock for the rest of the file: set back, it would stall the cache's writer. */
-function passDays(days: number) {
-  const { now } = Date;
-  Date.now = () => now() + days * DAY_MS;
 }
 
 describe('with posted lists', () => {
@@ -100,10 +95,11 @@ describe('with posted lists', () => {
     expect(within(await row('CORNER')).getByText(/^No options/)).toBeOnTheScreen();
   });
 
-  test('a price that is not current says so, beside ones that are', async () => {
+  test('a price that is not current, or that this app cannot read, says so', async () => {
     editReply('/top-names/today', (list) => {
-      list.items[0].quote = null;
-      list.items[0].posted.protection = { status: 'unavailable' };
+      list.items[0].quote.source = 'a later source';
+      list.items[0].posted.protection = { status: 'a later status' };
+      list.items[0].move = 'a later move';
       return list;
     });
     await openAs(subscriber);
@@ -135,15 +131,16 @@ describe('with posted lists', () => {
     await waitUntilStored('"latest"');
     await goOffline();
 
-    passDays(2);
+    movePhoneClock(2 * DAY_MS);
     await reopen();
     await heading(/^Latest list: Mar 11/);
     expect(rows()).toHaveLength(10);
     expect(screen.queryByText(/today/i)).toBeNull();
 
-    passDays(2);
+    movePhoneClock(2 * DAY_MS);
     await reopen();
-    await heading(/^The plans/);
+    await heading(/^Your Top Names subscription ended on \w{3} \d+, \d{4}$/);
+    screen.getByText('You are offline. Connect and try again.');
     expect(rows()).toEqual([]);
     await waitUntilForgotten();
   });

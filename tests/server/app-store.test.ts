@@ -27,15 +27,17 @@ test("the product is picked out of all of a customer's subscriptions", async () 
 });
 
 test("a reviewer's purchase works while production refuses an unreleased app", async () => {
-  const { store, verify } = await openAppStore();
+  const { store, user, verify, changeSettings } = await openAppStore();
+  changeSettings({ TEST_PURCHASE_EMAILS: user.email });
   store.app.isReleased = false;
   const reply = await verify(store.sell({ ...ACTIVE_COLLARS, isTest: true }));
   expect(reply.body).toMatchObject([{ status: 'active', isTest: true }]);
 });
 
 test('a sandbox purchase and a paid one can share an id', async () => {
-  const { store, server, verify, entitlements } = await openAppStore();
+  const { store, server, verify, entitlements, changeSettings } = await openAppStore();
   const tester = await server.signIn();
+  changeSettings({ TEST_PURCHASE_EMAILS: tester.email });
   const { id } = store.sell({ ...ACTIVE_COLLARS, isTest: true });
   await verify({ id, product: 'collars' }, tester);
   await verify(store.sell({ ...ACTIVE_COLLARS, id }));
@@ -53,6 +55,17 @@ test('a key that Apple stops accepting does not end a paid subscription', async 
   expect(await collarStatus()).toBe(201);
   expect(store.sandboxControl.requests).toEqual([]);
   expect(server.logs.join()).toContain('HTTP 401');
+});
+
+test.each([4040002, 4040004, 4040006])('error %i means "try again"', async (errorCode) => {
+  const { store, logged, verify } = await openAppStore();
+  const sale = store.sell(ACTIVE_COLLARS);
+  store.control.failWith = [404, { errorCode }];
+  expect((await verify(sale)).body.code).toBe('unavailable');
+  expect(logged()).toMatch(RegExp(`^warn: .*${errorCode}\\)\\.$`));
+
+  store.control.failWith = undefined;
+  expect((await verify(sale)).body).toMatchObject([{ status: 'active' }]);
 });
 
 type Chain = ReturnType<typeof makeSigningChain>;

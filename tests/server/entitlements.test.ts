@@ -1,5 +1,5 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { localTransactionId } from '@/common/api/entitlements';
 import { DAY_MS } from '@/common/dates';
 import { openStores } from '@/server/entitlements/stores';
@@ -8,7 +8,7 @@ import type { ApiUser } from '../support/api-user';
 import { runCli } from '../support/server-process';
 import { startAppleStandIn } from '../support/stores/apple-stand-in';
 import { ACTIVE_COLLARS, openShop } from '../support/stores/shop';
-import { writeKeyFile } from '../support/stores/stand-in';
+import { closeStandIns, writeTempFile } from '../support/stores/stand-in';
 import { serverForTest } from '../support/test-server';
 
 const buy = (user: ApiUser, product: string, transactionId = `${product}-1`, store = 'local') =>
@@ -22,12 +22,19 @@ describe('the local store', () => {
     const scanCollar = () => user.post('/scans', { positionId, kind: 'collar' });
     const getChain = vi.spyOn(server.services.market, 'getChain');
     expect((await user.get('/entitlements')).body).toEqual([]);
-    expect((await user.get('/top-names/today')).status).toBe(403);
+    expect(await user.get('/top-names/today')).toMatchObject({
+      status: 403,
+      body: { product: 'topnames' },
+    });
 
     await buy(user, 'topnames');
     expect(await scanCollar()).toMatchObject({
       status: 403,
-      body: { code: 'subscription_required', message: 'This needs the Collars subscription.' },
+      body: {
+        code: 'subscription_required',
+        message: 'This needs the Collars subscription.',
+        product: 'collars',
+      },
     });
     expect(getChain).not.toHaveBeenCalled();
     expect((await user.get('/top-names/today')).status).toBe(200);
@@ -50,6 +57,43 @@ describe('the local store', () => {
     expect((await (await server.signIn(user.email)).get('/entitlements')).body).toMatchObject([
       { status: 'active', expiresAt: '2027-06-06T15:00:00.000Z' },
     ]);
+  });
+
+  test('stops renewing one product once cancelled, and keeps the period under way', async () => {
+    const server = await serverForTest({ nowMs: Date.parse('2027-01-06T16:00:00Z') });
+    const { email } = await server.signIn();
+    async function userOn(instant: string) {
+      server.clock.set(instant);
+      return server.signIn(email);
+    }
+    let user = await userOn('2027-01-06T17:00:00Z');
+    await buy(user, 'collars');
+    await buy(user, 'topnames');
+
+    user = await userOn('2027-02-10T00:00:00Z');
+    const cancel = (as = user) => as.post('/entitlements/cancel', { product: 'collars' });
+    expect((await cancel(await server.signIn())).status).toBe(404);
+    const ending = { status: 'active', willRenew: false, expiresAt: '2027-03-06T17:00:00.000Z' };
+    for (const send of [cancel, cancel, () => buy(user, 'collars')]) {
+      expect((await send()).body).toMatchObject([ending, { willRenew: true }]);
+    }
+
+    user = await userOn(ending.expiresAt);
+    expect((await buy(user, 'collars')).body).toMatchObject([
+      { status: 'expired' },
+      { status: 'active' },
+    ]);
+    expect((await buy(user, 'collars', 'again')).body[0]).toMatchObject({
+      status: 'active',
+      willRenew: true,
+    });
+  });
+
+  test("does not cancel a real store's subscription", async () => {
+    const { store, user, verify, entitlements } = await openShop('apple', startAppleStandIn);
+    await verify(store.sell(ACTIVE_COLLARS));
+    expect((await user.post('/entitlements/cancel', { product: 'collars' })).status).toBe(404);
+    expect(await entitlements()).toMatchObject([{ willRenew: true }]);
   });
 
   test('gives a transaction to one account and one product', async () => {
@@ -86,8 +130,10 @@ describe('accepted stores', () => {
       openStores(readSettings(env).stores, { demo: false, now: Date.now });
     const apple = { APPLE_BUNDLE_ID: 'a', APPLE_ISSUER_ID: 'b', APPLE_KEY_ID: 'c' };
     const { privateKey } = generateKeyPairSync('ed25519');
-    const wrongKey = writeKeyFile(privateKey.export({ type: 'pkcs8', format: 'pem' }) as string);
+    onTestFinished(closeStandIns);
+    const wrongKey = writeTempFile(privateKey.export({ type: 'pkcs8', format: 'pem' }) as string);
 
+    expect(open({ TEST_PURCHASE_EMAILS: '*' })).toThrow('TEST_PURCHASE_EMAILS must list');
     expect(open(apple)).toThrow('Set APPLE_KEY_FILE too');
     expect(open({ ...apple, APPLE_KEY_FILE: wrongKey })).toThrow('APPLE_KEY_FILE must be');
     expect(open({ GOOGLE_PACKAGE: 'a', GOOGLE_KEY_FILE: wrongKey })).toThrow(

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/common/dates';
-import { startGoogleStandIn } from '../support/stores/google-stand-in';
+import { failure, startGoogleStandIn } from '../support/stores/google-stand-in';
 import { ACTIVE_COLLARS, openShop } from '../support/stores/shop';
 
 const openGooglePlay = () => openShop('google', startGoogleStandIn);
@@ -69,4 +69,30 @@ test('an access token is reused until it runs out or is refused', async () => {
   expect((await verify(sale)).status).toBe(503);
   expect((await verify(sale)).status).toBe(200);
   expect(tokensIssued()).toBe(3);
+});
+
+test.each([
+  ["another app's package name", failure(400, 'purchaseTokenDoesNotMatchPackageName'), 'error'],
+  ['a key without permission', failure(401, 'permissionDenied'), 'error'],
+  ['an address that is not the API', [404, '<html>Not Found</html>'], 'error'],
+  ['a spent quota', failure(403, 'quotaExceeded'), 'warn'],
+])('%s ends no subscription, and is logged', async (_, answer, level) => {
+  const { store, server, logged, verify, collarStatus } = await openGooglePlay();
+  const sale = store.sell({ ...ACTIVE_COLLARS, endsAtMs: server.clock.now() + MINUTE_MS });
+  await verify(sale);
+  store.control.failWith = answer as never;
+  server.clock.set(sale.endsAtMs);
+  expect(await collarStatus()).toBe(201);
+  expect(logged()).toMatch(RegExp(`^${level}: .*Google Play answered`));
+});
+
+test('a token that is gone ends a long plan that was refunded unseen', async () => {
+  const { store, server, user, verify, entitlements } = await openGooglePlay();
+  const sale = store.sell({ ...ACTIVE_COLLARS, endsAtMs: server.clock.now() + 365 * DAY_MS });
+  await verify(sale);
+  Object.assign(sale, { state: 'refunded', endsAtMs: server.clock.now() });
+  server.clock.advance(61 * DAY_MS);
+  expect(await entitlements(await server.signIn(user.email))).toMatchObject([
+    { status: 'expired' },
+  ]);
 });

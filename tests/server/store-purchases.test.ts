@@ -1,5 +1,6 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/common/dates';
+import { RECHECK_WAIT_MS } from '@/server/entitlements/current-entitlements';
 import { startAppleStandIn } from '../support/stores/apple-stand-in';
 import { startGoogleStandIn } from '../support/stores/google-stand-in';
 import { ACTIVE_COLLARS, openShop, PERIOD_MS } from '../support/stores/shop';
@@ -141,11 +142,100 @@ describe.each([
     expect(await entitlements()).toEqual([]);
   });
 
-  test('is accepted from a tester, and marked as a test', async () => {
-    const { sale, clock, entitlements } = await subscribed({ isTest: true });
-    clock.set(sale.endsAtMs);
-    sale.endsAtMs += PERIOD_MS;
-    expect(await entitlements()).toMatchObject([{ status: 'active', isTest: true }]);
+  test('keeps access for three days while the store says "renewing" with a date that has passed', async () => {
+    const { sale, clock, entitlements, collarStatus } = await subscribed();
+    const limitMs = sale.endsAtMs + 3 * DAY_MS;
+    for (const nowMs of [sale.endsAtMs, sale.endsAtMs + DAY_MS, limitMs - 1]) {
+      clock.set(nowMs);
+      expect(await entitlements()).toMatchObject([{ status: 'grace', expiresAt: iso(limitMs) }]);
+      expect(await collarStatus()).toBe(201);
+    }
+    clock.set(limitMs);
+    expect(await collarStatus()).toBe(403);
+    clock.advance(HOUR_MS);
+    expect(await entitlements()).toMatchObject([{ status: 'expired', willRenew: false }]);
+  });
+
+  describe('that is a test purchase', () => {
+    test('is refused, and not recorded, unless its buyer is listed', async () => {
+      const { sale, server, verify, changeSettings, collarStatus } = await withSale({
+        isTest: true,
+      });
+      changeSettings({ TEST_PURCHASE_EMAILS: 'reviewer@example.com' });
+      expect(await verify(sale)).toMatchObject({
+        status: 422,
+        body: { code: 'purchase_not_valid', message: expect.stringContaining('test purchase') },
+      });
+      expect(await collarStatus()).toBe(403);
+      expect((await verify(sale, await server.signIn('reviewer@example.com'))).body).toMatchObject([
+        { status: 'active', isTest: true },
+      ]);
+    });
+
+    test('counts, once recorded, only while its holder is listed, and hides no paid one', async () => {
+      const shop = await withSale({ isTest: true });
+      const { sale, store, user, clock, verify, changeSettings, entitlements, collarStatus } = shop;
+      const listed = { TEST_PURCHASE_EMAILS: `a@example.com; ${user.email.toUpperCase()},` };
+      changeSettings(listed);
+      await verify(sale);
+
+      changeSettings();
+      expect(await entitlements()).toEqual([]);
+      expect(await collarStatus()).toBe(403);
+
+      changeSettings(listed);
+      clock.set(sale.endsAtMs);
+      sale.endsAtMs += PERIOD_MS;
+      expect(await entitlements()).toMatchObject([{ status: 'active', isTest: true }]);
+
+      changeSettings();
+      const paid = store.sell({ ...ACTIVE_COLLARS, endsAtMs: clock.now() + DAY_MS });
+      expect((await verify(paid)).body).toMatchObject([{ status: 'active', isTest: false }]);
+    });
+  });
+
+  describe('while a setting is wrong', () => {
+    const appIdSetting = { apple: 'APPLE_BUNDLE_ID', google: 'GOOGLE_PACKAGE' }[storeName];
+
+    test('goes on past its renewals, and the log names the setting', async () => {
+      const { sale, clock, changeSettings, logged, entitlements, collarStatus } =
+        await subscribed();
+      changeSettings({ [appIdSetting]: 'com.example.typo' });
+      for (const days of [1, 6, 4, 9]) {
+        clock.advance(days * DAY_MS);
+        expect(await collarStatus()).toBe(201);
+      }
+      expect(logged()).toMatch(RegExp(`^error: .*Check ${appIdSetting}`));
+      expect(logged()).not.toContain(sale.id);
+
+      changeSettings();
+      sale.state = 'expired';
+      clock.advance(5 * MINUTE_MS);
+      expect(await entitlements()).toMatchObject([{ status: 'expired' }]);
+    });
+
+    test('is not refused for good when it is new', async () => {
+      const { sale, changeSettings, logged, verify } = await withSale();
+      changeSettings({ [appIdSetting]: 'com.example.typo' });
+      expect((await verify(sale)).body.code).toBe('unavailable');
+      expect(logged()).toContain(appIdSetting);
+    });
+
+    test('keeps its paid period if the store stops knowing it, and is dropped in the end', async () => {
+      const { sale, store, server, user, clock, logged, entitlements } = await subscribed();
+      sale.id = '4242';
+      clock.advance(DAY_MS);
+      expect(await entitlements()).toMatchObject([{ status: 'active', willRenew: true }]);
+      expect(logged()).toContain(`Is ${appIdSetting} right?`);
+
+      clock.set(sale.endsAtMs + 60 * DAY_MS);
+      const later = await server.signIn(user.email);
+      expect(await entitlements(later)).toMatchObject([{ status: 'expired' }]);
+      store.control.requests.length = 0;
+      clock.advance(2 * DAY_MS);
+      await entitlements(later);
+      expect(store.control.requests).toEqual([]);
+    });
   });
 
   describe('belongs to one account', () => {
@@ -196,12 +286,12 @@ describe.each([
       [429, { errorCode: 4290000 }],
       [200, '<html>Maintenance</html>'],
     ])('cannot be verified, and no token is logged (HTTP %i)', async (status, body) => {
-      const { sale, store, server, verify, entitlements } = await withSale();
+      const { sale, store, logged, verify, entitlements } = await withSale();
       store.control.failWith = [status, body];
       expect(await verify(sale)).toMatchObject({ status: 503, body: { code: 'unavailable' } });
       expect(await entitlements()).toEqual([]);
-      expect(server.logs.join()).toContain(`store "${storeName}"`);
-      expect(server.logs.join()).not.toContain(sale.id);
+      expect(logged()).toContain(`store "${storeName}"`);
+      expect(logged()).not.toContain(sale.id);
     });
 
     test('lasts for the paid period, then three days more, and returns with the store', async () => {
@@ -245,7 +335,13 @@ describe.each([
     clock.set(sale.endsAtMs);
     sale.endsAtMs += PERIOD_MS;
     const release = holdReplies(store);
-    expect(await collarStatus()).toBe(201);
+    store.control.requests.length = 0;
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const scanStatus = collarStatus();
+    await vi.waitUntil(() => store.control.requests.length > 0, { timeout: 10_000 });
+    vi.advanceTimersByTime(RECHECK_WAIT_MS).useRealTimers();
+    expect(await scanStatus).toBe(201);
     expect(await entitlements()).toMatchObject([{ status: 'grace' }]);
 
     release();

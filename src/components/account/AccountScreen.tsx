@@ -8,9 +8,10 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useSession } from '@/src/context/session-store';
 import { useDeleteAccount } from '@/src/hooks/account';
+import { useManageSubscriptions } from '@/src/hooks/manage-subscriptions';
 import { usePurchases } from '@/src/hooks/purchases';
 import { useSignOut } from '@/src/hooks/sign-in';
-import { useManageSubscriptions, useSubscriptions } from '@/src/hooks/subscriptions';
+import { useSubscriptions } from '@/src/hooks/subscriptions';
 import { SubscriptionRow } from './SubscriptionRow';
 
 export function AccountScreen(): ReactElement {

@@ -7,6 +7,7 @@ import { ErrorState, LoadingState } from '@/components/States';
 import { usePlans, usePurchases } from '@/src/hooks/purchases';
 import { useSubscriptions } from '@/src/hooks/subscriptions';
 import { messageOf } from '@/src/utils/api-problem';
+import { describeLock, isRenewalUnchecked } from '@/src/utils/subscription-status';
 import { PlanCard } from './PlanCard';
 import { Terms } from './Terms';
 
@@ -17,10 +18,13 @@ export function Paywall({ product }: { product: Product }): ReactElement {
   const { subscribe, restore, busyWith } = usePurchases();
 
   // Nothing is offered until it is known what the user already has.
-  if (!offer.data || !subscriptionTo) {
+  const wanted = subscriptionTo?.(product);
+  if (!offer.data || !subscriptionTo || isRenewalUnchecked(wanted?.entitlement)) {
     const failure = offer.error ? messageOf(offer.error) : problem;
     if (!failure) return <LoadingState label="Loading the plans" />;
-    return <ErrorState title="The plans did not load" message={failure} onRetry={refresh} />;
+    const isLocked = wanted && !wanted.isHeld;
+    const title = isLocked ? describeLock(product, wanted.entitlement) : 'The plans did not load';
+    return <ErrorState title={title} message={failure} onRetry={refresh} />;
   }
 
   const { store, plans } = offer.data;

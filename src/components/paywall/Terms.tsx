@@ -5,8 +5,8 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { openLink } from '@/src/utils/open-link';
 
-const storeTerms = (account: string, deadline: string): string =>
-  `Payment is taken from your ${account}. Each subscription renews at the price shown until you ` +
+const storeTerms = (payer: string, deadline: string): string =>
+  `Payment is taken from your ${payer}. Each subscription renews at the price shown until you ` +
   `cancel it, ${deadline}, in Account under Manage Subscriptions. You keep it to the end of the ` +
   'period that you paid for.';
 
@@ -14,8 +14,8 @@ const TERMS: Record<Store, string> = {
   apple: storeTerms('Apple Account', 'at least 24 hours before it renews'),
   google: storeTerms('Google Play account', 'at any time before it renews'),
   local:
-    'A test purchase renews each month and is never charged. From a store, each subscription ' +
-    'renews at the price shown until you cancel it, which you can do at any time.',
+    'A test purchase is never charged. It renews each month until you cancel it, which you can ' +
+    'do at any time in Account under Manage Subscriptions.',
 };
 
 const LINKS = [

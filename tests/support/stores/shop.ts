@@ -1,7 +1,10 @@
+import { onTestFinished } from 'vitest';
 import { DAY_MS } from '@/common/dates';
+import { openStores } from '@/server/entitlements/stores';
+import { readSettings } from '@/server/settings';
 import type { ApiUser } from '../api-user';
 import { serverForTest, TEST_NOW } from '../test-server';
-import type { Sale } from './stand-in';
+import { closeStandIns, type Sale } from './stand-in';
 
 /** Shorter than a sign-in, so that a test can pass several renewals with one token. */
 export const PERIOD_MS = 7 * DAY_MS;
@@ -17,6 +20,7 @@ export async function openShop<StandIn extends { env: Record<string, string> }>(
   storeName: 'apple' | 'google',
   startStandIn: (now: () => number) => Promise<StandIn>,
 ) {
+  onTestFinished(closeStandIns);
   const store = await startStandIn(() => server.clock.now());
   const server = await serverForTest({ demo: false, env: store.env });
   const user = await server.signIn();
@@ -25,6 +29,16 @@ export async function openShop<StandIn extends { env: Record<string, string> }>(
     store,
     server,
     user,
+    /** As a restart would, with these settings in place of the stand-in's own. */
+    changeSettings(env: Record<string, string> = {}) {
+      const { stores } = readSettings({ ...store.env, ...env });
+      Object.assign(server.services.stores, openStores(stores, server.services));
+    },
+    logged: () =>
+      server.logs
+        .map((line) => JSON.parse(line))
+        .map(({ level, msg }) => `${level}: ${msg}`)
+        .join('\n'),
     verify: ({ id, product }: Pick<Sale, 'id' | 'product'>, sender: ApiUser = user) =>
       sender.post('/entitlements/verify', { store: storeName, product, transactionId: id }),
     entitlements: async (holder: ApiUser = user) => (await holder.get('/entitlements')).body,

@@ -3,8 +3,9 @@ import { writeFileSync } from 'node:fs';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import { onTestFinished } from 'vitest';
 import { makeTempFolder, removeFolder } from '../temp-folder';
+
+// Loaded by vitest and by Jest, so the stand-ins use neither, nor any package that is ESM only.
 
 /** A subscription as a store holds it. Tests change its fields as time passes. */
 export interface Sale {
@@ -25,7 +26,12 @@ export const APP_ID = 'com.example.hedgefinder';
 /** A status, and a body that is sent as JSON unless it is text. */
 export type Answer = [number, unknown?];
 
-/** A server on loopback for the running test, which can be made to fail or to keep callers waiting. */
+const cleanUps: (() => void)[] = [];
+
+/** Stops every stand-in, and removes their files. */
+export const closeStandIns = () => cleanUps.splice(0).forEach((cleanUp) => cleanUp());
+
+/** A server on loopback, which can be made to fail or to keep callers waiting. */
 export async function serveOnLoopback(answer: (request: IncomingMessage) => Promise<Answer>) {
   const control = {
     requests: [] as string[],
@@ -41,17 +47,17 @@ export async function serveOnLoopback(answer: (request: IncomingMessage) => Prom
     response.end(isText ? body : JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => {
+  cleanUps.push(() => {
     server.close();
     server.closeAllConnections();
   });
   return { control, url: `http://127.0.0.1:${(server.address() as AddressInfo).port}` };
 }
 
-export function writeKeyFile(contents: string) {
+export function writeTempFile(contents: string) {
   const folder = makeTempFolder();
-  onTestFinished(() => removeFolder(folder));
-  const file = path.join(folder, 'key');
+  cleanUps.push(() => removeFolder(folder));
+  const file = path.join(folder, 'file');
   writeFileSync(file, contents);
   return file;
 }

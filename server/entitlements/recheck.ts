@@ -1,0 +1,32 @@
+import type { EntitlementRow } from '../db/tables/entitlements';
+import type { Services } from '../services';
+import { findBuyer, updateIfUnchanged } from './queries';
+import { canBeRevived, endedState, stateFromAnswer, unansweredSchedule } from './rules';
+import { askStore, finishPurchase } from './store-calls';
+import { WrongSettingError } from './store-client';
+
+/** Asks the store about a recorded purchase, and records what it says. */
+export async function recheck(services: Services, due: EntitlementRow): Promise<void> {
+  const { db, now } = services;
+  // Written first: it is what holds if no answer comes, and only one request can write it.
+  const row = await updateIfUnchanged(db, due, unansweredSchedule(due, now()));
+  if (!row || row.source === 'grant') return;
+
+  const purchase = { store: row.source, product: row.product, transactionId: row.transaction_id };
+  const answer = await askStore(services, purchase, row).catch(async (error: unknown) => {
+    // The store goes on billing while a setting is wrong, so the grace starts afresh each time.
+    if (error instanceof WrongSettingError) {
+      await updateIfUnchanged(db, row, unansweredSchedule({ ...row, trusted_until: null }, now()));
+    }
+    throw error;
+  });
+
+  if (answer) {
+    const owner = (await findBuyer(db, answer.buyerId)) ?? row.user_id;
+    await updateIfUnchanged(db, row, { ...stateFromAnswer(answer, now()), user_id: owner });
+    await finishPurchase(services, row.source, answer);
+  } else if (!canBeRevived(row.expires_at, now())) {
+    // Any sooner, "no such purchase" is more likely to mean that another app's id is set.
+    await updateIfUnchanged(db, row, endedState(row.expires_at, now()));
+  }
+}
