@@ -14,29 +14,34 @@ import { ApiContext } from './src/context/api-context';
 import { BillingProvider } from './src/context/BillingProvider';
 import { QueryProvider } from './src/context/QueryProvider';
 import { currentToken, expireToken, restoreSession, useSession } from './src/context/session-store';
+import { useKeepOpenedAddress } from './src/hooks/opened-address';
+import { useTokenRevocation } from './src/hooks/sign-in';
 import { apiAddress } from './src/utils/api-address';
-import { createApiClient } from './src/utils/api-client';
+import { type ApiClient, createApiClient } from './src/utils/api-client';
 import { watchConnectivity } from './src/utils/connectivity';
 import { startCrashReports } from './src/utils/crash-reports';
 import { createLocalBilling } from './src/utils/local-billing';
 
 watchConnectivity();
 startCrashReports();
-restoreSession();
+void restoreSession();
+
+const createApi = (getToken: () => string | undefined): ApiClient =>
+  createApiClient({
+    baseUrl: apiAddress(),
+    isOnline: () => onlineManager.isOnline(),
+    getToken,
+    onUnauthorized: expireToken,
+  });
 
 /** The one place that picks the adapters. */
-function Providers(): ReactElement {
+function Providers(): ReactElement | null {
   const session = useSession((state) => state.session);
   const [billing] = useState(createLocalBilling);
-  const [api] = useState(() =>
-    createApiClient({
-      baseUrl: apiAddress(),
-      isOnline: () => onlineManager.isOnline(),
-      getToken: currentToken,
-      onUnauthorized: expireToken,
-    }),
-  );
+  const [api] = useState(() => createApi(currentToken));
+  useTokenRevocation(createApi);
 
+  if (session === undefined) return null;
   return (
     <ApiContext value={api}>
       {session ? (
@@ -54,6 +59,7 @@ function Providers(): ReactElement {
 }
 
 export default function App(): ReactElement {
+  useKeepOpenedAddress();
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -35,7 +35,11 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // Built with the iOS 27 SDK, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // Android 12's phone-to-phone transfer ignores allowBackup. This plugin's rules keep the token
+    // and AsyncStorage's database out of it.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     [
       'expo-splash-screen',
       {

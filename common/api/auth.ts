@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { PASSWORD_LENGTH } from '../limits';
-import { instantField } from './fields';
+import { idField, instantField } from './fields';
 
 const ENTER_AN_EMAIL = 'Enter an e-mail address, such as name@example.com.';
 
@@ -56,8 +56,7 @@ export const verifyRequestSchema = z
   .object({
     email: emailField,
     code: codeField.optional(),
-    attemptId: z
-      .uuid('Must be a UUID.')
+    attemptId: idField
       .optional()
       .describe('Random. With the same one, a code whose reply was lost works again'),
     password: passwordField.optional(),

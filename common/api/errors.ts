@@ -15,6 +15,7 @@ export const ERROR_STATUS = {
   purchase_owned_by_another_account: 409,
   check_shares: 409,
   plan_running: 409,
+  position_changed: 409,
   request_too_large: 413,
   too_few_shares: 422,
   too_many_positions: 422,

@@ -1,23 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { type Session, sessionSchema } from '@/common/api/auth';
+import { ACCOUNT_DELETED } from '@/common/api/errors';
 import { reportError, setReportedUser } from '@/src/utils/crash-reports';
 import { wipeOfflineCaches } from '@/src/utils/offline-cache';
 import { secretStorage } from '@/src/utils/secret-storage';
+import { releaseSharedImage } from '@/src/utils/share-image';
+import { showToast } from '@/src/utils/toast';
+import { keepUnrevoked } from '@/src/utils/unrevoked-tokens';
+import { forgetAllUnsent } from '@/src/utils/unsent-purchases';
 
 const STORAGE_KEY = 'session';
+/** Keeps AsyncStorage from being empty during a session, whatever becomes of the cache. */
+const MARKER_KEY = 'signed-in';
 
 interface SessionState {
-  session: Session | null;
+  /** Undefined until the stored one has been read. */
+  session?: Session | null;
   /** The server ended the last session, so Sign-in owes the user an explanation. */
   expired: boolean;
 }
 
-export const useSession = create<SessionState>(() => ({ session: null, expired: false }));
+export const useSession = create<SessionState>(() => ({ expired: false }));
+
+const wipeUserData = (): Promise<unknown> =>
+  Promise.all([AsyncStorage.removeItem(MARKER_KEY), wipeOfflineCaches(), releaseSharedImage()]);
 
 function setSession(session: Session | null, expired = false): void {
   useSession.setState({ session, expired });
   setReportedUser(session?.user.id);
-  if (!session) wipeOfflineCaches().catch(reportError);
+  if (session) AsyncStorage.setItem(MARKER_KEY, 'yes').catch(reportError);
+  else wipeUserData().catch(reportError);
 }
 
 /** Storage that fails costs the user another sign-in at the next launch, and nothing now. */
@@ -30,13 +43,26 @@ async function store(session: Session | null): Promise<void> {
   }
 }
 
-/** Needs no connection: the server is first asked about the token when it is used. */
-export function restoreSession(): void {
+function readStored(): Session | null {
   try {
-    setSession(sessionSchema.parse(JSON.parse(secretStorage.getItem(STORAGE_KEY) ?? '')));
+    return sessionSchema.parse(JSON.parse(secretStorage.getItem(STORAGE_KEY) ?? ''));
   } catch {
-    setSession(null);
+    return null;
   }
+}
+
+/** The Keychain outlives an uninstall, and AsyncStorage does not. */
+const isNewInstall = (): Promise<boolean> =>
+  AsyncStorage.getAllKeys().then(
+    (keys) => keys.length === 0,
+    () => false,
+  );
+
+/** Needs no connection: the server is first asked about the token when it is used. */
+export async function restoreSession(): Promise<void> {
+  const stored = readStored();
+  if (stored && (await isNewInstall())) endAndRevoke(stored.token);
+  else setSession(stored);
 }
 
 secretStorage.watch(STORAGE_KEY, restoreSession);
@@ -52,9 +78,30 @@ export function endSession({ expired = false } = {}): void {
   void store(null);
 }
 
+function endAndRevoke(token: string | undefined): void {
+  try {
+    if (token) keepUnrevoked(token);
+  } catch (error) {
+    reportError(error);
+  }
+  endSession();
+}
+
+/** Works offline too: `useTokenRevocation` tells the server when it can. */
+export const signOut = (): void => endAndRevoke(currentToken());
+
+export function forgetDeletedUser(): void {
+  const { session } = useSession.getState();
+  if (session) forgetAllUnsent(session.user.id).catch(reportError);
+  endSession();
+  showToast(ACCOUNT_DELETED, 'success');
+}
+
 export const currentToken = (): string | undefined => useSession.getState().session?.token;
 
 /** A late 401 for an earlier sign-in must not end the present one. */
-export function expireToken(token: string): void {
-  if (token === currentToken()) endSession({ expired: true });
+export function expireToken(token: string, message: string): void {
+  if (token !== currentToken()) return;
+  if (message === ACCOUNT_DELETED) forgetDeletedUser();
+  else endSession({ expired: true });
 }

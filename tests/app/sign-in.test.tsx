@@ -1,7 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { screen, waitFor } from '@testing-library/react-native';
-import { newEmail } from '../support/api-user';
+import * as offlineCache from '@/src/utils/offline-cache';
+import { type ApiUser, newEmail, otherThan } from '../support/api-user';
 import {
+  closeApp,
   goOffline,
+  goOnline,
   launchApp,
   launchAs,
   press,
@@ -11,7 +17,7 @@ import {
   waitUntilStored,
   withServer,
 } from './support/app';
-import { keychain } from './support/phone';
+import { keychain, network } from './support/phone';
 
 withServer();
 
@@ -20,6 +26,11 @@ async function askForCode(email: string) {
   await type('E-mail address', ` ${email.toUpperCase()} `);
   await press('Send code');
   return server.nextCode(email);
+}
+
+async function waitUntilRevoked(user: ApiUser) {
+  await waitFor(() => expect(keychain.size).toBe(0));
+  expect((await user.get('/positions')).status).toBe(401);
 }
 
 test('Acceptance check 1: Empty app', async () => {
@@ -37,11 +48,23 @@ test('Acceptance check 1: Empty app', async () => {
 
 test('a wrong code is named, and the right one still works', async () => {
   const code = await askForCode(newEmail());
-  await type('Code', code === '000000' ? '000001' : '000000');
+  await type('Code', otherThan(code));
   await press('Sign in');
   expect(await screen.findByText('wrong code')).toBeOnTheScreen();
+  expect(screen.getByText('It may have expired. Send a new code.')).toBeOnTheScreen();
 
-  await type('Code', `${code.slice(0, 3)} ${code.slice(3)}`);
+  await type('Code', `Your code is ${code.slice(0, 3)} ${code.slice(3)}.`);
+  await press('Sign in');
+  expect(await screen.findByText('Add your first position')).toBeOnTheScreen();
+});
+
+test('a code whose reply was lost signs in at the second press', async () => {
+  await type('Code', await askForCode(newEmail()));
+  network.intercept = (_request, send) => send().then(() => Promise.reject(new TypeError('Lost')));
+  await press('Sign in');
+  await screen.findByText(/cannot be reached/);
+
+  network.intercept = null;
   await press('Sign in');
   expect(await screen.findByText('Add your first position')).toBeOnTheScreen();
 });
@@ -81,8 +104,7 @@ test('signing out revokes the token, and the next user sees nothing of the last'
 
   await press('Account');
   await press('Sign out');
-  await waitFor(async () => expect((await user.get('/positions')).status).toBe(401));
-  expect(keychain.size).toBe(0);
+  await waitUntilRevoked(user);
   expect(await storedText()).toBe('');
 
   const email = newEmail();
@@ -94,7 +116,56 @@ test('signing out revokes the token, and the next user sees nothing of the last'
   expect(await storedText()).not.toContain('WIDGET');
 });
 
+test.each([
+  ['connection', goOnline],
+  ['launch', () => closeApp().then(goOnline).then(launchApp)],
+])('a token signed out offline is revoked at the next %s', async (_event, reachServer) => {
+  const user = await server.signIn();
+  await launchAs(user);
+  await press('Account');
+  await goOffline();
+  await press('Sign out');
+  await screen.findByRole('button', { name: 'Send code' });
+  expect((await user.get('/positions')).status).toBe(200);
+
+  await reachServer();
+  await waitUntilRevoked(user);
+  expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});
+
+describe('a session in the Keychain', () => {
+  test('is forgotten and revoked after a reinstall', async () => {
+    const user = await server.signIn();
+    keychain.set('session', JSON.stringify({ token: user.token, user: user.user }));
+    await launchApp();
+    await screen.findByRole('button', { name: 'Send code' });
+    await waitUntilRevoked(user);
+  });
+
+  test('opens offline with its cache, as release 1.0.0 left them', async () => {
+    const { user, storage } = require('../fixtures/app-cache-1.0.0.json');
+    storage[`cache.${user.id}`] = storage[`cache.${user.id}`].replace(
+      /"timestamp":\d+/,
+      `"timestamp":${Date.now()}`,
+    );
+    keychain.set('session', JSON.stringify({ token: 'not-needed-offline', user }));
+    await AsyncStorage.multiSet(Object.entries(storage));
+    await goOffline();
+    await launchApp();
+    expect(await screen.findByRole('button', { name: /^XYZ, / })).toBeOnTheScreen();
+  });
+
+  test('outlives the loss of the cache', async () => {
+    await launchAs(await server.signIn());
+    await closeApp();
+    await offlineCache.wipeOfflineCaches();
+    await launchApp();
+    expect(await screen.findByText('Add your first position')).toBeOnTheScreen();
+  });
+});
+
 test('a token that the server turns down returns to Sign-in and wipes the device', async () => {
+  const cacheOptions = jest.spyOn(offlineCache, 'offlineCacheOptions');
   const user = await server.signIn();
   await user.addPosition();
   await launchAs(user);
@@ -103,8 +174,9 @@ test('a token that the server turns down returns to Sign-in and wipes the device
   await user.post('/auth/sign-out');
   await press(/^XYZ, /);
   expect(await screen.findByText('You have been signed out. Sign in again.')).toBeOnTheScreen();
-  // Long enough for a throttled write of the cache to fall due.
-  await new Promise((resolve) => setTimeout(resolve, 1_200));
+  // Writes of the cache are throttled, so one can fall due as late as this.
+  const lateWrite = offlineCache.offlineCacheOptions(...cacheOptions.mock.lastCall!);
+  await persistQueryClientSave({ queryClient: new QueryClient(), ...lateWrite });
   expect(keychain.size).toBe(0);
   expect(await storedText()).toBe('');
 });

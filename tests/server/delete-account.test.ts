@@ -34,8 +34,10 @@ it('leaves every table as it was before the account existed', async () => {
   const unused = Object.keys(during).filter((name) => during[name].length === before[name].length);
   expect(unused.sort()).toEqual([
     'database_mode',
+    'fetched_prices',
     'jobs',
     'migrations',
+    'price_lines',
     'quotes',
     'top_name_items',
     'top_name_lists',

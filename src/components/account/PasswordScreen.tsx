@@ -7,18 +7,19 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { useSession } from '@/src/context/session-store';
-import { usePasswordForm } from '@/src/hooks/account';
+import { usePasswordForm } from '@/src/hooks/password-form';
 import { useDiscardGuard } from '@/src/hooks/position-form';
 import { useCodesArePrinted } from '@/src/hooks/server-info';
 import type { ScreenProps } from '@/src/utils/routes';
 import { showToast } from '@/src/utils/toast';
+import { CodeField } from '../sign-in/CodeField';
 
 export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactElement {
   const email = useSession(({ session }) => session?.user.email ?? '');
   const codesArePrinted = useCodesArePrinted();
   const { control, proof, failure, isSaved, ...form } = usePasswordForm(email);
 
-  useDiscardGuard(form.hasUnsavedInput);
+  useDiscardGuard(form.hasUnsavedInput, form);
   useEffect(() => {
     if (!isSaved) return;
     showToast('Your password is saved.', 'success');
@@ -43,19 +44,15 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactEl
           onSubmitEditing={proof ? form.save : form.askForCode}
         />
         {proof === 'code' && (
-          <FormField
+          <CodeField
             control={control}
             name="proof"
-            label="Code"
             hint={
               codesArePrinted
                 ? 'This demo sends no mail. The code is in the terminal that runs the server.'
                 : `We sent a 6-digit code to ${email}.`
             }
-            autoFocus
-            inputMode="numeric"
-            autoComplete="one-time-code"
-            onSubmitEditing={form.save}
+            onSubmit={form.save}
           />
         )}
         {proof === 'currentPassword' && (

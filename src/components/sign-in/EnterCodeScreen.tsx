@@ -6,7 +6,6 @@ import * as z from 'zod';
 import { codeField } from '@/common/api/auth';
 import { WRONG_CODE } from '@/common/api/errors';
 import { Button } from '@/components/Button';
-import { FormField } from '@/components/FormField';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
@@ -16,6 +15,7 @@ import { useSignIn } from '@/src/hooks/sign-in';
 import { isRefusal, messageOf } from '@/src/utils/api-problem';
 import type { SignInRoutes } from '@/src/utils/routes';
 import { showToast } from '@/src/utils/toast';
+import { CodeField } from './CodeField';
 
 const formSchema = z.object({ code: codeField });
 
@@ -65,16 +65,11 @@ export function EnterCodeScreen({
         </Text>
       </Stack>
       <Stack gap="lg">
-        <FormField
+        <CodeField
           control={control}
           name="code"
-          label="Code"
           hint="It works once, for 10 minutes."
-          autoFocus
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          returnKeyType="done"
-          onSubmitEditing={submit}
+          onSubmit={submit}
         />
         {errors.root?.message && <Notice tone="error" message={errors.root.message} />}
       </Stack>

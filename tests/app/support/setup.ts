@@ -40,6 +40,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('react-native-view-shot', () => ({
   captureRef: jest.fn(async () => 'file:///cache/capture.png'),
+  releaseCapture: jest.fn(),
 }));
 
 globalThis.fetch = throughPhone(globalThis.fetch);

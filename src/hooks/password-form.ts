@@ -1,0 +1,124 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { codeField, newPasswordField, type PasswordChange, passwordField } from '@/common/api/auth';
+import { useApi } from '@/src/context/api-context';
+import { gotNoReply, isRefusal, messageOf } from '@/src/utils/api-problem';
+import { requireOnline } from '@/src/utils/require-online';
+import { showToast } from '@/src/utils/toast';
+import { useSignIn } from './sign-in';
+
+/** How the user shows that the account is theirs. */
+type Proof = 'code' | 'currentPassword';
+
+const MAYBE_SAVED = 'No answer came, so your password may or may not be saved. Save it again.';
+
+const SCHEMAS = {
+  unchosen: z.object({ password: newPasswordField, proof: z.string() }),
+  code: z.object({ password: newPasswordField, proof: codeField }),
+  currentPassword: z.object({ password: newPasswordField, proof: passwordField }),
+};
+
+interface PasswordForm {
+  control: Control<z.infer<(typeof SCHEMAS)[Proof]>>;
+  /** Null until a code is sent or the current password is chosen. */
+  proof: Proof | null;
+  askForCode: () => void;
+  askForCurrentPassword: () => void;
+  save: () => void;
+  /** A failure that belongs to no field. */
+  failure: string | undefined;
+  hasUnsavedInput: boolean;
+  isSendingCode: boolean;
+  isSaving: boolean;
+  /** A save got no reply. */
+  mayBeSaved: boolean;
+  isSaved: boolean;
+}
+
+/** A save whose reply was lost may have used up the proof. Its password is then the current one. */
+function useSavePassword(): {
+  savePassword: (change: PasswordChange) => Promise<void>;
+  mayBeSaved: boolean;
+} {
+  const api = useApi();
+  const [unanswered, setUnanswered] = useState<string>();
+
+  const put = (body: PasswordChange): Promise<void> =>
+    api.request('PUT', '/account/password', { body }).catch((error: unknown) => {
+      if (gotNoReply(error)) setUnanswered(body.password);
+      throw error;
+    });
+
+  const savePassword = (change: PasswordChange): Promise<void> =>
+    put(change).catch(async (refusal: unknown) => {
+      if (!unanswered || !isRefusal(refusal, 'confirmation_failed')) throw refusal;
+      await put({ password: change.password, currentPassword: unanswered }).catch(
+        (error: unknown) => {
+          throw isRefusal(error, 'confirmation_failed') ? refusal : error;
+        },
+      );
+    });
+
+  return { savePassword, mayBeSaved: unanswered !== undefined };
+}
+
+export function usePasswordForm(email: string): PasswordForm {
+  const { savePassword, mayBeSaved } = useSavePassword();
+  const { sendCode } = useSignIn();
+  const [proof, setProof] = useState<Proof | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, handleSubmit, setError, getValues, reset, formState } = useForm({
+    resolver: zodResolver(SCHEMAS[proof ?? 'unchosen']),
+    defaultValues: { password: '', proof: '' },
+  });
+  const { errors, isDirty, isSubmitting } = formState;
+
+  function askFor(chosen: Proof): void {
+    reset({ password: getValues('password'), proof: '' }, { keepDefaultValues: true });
+    setProof(chosen);
+  }
+
+  function showFailure(error: unknown): void {
+    const field = isRefusal(error, 'confirmation_failed') ? 'proof' : 'root';
+    setError(field, { message: messageOf(error) });
+  }
+
+  const codeRequest = useMutation({
+    mutationFn: () => sendCode(email),
+    onSuccess: () => {
+      if (proof === 'code') showToast('A new code is on its way.', 'success');
+      askFor('code');
+    },
+    onError: showFailure,
+  });
+
+  function requestCode(): void {
+    if (!codeRequest.isPending && requireOnline()) codeRequest.mutate();
+  }
+
+  const send = handleSubmit(async (values) => {
+    if (!proof || !requireOnline()) return;
+    await savePassword({ password: values.password, [proof]: values.proof }).then(
+      () => setIsSaved(true),
+      (error) =>
+        gotNoReply(error) ? setError('root', { message: MAYBE_SAVED }) : showFailure(error),
+    );
+  });
+
+  return {
+    control,
+    proof,
+    askForCode: proof ? requestCode : () => void handleSubmit(requestCode)(),
+    askForCurrentPassword: () => askFor('currentPassword'),
+    save: () => void (isSubmitting || send()),
+    failure: errors.root?.message,
+    hasUnsavedInput: (isDirty || mayBeSaved) && !isSaved,
+    isSendingCode: codeRequest.isPending,
+    isSaving: isSubmitting,
+    mayBeSaved,
+    isSaved,
+  };
+}

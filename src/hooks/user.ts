@@ -1,0 +1,32 @@
+import { useMutation } from '@tanstack/react-query';
+import { useApi } from '@/src/context/api-context';
+import { forgetDeletedUser } from '@/src/context/session-store';
+import { isRefusal, messageOf } from '@/src/utils/api-problem';
+import { confirm } from '@/src/utils/confirm';
+import { requireOnline } from '@/src/utils/require-online';
+import { showToast } from '@/src/utils/toast';
+
+export function useDeleteAccount(): { askToDelete: () => Promise<void>; isDeleting: boolean } {
+  const api = useApi();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => api.request('DELETE', '/account'),
+    onSuccess: forgetDeletedUser,
+    // A refused token has already led to Sign-in, with the reason.
+    onError: (error) => isRefusal(error, 'unauthorized') || showToast(messageOf(error)),
+  });
+
+  async function askToDelete(): Promise<void> {
+    if (!requireOnline()) return;
+    const confirmed = await confirm({
+      title: 'Delete your account?',
+      message:
+        'Your positions and scans are deleted for good.\n\n' +
+        'This does not cancel a subscription: the store goes on billing you until you cancel it ' +
+        'under Manage Subscriptions.',
+      confirmLabel: 'Delete',
+    });
+    if (confirmed) mutate();
+  }
+
+  return { askToDelete, isDeleting: isPending };
+}
