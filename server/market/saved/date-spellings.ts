@@ -45,7 +45,7 @@ function asciiDigit(digit: string): string {
   return String((code - zero) % 10);
 }
 
-/** In lower case, with one kind of digit, minus sign and "pm". */
+/** In lower case, with one kind of digit, minus sign, clock and "pm". */
 export const plainDate = (text: string): string =>
   text
     .normalize('NFKC')
@@ -53,6 +53,7 @@ export const plainDate = (text: string): string =>
     .replace(/\p{Cf}/gu, '')
     .replace(/[^\P{Nd}0-9]/gu, asciiDigit)
     .replace(/[−–]/g, '-')
+    .replace(/(?<=\d) ?h ?(?=\d)/, ':')
     .replace(/(?<!\p{L})([ap])\. ?m\b\.?/gu, '$1m');
 
 /** A point counts as a word: it tells Croatia's "18. listopada" (October) from Poland's November. */
