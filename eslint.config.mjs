@@ -37,7 +37,13 @@ export default defineConfig([
     rules: {
       'import/no-restricted-paths': [
         'error',
-        { zones: [...zones, { target: 'server/hedge', from: 'server', except: ['hedge'] }] },
+        {
+          zones: [
+            ...zones,
+            { target: 'server/hedge', from: 'server', except: ['hedge'] },
+            { target: 'server/db', from: 'server', except: ['db', 'log.ts'] },
+          ],
+        },
       ],
       'no-restricted-imports': restrictImports(),
       'import/order': [
