@@ -3,7 +3,7 @@ import { lastMarketClose } from './market-calendar';
 
 const ENDING_WITHIN_DAYS = 7;
 
-/** The dates against which held legs are judged. Slow to work out, so do it once for a list. */
+/** The dates against which held legs are judged. */
 export interface HedgeCalendar {
   today: CalendarDate;
   /** The day of the latest close: a leg that expires on or before it has expired. */
@@ -12,10 +12,20 @@ export interface HedgeCalendar {
   endingThrough: CalendarDate;
 }
 
+// Every scan asks, and time zone lookups are slow, so the last answer is kept.
+let kept: { lastCloseMs: number; calendar: HedgeCalendar } | undefined;
+
 export function hedgeCalendarAt(nowMs: number): HedgeCalendar {
-  const expiredThrough = newYorkDate(lastMarketClose(nowMs));
+  const lastCloseMs = lastMarketClose(nowMs);
   const today = newYorkDate(nowMs);
-  return { today, expiredThrough, endingThrough: addDays(today, ENDING_WITHIN_DAYS) };
+  if (kept?.lastCloseMs !== lastCloseMs || kept.calendar.today !== today) {
+    const endingThrough = addDays(today, ENDING_WITHIN_DAYS);
+    kept = {
+      lastCloseMs,
+      calendar: { today, expiredThrough: newYorkDate(lastCloseMs), endingThrough },
+    };
+  }
+  return kept.calendar;
 }
 
 export const isLive = (leg: { expiry: CalendarDate }, calendar: HedgeCalendar): boolean =>

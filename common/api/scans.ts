@@ -80,9 +80,9 @@ const everyScanShape = {
   ),
   heldEndsOn: z.string().nullable().describe('With trades: when the held protection would end'),
   beforeSplit: z.boolean().describe('The stock has split since: offer no order'),
-  positionChanged: z
+  isSuperseded: z
     .boolean()
-    .describe('Its symbol, shares or hedges have changed since, or are in doubt: offer no order'),
+    .describe('The hedges have changed since, or the shares were in doubt: offer no order'),
   createdAt: instantField,
 };
 

@@ -41,15 +41,18 @@ export interface ChainIndex {
 
 /**
  * Cleans a chain and arranges it so that a scan costs a few binary searches per expiry.
- * Null if the chain has no standard contract.
+ * Null if the chain has no standard contract, unless some are known to be listed without prices.
  */
 export function indexChain(
   quote: { symbol: string; price: number },
   contracts: readonly OptionContract[],
   today: CalendarDate,
+  hasUnpricedContracts = false,
 ): ChainIndex | null {
   const spot = toUnits(quote.price);
-  const clean = cleanChain(quote.symbol, spot, contracts, today);
+  const clean =
+    cleanChain(quote.symbol, spot, contracts, today) ??
+    (hasUnpricedContracts ? { expiries: [] } : null);
   const periodEnds: CalendarDate[] = [];
   return (
     clean && {

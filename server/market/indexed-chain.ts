@@ -6,6 +6,7 @@ import { type Chain, type IndexedChain, scanDateOf } from './market-data';
 /** Whoever keeps the result has the chain cleaned and indexed once per New York date. */
 export function indexedChain(chain: Chain, { isReplay = false } = {}): IndexedChain {
   const tooOldAtMs = isReplay ? Infinity : tooOldAt(chain.quote.asOfMs);
+  const hasUnpricedContracts = Boolean(chain.expiriesWithoutPrices?.length);
   let kept: { today: CalendarDate; index: ChainIndex | null } | undefined;
   return {
     ...chain,
@@ -13,7 +14,10 @@ export function indexedChain(chain: Chain, { isReplay = false } = {}): IndexedCh
     indexAt(nowMs) {
       const today = scanDateOf(this, nowMs);
       if (kept?.today !== today) {
-        kept = { today, index: indexChain(chain.quote, chain.contracts, today) };
+        kept = {
+          today,
+          index: indexChain(chain.quote, chain.contracts, today, hasUnpricedContracts),
+        };
       }
       const { index } = kept;
       return index && nowMs >= tooOldAtMs

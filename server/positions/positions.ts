@@ -3,10 +3,15 @@ import { isDeepStrictEqual } from 'node:util';
 import type * as z from 'zod';
 import type { newPositionSchema, Position, PositionChange } from '@/common/api/positions';
 import type { Quote } from '@/common/api/quotes';
-import { toBasisPoints, toDollars, toPercent, toUnits } from '@/common/money';
+import { hedgeCalendarAt } from '@/common/hedge-calendar';
+import { toBasisPoints, toUnits } from '@/common/money';
+import { lockUser } from '../auth/users';
 import { ApiError } from '../http/api-error';
+import { leaveHedgesBehind } from '../protection/hedges';
 import { latestQuotes, requireQuote } from '../quotes/latest-quotes';
 import type { Services } from '../services';
+import { watchFrom } from '../share-checks/price-watch';
+import { pricePosition, pricePositions } from './priced-positions';
 import {
   findPosition,
   getPosition,
@@ -15,22 +20,6 @@ import {
   type PositionRow,
   updatePosition,
 } from './queries';
-
-const toPosition = (row: PositionRow, quote: Quote | undefined): Position => ({
-  id: row.id,
-  userId: row.user_id,
-  symbol: row.symbol,
-  shares: row.shares,
-  costBasis: row.cost_basis === null ? null : toDollars(row.cost_basis),
-  thresholdPct: toPercent(row.threshold_bp),
-  months: row.months,
-  account: row.account,
-  createdAt: new Date(row.created_at).toISOString(),
-  updatedAt: new Date(row.updated_at).toISOString(),
-  quote: quote ?? null,
-  protection: null,
-  shareCheck: null,
-});
 
 /** Only a symbol that is new to a position is checked, so a delisted one can still be edited. */
 async function quoteFor(
@@ -43,12 +32,8 @@ async function quoteFor(
   return (await latestQuotes(services, userId, [symbol])).get(symbol);
 }
 
-export async function readPositions(services: Services, userId: string): Promise<Position[]> {
-  const rows = await listPositions(services.db, userId);
-  const symbols = rows.map((row) => row.symbol);
-  const quotes = await latestQuotes(services, userId, symbols);
-  return rows.map((row) => toPosition(row, quotes.get(row.symbol)));
-}
+export const readPositions = async (services: Services, userId: string): Promise<Position[]> =>
+  pricePositions(services, userId, await listPositions(services.db, userId), 'list');
 
 /** A repeat of a request gets the position that the first one made. */
 export async function addPosition(
@@ -79,6 +64,7 @@ export async function addPosition(
     id,
     user_id: userId,
     ...terms,
+    price_watch: watchFrom(quote),
     created_at: nowMs,
     updated_at: nowMs,
   });
@@ -86,7 +72,7 @@ export async function addPosition(
   if (!isDeepStrictEqual({ ...row }, { ...row, ...terms })) {
     throw new ApiError('id_in_use', 'This position is already saved, with other figures.');
   }
-  return toPosition(row, quote);
+  return pricePosition(services, row, quote, 'list');
 }
 
 export async function changePosition(
@@ -98,15 +84,23 @@ export async function changePosition(
   const { db, now } = services;
   const current = await getPosition(db, userId, id);
   const quote = await quoteFor(services, userId, symbol ?? current.symbol, current);
-  const row = await updatePosition(db, userId, id, {
-    symbol,
-    shares,
-    threshold_bp: thresholdPct && toBasisPoints(thresholdPct),
-    cost_basis: costBasis && toUnits(costBasis),
-    months,
-    account,
-    updated_at: now(),
+  // A split is noticed first, or shares that the user has corrected would be multiplied again.
+  if (quote?.symbol === current.symbol) await pricePosition(services, current, quote, 'list');
+  const row = await db.transaction().execute(async (trx) => {
+    await lockUser(trx, userId);
+    const locked = await getPosition(trx, userId, id);
+    const isOtherStock = symbol !== undefined && symbol !== locked.symbol;
+    if (isOtherStock) await leaveHedgesBehind(trx, locked, hedgeCalendarAt(now()));
+    return updatePosition(trx, userId, id, {
+      symbol,
+      shares,
+      threshold_bp: thresholdPct && toBasisPoints(thresholdPct),
+      cost_basis: costBasis && toUnits(costBasis),
+      months,
+      account,
+      updated_at: now(),
+      ...(isOtherStock && { price_watch: watchFrom(quote), share_check: null }),
+    });
   });
-  // Another request may have changed the symbol in the meantime.
-  return toPosition(row, quote?.symbol === row.symbol ? quote : undefined);
+  return pricePosition(services, row, quote, 'list');
 }

@@ -1,15 +1,24 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { idParams } from '@/common/api/fields';
-import { newPositionSchema, positionChangeSchema, positionSchema } from '@/common/api/positions';
+import {
+  newPositionSchema,
+  positionChangeSchema,
+  positionSchema,
+  shareCheckAnswerSchema,
+} from '@/common/api/positions';
 import { NO_CONTENT } from '../http/openapi';
+import { hedgeRoutes } from '../protection/routes';
 import type { Services } from '../services';
+import { answerShareCheck } from '../share-checks/answer-check';
 import { deletePosition } from './deletion';
 import { addPosition, changePosition, readPositions } from './positions';
 
 export const positionRoutes =
   (services: Services): FastifyPluginAsyncZod =>
   async (api) => {
+    api.register(hedgeRoutes(services));
+
     api.get(
       '/positions',
       {
@@ -49,11 +58,24 @@ export const positionRoutes =
       ({ userId, params, body }) => changePosition(services, userId, params.id, body),
     );
 
+    api.post(
+      '/positions/:id/share-check',
+      {
+        schema: {
+          summary: 'Confirm or correct the shares, which settles a share check',
+          params: idParams,
+          body: shareCheckAnswerSchema,
+          response: { 200: positionSchema },
+        },
+      },
+      ({ userId, params, body }) => answerShareCheck(services, userId, params.id, body.shares),
+    );
+
     api.delete(
       '/positions/:id',
       {
         schema: {
-          summary: 'Delete a position and its scans',
+          summary: 'Delete a position, with its scans and hedges',
           params: idParams,
           response: NO_CONTENT,
         },

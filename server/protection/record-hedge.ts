@@ -159,6 +159,7 @@ export async function recordHedge(
       position_id: position.id,
       symbol: position.symbol,
       legs: JSON.stringify(legs),
+      entered_version: position.hedge_version,
       opened_on: openedOn,
       recorded_loss_bp: lossWith([...stillHeld, ...legs], position.shares, time),
       request_hash: hash,

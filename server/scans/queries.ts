@@ -3,6 +3,7 @@ import type { Scan, ScanHistoryQuery } from '@/common/api/scans';
 import type { Db } from '../db/tables';
 import type { HedgeLegRow, ScanRow, ScanTables } from '../db/tables/scans';
 import { ApiError } from '../http/api-error';
+import { getPosition, type PositionRow } from '../positions/queries';
 import { countScan, type DailyLimit } from './daily-limit';
 import type { StoredScan } from './scan-record';
 import { toScan } from './scan-report';
@@ -24,6 +25,15 @@ const scansOfUser = (db: Db, userId: string): SelectQueryBuilder<ScanTables, 'sc
       ),
     );
 
+/** What has happened to the position since, which may make the scan's order a wrong one. */
+const changesSince = (
+  scan: StoredScan,
+  position: PositionRow,
+): Pick<Scan, 'beforeSplit' | 'isSuperseded'> => ({
+  beforeSplit: scan.splitCount < position.split_count && scan.terms.symbol === position.symbol,
+  isSuperseded: position.share_check !== null || scan.hedgeVersion !== position.hedge_version,
+});
+
 export const isScanStored = async (db: Db, id: string): Promise<boolean> =>
   (await sql`select 1 from scans where id = ${id}`.execute(db)).rows.length > 0;
 
@@ -43,7 +53,7 @@ export const insertScan = (db: Db, scan: StoredScan, limit: DailyLimit): Promise
     return true;
   });
 
-async function withLegs(db: Db, rows: ScanRow[]): Promise<Scan[]> {
+async function withLegs(db: Db, position: PositionRow, rows: ScanRow[]): Promise<Scan[]> {
   if (rows.length === 0) return [];
   const ids = rows.map((row) => row.id);
   const legs = await db
@@ -53,11 +63,16 @@ async function withLegs(db: Db, rows: ScanRow[]): Promise<Scan[]> {
     .orderBy('leg_number')
     .execute();
   const legsOf = (row: ScanRow): HedgeLegRow[] => legs.filter((leg) => leg.scan_id === row.id);
-  return rows.flatMap((row) => fromScanRow(row, legsOf(row)) ?? []).map(toScan);
+  return rows
+    .flatMap((row) => fromScanRow(row, legsOf(row)) ?? [])
+    .map((scan) => Object.assign(toScan(scan), changesSince(scan, position)));
 }
 
 export async function getScan(db: Db, userId: string, id: string): Promise<Scan> {
-  const [scan] = await withLegs(db, await scansOfUser(db, userId).where('id', '=', id).execute());
+  const row = await scansOfUser(db, userId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => scanNotFound());
+  const [scan] = await withLegs(db, await getPosition(db, userId, row.position_id), [row]);
   if (!scan) throw scanNotFound();
   return scan;
 }
@@ -85,11 +100,10 @@ export async function deleteScan(db: Db, userId: string, id: string): Promise<vo
 
 export async function listScans(
   db: Db,
-  userId: string,
-  positionId: string,
+  position: PositionRow,
   { before, limit, saved }: ScanHistoryQuery,
 ): Promise<Scan[]> {
-  const history = scansOfUser(db, userId).where('position_id', '=', positionId);
+  const history = db.selectFrom('scans').selectAll().where('position_id', '=', position.id);
   let page = history.orderBy('created_at_us', 'desc').orderBy('id', 'desc').limit(limit);
   // A literal, so that the planner can tell that the index of saved scans applies.
   if (saved !== undefined) page = page.where('saved', '=', sql.lit(Number(saved)));
@@ -102,5 +116,5 @@ export async function listScans(
       eb(refTuple('created_at_us', 'id'), '<', tuple(last.created_at_us, last.id)),
     );
   }
-  return withLegs(db, await page.execute());
+  return withLegs(db, position, await page.execute());
 }

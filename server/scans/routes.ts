@@ -72,7 +72,7 @@ export const scanRoutes =
       },
       async ({ userId, params, query }) => {
         const position = await getPosition(db, userId, params.id);
-        return listScans(db, userId, position.id, query);
+        return listScans(db, position, query);
       },
     );
   };

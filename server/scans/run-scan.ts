@@ -7,9 +7,10 @@ import { toPercent } from '@/common/money';
 import type { Db } from '../db/tables';
 import { requireEntitlement } from '../entitlements/require-entitlement';
 import { ApiError } from '../http/api-error';
-import { getPosition } from '../positions/queries';
+import { getPosition, requireCheckedShares } from '../positions/queries';
 import type { Services } from '../services';
 import { checkDailyLimit } from './daily-limit';
+import { holderOf } from './holder';
 import { getScan, insertScan, isScanStored } from './queries';
 import { scanMarket } from './scan-record';
 import { termsOf, toScan } from './scan-report';
@@ -27,13 +28,19 @@ export async function runScan(
 
   const position = await getPosition(db, userId, request.positionId);
   const { id: positionId, symbol, shares, threshold_bp } = position;
+  requireCheckedShares(position);
   if (!canBeHedged(shares)) throw new ApiError('too_few_shares', TOO_FEW_SHARES);
   if (request.kind === 'collar') await requireEntitlement(services, userId, 'collars');
   const limit = { userId, scansPerDay, nowMs: now() };
   await checkDailyLimit(db, limit);
 
   const terms = termsOf({ symbol, shares, thresholdPct: toPercent(threshold_bp) }, request);
-  const record = await scanMarket(market, terms, now, userId);
+  const record = await scanMarket(
+    market,
+    terms,
+    now,
+    await holderOf(services, position, request.kind),
+  );
   const scan = {
     id: request.id ?? randomUUID(),
     positionId,

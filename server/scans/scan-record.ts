@@ -1,12 +1,19 @@
 import type { PriceSource } from '@/common/api/quotes';
 import type { ErrorDetails, ScanTerms } from '@/common/api/scans';
-import type { CalendarDate } from '@/common/dates';
+import { type CalendarDate, daysBetween, newYorkDate } from '@/common/dates';
+import { MIN_DAYS_TO_EXPIRY } from '@/common/limits';
 import type { Units } from '@/common/money';
 import type { Outcome } from '../hedge/outcome';
 import type { OwnedLeg } from '../hedge/owned-legs';
 import { scanChain } from '../hedge/scan';
 import { type Replacement, replacementOf } from '../hedge/trades';
-import { type IndexedChain, type MarketData, MarketError } from '../market/market-data';
+import {
+  type ChainRequest,
+  type IndexedChain,
+  type MarketData,
+  MarketError,
+  type MarketQuote,
+} from '../market/market-data';
 import { freshnessAt, type Freshness } from '../market/price-stamp';
 
 /** The prices that a scan used, as they stood when it ran. */
@@ -72,12 +79,28 @@ export function resultOn(
   return { ...result, replacement: replacementOf(terms, liveLegs, result.legs, chain.contracts) };
 }
 
+/** What a scan of a stored position adds to its terms. */
+export interface Holder {
+  userId: string;
+  liveLegs: readonly OwnedLeg[];
+  /** Sees the chain's quote before the scan does, and may refuse. */
+  vetQuote(quote: MarketQuote): Promise<void>;
+}
+
+/** Held contracts are priced even when they are too near their expiry to be bought. */
+function expiriesFor(liveLegs: readonly OwnedLeg[], nowMs: number): ChainRequest['expiries'] {
+  const [nearest] = liveLegs.map((leg) => leg.expiry).sort();
+  return nearest && daysBetween(newYorkDate(nowMs), nearest) < MIN_DAYS_TO_EXPIRY
+    ? { from: nearest }
+    : undefined;
+}
+
 /** Fetches the chain and scans it. A source that fails gives a scan with the status `error`. */
 export async function scanMarket(
   market: MarketData,
   terms: ScanTerms,
   now: () => number,
-  userId?: string,
+  { userId, liveLegs = [], vetQuote }: Partial<Holder> = {},
 ): Promise<ScanRecord> {
   async function failureFrom(error: unknown): Promise<ScanRecord['result']> {
     if (!(error instanceof MarketError)) throw error;
@@ -89,8 +112,12 @@ export async function scanMarket(
     return failure(code, { noLongerQuoted: quote === null });
   }
 
+  const expiries = expiriesFor(liveLegs, now());
   const result = await market
-    .getChain(terms.symbol, { userId })
-    .then((chain) => resultOn(chain, terms, now()), failureFrom);
+    .getChain(terms.symbol, { userId, ...(expiries && { expiries }) })
+    .then(async (chain) => {
+      await vetQuote?.(chain.quote);
+      return resultOn(chain, terms, now(), liveLegs);
+    }, failureFrom);
   return { terms, source: market.source, createdAtMs: now(), result };
 }

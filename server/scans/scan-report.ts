@@ -70,7 +70,7 @@ const AS_FOR_UNHEDGED_SHARES = {
   netCost: null,
   heldEndsOn: null,
   beforeSplit: false,
-  positionChanged: false,
+  isSuperseded: false,
 };
 
 export function toReport({ terms, source, createdAtMs, result }: ScanRecord): ScanReport {

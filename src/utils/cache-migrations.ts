@@ -32,7 +32,7 @@ function fromRelease1(cached: Fields): Fields {
       netCost: null,
       heldEndsOn: null,
       beforeSplit: false,
-      positionChanged: false,
+      isSuperseded: false,
     }),
   };
 }

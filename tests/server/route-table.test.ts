@@ -10,7 +10,10 @@ const PUBLIC = ['GET /health', 'GET /openapi.json', 'POST /auth/code', 'POST /au
 interface Ids {
   position: string;
   scan: string;
+  hedge: string;
 }
+
+const PUT = { side: 'buy', type: 'put', strike: 85, expiry: '2027-06-17', price: 2, contracts: 2 };
 
 /** A well-formed request for each route that takes input. A route that is missing fails the walk. */
 const EXAMPLES: Record<string, (ids: Ids) => { param?: string; query?: object; body?: object }> = {
@@ -30,6 +33,18 @@ const EXAMPLES: Record<string, (ids: Ids) => { param?: string; query?: object; b
     param: position,
     query: { before: scan, limit: 5, saved: false },
   }),
+  'POST /positions/:id/share-check': ({ position }) => ({ param: position, body: { shares: 250 } }),
+  'POST /positions/:id/hedges': ({ position }) => ({
+    param: position,
+    body: { id: undefined, legs: [PUT], openedOn: '2027-01-05', closes: [] },
+  }),
+  'GET /positions/:id/hedges': ({ position }) => ({ param: position }),
+  'POST /hedges': ({ position }) => ({ body: { hedges: [{ positionId: position, legs: [PUT] }] } }),
+  'PATCH /hedges/:id': ({ hedge }) => ({
+    param: hedge,
+    body: { legs: [PUT], openedOn: '2027-01-05', closedOn: '2027-01-06', closingAmount: 300 },
+  }),
+  'DELETE /hedges/:id': ({ hedge }) => ({ param: hedge }),
   'POST /scans': ({ position }) => ({
     body: {
       id: undefined,
@@ -46,6 +61,7 @@ const EXAMPLES: Record<string, (ids: Ids) => { param?: string; query?: object; b
   'GET /scans/:id': ({ scan }) => ({ param: scan }),
   'PATCH /scans/:id': ({ scan }) => ({ param: scan, body: { saved: true } }),
   'DELETE /scans/:id': ({ scan }) => ({ param: scan }),
+  'POST /entitlements/cancel': () => ({ body: { product: 'collars' } }),
   'POST /entitlements/verify': () => ({
     body: { store: 'local', product: 'collars', transactionId: 'a-purchase' },
   }),
@@ -78,7 +94,11 @@ async function userWithScan() {
   const user = await server.signIn();
   const { id: position } = await user.addPosition();
   const scan = expectStatus(await user.post('/scans', { positionId: position, kind: 'put' }), 201);
-  return { user, ids: { position, scan: scan.id } };
+  const hedge = expectStatus(
+    await user.post(`/positions/${position}/hedges`, { legs: [PUT] }),
+    201,
+  );
+  return { user, ids: { position, scan: scan.id, hedge: hedge.id } };
 }
 
 function pathOf(url: string, { param = '', query = {} }: { param?: string; query?: object }) {

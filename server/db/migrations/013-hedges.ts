@@ -6,6 +6,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     position_id text not null references positions (id) on delete cascade,
     symbol text not null,
     legs text not null,
+    entered_version integer not null,
     opened_on text not null,
     closed_on text,
     closing_amount_cents bigint,

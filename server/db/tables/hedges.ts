@@ -8,6 +8,8 @@ export interface HedgeRow {
   symbol: string;
   /** JSON of `OwnedLeg[]`. */
   legs: string;
+  /** The position's `hedge_version` when the legs were entered, to tell if a split came later. */
+  entered_version: number;
   opened_on: CalendarDate;
   closed_on: CalendarDate | null;
   closing_amount_cents: Cents | null;

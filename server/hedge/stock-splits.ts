@@ -1,0 +1,75 @@
+import { addDays, type CalendarDate } from '@/common/dates';
+import { SHARES_PER_CONTRACT } from '@/common/limits';
+import { tradingDayFrom } from '@/common/market-calendar';
+import { toUnits, type Units } from '@/common/money';
+import { isStandard, type OwnedLeg } from './owned-legs';
+
+/** Old price over new. Within this, a changed close is a correction or a dividend. */
+const NO_SPLIT = { min: 0.9, max: 1.1 };
+const SNAP_WITHIN = 0.01;
+const CENT = toUnits(0.01);
+
+/** A price as it was seen on a trading day, with the close before it. */
+export interface RecordedDay {
+  date: CalendarDate;
+  price: Units;
+  prevClose: Units | null;
+}
+
+export const isWholeSplit = (ratio: number): boolean => Number.isInteger(ratio) && ratio > 1;
+
+/** The split that a measured ratio stands for: n-for-1, 1-for-n, or one such as 3-for-2. */
+function snapped(ratio: number): number {
+  const usual = [1, 2, 3, 4].map((held) =>
+    ratio > 1 ? Math.round(ratio * held) / held : held / Math.round(held / ratio),
+  );
+  return (
+    usual.find((it) => Math.abs(ratio / it - 1) <= SNAP_WITHIN) ?? Number(ratio.toPrecision(5))
+  );
+}
+
+/** Old over new, if split-adjusted closes no longer give the day as it was recorded. */
+export function splitSince(
+  { date, price, prevClose }: RecordedDay,
+  closes: ReadonlyMap<CalendarDate, Units>,
+): number | null {
+  const closeBefore = closes.get(tradingDayFrom(addDays(date, -1), -1));
+  const close = closes.get(date);
+  const ratio = prevClose && closeBefore ? prevClose / closeBefore : close && price / close;
+  if (!ratio) return null;
+
+  // A price taken during a crash lies between two closes. And around the open, or on the day of
+  // a split, a source's previous close may be a day out. So one figure that fits clears the day.
+  const known = [closeBefore, close].filter((it) => it !== undefined);
+  const fits = (recorded: Units | null): boolean =>
+    recorded !== null &&
+    recorded >= Math.min(...known) * NO_SPLIT.min &&
+    recorded <= Math.max(...known) * NO_SPLIT.max;
+  return fits(prevClose) || fits(price) ? null : snapped(ratio);
+}
+
+/** The split that a change of shares implies, if the price moved by about as much. */
+export function splitImpliedBy(
+  sharesBefore: number,
+  sharesAfter: number,
+  priceRatio: number,
+): number | null {
+  const ratio = sharesAfter / sharesBefore;
+  // The price has moved since, so it need only be nearer to this split than half-way to none.
+  const isPlausible = Math.abs(Math.log(ratio / priceRatio)) < Math.abs(Math.log(priceRatio)) / 2;
+  return isPlausible ? snapped(ratio) : null;
+}
+
+/** As the OCC does: more contracts at a lower strike after a whole split, else other deliveries. */
+export function legAfterSplit(leg: OwnedLeg, ratio: number): OwnedLeg {
+  if (!isWholeSplit(ratio) || !isStandard(leg)) {
+    const deliverable = (leg.deliverable ?? SHARES_PER_CONTRACT) * ratio;
+    return { ...leg, deliverable: Number(deliverable.toPrecision(8)) };
+  }
+  return {
+    ...leg,
+    contracts: leg.contracts * ratio,
+    strike: Math.max(CENT, Math.round(leg.strike / ratio / CENT) * CENT),
+    price: leg.price && Math.round(leg.price / ratio),
+  };
+}

@@ -1,0 +1,83 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import { idParams } from '@/common/api/fields';
+import {
+  hedgeChangeSchema,
+  hedgeSchema,
+  newHedgeSchema,
+  newHedgesSchema,
+} from '@/common/api/hedges';
+import { NO_CONTENT } from '../http/openapi';
+import type { Services } from '../services';
+import { changeHedge, deleteHedge, listHedges, recordHedges } from './hedges';
+
+/** Room for a hedge on each of a user's positions. */
+const MAX_BATCH_BYTES = 512 * 1024;
+
+export const hedgeRoutes =
+  (services: Services): FastifyPluginAsyncZod =>
+  async (api) => {
+    api.post(
+      '/positions/:id/hedges',
+      {
+        schema: {
+          summary: 'Record a hedge, or one that replaces what is held',
+          params: idParams,
+          body: newHedgeSchema,
+          response: { 201: hedgeSchema },
+        },
+      },
+      async ({ userId, params, body }, reply) => {
+        const [hedge] = await recordHedges(services, userId, [{ ...body, positionId: params.id }]);
+        return reply.code(201).send(hedge!);
+      },
+    );
+
+    api.post(
+      '/hedges',
+      {
+        bodyLimit: MAX_BATCH_BYTES,
+        schema: {
+          summary: 'Record several hedges, all or none',
+          body: newHedgesSchema,
+          response: { 201: z.array(hedgeSchema) },
+        },
+      },
+      async ({ userId, body }, reply) =>
+        reply.code(201).send(await recordHedges(services, userId, body.hedges)),
+    );
+
+    api.get(
+      '/positions/:id/hedges',
+      {
+        schema: {
+          summary: "List a position's hedges, open and closed, newest first",
+          params: idParams,
+          response: { 200: z.array(hedgeSchema) },
+        },
+      },
+      ({ userId, params }) => listHedges(services.db, userId, params.id),
+    );
+
+    api.patch(
+      '/hedges/:id',
+      {
+        schema: {
+          summary: 'Correct, close or reopen a hedge',
+          params: idParams,
+          body: hedgeChangeSchema,
+          response: { 200: hedgeSchema },
+        },
+      },
+      ({ userId, params, body }) => changeHedge(services, userId, params.id, body),
+    );
+
+    api.delete(
+      '/hedges/:id',
+      { schema: { summary: 'Delete a hedge', params: idParams, response: NO_CONTENT } },
+      async ({ userId, params }, reply) => {
+        await deleteHedge(services.db, userId, params.id);
+        return reply.code(204).send();
+      },
+    );
+  };

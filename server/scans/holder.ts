@@ -1,0 +1,37 @@
+import type { ScanKind } from '@/common/api/scans';
+import { hedgeCalendarAt } from '@/common/hedge-calendar';
+import { isStandard } from '../hedge/owned-legs';
+import { liveLegsOf } from '../hedge/protection';
+import { ApiError } from '../http/api-error';
+import { type PositionRow, requireCheckedShares } from '../positions/queries';
+import { readOpenHedges } from '../protection/queries';
+import type { Services } from '../services';
+import { seenInMarket } from '../share-checks/price-watch';
+import { reviewShares } from '../share-checks/review-shares';
+import type { Holder } from './scan-record';
+
+/** A position that never had a hedge costs no query here, and its review uses the chain's quote. */
+export async function holderOf(
+  services: Services,
+  row: PositionRow,
+  kind: ScanKind,
+): Promise<Holder> {
+  const hedges = (await readOpenHedges(services.db, [row])).get(row.id) ?? [];
+  const calendar = hedgeCalendarAt(services.now());
+  const liveLegs = liveLegsOf(hedges, calendar);
+  if (kind === 'collar' && liveLegs.some((leg) => leg.type === 'call' && !isStandard(leg))) {
+    throw new ApiError(
+      'check_shares',
+      'You have sold calls from before a split. Buy them back and close that hedge before a new collar.',
+    );
+  }
+  return {
+    userId: row.user_id,
+    liveLegs,
+    async vetQuote(quote) {
+      const position = { row, hedges, seen: seenInMarket(quote, services.market.source) };
+      await reviewShares(services, row.user_id, [position], calendar, 'action');
+      requireCheckedShares(position.row);
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import type { Position } from '@/common/api/positions';
+import { type HedgeCalendar, hedgeCalendarAt, isLive } from '@/common/hedge-calendar';
+import { lockUser } from '../auth/users';
+import type { Db } from '../db/tables';
+import { isWholeSplit, legAfterSplit, splitImpliedBy } from '../hedge/stock-splits';
+import { ApiError } from '../http/api-error';
+import { pricePosition, pricePositions } from '../positions/priced-positions';
+import { getPosition, type PositionRow, updatePosition } from '../positions/queries';
+import { legsIn, listHedgeRows, markHedgesChanged, updateHedge } from '../protection/queries';
+import type { Services } from '../services';
+import { type PendingCheck, pendingCheckOf, watchFrom } from './price-watch';
+import { settleExpiredLegs } from './review-shares';
+
+type PriceCheck = Extract<PendingCheck, { ratio: number }>;
+
+/** History's ratio stands, unless it was rough and the answer shows the whole number near it. */
+function confirmedRatio({ reason, ratio, before }: PriceCheck, shares: number): number | null {
+  if (reason === 'price_jump') return splitImpliedBy(before.shares, shares, ratio);
+  const isRough = !Number.isInteger(ratio * 4) && shares === before.shares * Math.round(ratio);
+  return isRough && isWholeSplit(Math.round(ratio)) ? Math.round(ratio) : ratio;
+}
+
+/** Adjusts the live legs, and returns the position's columns that change with them. */
+async function applySplit(
+  trx: Db,
+  row: PositionRow,
+  check: PriceCheck,
+  shares: number,
+  calendar: HedgeCalendar,
+): Promise<Partial<PositionRow>> {
+  const ratio = confirmedRatio(check, shares);
+  if (!ratio) return {};
+  const { before } = check;
+  for (const hedge of await listHedgeRows(trx, row.id)) {
+    if (hedge.closed_on !== null || hedge.entered_version >= before.hedgeVersion) continue;
+    const legs = legsIn(hedge).map((leg) =>
+      isLive(leg, calendar) ? legAfterSplit(leg, ratio) : leg,
+    );
+    await updateHedge(trx, hedge.id, { legs: JSON.stringify(legs) });
+  }
+  // Shares that stay as they were had been entered after the split, and so had their cost.
+  const isCostFromBefore = shares !== before.shares && row.cost_basis === before.costBasis;
+  return {
+    ...(isCostFromBefore && { cost_basis: row.cost_basis && Math.round(row.cost_basis / ratio) }),
+    // A split that history showed was counted when it was noticed.
+    split_count: row.split_count + Number(check.reason === 'price_jump'),
+  };
+}
+
+/** Settles a share check, changing shares, cost and legs together. A repeat changes nothing. */
+export async function answerShareCheck(
+  services: Services,
+  userId: string,
+  id: string,
+  shares: number,
+): Promise<Position> {
+  const { db, now } = services;
+  const [reviewed] = await pricePositions(
+    services,
+    userId,
+    [await getPosition(db, userId, id)],
+    'action',
+  );
+  const quote = reviewed?.quote ?? undefined;
+  const calendar = hedgeCalendarAt(now());
+  const settled = await db.transaction().execute(async (trx) => {
+    await lockUser(trx, userId);
+    const row = await getPosition(trx, userId, id);
+    const check = pendingCheckOf(row);
+    if (!check && row.shares === shares) return row;
+    if (!check) {
+      throw new ApiError(
+        'invalid_request',
+        'These shares need no confirming. Edit the position to change them.',
+      );
+    }
+    const adjusted = 'ratio' in check && (await applySplit(trx, row, check, shares, calendar));
+    await settleExpiredLegs(trx, id, calendar);
+    await markHedgesChanged(trx, id);
+    return updatePosition(trx, userId, id, {
+      shares,
+      share_check: null,
+      updated_at: now(),
+      // An expiry says nothing about a split, which may be noticed next.
+      ...(check.reason !== 'exercised' && { price_watch: watchFrom(quote) }),
+      ...adjusted,
+    });
+  });
+  return pricePosition(services, settled, quote, 'list');
+}

@@ -1,0 +1,137 @@
+// Each position keeps a price that its owner's shares are known to belong to. It is the position's
+// own, so it waits for an owner who stays away, whatever other holders of the symbol see or answer.
+import type { ShareCheck } from '@/common/api/positions';
+import type { PriceSource, Quote } from '@/common/api/quotes';
+import { addDays, type CalendarDate, DAY_MS, HOUR_MS, newYorkDate } from '@/common/dates';
+import { tradingDayFrom } from '@/common/market-calendar';
+import { toUnits, type Units } from '@/common/money';
+import { isWholeSplit, splitSince } from '../hedge/stock-splits';
+import type { MarketQuote } from '../market/market-data';
+import type { PositionRow } from '../positions/queries';
+
+/** New price over old. The smallest split that counts moves a price by more than this. */
+const ORDINARY_MOVE = { min: 0.92, max: 1.09 };
+/** New price over old, where no history can tell a split from a crash. */
+const BELIEVABLE_MOVE = { min: 0.7, max: 1.9 };
+const SESSIONS_WATCHED = 5;
+/** Over a longer absence, a rise may have hidden a split. */
+const LONG_ABSENCE_MS = 30 * DAY_MS;
+/** So that reading positions writes about once a day. */
+const RENEW_AFTER_MS = 12 * HOUR_MS;
+
+export interface SeenPrice {
+  source: PriceSource;
+  name: string | null;
+  price: Units;
+  prevClose: Units | null;
+  asOfMs: number;
+}
+
+/** The position when its price was first seen to jump. Later edits are in the new shares already. */
+export interface BeforeJump {
+  shares: number;
+  costBasis: Units | null;
+  hedgeVersion: number;
+}
+
+export interface PriceWatch extends SeenPrice {
+  /** While a source may yet adjust its history for a jump, the price from before it is kept. */
+  jump?: { to: Units; before: BeforeJump; lookedOn: CalendarDate | null; until: CalendarDate };
+}
+
+export type PendingCheck =
+  | { reason: 'split' | 'price_jump'; ratio: number; before: BeforeJump }
+  | { reason: 'exercised'; expiredOn: CalendarDate }
+  | { reason: 'renamed'; formerName: string | null };
+
+export interface Closes {
+  byDate: ReadonlyMap<CalendarDate, Units>;
+  isSplitAdjusted: boolean;
+}
+
+export const seenInMarket = (quote: MarketQuote, source: PriceSource): SeenPrice => ({
+  source,
+  name: quote.name,
+  price: toUnits(quote.price),
+  prevClose: quote.prevClose && toUnits(quote.prevClose),
+  asOfMs: quote.asOfMs,
+});
+
+export const seenIn = ({ name, symbol, price, prevClose, asOf, source }: Quote): SeenPrice =>
+  seenInMarket({ symbol, name, price, prevClose, asOfMs: Date.parse(asOf) }, source);
+
+/** The `price_watch` of a position whose shares are right at this quote. */
+export const watchFrom = (quote: Quote | undefined): string | null =>
+  quote ? JSON.stringify(seenIn(quote)) : null;
+
+export const pendingCheckOf = ({ share_check }: PositionRow): PendingCheck | null =>
+  share_check === null ? null : JSON.parse(share_check);
+
+export function toShareCheck(check: PendingCheck): ShareCheck {
+  const split = check.reason === 'split' ? check : undefined;
+  return {
+    reason: check.reason,
+    ratio: split?.ratio ?? null,
+    suggestedShares: split && isWholeSplit(split.ratio) ? split.before.shares * split.ratio : null,
+    formerName: check.reason === 'renamed' ? check.formerName : null,
+    expiredOn: check.reason === 'exercised' ? check.expiredOn : null,
+  };
+}
+
+export const sessionOn = (instantMs: number): CalendarDate =>
+  tradingDayFrom(newYorkDate(instantMs), -1);
+
+const sessionsAfter = (date: CalendarDate, count: number): CalendarDate =>
+  count === 0 ? date : sessionsAfter(tradingDayFrom(addDays(date, 1), 1), count - 1);
+
+const isOutside = (move: number, { min, max }: typeof ORDINARY_MOVE): boolean =>
+  move < min || move > max;
+
+const hasJumped = (watch: PriceWatch, seen: SeenPrice): boolean =>
+  isOutside(seen.price / (watch.jump?.to ?? watch.price), ORDINARY_MOVE);
+
+export function needsHistory(watch: PriceWatch, seen: SeenPrice, nowMs: number): boolean {
+  if (hasJumped(watch, seen)) return true;
+  if (watch.jump) return watch.jump.lookedOn !== sessionOn(nowMs);
+  return seen.asOfMs - watch.asOfMs > LONG_ABSENCE_MS && seen.price !== watch.price;
+}
+
+export const needsRenewing = (watch: PriceWatch, seen: SeenPrice): boolean =>
+  !watch.jump && seen.asOfMs - watch.asOfMs > RENEW_AFTER_MS;
+
+export const renewed = (watch: PriceWatch, seen: SeenPrice): PriceWatch => ({
+  ...seen,
+  name: seen.name ?? watch.name,
+});
+
+/** What a look at the history shows. Without `closes`, the source did not answer. */
+export function judgeHistory(
+  row: PositionRow,
+  watch: PriceWatch,
+  seen: SeenPrice,
+  closes: Closes | undefined,
+  nowMs: number,
+): { watch: PriceWatch } | { check: PendingCheck } {
+  const session = sessionOn(nowMs);
+  const asItStands = {
+    shares: row.shares,
+    costBasis: row.cost_basis,
+    hedgeVersion: row.hedge_version,
+  };
+  const jump = hasJumped(watch, seen)
+    ? { to: seen.price, before: asItStands, until: sessionsAfter(session, SESSIONS_WATCHED) }
+    : watch.jump;
+  if (!closes) return { watch: { ...watch, ...(jump && { jump: { ...jump, lookedOn: null } }) } };
+
+  const before = jump?.before ?? asItStands;
+  if (!closes.isSplitAdjusted || closes.byDate.size === 0) {
+    return isOutside(seen.price / watch.price, BELIEVABLE_MOVE)
+      ? { check: { reason: 'price_jump', ratio: watch.price / seen.price, before } }
+      : { watch: renewed(watch, seen) };
+  }
+  const ratio = splitSince({ ...watch, date: sessionOn(watch.asOfMs) }, closes.byDate);
+  if (ratio) return { check: { reason: 'split', ratio, before } };
+  return jump && session < jump.until
+    ? { watch: { ...watch, jump: { ...jump, lookedOn: session } } }
+    : { watch: renewed(watch, seen) };
+}
