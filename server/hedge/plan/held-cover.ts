@@ -1,0 +1,40 @@
+import type { CalendarDate } from '@/common/dates';
+import type { Units } from '@/common/money';
+import { lastExpiryOf, type OwnedLeg, sharesUnder, strikePerShare } from '../owned-legs';
+import { floorOf } from '../protection';
+
+/** What a position's live legs mean for a plan, which closes none of them. */
+export interface HeldCover {
+  /** Under puts that last long enough. */
+  coveredShares: number;
+  floorValue: bigint;
+  /** The others, for which puts may be bought. */
+  openShares: number;
+  /** What all its live puts can sell, also those that end too soon to count. */
+  sharesUnderPuts: number;
+  calls: { lowestStrike: Units; lastExpiry: CalendarDate } | null;
+  putEndsBeforeCall: boolean;
+}
+
+export function heldCoverOf(
+  shares: number,
+  live: readonly OwnedLeg[],
+  until: CalendarDate,
+): HeldCover {
+  const puts = live.filter(({ type }) => type === 'put');
+  const calls = live.filter(({ type }) => type === 'call');
+  const lasting = puts.filter(({ expiry }) => expiry >= until);
+  const { coveredShares, value, endsOn } = floorOf(shares, [...lasting, ...calls]);
+  const lastExpiry = lastExpiryOf(calls);
+  return {
+    coveredShares,
+    floorValue: value,
+    openShares: shares - coveredShares,
+    sharesUnderPuts: Math.floor(puts.reduce((sum, put) => sum + sharesUnder(put), 0)),
+    calls:
+      calls.length > 0
+        ? { lowestStrike: Math.min(...calls.map(strikePerShare)), lastExpiry }
+        : null,
+    putEndsBeforeCall: endsOn !== null && endsOn < lastExpiry,
+  };
+}

@@ -1,0 +1,49 @@
+import { toBasisPoints } from '@/common/money';
+import type { ChainIndex } from '@/server/hedge/index-chain';
+import { heldCoverOf } from '@/server/hedge/plan/held-cover';
+import { offersOf } from '@/server/hedge/plan/offers';
+import { exposureOf, type Stake, sumOf, valueOf } from '@/server/hedge/plan/ways';
+import { indexedChain } from '@/server/market/indexed-chain';
+import { readChainFile } from '@/server/market/saved/chain-file';
+import { referencePath } from '../support/reference-data';
+
+export const REAL_SYMBOLS = ['MSFT', 'AAPL', 'SPY', 'NVDA', 'TLT', 'COP', 'TSLA', 'NFLX', 'BRK-B'];
+
+export const realChainFile = (symbol: string) =>
+  referencePath('chains', `${symbol}-2026-07-14.json`);
+
+export const readRealIndexes = () =>
+  Promise.all(
+    REAL_SYMBOLS.map(async (symbol) => {
+      const chain = await readChainFile(realChainFile(symbol));
+      return indexedChain(chain, { isReplay: true }).indexAt(0)!;
+    }),
+  );
+
+export function stakeOn(index: ChainIndex, shares: number, months = 6): Stake {
+  const until = index.untilAfter(months);
+  const held = heldCoverOf(shares, [], until);
+  return { shares, spot: index.spot, held, ...offersOf(index, until, 20, held) };
+}
+
+/** From 100 to 2,100 shares, mostly in odd lots, and the same on every run. */
+export const sharesAt = (at: number) => 100 + Math.floor(((at * 0.618_034) % 1) * 2_000);
+
+const times = (count: number, stakeAt: (at: number) => Stake) =>
+  Array.from({ length: count }, (_, at) => stakeAt(at));
+
+export const mixedPortfolio = (indexes: ChainIndex[], count: number, seed = 1) =>
+  times(count, (at) => stakeOn(indexes[(at + seed) % indexes.length], sharesAt(at + 1000 * seed)));
+
+export const hardPortfolios = (indexes: ChainIndex[]) => ({
+  'one position that dwarfs 99 others': [
+    stakeOn(indexes[0], 5_000_000),
+    ...mixedPortfolio(indexes, 99),
+  ],
+  '300 identical positions': times(300, () => stakeOn(indexes[0], 200)),
+});
+
+/** How far the worst loss must be lowered to meet the threshold. */
+export const needOf = (stakes: Stake[], thresholdPct: number) =>
+  sumOf(stakes, exposureOf) -
+  (sumOf(stakes, valueOf) * BigInt(toBasisPoints(thresholdPct))) / 10_000n;
