@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { type ApiUser, expectStatus, type Method } from '../support/api-user';
+import { planned } from '../support/plans';
 import { dumpTables } from '../support/test-database';
 import { startTestServer, type TestServer } from '../support/test-server';
 
@@ -11,6 +12,7 @@ interface Ids {
   position: string;
   scan: string;
   hedge: string;
+  plan: string;
 }
 
 const PUT = { side: 'buy', type: 'put', strike: 85, expiry: '2027-06-17', price: 2, contracts: 2 };
@@ -61,6 +63,13 @@ const EXAMPLES: Record<string, (ids: Ids) => { param?: string; query?: object; b
   'GET /scans/:id': ({ scan }) => ({ param: scan }),
   'PATCH /scans/:id': ({ scan }) => ({ param: scan, body: { saved: true } }),
   'DELETE /scans/:id': ({ scan }) => ({ param: scan }),
+  'POST /plans': ({ plan }) => ({ body: { id: plan, months: 6, thresholdPct: 20 } }),
+  'GET /plans/:id': ({ plan }) => ({ param: plan }),
+  'DELETE /plans/:id': ({ plan }) => ({ param: plan }),
+  'POST /plans/:id/hedges': ({ plan, position }) => ({
+    param: plan,
+    body: { way: 'each', positionIds: [position] },
+  }),
   'POST /entitlements/cancel': () => ({ body: { product: 'collars' } }),
   'POST /entitlements/verify': () => ({
     body: { store: 'local', product: 'collars', transactionId: 'a-purchase' },
@@ -98,7 +107,8 @@ async function userWithScan() {
     await user.post(`/positions/${position}/hedges`, { legs: [PUT] }),
     201,
   );
-  return { user, ids: { position, scan: scan.id, hedge: hedge.id } };
+  const plan = await planned(user);
+  return { user, ids: { position, scan: scan.id, hedge: hedge.id, plan: plan.id } };
 }
 
 function pathOf(url: string, { param = '', query = {} }: { param?: string; query?: object }) {

@@ -1,0 +1,111 @@
+import { sql } from 'kysely';
+import { lockUser } from '../auth/users';
+import type { Db } from '../db/tables';
+import type { PlanRow } from '../db/tables/plans';
+import { ApiError } from '../http/api-error';
+
+/** A user's newest plans. Older ones are deleted as new ones are made. */
+export const PLANS_KEPT = 20;
+
+/** As a literal, so that the index of running plans is used. */
+const RUNNING = sql.lit('running' as const);
+
+/** Also the answer for another user's plan. */
+const planNotFound = (): ApiError => new ApiError('not_found', 'Plan not found.');
+
+const findPlanRow = (db: Db, userId: string, id: string): Promise<PlanRow | undefined> =>
+  db
+    .selectFrom('plans')
+    .selectAll()
+    .where('id', '=', id)
+    .where('user_id', '=', userId)
+    .executeTakeFirst();
+
+export async function getPlanRow(db: Db, userId: string, id: string): Promise<PlanRow> {
+  const row = await findPlanRow(db, userId, id);
+  if (!row) throw planNotFound();
+  return row;
+}
+
+export const getLatestPlanRow = (db: Db, userId: string): Promise<PlanRow> =>
+  db
+    .selectFrom('plans')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .orderBy('number', 'desc')
+    .limit(1)
+    .executeTakeFirstOrThrow(() => planNotFound());
+
+/** Stores a running plan, or returns the one that the user already has under its id. */
+export const insertPlan = (
+  db: Db,
+  plan: Omit<PlanRow, 'number' | 'status' | 'done' | 'total' | 'result'>,
+): Promise<PlanRow> =>
+  db.transaction().execute(async (trx) => {
+    const userId = plan.user_id;
+    await lockUser(trx, userId);
+    const earlier = await findPlanRow(trx, userId, plan.id);
+    if (earlier) return earlier;
+
+    const kept = await trx
+      .selectFrom('plans')
+      .select(['number', 'status'])
+      .where('user_id', '=', userId)
+      .orderBy('number', 'desc')
+      .execute();
+    if (kept[0]?.status === 'running') {
+      throw new ApiError('plan_running', 'A plan is being made. Wait for it, or cancel it first.');
+    }
+    const newestDropped = kept[PLANS_KEPT - 1];
+    if (newestDropped) {
+      await trx
+        .deleteFrom('plans')
+        .where('user_id', '=', userId)
+        .where('number', '<=', newestDropped.number)
+        .execute();
+    }
+    const total = trx
+      .selectFrom('positions')
+      .select((eb) => eb.fn.countAll<number>().as('total'))
+      .where('user_id', '=', userId);
+    return trx
+      .insertInto('plans')
+      .values({ ...plan, number: (kept[0]?.number ?? 0) + 1, status: 'running', done: 0, total })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(() => planNotFound());
+  });
+
+export async function deletePlan(db: Db, userId: string, id: string): Promise<void> {
+  await db
+    .deleteFrom('plans')
+    .where('id', '=', id)
+    .where('user_id', '=', userId)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => planNotFound());
+}
+
+/** Running plans that no server is working on. */
+export const listAbandonedPlans = (db: Db, nowMs: number): Promise<PlanRow[]> =>
+  db
+    .selectFrom('plans')
+    .selectAll()
+    .where('status', '=', RUNNING)
+    .where('leased_until', '<=', nowMs)
+    .execute();
+
+/** False if the plan has been finished, deleted or taken over since it was read. */
+export async function updateRunningPlan(
+  db: Db,
+  { id, runner }: PlanRow,
+  columns: Partial<PlanRow>,
+): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('plans')
+    .set(columns)
+    .where('id', '=', id)
+    .where('runner', '=', runner)
+    .where('status', '=', RUNNING)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
+}

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { Cron } from 'croner';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import pTimeout from 'p-timeout';
+import { idParams } from '@/common/api/fields';
+import {
+  type Plan,
+  planPurchaseSchema,
+  planRequestSchema,
+  planSchema,
+  type PlanTerms,
+} from '@/common/api/plans';
+import { toBasisPoints } from '@/common/money';
+import type { PlanRow } from '../db/tables/plans';
+import { ApiError } from '../http/api-error';
+import { NO_CONTENT } from '../http/openapi';
+import type { Services } from '../services';
+import { toPlan } from './plan-result';
+import { PlanRunner } from './plan-runner';
+import { deletePlan, getLatestPlanRow, getPlanRow, insertPlan } from './queries';
+import { recordPurchase } from './record-purchase';
+
+/** A plan on prices at hand is done within this, and needs no second request. */
+const REPLY_WITHIN_MS = 300;
+
+export const planRoutes =
+  (services: Services): FastifyPluginAsyncZod =>
+  async (api) => {
+    const { db, now } = services;
+    const runner = new PlanRunner(services);
+    const show = async (row: PlanRow): Promise<Plan> => toPlan(db, await runner.attend(row));
+
+    const everyMinute = new Cron('* * * * *', { unref: true }, () => runner.resumeAbandoned());
+    api.addHook('onReady', () => runner.resumeAbandoned());
+    api.addHook('onClose', async () => {
+      everyMinute.stop();
+      await runner.stop();
+    });
+
+    async function startPlan(userId: string, id: string, terms: PlanTerms): Promise<PlanRow> {
+      const asked = { months: terms.months, threshold_bp: toBasisPoints(terms.thresholdPct) };
+      const lease = runner.newLease();
+      const row = await insertPlan(db, {
+        id,
+        user_id: userId,
+        ...asked,
+        ...lease,
+        attempts: 1,
+        created_at: now(),
+      });
+      if (row.runner === lease.runner) {
+        await pTimeout(runner.start(row), { milliseconds: REPLY_WITHIN_MS, message: false });
+        return getPlanRow(db, userId, id);
+      }
+      if (row.months === asked.months && row.threshold_bp === asked.threshold_bp) return row;
+      throw new ApiError('id_in_use', 'This id belongs to a different plan. Send a new one.');
+    }
+
+    api.post(
+      '/plans',
+      {
+        schema: {
+          summary: 'Start a plan that protects every position',
+          body: planRequestSchema,
+          response: { 201: planSchema },
+        },
+      },
+      async ({ userId, body: { id = randomUUID(), ...terms } }, reply) =>
+        reply.code(201).send(await show(await startPlan(userId, id, terms))),
+    );
+
+    api.get(
+      '/plans/latest',
+      { schema: { summary: 'Read the running or newest plan', response: { 200: planSchema } } },
+      async ({ userId }) => show(await getLatestPlanRow(db, userId)),
+    );
+
+    api.get(
+      '/plans/:id',
+      { schema: { summary: 'Read a plan', params: idParams, response: { 200: planSchema } } },
+      async ({ userId, params }) => show(await getPlanRow(db, userId, params.id)),
+    );
+
+    api.delete(
+      '/plans/:id',
+      { schema: { summary: 'Cancel or delete a plan', params: idParams, response: NO_CONTENT } },
+      async ({ userId, params }, reply) => {
+        await deletePlan(db, userId, params.id);
+        runner.cancel(params.id);
+        return reply.code(204).send();
+      },
+    );
+
+    api.post(
+      '/plans/:id/hedges',
+      {
+        schema: {
+          summary: "Record some of a plan's orders as hedges, all or none",
+          params: idParams,
+          body: planPurchaseSchema,
+          response: { 200: planSchema },
+        },
+      },
+      ({ userId, params, body }) => recordPurchase(services, userId, params.id, body),
+    );
+  };

@@ -1,0 +1,357 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { MINUTE_MS } from '@/common/dates';
+import { buildApp } from '@/server/build-app';
+import { type MarketData, MarketError } from '@/server/market/market-data';
+import { sampleMarket } from '@/server/market/sample/sample-market';
+import { MAX_ATTEMPTS, PLAN_LEASE_MS } from '@/server/plans/plan-runner';
+import { PLANS_KEPT } from '@/server/plans/queries';
+import { readSettings } from '@/server/settings';
+import { countStatuses, expectStatus, times } from '../support/api-user';
+import { finished, planned, SIX_MONTHS, start, until } from '../support/plans';
+import { serverForTest, type TestServer } from '../support/test-server';
+
+type Hook = (symbol: string) => unknown;
+
+/** A user with three positions, on a sample market that calls a hook before each chain or batch of quotes. */
+async function setUp() {
+  const hooks: { chain?: Hook; quotes?: () => unknown } = {};
+  const requests: { symbol: string; request: unknown }[] = [];
+  const server = await serverForTest({
+    market(now): MarketData {
+      const sample = sampleMarket(now);
+      return {
+        ...sample,
+        async getChain(symbol, request) {
+          requests.push({ symbol, request });
+          await hooks.chain?.(symbol);
+          return sample.getChain(symbol, request);
+        },
+        async getQuotes(symbols, request) {
+          await hooks.quotes?.();
+          return sample.getQuotes(symbols, request);
+        },
+      };
+    },
+  });
+  const user = await server.signIn();
+  const add = (fields: object) => (server.clock.advance(1), user.addPosition(fields));
+  const xyz = await add({ symbol: 'XYZ', shares: 250, account: 'Roth IRA' });
+  const widget = await add({ symbol: 'WIDGET', shares: 300 });
+  const noodle = await add({ symbol: 'NOODLE', shares: 60 });
+
+  /** WIDGET's chain waits until the returned function is called. */
+  function holdWidget() {
+    let release!: () => void;
+    const gate = new Promise<void>((resolve) => (release = resolve));
+    hooks.chain = (symbol) => symbol === 'WIDGET' && gate;
+    return release;
+  }
+  return { server, user, add, xyz, widget, noodle, hooks, requests, holdWidget };
+}
+
+const itemOf = (way: any, { id }: { id: string }) =>
+  way.items.find((it: any) => it.positionId === id);
+
+const unavailable = (retryAfterSeconds?: number) =>
+  new MarketError('unavailable', 'Prices are unavailable.', retryAfterSeconds);
+
+async function secondServer(server: TestServer) {
+  const app = buildApp(server.services, readSettings(server.env));
+  await app.ready();
+  onTestFinished(() => app.close());
+  return app;
+}
+
+const storedPlan = (server: TestServer) =>
+  server.db.selectFrom('plans').selectAll().executeTakeFirstOrThrow();
+
+describe('a plan', () => {
+  it('sets both ways side by side, from one fetch of each symbol that can have a put', async () => {
+    const { user, add, xyz, noodle, requests } = await setUp();
+    await add({ symbol: 'XYZ', shares: 100 });
+    const plan = await planned(user);
+    expect(plan).toMatchObject({
+      status: 'done',
+      progress: { done: 4, total: 4 },
+      until: '2027-07-06',
+      value: 101_523.2,
+      isCheapest: true,
+      source: 'sample',
+      unprotectable: [{ positionId: noodle.id, value: 2_803.2, reason: 'too_few_shares' }],
+      changedPositionIds: [],
+    });
+    const request = { userId: user.id, expiries: { from: '2027-07-06' } };
+    expect(requests).toEqual([
+      { symbol: 'XYZ', request },
+      { symbol: 'WIDGET', request },
+    ]);
+    expect(plan.together.worstLoss).toBeLessThanOrEqual(plan.value * 0.2);
+
+    const { body: scan } = await user.post('/scans', {
+      positionId: xyz.id,
+      kind: 'put',
+      months: 6,
+    });
+    expect(itemOf(plan.each, xyz)).toMatchObject({
+      account: 'Roth IRA',
+      legs: scan.legs,
+      cost: scan.totalCost,
+      worstLossPct: scan.wholePositionLossPct,
+      unprotectedShares: 50,
+      unprotectedReason: 'odd_shares',
+    });
+    expect((await user.get('/plans/latest')).body).toEqual(plan);
+  });
+
+  it('names each position that it cannot protect or leaves out', async () => {
+    const { server, user, add, xyz, widget } = await setUp();
+    for (const symbol of ['CORNER', 'SLEEPY', 'UNSEEN']) await add({ symbol, shares: 100 });
+    const gone = await add({ symbol: 'TEACUP' });
+    await server.db
+      .updateTable('positions')
+      .set({ symbol: 'GONE' })
+      .where('id', '=', gone.id)
+      .execute();
+    const call = { side: 'sell', type: 'call', expiry: '2027-07-16' };
+    for (const [{ id }, leg] of [
+      [xyz, { ...call, strike: 110, contracts: 3 }],
+      [widget, { ...call, strike: 1, contracts: 1 }],
+    ]) {
+      expectStatus(await user.post(`/positions/${id}/hedges`, { legs: [leg] }), 201);
+    }
+
+    const plan = await planned(user);
+    const reasons = (list: any[]) => list.map(({ symbol, reason }) => `${symbol} ${reason}`);
+    expect(reasons(plan.leftOut)).toEqual(['XYZ uncovered_call', 'GONE no_price']);
+    expect(reasons(plan.unprotectable)).toEqual([
+      'WIDGET held_call',
+      'NOODLE too_few_shares',
+      'CORNER no_options',
+      'SLEEPY no_expiry_that_far',
+      'UNSEEN no_prices',
+    ]);
+    expect(plan).toMatchObject({
+      progress: { done: 7, total: 7 },
+      value: 76_958.2,
+      symbolsWithoutPrices: ['UNSEEN', 'GONE'],
+      each: { status: 'none' },
+      together: { status: 'none', suggestedThresholdPct: null },
+    });
+  });
+
+  it('of no positions has nothing to protect', async () => {
+    const plan = await planned(await (await serverForTest()).signIn());
+    expect(plan).toMatchObject({ value: 0, together: { noneReason: 'no_positions' } });
+  });
+
+  it('counts a symbol that fails as unprotected, and is then not the cheapest', async () => {
+    const { user, xyz, hooks } = await setUp();
+    hooks.chain = (symbol) => symbol === 'XYZ' && Promise.reject(unavailable());
+    const plan = await planned(user, { months: 6, thresholdPct: 45 });
+    expect(plan).toMatchObject({ isCheapest: false, symbolsWithoutPrices: ['XYZ'] });
+    expect(itemOf(plan.together, xyz)).toMatchObject({
+      worstLoss: 25_000,
+      unprotectedReason: 'fetch_failed',
+    });
+  });
+
+  it('keeps every position in its value while the source is down', async () => {
+    const { user, hooks } = await setUp();
+    hooks.chain = hooks.quotes = () => Promise.reject(unavailable());
+    expect(await planned(user)).toMatchObject({
+      value: 91_523.2,
+      leftOut: [],
+      symbolsWithoutPrices: ['XYZ', 'WIDGET', 'NOODLE'],
+    });
+  });
+
+  it('waits for its turn at the quota, but not for ever', async () => {
+    const { server, user, hooks } = await setUp();
+    let refusals = 3;
+    hooks.chain = () => refusals-- > 0 && Promise.reject(unavailable(0.001));
+    expect(await planned(user)).toMatchObject({ isCheapest: true });
+
+    hooks.chain = (symbol) => {
+      server.clock.advance(MINUTE_MS);
+      if (symbol === 'XYZ') throw unavailable(0.001);
+    };
+    expect(await planned(user)).toMatchObject({ isCheapest: false, symbolsWithoutPrices: ['XYZ'] });
+  });
+
+  it('tells which positions have changed since', async () => {
+    const { user, add, xyz, widget, noodle } = await setUp();
+    const { id, each } = await planned(user);
+    const changed = async () => (await user.get(`/plans/${id}`)).body.changedPositionIds;
+    await user.patch(`/positions/${xyz.id}`, { costBasis: 80 });
+    expect(await changed()).toEqual([]);
+
+    await user.patch(`/positions/${xyz.id}`, { shares: 251 });
+    await user.post(`/positions/${widget.id}/hedges`, { legs: itemOf(each, widget).legs });
+    await user.delete(`/positions/${noodle.id}`);
+    const added = await add({});
+    expect(await changed()).toEqual([xyz.id, widget.id, noodle.id, added.id]);
+  });
+});
+
+describe('a running plan', () => {
+  it('shows its progress, and bars another until it is done', async () => {
+    const { server, user, holdWidget } = await setUp();
+    const release = holdWidget();
+    const { id } = await start(user);
+    await until(async () =>
+      expect((await user.get('/plans/latest')).body).toMatchObject({
+        id,
+        status: 'running',
+        progress: { done: 1, total: 3 },
+      }),
+    );
+    expect((await user.post('/plans', SIX_MONTHS)).body.code).toBe('plan_running');
+    expect((await start(user, { id, ...SIX_MONTHS })).id).toBe(id);
+    await planned(await server.signIn());
+    release();
+    expect((await finished(user, id)).status).toBe('done');
+  });
+
+  it('is made once, however many ask at the same moment', async () => {
+    const { user, requests, holdWidget } = await setUp();
+    const release = holdWidget();
+    const replies = await times(4, () => user.post('/plans', SIX_MONTHS));
+    expect(countStatuses(replies)).toEqual({ 201: 1, 409: 3 });
+    release();
+    await finished(user, replies.find(({ status }) => status === 201)!.body.id);
+
+    const id = randomUUID();
+    await times(4, () => start(user, { id, ...SIX_MONTHS }));
+    await finished(user, id);
+    expect(requests).toHaveLength(4);
+    expect((await user.post('/plans', { id, months: 3 })).body.code).toBe('id_in_use');
+  });
+
+  it('can be cancelled', async () => {
+    const { user, hooks, holdWidget } = await setUp();
+    holdWidget();
+    const { id } = await start(user);
+    expectStatus(await user.delete(`/plans/${id}`), 204);
+    expectStatus(await user.get('/plans/latest'), 404);
+    delete hooks.chain;
+    expect((await planned(user)).status).toBe('done');
+  });
+
+  it('is finished by the next server to start, with nobody asking', async () => {
+    const { server, user, hooks, holdWidget } = await setUp();
+    holdWidget();
+    await start(user);
+    await server.app.close();
+    delete hooks.chain;
+    await secondServer(server);
+    await until(async () =>
+      expect(await storedPlan(server)).toMatchObject({ status: 'done', attempts: 1 }),
+    );
+  });
+
+  it('is taken over only once its server has fallen silent, which can then write nothing', async () => {
+    const { server, user, xyz, hooks, holdWidget } = await setUp();
+    const release = holdWidget();
+    const { id } = await start(user);
+    delete hooks.chain;
+    const other = await secondServer(server);
+    const read = async () =>
+      (
+        await other.inject({
+          url: `/plans/${id}`,
+          headers: { authorization: `Bearer ${user.token}` },
+        })
+      ).json();
+    await read();
+    expect(await storedPlan(server)).toMatchObject({ status: 'running', attempts: 1 });
+
+    await user.patch(`/positions/${xyz.id}`, { shares: 500 });
+    await until(async () => {
+      server.clock.advance(PLAN_LEASE_MS);
+      expect((await read()).status).toBe('done');
+    });
+    release();
+    await server.app.close();
+    expect(itemOf((await read()).each, xyz).shares).toBe(500);
+  });
+
+  it('fails in the end if every run of it does, so that its user can go on', async () => {
+    const { server, user, hooks } = await setUp();
+    hooks.chain = () => Promise.reject(new Error('a fault'));
+    const { id } = await start(user);
+    await until(async () => {
+      server.clock.advance(PLAN_LEASE_MS);
+      expect((await user.get(`/plans/${id}`)).body.status).toBe('failed');
+    });
+    expect(server.logs.filter((line) => line.includes('a fault'))).toHaveLength(MAX_ATTEMPTS);
+    delete hooks.chain;
+    expect((await planned(user)).status).toBe('done');
+  });
+});
+
+describe('stored plans', () => {
+  it('are the newest few, are closed to other users, and go with the account', async () => {
+    const { server, user } = await setUp();
+    const ids: string[] = [];
+    while (ids.length <= PLANS_KEPT) ids.push((await planned(user)).id);
+    const stored = async () =>
+      (await server.db.selectFrom('plans').select('id').execute()).map(({ id }) => id);
+    expect((await stored()).sort()).toEqual(ids.slice(1).sort());
+
+    const other = await server.signIn();
+    expectStatus(await other.get(`/plans/${ids[1]}`), 404);
+    expectStatus(await other.delete(`/plans/${ids[1]}`), 404);
+    expectStatus(await other.post('/plans', { id: ids[1], ...SIX_MONTHS }), 404);
+    expectStatus(await user.delete('/account'), 204);
+    expect(await stored()).toEqual([]);
+  });
+});
+
+describe('"I bought these"', () => {
+  async function setUpPlan() {
+    const context = await setUp();
+    const { user } = context;
+    const plan = await planned(user);
+    return {
+      ...context,
+      plan,
+      buy: (way: string, ...positions: { id: string }[]) =>
+        user.post(`/plans/${plan.id}/hedges`, { way, positionIds: positions.map(({ id }) => id) }),
+      hedgesOf: async ({ id }: { id: string }) => (await user.get(`/positions/${id}/hedges`)).body,
+    };
+  }
+
+  it('records each ticked order once, after which a new plan needs nothing more', async () => {
+    const { user, plan, xyz, widget, buy, hedgesOf } = await setUpPlan();
+    expect(expectStatus(await buy('together', xyz), 200).recorded.together).toEqual([xyz.id]);
+    for (const reply of await times(3, () => buy('together', xyz, widget, widget))) {
+      expect(reply.body).toMatchObject({
+        recorded: { together: [xyz.id, widget.id], each: [] },
+        changedPositionIds: [],
+      });
+    }
+    for (const position of [xyz, widget]) {
+      const [{ strike, price, contracts, optionSymbol }] = itemOf(plan.together, position).legs;
+      expect(await hedgesOf(position)).toMatchObject([
+        { legs: [{ strike, price, contracts, optionSymbol }] },
+      ]);
+    }
+    expect((await planned(user)).together).toMatchObject({
+      totalCost: 0,
+      worstLoss: expect.closeTo(plan.together.worstLoss - plan.together.totalCost, 2),
+    });
+  });
+
+  it('records nothing if one position has changed, has no order, or was bought the other way', async () => {
+    const { user, xyz, widget, noodle, buy, hedgesOf } = await setUpPlan();
+    expect((await buy('each', xyz, noodle)).body.code).toBe('invalid_request');
+    await user.patch(`/positions/${widget.id}`, { shares: 100 });
+    expect((await buy('each', xyz, widget)).body.code).toBe('position_changed');
+    expect(await hedgesOf(xyz)).toEqual([]);
+
+    expectStatus(await buy('each', xyz), 200);
+    expect((await buy('together', xyz)).body.code).toBe('position_changed');
+    expect(await hedgesOf(xyz)).toHaveLength(1);
+  });
+});
