@@ -1,0 +1,159 @@
+import type { FoundWay, NoneWay, PlanItem, PlanReport, WayName } from '@/common/api/plans';
+import { formatDate, formatMoney, formatPercent } from '@/common/format';
+import { THRESHOLD_PCT } from '@/common/limits';
+import { brokerTextOf, limitOrderOf } from '../hedge/orders';
+import { describePrices } from '../prices';
+import { gainInDollars, lossInDollars } from '../scan/phrases';
+import { describePosition } from './describe-position';
+import { amountOf, symbolList, worthOf } from './phrases';
+import type { FoundWayWording, NoneWayWording, PositionWording, WayWording } from './plan-wording';
+
+export type OrderState = (item: PlanItem) => PositionWording['order'];
+
+type Body<Wording> = Omit<Wording, 'name' | 'title' | 'description'>;
+
+export const WAY_TITLES: Record<WayName, string> = {
+  together: 'One limit for all',
+  each: 'Each on its own',
+};
+
+export function describeWay(plan: PlanReport, name: WayName, stateOf: OrderState): WayWording {
+  const way = plan[name];
+  const adjective = plan.isCheapest ? 'cheapest ' : '';
+  return {
+    name,
+    title: WAY_TITLES[name],
+    description:
+      name === 'together'
+        ? `${plan.isCheapest ? 'The cheapest puts' : 'Puts'} that keep the total loss within ${formatPercent(plan.thresholdPct)}.`
+        : `Each position's ${adjective}put, at its own threshold.`,
+    ...(way.status === 'found' ? found(plan, name, way, stateOf) : none(plan, name, way)),
+  };
+}
+
+/** Accounts by name, with the positions that have none last. */
+function byAccount(items: PlanItem[]): { heading: string | null; items: PlanItem[] }[] {
+  const accounts = new Map<string | null, PlanItem[]>();
+  for (const item of [...items].sort((a, b) => b.legs.length - a.legs.length)) {
+    if (!accounts.get(item.account)?.push(item)) accounts.set(item.account, [item]);
+  }
+  return [...accounts]
+    .sort(([a], [b]) => (a === null ? 1 : b === null ? -1 : a.localeCompare(b)))
+    .map(([account, items]) => ({
+      heading: account ?? (accounts.size > 1 ? 'Other positions' : null),
+      items,
+    }));
+}
+
+function found(
+  plan: PlanReport,
+  name: WayName,
+  way: FoundWay,
+  stateOf: OrderState,
+): Body<FoundWayWording> {
+  const accounts = byAccount(way.items);
+  const orderLines = accounts.flatMap(({ heading, items }) => {
+    const lines = items
+      .filter((item) => stateOf(item) === 'open')
+      .flatMap(({ symbol, legs }) => legs.map((leg) => limitOrderOf(symbol, leg)));
+    return lines.length > 0 && heading !== null ? [`${heading}:`, ...lines, ''] : lines;
+  });
+  const isGain = way.worstLoss < 0;
+  return {
+    status: 'found',
+    cost: { label: 'You pay', value: formatMoney(way.totalCost) },
+    worstLoss: {
+      label: isGain ? 'You gain at least' : 'Most you can lose',
+      value: isGain ? gainInDollars(-way.worstLoss) : lossInDollars(way.worstLoss),
+      detail: formatPercent(Math.abs(way.worstLossPct)),
+    },
+    outcome: outcomeOf(plan, way),
+    cautions: [
+      name === 'together' ? fallsFurther(way) : overTheLimit(plan, way),
+      spareCover(way),
+    ].filter((caution) => caution !== null),
+    accounts: accounts.map(({ heading, items }) => ({
+      heading,
+      positions: items.map((item) => describePosition(item, stateOf(item))),
+    })),
+    brokerOrders: orderLines.length > 0 ? brokerTextOf(orderLines, describePrices(plan)) : null,
+  };
+}
+
+function outcomeOf(plan: PlanReport, way: FoundWay): string {
+  const hasOrders = way.items.some(({ legs }) => legs.length > 0);
+  const subject = plan.leftOut.length > 0 ? 'the positions in this plan' : 'your whole portfolio';
+  const result =
+    way.worstLoss < 0
+      ? `${subject} would still gain ${amountOf(way)}`
+      : `the most that ${subject} can lose is ${amountOf(way)}`;
+  const worstCase = `Until ${formatDate(plan.until)}, even if every stock falls to zero, ${result}`;
+  return hasOrders ? `${worstCase}, cost included.` : `There is nothing to buy. ${worstCase}.`;
+}
+
+function fallsFurther({ items }: FoundWay): string | null {
+  const beyond = items
+    .filter(({ worstLossPct, thresholdPct }) => worstLossPct > thresholdPct)
+    .sort((a, b) => b.worstLoss - a.worstLoss);
+  const [largest] = beyond;
+  if (!largest) return null;
+  const names = symbolList(beyond.map(({ symbol }) => symbol));
+  return (
+    `The limit is for the total, so some positions can fall further than their own thresholds: ${names}. ` +
+    `${largest.symbol} can lose ${amountOf(largest)}.`
+  );
+}
+
+function overTheLimit({ thresholdPct }: PlanReport, way: FoundWay): string | null {
+  if (way.worstLossPct <= thresholdPct) return null;
+  const bare = way.items.reduce((sum, item) => sum + item.unprotectedShares * item.spot, 0);
+  const total = `The total can fall by more than ${formatPercent(thresholdPct)}.`;
+  return bare > 0 ? `${total} Shares worth ${worthOf(bare)} are not protected.` : total;
+}
+
+function spareCover({ items }: FoundWay): string | null {
+  const symbols = items.filter(({ spareShares }) => spareShares > 0).map(({ symbol }) => symbol);
+  return symbols.length > 0
+    ? `Your puts would cover more shares of ${symbolList(symbols)} than you own, so you could end up owing shares.`
+    : null;
+}
+
+function none(plan: PlanReport, name: WayName, way: NoneWay): Body<NoneWayWording> {
+  const suggested = way.suggestedThresholdPct;
+  const base = { status: 'none', followUp: null } as const;
+  if (way.noneReason === 'no_positions') {
+    const explanation =
+      plan.leftOut.length > 0 ? 'Every position is left out.' : 'Add a position first.';
+    return { ...base, heading: 'Nothing to protect', explanation };
+  }
+  const heading = plan.isCheapest
+    ? 'No optimal protection available at this threshold'
+    : 'No protection found on the prices at hand';
+  if (name === 'each') {
+    return { ...base, heading, explanation: 'No position has a put within its own threshold.' };
+  }
+
+  const limit = formatPercent(plan.thresholdPct);
+  const bare = plan.unprotectable.reduce((sum, { value }) => sum + value, 0);
+  const explanation = [
+    way.noneReason === 'none_qualifies'
+      ? `No set of puts keeps the total loss within ${limit}.`
+      : `Protection would cost more than the ${limit} you are willing to lose.`,
+    bare > 0 && `Shares worth ${worthOf(bare)} of the ${worthOf(plan.value)} cannot be protected.`,
+    suggested === null
+      ? `Not even a ${THRESHOLD_PCT.max}% limit works.`
+      : `The lowest whole limit that works is ${formatPercent(suggested)}.`,
+  ];
+  return {
+    status: 'none',
+    heading,
+    explanation: explanation.filter(Boolean).join(' '),
+    followUp:
+      suggested === null
+        ? null
+        : {
+            label: `Plan at ${formatPercent(suggested)}`,
+            terms: { months: plan.months, thresholdPct: suggested },
+          },
+  };
+}

@@ -1,0 +1,46 @@
+import type { LeftOut, UnprotectedReason } from '@/common/api/plans';
+import { formatCount, formatMoney, formatPercent } from '@/common/format';
+import { SHARES_PER_CONTRACT } from '@/common/limits';
+import { gainInDollars, lossInDollars } from '../scan/phrases';
+
+const MOST_SYMBOLS_NAMED = 4;
+
+export const REASONS: Record<UnprotectedReason | LeftOut['reason'], string> = {
+  too_few_shares: `A put covers ${SHARES_PER_CONTRACT} shares, and this position has fewer.`,
+  no_options: 'No options are listed for it.',
+  fetch_failed: 'Its option prices could not be fetched.',
+  no_prices: 'It has no usable option prices right now.',
+  no_expiry_that_far: 'No put on it lasts that long.',
+  held_call: 'Every put is struck above a call that you have sold, or ends before it.',
+  odd_shares: `Puts come in lots of ${SHARES_PER_CONTRACT} shares.`,
+  over_threshold: 'No put keeps their loss within your threshold for it.',
+  not_needed: 'The limit holds without a put for them.',
+  no_price: 'There is no price for it.',
+  uncovered_call:
+    'You have sold calls on more shares than you hold. Your loss on them has no limit.',
+  check_shares: 'Its shares may have changed. Confirm them first.',
+};
+
+export const titleOf = ({ shares, symbol }: { shares: number; symbol: string }): string =>
+  `${formatCount(shares)} ${symbol}`;
+
+export const worthOf = (value: number): string => formatMoney(Math.round(value));
+
+/** "MSFT", "MSFT and AAPL", "A, B, C, D and 12 more" */
+export function symbolList(symbols: string[]): string {
+  const distinct = [...new Set(symbols)];
+  const named = distinct.slice(0, MOST_SYMBOLS_NAMED);
+  if (distinct.length > named.length)
+    named.push(`${formatCount(distinct.length - named.length)} more`);
+  const last = named.pop();
+  return named.length > 0 ? `${named.join(', ')} and ${last}` : `${last}`;
+}
+
+export interface WorstCase {
+  worstLoss: number;
+  worstLossPct: number;
+}
+
+/** "$21,000 (21.8%)", whether it is a loss or a gain. */
+export const amountOf = ({ worstLoss, worstLossPct }: WorstCase): string =>
+  `${worstLoss < 0 ? gainInDollars(-worstLoss) : lossInDollars(worstLoss)} (${formatPercent(Math.abs(worstLossPct))})`;
