@@ -26,6 +26,7 @@ test('Sign-in works by keyboard, and names a wrong code and being offline', asyn
   await page.keyboard.type(code === '000000' ? '000001' : '000000');
   await page.keyboard.press('Enter');
   await expect(app.text('wrong code')).toBeVisible();
+  await expect(app.text('It may have expired. Send a new code.')).toBeVisible();
 
   await app.goOffline();
   await app.field('Code').fill(code);
@@ -51,6 +52,19 @@ test('signing out leaves nothing in the browser, in any tab', async ({ app, page
   await expect(otherTab.getByText('Send code')).toBeVisible();
   await expect.poll(app.storedText).toBe('');
   await expect.poll(async () => (await user.get('/positions')).status).toBe(401);
+});
+
+test('a token signed out offline is revoked at the next connection', async ({ app, user }) => {
+  await app.open(user);
+  await app.openTab('Account');
+  await app.goOffline();
+  await app.press('Sign out');
+  await expect(app.button('Send code')).toBeVisible();
+  expect((await user.get('/positions')).status).toBe(200);
+
+  await app.goOnline();
+  await expect.poll(app.storedText).toBe('');
+  expect((await user.get('/positions')).status).toBe(401);
 });
 
 test('an open question closes when another tab changes the user', async ({
