@@ -11,6 +11,7 @@ import { errorHandler } from './http/error-handler';
 import { healthRoutes } from './http/health-routes';
 import { describeApi, openApiRoutes } from './http/openapi';
 import { findWebBuild, serveWebBuild } from './http/web-app';
+import { planRoutes } from './plans/routes';
 import { positionRoutes } from './positions/routes';
 import { quoteRoutes } from './quotes/routes';
 import { scanRoutes } from './scans/routes';
@@ -27,6 +28,7 @@ const SUBJECTS: ((services: Services, settings: Settings) => FastifyPluginAsyncZ
   quoteRoutes,
   positionRoutes,
   scanRoutes,
+  planRoutes,
   entitlementRoutes,
   topNameRoutes,
 ];
