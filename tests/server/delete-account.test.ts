@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it, vi } from 'vitest';
 import { type ApiUser, expectStatus, times } from '../support/api-user';
+import { planned } from '../support/plans';
 import { scriptedMarket } from '../support/scripted-market';
 import { dumpTables } from '../support/test-database';
 import { serverForTest, type TestServer } from '../support/test-server';
@@ -10,7 +11,9 @@ async function fillEveryTable(server: TestServer, user: ApiUser) {
   const { id: positionId } = await user.addPosition();
   const purchase = { store: 'local', product: 'collars', transactionId: randomUUID() };
   expectStatus(await user.post('/entitlements/verify', purchase), 200);
-  expectStatus(await user.post('/scans', { positionId, kind: 'collar' }), 201);
+  const { legs } = expectStatus(await user.post('/scans', { positionId, kind: 'collar' }), 201);
+  expectStatus(await user.post(`/positions/${positionId}/hedges`, { legs }), 201);
+  await planned(user);
 
   const { email } = user;
   await server.request('POST', '/auth/verify', { body: { email, password: 'a wrong one' } });
