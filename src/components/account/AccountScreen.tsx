@@ -6,12 +6,11 @@ import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useSession } from '@/src/context/session-store';
-import { useDeleteAccount } from '@/src/hooks/account';
+import { signOut, useSession } from '@/src/context/session-store';
 import { useManageSubscriptions } from '@/src/hooks/manage-subscriptions';
 import { usePurchases } from '@/src/hooks/purchases';
-import { useSignOut } from '@/src/hooks/sign-in';
 import { useSubscriptions } from '@/src/hooks/subscriptions';
+import { useDeleteAccount } from '@/src/hooks/user';
 import { SubscriptionRow } from './SubscriptionRow';
 
 export function AccountScreen(): ReactElement {
@@ -20,7 +19,6 @@ export function AccountScreen(): ReactElement {
   const { subscriptionTo, problem, refresh } = useSubscriptions();
   const { restore, busyWith } = usePurchases();
   const manageSubscriptions = useManageSubscriptions();
-  const signOut = useSignOut();
   const { askToDelete, isDeleting } = useDeleteAccount();
 
   return (

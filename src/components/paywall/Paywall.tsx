@@ -19,7 +19,7 @@ export function Paywall({ product }: { product: Product }): ReactElement {
 
   // Nothing is offered until it is known what the user already has.
   const wanted = subscriptionTo?.(product);
-  if (!offer.data || !subscriptionTo || isRenewalUnchecked(wanted?.entitlement)) {
+  if (!offer.data || !subscriptionTo || (problem && isRenewalUnchecked(wanted?.entitlement))) {
     const failure = offer.error ? messageOf(offer.error) : problem;
     if (!failure) return <LoadingState label="Loading the plans" />;
     const isLocked = wanted && !wanted.isHeld;
