@@ -1,3 +1,4 @@
+import { deepStrictEqual } from 'node:assert';
 import type { RouteOptions } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { onTestFinished } from 'vitest';
@@ -69,7 +70,12 @@ export async function startTestServer(options: TestServerOptions = {}) {
   // A reply that breaks its schema becomes a 500 here, and one that matches is sent as it is.
   app.setSerializerCompiler((route) => {
     const check = serializerCompiler(route as never);
-    return (reply) => check(reply) && JSON.stringify(reply);
+    return (reply) => {
+      const sent = JSON.stringify(reply);
+      // The schema drops the fields that it does not know, and the real server would send them.
+      deepStrictEqual(JSON.parse(sent ?? 'null'), JSON.parse(check(reply) ?? 'null'));
+      return sent;
+    };
   });
   const routes: RouteOptions[] = [];
   app.addHook('onRoute', (route) => void routes.push(route));
