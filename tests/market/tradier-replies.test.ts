@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS } from '@/common/dates';
 import type { Chain } from '@/server/market/market-data';
 import { readChainFile } from '@/server/market/saved/chain-file';
 import { sessionTime } from '@/server/market/session-time';
-import { hasReferenceData, referencePath } from '../support/reference-data';
+import { hasReferenceData, referencePath, withReferenceData } from '../support/reference-data';
 import { OPEN_NOW, scanOf, smallChain, tradierForTest } from './support';
 
 describe('quotes', () => {
@@ -104,9 +104,11 @@ describe('chains', () => {
     expect(chain.expiriesWithoutPrices).toEqual(['2027-01-15']);
   });
 
-  test('one expiry touched overnight does not make the others stale', async () => {
-    const nowMs = Date.parse('2027-01-07T13:00:00Z');
-    const listing = { ...smallChain('ABC'), expiriesAsOfMs: { '2027-01-22': nowMs } };
+  test.each([
+    ['overnight', Date.parse('2027-01-07T13:00:00Z'), 0],
+    ['in the future', OPEN_NOW, 7 * DAY_MS],
+  ])('one expiry dated %s does not make the others stale', async (_, nowMs, aheadMs) => {
+    const listing = { ...smallChain('ABC'), expiriesAsOfMs: { '2027-01-22': nowMs + aheadMs } };
     const { market } = await tradierForTest({ listings: [listing], nowMs });
     expect((await market.getChain('ABC')).contracts).toHaveLength(3);
   });
@@ -205,7 +207,7 @@ describe('chains', () => {
   });
 });
 
-describe.skipIf(!hasReferenceData)('real data', () => {
+describe.skipIf(!hasReferenceData)(withReferenceData('real data'), () => {
   const recorded = (name: string) => ({
     body: readFileSync(referencePath('vendors', 'tradier', name), 'utf8'),
   });

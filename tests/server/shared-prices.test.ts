@@ -48,6 +48,16 @@ test('a shared chain ages from its fetch, and its list of expiries lasts the day
   expect(tradier.requests).toHaveLength(32 + 31);
 });
 
+test('a shared chain does not bring back an older quote', async () => {
+  const { tradier, clock, markets } = await twoMarkets();
+  await markets[0].getChain('A');
+  clock.advance(1_000);
+  tradier.list(smallChain('A', 30, { price: 105 }));
+  await markets[1].getQuote('A');
+  expect((await markets[1].getChain('A')).quote.price).toBe(100);
+  expect((await markets[1].getQuote('A'))?.price).toBe(105);
+});
+
 test('what one has spent, the other waits for', async () => {
   const { tradier, markets } = await twoMarkets();
   const outcomes = await times(4, (at) =>

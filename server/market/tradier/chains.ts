@@ -74,7 +74,11 @@ export async function fetchChain(
   const listed = (await call.keptForDay(`expiries ${symbol}`, fetchListed)) ?? [];
   const missing = (): CalendarDate[] => missingDates(listed, wanted, arrived);
   await call.reserve(1 + missing().length);
-  const quote = (await get('quotes', { symbols: spelled }, quotesReply)).get(symbol) ?? null;
+  const [quotes] = await Promise.all([
+    get('quotes', { symbols: spelled }, quotesReply),
+    fetchAll(missing()),
+  ]);
+  const quote = quotes.get(symbol) ?? null;
   if (quote === null || typeof quote === 'string') return { quote, expiries: [] };
   for (let dates = missing(); dates.length > 0; dates = missing()) await fetchAll(dates);
   return { quote, expiries: [...arrived.values()] };

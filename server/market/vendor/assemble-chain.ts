@@ -3,8 +3,10 @@ import type { Chain, MarketQuote } from '../market-data';
 import { sessionTime } from '../session-time';
 import type { FetchedExpiry } from '../source';
 
-const latestQuoteMs = (expiries: FetchedExpiry[]): number =>
-  Math.max(0, ...expiries.map(({ quotedAtMs }) => quotedAtMs));
+/** One quote dated in the future must not make every other expiry stale. */
+const quotedAt = (expiry: FetchedExpiry): number => Math.min(expiry.quotedAtMs, expiry.fetchedAtMs);
+
+const latestQuoteMs = (expiries: FetchedExpiry[]): number => Math.max(0, ...expiries.map(quotedAt));
 
 const quotingDay = (quotedAtMs: number): CalendarDate => newYorkDate(sessionTime(quotedAtMs));
 
@@ -12,9 +14,10 @@ const quotingDay = (quotedAtMs: number): CalendarDate => newYorkDate(sessionTime
 export function withoutPricesAmong(expiries: FetchedExpiry[]): (expiry: FetchedExpiry) => boolean {
   const latestMs = latestQuoteMs(expiries);
   const latestDay = latestMs > 0 && quotingDay(latestMs);
-  return ({ contracts, quotedAtMs }) => {
+  return (expiry) => {
+    const { contracts } = expiry;
     if (!contracts) return true;
-    if (quotedAtMs > 0) return quotingDay(quotedAtMs) !== latestDay;
+    if (quotedAt(expiry) > 0) return quotingDay(quotedAt(expiry)) !== latestDay;
     // Rows with no price stay, as the sign of a feed that has gone dark.
     return latestMs > 0 && contracts.some(({ bid, ask }) => bid || ask);
   };

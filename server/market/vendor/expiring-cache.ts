@@ -29,7 +29,9 @@ export class ExpiringCache<Value> {
     return this.entries.get(key)?.value;
   }
 
+  /** A value never replaces a fresher one. */
   set(key: string, value: Value, expiresAtMs: number): void {
+    if (expiresAtMs < (this.entries.peek(key)?.expiresAtMs ?? 0)) return;
     this.entries.set(key, { value, expiresAtMs });
   }
 
