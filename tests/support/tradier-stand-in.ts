@@ -81,7 +81,8 @@ function optionRow(row: OptionContract, listing: Listing) {
 
 /** Tradier's market routes on loopback, with their documented shapes, quota and errors. */
 export async function startTradierStandIn(options: StandInOptions = {}) {
-  const { latencyMs = 0, quota = 120, windowMs = 60_000 } = options;
+  const { latencyMs = 0, quota = 120 } = options;
+  let { windowMs = 60_000 } = options;
   const listings = new Map<string, Listing>();
   const requests: StandInRequest[] = [];
   const counts = { throttled: 0, atOnce: 0, mostAtOnce: 0 };
@@ -191,6 +192,8 @@ export async function startTradierStandIn(options: StandInOptions = {}) {
     list,
     /** As another program with the same token would. */
     spendQuota,
+    /** Applies from the next window on. */
+    setWindow: (ms: number) => void (windowMs = ms),
     /** Applies a fault to the next `times` requests that have all the fields of `on`. */
     fail: (on: Partial<StandInRequest>, fault: Fault, times = Infinity) =>
       void faults.push({ on, fault, times }),
