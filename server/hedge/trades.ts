@@ -111,7 +111,8 @@ export function applyReplacement(
     return missing;
   }
 
-  for (const trade of closes) {
+  const putsFirst = [...closes].sort((a, b) => b.type.localeCompare(a.type));
+  for (const trade of putsFirst) {
     const missing = take(trade, (taken, from) => {
       from.closed.push(taken);
       from.closedAt.push({ ...taken, price: trade.price });

@@ -12,8 +12,8 @@ import type { PositionRow } from '../positions/queries';
 /** New price over old. The smallest split that counts moves a price by more than this. */
 const ORDINARY_MOVE = { min: 0.92, max: 1.09 };
 /** New price over old, where no history can tell a split from a crash. */
-const BELIEVABLE_MOVE = { min: 0.7, max: 1.9 };
-const SESSIONS_WATCHED = 5;
+export const BELIEVABLE_MOVE = { min: 0.7, max: 1.9 };
+export const SESSIONS_WATCHED = 5;
 /** Over a longer absence, a rise may have hidden a split. */
 const LONG_ABSENCE_MS = 30 * DAY_MS;
 /** So that reading positions writes about once a day. */

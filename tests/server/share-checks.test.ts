@@ -1,0 +1,223 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { describe, expect, it } from 'vitest';
+import { call, investorForTest, movingStock, put } from '../support/moving-stock';
+import { folderForTest } from '../support/test-folder';
+import { serverForTest } from '../support/test-server';
+
+const JAN = '2027-01-15';
+const JUN = '2027-06-17';
+
+describe('a split', () => {
+  it('blocks scans until one answer adjusts shares, cost and legs, once', async () => {
+    const { stock, user, route, goTo, record, scan, position, confirm } = await investorForTest();
+    await record([put(85, JUN), call(122.5, JUN)]);
+    const earlier = (await scan()).body;
+    await goTo('2027-01-07');
+    stock.split(4);
+
+    expect(await scan()).toMatchObject({ status: 409, body: { code: 'check_shares' } });
+    expect((await user().post(`${route}/hedges`, { legs: [put(20, JUN)] })).status).toBe(409);
+    expect(await position()).toMatchObject({
+      shareCheck: { reason: 'split', ratio: 4, suggestedShares: 1000 },
+      protection: { state: 'check_shares', lossToFloorPct: null },
+    });
+    expect((await user().get(`/scans/${earlier.id}`)).body.beforeSplit).toBe(true);
+
+    await confirm(1000);
+    expect(await confirm(1000)).toMatchObject({
+      shares: 1000,
+      costBasis: 20,
+      shareCheck: null,
+      protection: {
+        state: 'partial',
+        paid: 200,
+        legs: [put(21.25, JUN, 8, 0.5), call(30.63, JUN, 8, 0.25)],
+      },
+    });
+    await scan();
+    expect((await user().get(`${route}/scans`)).body.map((it) => it.beforeSplit)).toEqual([
+      false,
+      true,
+    ]);
+    expect(stock.historyRequests).toBe(1);
+  });
+
+  it('waits for each holder, also one whose absence a rise has hidden it in', async () => {
+    const { stock, server, goTo, position } = await investorForTest();
+    const [other, newcomer] = [await server.signIn(), await server.signIn()];
+    const { id } = await other.addPosition();
+    await goTo('2027-01-07');
+    stock.split(2);
+    expect((await other.post(`/positions/${id}/share-check`, { shares: 500 })).status).toBe(200);
+    // On the day itself, a source may still give the old previous close.
+    stock.prevClose = 100;
+    await newcomer.addPosition();
+    stock.price = 56;
+    expect((await newcomer.get('/positions')).body[0].shareCheck).toBeNull();
+
+    await goTo('2027-09-01');
+    stock.price = stock.prevClose = 101;
+    expect((await position()).shareCheck).toMatchObject({ reason: 'split', ratio: 2 });
+  });
+
+  it('is found when history is adjusted late, and what was entered since is left alone', async () => {
+    const { stock, user, route, goTo, record, position, confirm } = await investorForTest();
+    await record([put(80, JUN, 1)]);
+    await goTo('2027-01-07');
+    const adjustHistory = stock.split(2, { isLate: true });
+    expect((await user().patch(route, { shares: 500, costBasis: 40 })).body.shareCheck).toBeNull();
+    await record([put(42.5, JUN, 3)]);
+
+    await goTo('2027-01-14');
+    adjustHistory();
+    expect((await position()).shareCheck).toMatchObject({ ratio: 2, suggestedShares: 500 });
+    const { costBasis, protection } = await confirm(500);
+    expect([costBasis, protection.floorValue]).toEqual([40, 200 * 40 + 300 * 42.5]);
+  });
+
+  it.each([
+    [1.5, 375],
+    [0.1, 25],
+  ])('of %d leaves puts that do not count, and calls that block collars', async (ratio, shares) => {
+    const { stock, user, goTo, record, scan, position, confirm, subscribe } =
+      await investorForTest();
+    await subscribe();
+    const { id } = await record([put(85, JUN), call(120, JUN)]);
+    await goTo('2027-01-07');
+    stock.split(ratio);
+    expect((await position()).shareCheck).toMatchObject({ ratio, suggestedShares: null });
+    expect((await confirm(shares)).protection).toMatchObject({
+      state: 'no_put',
+      coveredShares: 0,
+      legs: [{ deliverable: 100 * ratio }, { deliverable: 100 * ratio }],
+    });
+    await user().patch(`/positions/${(await position()).id}`, { shares: 400 });
+    expect((await scan({ kind: 'collar' })).body.message).toMatch(/calls from before a split/);
+    await user().patch(`/hedges/${id}`, { closedOn: '2027-01-07' });
+    expect((await scan({ kind: 'collar' })).status).toBe(201);
+  });
+
+  it('is found in a position stored by 1.0.0', async () => {
+    const DATA_DIR = folderForTest();
+    new Sqlite(path.join(DATA_DIR, 'demo.db'))
+      .exec(readFileSync('tests/fixtures/database-1.0.0.sql', 'utf8'))
+      .close();
+    const stock = Object.assign(movingStock(), { name: 'XYZ Sample Company', closeOn: () => 99.5 });
+    stock.split(4);
+    const server = await serverForTest({
+      env: { DATA_DIR, DATABASE_URL: undefined },
+      market: (now) => stock.market(now, 'sample'),
+    });
+    const [xyz] = (await (await server.signIn('ada@example.com')).get('/positions')).body;
+    expect(xyz.shareCheck).toMatchObject({ reason: 'split', ratio: 4, suggestedShares: 1000 });
+  });
+});
+
+describe('a move in the price', () => {
+  it('costs no history while it is ordinary', async () => {
+    const { stock, goTo, position } = await investorForTest();
+    for (const day of ['07', '08', '11', '12', '13']) {
+      await goTo(`2027-01-${day}`);
+      stock.price *= 0.95;
+      expect((await position()).shareCheck).toBeNull();
+    }
+    expect(stock.historyRequests).toBe(0);
+  });
+
+  it('blocks no scan in a crash, and history is looked at once a session for five more', async () => {
+    const { stock, goTo, position, scan } = await investorForTest();
+    stock.price = 25;
+    stock.closeOn = (date) => (date < '2027-01-06' ? 100 : 25);
+    for (const day of ['06', '07', '08', '09', '11', '12', '13', '14', '15']) {
+      await goTo(`2027-01-${day}`);
+      expect((await position()).shareCheck).toBeNull();
+      expect((await scan()).status).toBe(201);
+    }
+    expect(stock.historyRequests).toBe(6);
+  });
+
+  it('raises nothing while history is down, and is looked into when it is back', async () => {
+    const { stock, position, scan } = await investorForTest();
+    stock.history = 'down';
+    stock.split(3);
+    expect((await scan()).status).toBe(201);
+    stock.history = 'adjusted';
+    expect((await position()).shareCheck).toMatchObject({ reason: 'split', ratio: 3 });
+  });
+
+  it('is a price_jump past 70% or 190% with no history, which the answer explains', async () => {
+    const { stock, record, position, confirm } = await investorForTest();
+    stock.history = 'none';
+    await record([put(60, JUN)]);
+    const reasonAt = async (price: number) => (
+      (stock.price = price),
+      (await position()).shareCheck?.reason
+    );
+    expect(await reasonAt(70)).toBeUndefined();
+    expect(await reasonAt(133)).toBeUndefined();
+    expect(await reasonAt(93)).toBe('price_jump');
+    expect(await confirm(250)).toMatchObject({
+      costBasis: 80,
+      protection: { legs: [put(60, JUN)] },
+    });
+    expect(await reasonAt(48)).toBe('price_jump');
+    expect(await confirm(500)).toMatchObject({
+      costBasis: 40,
+      protection: { legs: [put(30, JUN, 4, 1)] },
+    });
+  });
+
+  it('raises nothing when the server changes its kind of source', async () => {
+    const { stock, server, position } = await investorForTest();
+    Object.assign(stock, { price: 9, name: 'Zenith Mining', history: 'none' });
+    server.services.market = stock.market(server.clock.now, 'sample');
+    expect(await position()).toMatchObject({ quote: { price: 9 }, shareCheck: null });
+  });
+});
+
+it.each([
+  ['a put in the money', put(100.01, JAN), 'adjusted', 'exercised'],
+  ['a call in the money', call(99.99, JAN), 'adjusted', 'exercised'],
+  ['a put at an unknown price', put(50, JAN), 'none', 'exercised'],
+  ['a put at the money', put(100, JAN), 'adjusted', undefined],
+] as const)('the expiry of %s is judged once', async (_name, leg, history, reason) => {
+  const { stock, goTo, record, position, scan, confirm } = await investorForTest();
+  stock.history = history;
+  await record([leg]);
+  await goTo('2027-01-25');
+  expect((await position()).shareCheck?.reason).toBe(reason);
+  expect((await scan()).status).toBe(reason ? 409 : 201);
+  if (reason) await confirm(50);
+  expect(await position()).toMatchObject({
+    costBasis: 80,
+    shareCheck: null,
+    protection: { state: 'ended' },
+  });
+  expect(stock.historyRequests).toBe(1);
+});
+
+it('offers no order on shares that may have been called away while history is down', async () => {
+  const { stock, goTo, record, position, scan } = await investorForTest();
+  await record([call(120, JAN)]);
+  stock.history = 'down';
+  await goTo('2027-01-25');
+  expect((await position()).shareCheck).toBeNull();
+  expect((await scan()).body.code).toBe('check_shares');
+});
+
+it('asks when the symbol passes to another company, and not when a name is respelt', async () => {
+  const { stock, user, route, position, confirm } = await investorForTest();
+  for (stock.name of ['ACME ANVIL CORPORATION Common Stock', 'AcmeAnvil, Inc.', 'XYZ']) {
+    expect((await position()).shareCheck).toBeNull();
+  }
+  stock.name = 'Zenith Mining Corp';
+  expect((await position()).shareCheck).toMatchObject({
+    reason: 'renamed',
+    formerName: 'Acme Anvil Corp',
+  });
+  expect((await user().patch(route, { shares: 300 })).body.shareCheck).not.toBeNull();
+  expect((await confirm(250)).shareCheck).toBeNull();
+  expect((await user().post(`${route}/share-check`, { shares: 9 })).status).toBe(400);
+});
