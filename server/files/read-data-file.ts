@@ -14,6 +14,8 @@ const JSON_START = /^\s*(\{|\[\s*[{["\]])/;
 /** What a row may hold on average, fields that we ignore included. */
 const OBJECTS_PER_ROW = 3;
 const VALUES_PER_ROW = 16;
+/** One object with millions of keys takes far more memory than many small ones. */
+const VALUES_PER_OBJECT = 64;
 
 export const isJson = (path: string, text: string): boolean =>
   /\.json$/i.test(path) || JSON_START.test(text);
@@ -26,10 +28,9 @@ function countOf(mark: string, text: string): number {
 
 function parseJson(text: string, maxRows: number): unknown {
   // Parsed, `{},` takes twenty times its size, so the file's size alone does not limit memory.
-  if (
-    countOf('{', text) + countOf('[', text) > OBJECTS_PER_ROW * maxRows ||
-    countOf(',', text) > VALUES_PER_ROW * maxRows
-  ) {
+  const objects = countOf('{', text) + countOf('[', text);
+  const maxValues = Math.min(VALUES_PER_ROW * maxRows, maxRows + VALUES_PER_OBJECT * objects);
+  if (objects > OBJECTS_PER_ROW * maxRows || countOf(',', text) > maxValues) {
     throw new Error(`The file holds more than the limit of ${formatCount(maxRows)} rows allows.`);
   }
   try {

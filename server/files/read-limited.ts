@@ -39,13 +39,3 @@ export async function readLimited(path: string, maxBytes: number): Promise<Buffe
   if (bytes) return bytes;
   throw new Error(`Cannot read ${path}: it is over the limit of ${maxBytes / MEGABYTE} MB.`);
 }
-
-export async function readStart(path: string, bytes: number): Promise<Buffer> {
-  const file = await open(path);
-  try {
-    const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(bytes), 0, bytes);
-    return buffer.subarray(0, bytesRead);
-  } finally {
-    await file.close();
-  }
-}

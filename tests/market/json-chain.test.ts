@@ -67,6 +67,9 @@ test.each(
     [JSON.stringify({ contracts: [] }), 'quote is missing'],
     [JSON.stringify({ quote: QUOTE }), 'contracts is missing'],
     [JSON.stringify({ quote: QUOTE, contracts: [null] }), 'contracts[0] is null'],
+    [JSON.stringify({ quote: { ...QUOTE, symbol: undefined } }), 'quote.symbol is missing'],
+    [json({ price: undefined }), 'quote.price is missing, but must be a number'],
+    [json({}, { openInterest: 1.5 }), 'openInterest is 1.5, but must be a whole number'],
     [json({ symbol: '' }), 'quote.symbol is ""'],
     [json({ symbol: '^SPX' }), '^SPX is an index'],
     [json({ price: 0.00004 }), 'quote.price is 0.00004'],
@@ -79,7 +82,7 @@ test.each(
     [json({}, { strike: null }), 'contracts[1].strike is null'],
     [json({}, { expiry: '03/04/2027' }), 'contracts[1].expiry is "03/04/2027"'],
     [json({}, { expiry: '2027-02-30' }), 'contracts[1].expiry is "2027-02-30"'],
-    [json({}, { ask: -1 }), 'contracts[1].ask is -1'],
+    [json({}, { ask: -1 }), 'contracts[1].ask is -1, but must be a number from 0 to $10,000,000.'],
     [json().replace('2.5', '1e999'), 'contracts[0].ask is Infinity'],
     [
       JSON.stringify({ quote: QUOTE, contracts: Array(MAX_CHAIN_ROWS + 1).fill(0) }),

@@ -4,12 +4,13 @@ import http from 'node:http';
 import path from 'node:path';
 import { expect, it } from 'vitest';
 import { addDays } from '@/common/dates';
+import { CBOE_CSV } from '../market/cboe-sample';
 import { countStatuses, times } from '../support/api-user';
 import { withBuiltCommand } from '../support/built-command';
 import { databaseForTest } from '../support/test-database';
 import { folderForTest } from '../support/test-folder';
 
-const { serve } = withBuiltCommand();
+const { run, serve } = withBuiltCommand();
 
 const MEGABYTE = 1024 * 1024;
 
@@ -85,4 +86,26 @@ it('works at every limit, and refuses what is past one, in a heap of 256 MB', as
 
   expect((await user.get('/health')).status).toBe(200);
   expect((await server.stop()).code).toBe(0);
+});
+
+it.each([
+  ['row.csv', () => CBOE_CSV + '1,'.repeat(24 * MEGABYTE), 'row is over the limit'],
+  [
+    'objects.json',
+    () => `{"contracts":[${'{},'.repeat(16 * MEGABYTE)}{}]}`,
+    'limit of 250,000 rows',
+  ],
+  [
+    'keys.json',
+    () => `{${Array.from({ length: 3_500_000 }, (_, key) => `"k${key}":0.5`)}}`,
+    'limit of 250,000 rows',
+  ],
+])('refuses %s, which is under 50 MB, in a heap of 256 MB', async (name, text, cause) => {
+  const file = path.join(folderForTest(), name);
+  writeFileSync(file, text());
+  const NODE_OPTIONS = '--max-old-space-size=256';
+  expect(await run(['scan', '--chain', file, '--shares', '100'], { NODE_OPTIONS })).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(cause),
+  });
 });

@@ -13,7 +13,7 @@ import {
   type Rule,
   stockSymbol,
 } from '../chain-values';
-import type { Chain, MarketQuote } from '../market-data';
+import type { Chain } from '../market-data';
 import { readCboeHeading } from './cboe-heading';
 
 type NumberField = 'bid' | 'ask' | 'openInterest';
@@ -34,8 +34,6 @@ type NamedContract = OptionContract & { root: string };
 
 /** Roots of cash-settled index options, which protect no shares. */
 const INDEX_ROOTS = /^(SPXW?|XSP|NDXP?|XND|RUTW?|MRUT|DJX|OEX|XEO|VIXW?)$/;
-
-const FIRST_CONTRACT = /\b([A-Z0-9]{1,6}?) *\d{6}[CP]\d{8}\b/;
 
 const LINES_BEFORE_ROWS = 3;
 /** Between turns, a server answers its other requests. */
@@ -144,22 +142,6 @@ function cboeTable(text: string): Table {
   );
 }
 
-function quoteOf({ above }: Table, readNumber: ReadNumber, root?: string): MarketQuote {
-  const heading = readCboeHeading(above, readNumber);
-  const symbol = stockSymbol('The symbol', heading.symbol ?? root);
-  if (INDEX_ROOTS.test(symbol)) refuseIndex(symbol);
-  return { ...heading, symbol, prevClose: null };
-}
-
-/** Null if the first contract is an adjusted one, whose root may be another company's. */
-export function previewCboeQuote(start: string): MarketQuote | null {
-  const first = FIRST_CONTRACT.exec(start);
-  const root = first?.[1];
-  if (!root || /\d$/.test(root)) return null;
-  const aboveRows = start.slice(0, first.index).replace(/[\r\n].*$/, '');
-  return quoteOf(cboeTable(aboveRows), parseTypedNumber, root);
-}
-
 /** The CSV that a person saves from Cboe's delayed-quotes page: a call and a put on each row. */
 export async function readCboeChain(text: string): Promise<Chain> {
   checkLength(text);
@@ -178,13 +160,15 @@ export async function readCboeChain(text: string): Promise<Chain> {
   }
 
   const readNumber = numberReader(written);
+  const heading = readCboeHeading(table.above, readNumber);
   const contracts: NamedContract[] = [];
   for (const contract of written) {
     contracts.push(readContract(contract, readNumber));
     if (contracts.length % CONTRACTS_PER_TURN === 0) await nextTurn();
   }
   if (contracts.length === 0) throw new Error('The table has no contracts.');
-  const quote = quoteOf(table, readNumber, underlyingOf(contracts));
-  for (const contract of contracts) contract.symbol = quote.symbol;
-  return { quote, contracts };
+  const symbol = stockSymbol('The symbol', heading.symbol ?? underlyingOf(contracts));
+  if (INDEX_ROOTS.test(symbol)) refuseIndex(symbol);
+  for (const contract of contracts) contract.symbol = symbol;
+  return { quote: { ...heading, symbol, prevClose: null }, contracts };
 }

@@ -41,9 +41,11 @@ function offsetMinutesIn(text: string): number | undefined {
 
 /** The words without a name's first occurrence; undefined if it has none. */
 function without(words: string[], name: string): string[] | undefined {
-  const text = ` ${words.join(' ')} `;
-  if (!name || !text.includes(` ${name} `)) return undefined;
-  return text.replace(` ${name} `, ' ').match(/\S+/g) ?? [];
+  const parts = name.split(' ');
+  const at = words.findIndex((_, start) =>
+    parts.every((part, next) => words[start + next] === part),
+  );
+  return at < 0 ? undefined : words.toSpliced(at, parts.length);
 }
 
 const theOnly = (values: (number | undefined)[]): number | undefined => {
@@ -72,10 +74,8 @@ function dayIn(calendar: string, year: number, month: number, day: number): numb
 
 /** The hour of the day, and the words that are left without its "pm". */
 function readHour(hour: number, words: string[], locale: string): [number, string[]] | undefined {
-  const periods = dayPeriodsOf(locale).filter(([name]) => without(words, name));
-  const [name] = periods.map(([each]) => each).sort((a, b) => b.length - a.length);
-  if (!name) return [hour, words];
-  const covered = periods.filter(([each]) => each === name).map(([, at]) => at);
+  const [name, covered] = dayPeriodsOf(locale).find(([each]) => without(words, each)) ?? [];
+  if (!name || !covered) return [hour, words];
   // Browsers differ on where an afternoon ends, but not on its half of the day.
   const half = theOnly(covered.map((at) => at - (at % 12)));
   const read =

@@ -1,19 +1,10 @@
 import { MAX_CHAIN_BYTES, MAX_CHAIN_ROWS } from '@/common/limits';
 import { optionRoot } from '@/common/symbol';
-import { decodeText } from '@/server/files/decode-text';
-import { isJson, readDataFile } from '@/server/files/read-data-file';
-import { readStart } from '@/server/files/read-limited';
+import { readDataFile } from '@/server/files/read-data-file';
 import { checkContractCount } from '../chain-values';
-import type { Chain, MarketQuote } from '../market-data';
+import type { Chain } from '../market-data';
 import { isSavedWith, ONE_CHAIN_MINUTES, withOlderPart } from './join-chains';
-import { readJsonChain, readJsonQuote } from './json-chain';
-
-const PREVIEW_BYTES = 2048;
-const JSON_QUOTE = /^\s*\{[^{]*"quote"\s*:\s*(\{[^}]*\})/;
-
-// The CSV library is slow to load, and a JSON file does not need it.
-let cboeReader: Promise<typeof import('./cboe-chain')> | undefined;
-const cboe = (): NonNullable<typeof cboeReader> => (cboeReader ??= import('./cboe-chain'));
+import { readJsonChain } from './json-chain';
 
 /** A chain in our JSON format or Cboe's CSV. An error is one line that names the file and cause. */
 export const readChainFile = (path: string): Promise<Chain> =>
@@ -21,20 +12,9 @@ export const readChainFile = (path: string): Promise<Chain> =>
     maxBytes: MAX_CHAIN_BYTES,
     maxRows: MAX_CHAIN_ROWS,
     fromJson: readJsonChain,
-    fromTable: async (text) => (await cboe()).readCboeChain(text),
+    // The CSV library is slow to load, and a JSON file does not need it.
+    fromTable: async (text) => (await import('./cboe-chain')).readCboeChain(text),
   });
-
-/** A file's quote from its first lines. Null if only the whole file can give it, or the fault. */
-export async function previewQuote(path: string): Promise<MarketQuote | null> {
-  try {
-    const start = await decodeText(await readStart(path, PREVIEW_BYTES));
-    return isJson(path, start)
-      ? readJsonQuote(JSON.parse(JSON_QUOTE.exec(start)?.[1] ?? ''))
-      : (await cboe()).previewCboeQuote(start);
-  } catch {
-    return null;
-  }
-}
 
 /** One chain from the files that hold its parts. A file that does not belong is an error. */
 export async function readChainFiles(paths: string[]): Promise<Chain> {

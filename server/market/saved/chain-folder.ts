@@ -1,11 +1,13 @@
-import { type Stats, watch } from 'node:fs';
-import { readdir, stat } from 'node:fs/promises';
+import { stat, type Stats, watch } from 'node:fs';
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 import { optionRoot } from '@/common/symbol';
 import { type Log, messageOf } from '@/server/log';
 import { type Chain, MarketError, type MarketQuote } from '../market-data';
-import { previewQuote, readChainFile } from './chain-file';
+import { readChainFile } from './chain-file';
+import { previewQuote } from './preview-quote';
 
 /** One version of a file. A file that has changed is a new object. */
 export interface SavedFile {
@@ -25,7 +27,7 @@ const FILES_AT_ONCE = 16;
 /** Network drives and some containers report no changes, so an old listing is not trusted. */
 const LISTING_TRUSTED_MS = 10_000;
 
-const statsOf = (file: string): Promise<Stats | null> => stat(file).catch(() => null);
+const statsOf = (file: string): Promise<Stats | null> => promisify(stat)(file).catch(() => null);
 const versionOf = (stats: Stats | null): string => `${stats?.ino} ${stats?.size} ${stats?.ctimeMs}`;
 
 /** Cboe's time is to the minute. Of two files with one time, the fuller counts as the newer. */

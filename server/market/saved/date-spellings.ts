@@ -148,19 +148,21 @@ export const rareSpellings = spellings(() => {
   return localesAmong(withALetter(TWO_LETTERS).filter((code) => names.of(code)));
 });
 
-/** The names for parts of the day, such as "pm" or "凌晨", each with an hour that it covers. */
-export const dayPeriodsOf = remembered((locale): [string, number][] =>
-  [
+/** The names for parts of the day, such as "pm" or "凌晨", longest first, with their hours. */
+export const dayPeriodsOf = remembered((locale) => {
+  const periods = new Map<string, number[]>();
+  for (const format of [
     new Intl.DateTimeFormat(locale, { ...DATE_LINE, hour12: true }),
     new Intl.DateTimeFormat(locale, { ...DATE_LINE, hour12: true, dayPeriod: 'short' }),
     new Intl.DateTimeFormat('en', DATE_LINE),
-  ].flatMap((format) =>
-    Array.from({ length: 24 }, (_, hour): [string, number] => [
-      nameIn(partOf(format, WINTER + hour * HOUR_MS, 'dayPeriod')),
-      hour,
-    ]),
-  ),
-);
+  ]) {
+    for (let hour = 0; hour < 24; hour += 1) {
+      const name = nameIn(partOf(format, WINTER + hour * HOUR_MS, 'dayPeriod'));
+      periods.set(name, [...(periods.get(name) ?? []), hour]);
+    }
+  }
+  return [...periods].sort(([a], [b]) => b.length - a.length);
+});
 
 /** Node 20 has the getter, and later versions the method. */
 type ZonedLocale = Intl.Locale & { timeZones?: string[] };

@@ -27,44 +27,52 @@ function instantOf(text: string): number {
 
 /** Takes the spellings that people and other programs use for a number, or for none. */
 function respelled(value: unknown): unknown {
-  if (typeof value !== 'string') return value;
-  return NUMBER_AS_TEXT.test(value) ? Number(value) : value || null;
+  if (value === '' || value === null) return undefined;
+  return typeof value === 'string' && NUMBER_AS_TEXT.test(value) ? Number(value) : value;
 }
-const lenient = <Value>(rule: z.ZodType<Value>): z.ZodType<Value> => z.preprocess(respelled, rule);
 
 const price = z.number(PRICE.expected).min(0).max(MAX_PRICE_DOLLARS);
 const count = z.int(COUNT.expected).min(0).max(MAX_OPEN_INTEREST);
 // A garbled name would pass for another company's, and its row would drop out unnoticed.
-const symbol = z.string('a symbol').regex(/^[ -~]*$/);
+const symbol = z.string('a symbol').regex(/^[ -~]+$/);
 
 const quoteSchema = z.object(
   {
     symbol: z.unknown().transform((written) => stockSymbol('quote.symbol', written)),
     name: z.string().trim().catch(''),
-    price: lenient(z.unknown().transform(sharePrice).pipe(z.number(A_SHARE_PRICE))),
-    prevClose: lenient(price.nullish()).transform(sharePrice),
+    price: z.preprocess((last) => sharePrice(respelled(last)), z.number(A_SHARE_PRICE)),
+    prevClose: z.preprocess(respelled, price.optional()).transform(sharePrice),
     asOf: z.string(AN_INSTANT).transform(instantOf).pipe(z.number(AN_INSTANT).positive()),
   },
   'an object with symbol, price and asOf',
 );
 
-const contractSchema = z.object(
-  {
-    symbol: symbol.min(1),
-    type: z.preprocess(
-      (type) => String(type).trim().toLowerCase(),
-      z.enum(['put', 'call'], '"put" or "call"'),
-    ),
-    strike: lenient(price),
-    expiry: z.preprocess((date) => String(date).trim(), z.iso.date('a date written as YYYY-MM-DD')),
-    bid: lenient(price.nullable().default(null)),
-    ask: lenient(price.nullable().default(null)),
-    openInterest: lenient(count.nullable().default(null)),
-    root: symbol.nullish().transform((root) => root || undefined),
-    contractSize: lenient(count.nullish()).transform((size) => size ?? undefined),
-  },
-  'an object',
-);
+const contractSchema = z.object({
+  symbol,
+  type: z.enum(['put', 'call'], '"put" or "call"'),
+  strike: price,
+  expiry: z.iso.date('a date written as YYYY-MM-DD'),
+  bid: price.nullable().default(null),
+  ask: price.nullable().default(null),
+  openInterest: count.nullable().default(null),
+  root: symbol.optional(),
+  contractSize: count.optional(),
+});
+
+const respelledContract = z
+  .looseObject({}, 'an object')
+  .transform((row): unknown => ({
+    symbol: row.symbol,
+    type: String(row.type).trim().toLowerCase(),
+    strike: respelled(row.strike),
+    expiry: String(row.expiry).trim(),
+    bid: respelled(row.bid),
+    ask: respelled(row.ask),
+    openInterest: respelled(row.openInterest),
+    root: row.root || undefined,
+    contractSize: respelled(row.contractSize),
+  }))
+  .pipe(contractSchema);
 
 const fileSchema = z.looseObject({}, 'an object with quote and contracts');
 
@@ -85,7 +93,12 @@ export function readJsonQuote(written: unknown): MarketQuote {
 function readContracts(rows: unknown): OptionContract[] {
   if (!Array.isArray(rows)) refuse('contracts', rows, 'a list');
   checkContractCount(rows.length);
-  return rows.map((row, index) => read(`contracts[${index}]`, contractSchema, row));
+  // Nearly every row needs no respelling, and the compiled schema is several times as fast.
+  const asWritten = z.compile(contractSchema);
+  return rows.map(
+    (row, index) =>
+      asWritten.safeParse(row).data ?? read(`contracts[${index}]`, respelledContract, row),
+  );
 }
 
 export function readJsonChain(json: unknown): Chain {
