@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { capField, costBasisField, sharesField, thresholdField } from './api/fields';
+import { monthsField } from './api/months';
 
 const PLAIN = /^-?(\d+\.?\d*|\.\d+)$/;
 const GROUPED = /^-?[1-9]\d{0,2}([, ]\d{3})+(\.\d*)?$/;
@@ -28,24 +29,23 @@ interface Unit {
   foreignSign: RegExp;
   /** Text whose one mark could as well part thousands as decimals. */
   readsTwoWays: RegExp;
-  isWhole: boolean;
+  /** A fraction is refused with an offer of its whole part. */
+  offersWholePart: boolean;
 }
 
-const FRACTIONAL = { readsTwoWays: /^[1-9]\d{0,2},\d{3}$/, isWhole: false };
-const DOLLARS: Unit = { name: 'dollars per share', foreignSign: /%/, ...FRACTIONAL };
-const PERCENT: Unit = { name: 'a percentage', foreignSign: /\$/, ...FRACTIONAL };
+const DECIMAL = { readsTwoWays: /^[1-9]\d{0,2},\d{3}$/, offersWholePart: false };
+const MONTHS: Unit = { name: 'a number of months', foreignSign: /[$%]/, ...DECIMAL };
+const DOLLARS: Unit = { name: 'dollars per share', foreignSign: /%/, ...DECIMAL };
+const PERCENT: Unit = { name: 'a percentage', foreignSign: /\$/, ...DECIMAL };
 const SHARES: Unit = {
   name: 'a number of shares',
   foreignSign: /[$%]/,
   readsTwoWays: /^[1-9]\d{0,2}\.\d{3}$/,
-  isWhole: true,
+  offersWholePart: true,
 };
 
 /** Applies a number's rule to typed text, for a form's field or a command's option. Blank is null. */
-export function typedNumber<Value>(
-  rule: z.ZodType<Value>,
-  unit: Unit = Object.is(rule, sharesField) ? SHARES : PERCENT,
-): z.ZodType<Value, string> {
+function typedNumber<Value>(rule: z.ZodType<Value>, unit: Unit): z.ZodType<Value, string> {
   function read(typed: string, context: z.RefinementCtx): unknown {
     if (typed.trim() === '') return null;
     const sign = unit.foreignSign.exec(typed)?.[0];
@@ -55,7 +55,7 @@ export function typedNumber<Value>(
     const [number = NaN] = readings;
     const readsTwoWays = unit.readsTwoWays.test(withoutUnit(typed));
     const offers = (readsTwoWays ? readings : [number])
-      .map((reading) => (unit.isWhole ? Math.floor(reading) : reading))
+      .map((reading) => (unit.offersWholePart ? Math.floor(reading) : reading))
       .filter((offer) => rule.safeParse(offer).success);
     if (offers.length === 0 || (!readsTwoWays && offers[0] === number)) return number;
 
@@ -71,6 +71,7 @@ export function typedNumber<Value>(
 export const typedShares = typedNumber(sharesField, SHARES);
 export const typedCostBasis = typedNumber(costBasisField.nullable(), DOLLARS);
 export const typedThreshold = typedNumber(thresholdField, PERCENT);
+export const typedMonths = typedNumber(monthsField, MONTHS);
 export const typedCap = typedNumber(capField, PERCENT);
 
 /** The numbers that a refusal of this text offers in its place. */

@@ -40,23 +40,40 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 interface ErrorStateProps {
   title: string;
   message: string;
+  retryLabel?: string;
   onRetry: () => void;
 }
 
-export const ErrorState = ({ title, message, onRetry }: ErrorStateProps): ReactElement => (
+export const ErrorState = ({
+  title,
+  message,
+  retryLabel = 'Try again',
+  onRetry,
+}: ErrorStateProps): ReactElement => (
   <EmptyState icon="alert-circle" title={title} message={message}>
-    <Button label="Try again" onPress={onRetry} />
+    <Button label={retryLabel} onPress={onRetry} />
   </EmptyState>
 );
 
-export function LoadingState({ label }: { label: string }): ReactElement {
+interface LoadingStateProps {
+  label: string;
+  /** Explains a wait that is longer than usual. */
+  detail?: string;
+}
+
+export function LoadingState({ label, detail }: LoadingStateProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.centred}>
       <ActivityIndicator size="large" color={colors.accent} aria-label={label} />
-      <Text color="textMuted" align="center">
+      <Text color={detail === undefined ? 'textMuted' : 'text'} align="center">
         {label}
       </Text>
+      {detail !== undefined && (
+        <Text variant="detail" color="textMuted" align="center" announced>
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }

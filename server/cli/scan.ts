@@ -1,11 +1,10 @@
 import { SYMBOL_NOT_FOUND, TOO_FEW_SHARES } from '@/common/api/errors';
 import { symbolField } from '@/common/api/fields';
-import { monthsField } from '@/common/api/months';
 import { conflictIn } from '@/common/api/scan-conflicts';
 import type { ScanReport, ScanTerms } from '@/common/api/scans';
 import { canBeHedged } from '@/common/limits';
 import { optionRoot } from '@/common/symbol';
-import { typedCap, typedNumber, typedShares, typedThreshold } from '@/common/typed-number';
+import { typedCap, typedMonths, typedShares, typedThreshold } from '@/common/typed-number';
 import { describeScan } from '@/common/wording/scan/describe-scan';
 import { indexedChain } from '../market/indexed-chain';
 import { readChainFiles } from '../market/saved/chain-file';
@@ -52,7 +51,7 @@ function readTerms({ cap, months, expiry, coverAll, split, ...options }: ScanOpt
   const choice = {
     kind: capPct === null ? 'put' : 'collar',
     capPct,
-    months: months === undefined ? null : readOption('--months', typedNumber(monthsField), months),
+    months: months === undefined ? null : readOption('--months', typedMonths, months),
     expiry,
     coverAll,
     split,

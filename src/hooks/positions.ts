@@ -12,13 +12,11 @@ import * as z from 'zod';
 import type { Position, PositionChange } from '@/common/api/positions';
 import { MINUTE_MS } from '@/common/dates';
 import { useApi } from '@/src/context/api-context';
-import { gotNoReply, isRefusal, messageOf } from '@/src/utils/api-problem';
-import { confirm } from '@/src/utils/confirm';
+import { gotNoReply, isRefusal } from '@/src/utils/api-problem';
+import { confirmAndDelete, deleteRecord } from '@/src/utils/deletion';
 import { newId } from '@/src/utils/new-id';
 import { queryKeys } from '@/src/utils/query-keys';
 import { positionReply } from '@/src/utils/reply-schemas';
-import { requireOnline } from '@/src/utils/require-online';
-import { showToast } from '@/src/utils/toast';
 
 const positionsSchema = z.array(positionReply);
 
@@ -120,14 +118,7 @@ export function useDeletePosition(): DeletePosition {
   const queryClient = useQueryClient();
 
   const { mutateAsync, isPending } = useMutation({
-    mutationFn: async (id: string) => {
-      try {
-        await api.request('DELETE', `/positions/${id}`);
-      } catch (error) {
-        // Another device, or an earlier try whose reply was lost, got there first.
-        if (!isRefusal(error, 'not_found')) throw error;
-      }
-    },
+    mutationFn: (id: string) => deleteRecord(api, `/positions/${id}`),
     onSuccess: (_, id) => {
       queryClient.setQueryData<Position[]>(queryKeys.positions, (positions) =>
         positions?.filter((position) => position.id !== id),
@@ -137,22 +128,14 @@ export function useDeletePosition(): DeletePosition {
   });
 
   const askToDelete = useCallback(
-    async ({ id, symbol }: Position) => {
-      if (!requireOnline()) return false;
-      const confirmed = await confirm({
-        title: `Delete ${symbol}?`,
-        message: 'Its scans, saved ones included, are deleted too. This cannot be undone.',
-        confirmLabel: 'Delete',
-      });
-      if (!confirmed) return false;
-      try {
-        await mutateAsync(id);
-        return true;
-      } catch (error) {
-        showToast(messageOf(error));
-        return false;
-      }
-    },
+    ({ id, symbol }: Position) =>
+      confirmAndDelete(
+        {
+          title: `Delete ${symbol}?`,
+          message: 'Its scans, saved ones included, are deleted too. This cannot be undone.',
+        },
+        () => mutateAsync(id),
+      ),
     [mutateAsync],
   );
 

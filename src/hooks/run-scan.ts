@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import type { Position } from '@/common/api/positions';
 import { type Scan, scanSchema } from '@/common/api/scans';
 import type { ScanChoice } from '@/common/wording/scan/scan-wording';
 import { useApi } from '@/src/context/api-context';
@@ -12,6 +13,7 @@ import { queryKeys } from '@/src/utils/query-keys';
 import { requireOnline } from '@/src/utils/require-online';
 import type { ScreenProps } from '@/src/utils/routes';
 import { cacheScan } from '@/src/utils/scan-cache';
+import { fetchScan } from './scans';
 
 /** With `replace`, going back skips the screen that asked. */
 export type OpenScan = (request: ScanChoice, how?: 'push' | 'replace') => void;
@@ -30,43 +32,77 @@ interface ScanRun {
   /** The server's answer, whatever its status. While the scan runs, this and `error` are unset. */
   scan: Scan | undefined;
   error: Error | null;
+  /** While the scan waits its turn for prices: how long it is between two tries. */
+  waitSeconds: number | null;
   runAgain: () => void;
 }
 
 /** Only the cause is reported: a symbol or a share count would tell what the user holds. */
 const reportFailure = (cause: string): void => reportError(new Error(`Scan failed: ${cause}`));
 
-/** Runs a scan as soon as the screen opens. Key the screen by `id`. */
-export function useRunScan(id: string, positionId: string, choice: ScanChoice): ScanRun {
+const isByDesign = (problem: Error): boolean =>
+  isRefusal(problem, 'subscription_required') || isRefusal(problem, 'rate_limited');
+
+/** Runs a scan as soon as the screen opens, and until it is left. Key the screen by `id`. */
+export function useRunScan(id: string, position: Position, choice: ScanChoice): ScanRun {
   const api = useApi();
   const queryClient = useQueryClient();
   const navigation = useNavigation<ScreenProps<'HedgeResult'>['navigation']>();
+  const [waitSeconds, setWaitSeconds] = useState<number | null>(null);
+  const startOver = (): void => navigation.setParams({ scanId: newId(), request: choice });
+
+  /** Null if the lost reply was a failure, which the server would only repeat under this id. */
+  async function ask({ afterLostReply }: { afterLostReply: boolean }): Promise<Scan | null> {
+    const stored = afterLostReply ? await fetchScan(api, id) : null;
+    if (stored) return stored.status === 'error' ? null : stored;
+    const body = { ...choice, id, positionId: position.id };
+    return api.request('POST', '/scans', { body, schema: scanSchema });
+  }
 
   const { mutate, data, error } = useMutation({
-    mutationFn: () =>
-      api.request('POST', '/scans', { body: { ...choice, id, positionId }, schema: scanSchema }),
+    mutationFn: ask,
     onSuccess: (scan) => {
+      setWaitSeconds(scan?.retryAfterSeconds ?? null);
+      if (scan?.retryAfterSeconds !== null) return;
       cacheScan(queryClient, scan);
+      // Another device has edited the position.
+      if (scan.symbol !== position.symbol || scan.shares !== position.shares) {
+        void queryClient.invalidateQueries({ queryKey: queryKeys.positions });
+      }
       if (scan.errorCode) reportFailure(scan.errorCode);
       else hapticTap();
     },
     onError: (problem) => {
+      setWaitSeconds(null);
       // The server may have stored it all the same.
       if (gotNoReply(problem)) {
-        void queryClient.invalidateQueries({ queryKey: queryKeys.scans(positionId) });
+        void queryClient.invalidateQueries({ queryKey: queryKeys.scans(position.id) });
       }
-      if (!isRefusal(problem, 'subscription_required')) {
+      if (!isByDesign(problem)) {
         reportFailure(problem instanceof ApiProblem ? (problem.code ?? problem.kind) : 'unknown');
       }
     },
   });
 
-  useEffect(() => mutate(), [mutate]);
+  useEffect(() => mutate({ afterLostReply: false }), [mutate]);
+
+  // The same id keeps the scan's place in the queue.
+  useEffect(() => {
+    if (typeof data?.retryAfterSeconds !== 'number') return;
+    const waitMs = data.retryAfterSeconds * 1000;
+    const timer = setTimeout(() => mutate({ afterLostReply: false }), waitMs);
+    return () => clearTimeout(timer);
+  }, [data, mutate]);
+
+  function runAgain(): void {
+    if (!gotNoReply(error)) return startOver();
+    mutate({ afterLostReply: true }, { onSuccess: (scan) => scan ?? startOver() });
+  }
 
   return {
-    scan: data,
+    scan: data?.retryAfterSeconds === null ? data : undefined,
     error,
-    runAgain: () =>
-      gotNoReply(error) ? mutate() : navigation.setParams({ scanId: newId(), request: choice }),
+    waitSeconds,
+    runAgain,
   };
 }

@@ -1,6 +1,5 @@
 import {
   useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   useQuery,
   useQueryClient,
@@ -13,45 +12,82 @@ import { SCAN_PAGE_SIZE } from '@/common/limits';
 import { useApi } from '@/src/context/api-context';
 import type { ApiClient } from '@/src/utils/api-client';
 import { isRefusal, messageOf } from '@/src/utils/api-problem';
+import { confirmAndDelete, deleteRecord } from '@/src/utils/deletion';
 import { hapticTap } from '@/src/utils/haptics';
 import { queryKeys } from '@/src/utils/query-keys';
+import { readableItems } from '@/src/utils/reply-schemas';
 import { requireOnline } from '@/src/utils/require-online';
 import {
   cacheScan,
   findCachedScan,
   scanListKey,
+  scanListsKey,
   type ScanPage,
   scansIn,
+  uncacheScan,
 } from '@/src/utils/scan-cache';
 import { showToast } from '@/src/utils/toast';
 import { usePositions } from './positions';
 
-const scansSchema = z.array(scanSchema);
 const PAGE_SIZE = SCAN_PAGE_SIZE.default;
 
+/** Each is read by itself, so that a scan of an unknown shape costs the list no other. */
+const unreadScans = z.array(z.looseObject({ id: z.string() }));
+
+export interface NextPage {
+  load: () => void;
+  isLoading: boolean;
+}
+
+interface ScanList {
+  scans: Scan[];
+  unreadableCount: number;
+  isPending: boolean;
+  /** Why nothing could be loaded. */
+  error: Error | null;
+  retry: () => void;
+  /** Absent once the last page is loaded. */
+  more?: NextPage;
+}
+
 /** A position's saved scans, or its other ones, newest first. */
-export function useScanList(
-  positionId: string,
-  { saved }: { saved: boolean },
-): UseInfiniteQueryResult<Scan[]> {
+export function useScanList(positionId: string, { saved }: { saved: boolean }): ScanList {
   const api = useApi();
-  return useInfiniteQuery({
+  const list = useInfiniteQuery({
     queryKey: scanListKey(positionId, saved),
     initialPageParam: null as string | null,
     queryFn: async ({ pageParam }): Promise<ScanPage> => {
       // The one extra scan tells whether another page follows.
       const fetched = await api.request('GET', `/positions/${positionId}/scans`, {
         query: { saved, before: pageParam ?? undefined, limit: PAGE_SIZE + 1 },
-        schema: scansSchema,
+        schema: unreadScans,
       });
-      const scans = fetched.slice(0, PAGE_SIZE);
-      return { scans, next: fetched.length > PAGE_SIZE ? (scans.at(-1)?.id ?? null) : null };
+      const page = fetched.slice(0, PAGE_SIZE);
+      const scans = readableItems(scanSchema).parse(page);
+      const next = fetched.length > PAGE_SIZE ? (page.at(-1)?.id ?? null) : null;
+      return { scans, next, unreadableCount: page.length - scans.length };
     },
     getNextPageParam: (page) => page.next,
-    select: scansIn,
     // It compares by index, so a new first scan would turn every other into a copy and redraw its row.
     structuralSharing: false,
   });
+
+  async function loadMore(): Promise<void> {
+    const { error } = await list.fetchNextPage();
+    // The scan that the page was to follow has been deleted on another device.
+    if (isRefusal(error, 'not_found')) await list.refetch();
+    else if (error) showToast(messageOf(error));
+  }
+
+  const pages = list.data?.pages ?? [];
+  return {
+    scans: scansIn(list.data),
+    unreadableCount: pages.reduce((sum, page) => sum + (page.unreadableCount ?? 0), 0),
+    isPending: list.isPending,
+    error: list.data ? null : list.error,
+    retry: () => void list.refetch(),
+    more: list.hasNextPage ? { load: loadMore, isLoading: list.isFetchingNextPage } : undefined,
+  };
 }
 
 /** Null if the server holds no such scan. */
@@ -69,6 +105,7 @@ export function useScan(positionId: string, scanId: string): UseQueryResult<Scan
     queryKey: [...queryKeys.scans(positionId), scanId],
     queryFn: async () => {
       const scan = await fetchScan(api, scanId);
+      if (!scan) uncacheScan(queryClient, positionId, scanId);
       return scan?.positionId === positionId ? scan : null;
     },
     initialData: () => findCachedScan(queryClient, positionId, scanId),
@@ -108,6 +145,21 @@ export function useSaveScan(scan: Scan): SaveScan {
       if (requireOnline()) mutate(!isSaved);
     },
   };
+}
+
+/** Gives a function that asks first, and then says whether the scan was deleted. */
+export function useDeleteScan(positionId: string, scanId: string): () => Promise<boolean> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { mutateAsync } = useMutation({
+    mutationFn: () => deleteRecord(api, `/scans/${scanId}`),
+    onSuccess: () => uncacheScan(queryClient, positionId, scanId),
+    // Also renews a page's `next`, which may name this scan.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: scanListsKey(positionId) }),
+  });
+  const message =
+    'Your position and any order placed with a broker stay as they are. This cannot be undone.';
+  return () => confirmAndDelete({ title: 'Delete this scan?', message }, mutateAsync);
 }
 
 /** Drops the cached scans of every position that is gone, whichever device deleted it. */

@@ -8,6 +8,8 @@ export interface ScanPage {
   scans: Scan[];
   /** What to send as `before` for the next page; null on the last. */
   next: string | null;
+  /** How many scans were left out because this version of the app cannot read them. */
+  unreadableCount?: number;
 }
 
 type ScanList = InfiniteData<ScanPage>;
@@ -18,6 +20,9 @@ export const scanListKey = (positionId: string, saved: boolean): QueryKey => [
   ...queryKeys.scans(positionId),
   { saved },
 ];
+
+/** Matches both lists, and no single scan. */
+export const scanListsKey = (positionId: string): QueryKey => [...queryKeys.scans(positionId), {}];
 
 export const scansIn = (list: ScanList | undefined): Scan[] =>
   list?.pages.flatMap((page) => page.scans) ?? [];
@@ -33,6 +38,13 @@ export const findCachedScan = (
 
 const without = (pages: ScanPage[], scanId: string): ScanPage[] =>
   pages.map((page) => ({ ...page, scans: page.scans.filter(({ id }) => id !== scanId) }));
+
+export function uncacheScan(client: QueryClient, positionId: string, scanId: string): void {
+  client.setQueriesData<ScanList>(
+    { queryKey: scanListsKey(positionId) },
+    (list) => list && { ...list, pages: without(list.pages, scanId) },
+  );
+}
 
 /** A scan that is older than every page loaded so far is left for a later page to bring. */
 function including(pages: ScanPage[], scan: Scan): ScanPage[] {

@@ -2,12 +2,23 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { impactAsync } from 'expo-haptics';
 import { shareAsync } from 'expo-sharing';
-import { captureRef } from 'react-native-view-shot';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
+import { endSession } from '@/src/context/session-store';
 import { reportError } from '@/src/utils/crash-reports';
 import type { ApiUser } from '../support/api-user';
+import { asFailure } from '../support/failed-scan';
 import { STUB_TIME, writeStubChains } from '../support/stub-chains';
 import { removeFolder } from '../support/temp-folder';
-import { goOffline, launchAs, openPosition, press, server, type, withServer } from './support/app';
+import {
+  storedText,
+  goOffline,
+  launchAs,
+  openPosition,
+  press,
+  server,
+  type,
+  withServer,
+} from './support/app';
 import { network } from './support/phone';
 
 jest.mock('expo-haptics', () => ({
@@ -118,7 +129,7 @@ test("an id is used again only after no reply, and a report holds nothing of the
     async () => Response.json({ code: 'internal', message: 'It broke.' }, { status: 500 }),
     async (send: () => Promise<Response>) => {
       const scan = await (await send()).json();
-      return Response.json({ ...scan, status: 'error', errorCode: 'unavailable', asOf: null });
+      return Response.json(asFailure(scan, 'unavailable'));
     },
   ];
   network.intercept = ({ path, body }, send) => {
@@ -140,6 +151,36 @@ test("an id is used again only after no reply, and a report holds nothing of the
     'Error: Scan failed: internal',
     'Error: Scan failed: unavailable',
   ]);
+});
+
+test('a scan waits as often as it is told to, and no wait is reported as a failure', async () => {
+  let waitsLeft = 5;
+  network.intercept = async ({ path }, send) =>
+    path === '/scans' && waitsLeft-- > 0
+      ? Response.json(asFailure(await (await send()).json(), 'unavailable', 0), { status: 201 })
+      : send();
+  await findPuts('ONE');
+  await screen.findByText(/^Pay \$400,/);
+  expect(await storedScans()).toHaveLength(1);
+  expect(reportError).not.toHaveBeenCalled();
+});
+
+test('Try again after a lost failure runs a new scan', async () => {
+  const ids: string[] = [];
+  let lostFailure: object;
+  network.intercept = async ({ path, body }, send) => {
+    if (path === '/scans') ids.push(body.id);
+    if (path !== `/scans/${ids[0]}` && body?.id !== ids[0]) return send();
+    if (lostFailure) return Response.json(lostFailure);
+    if (path !== '/scans') return send();
+    lostFailure = asFailure(await (await send()).json(), 'timeout');
+    throw new TypeError('Lost');
+  };
+  await findPuts('ONE');
+  await screen.findByText('No connection');
+  await press('Try again');
+  await screen.findByText(/^Pay \$400,/);
+  expect(new Set(ids).size).toBe(2);
 });
 
 test('a result is saved, copied and shared, and says so when one of these fails', async () => {
@@ -174,4 +215,13 @@ test('a result is saved, copied and shared, and says so when one of these fails'
     ),
   );
   expect(jest.mocked(captureRef).mock.lastCall![1]).toMatchObject({ useRenderInContext: true });
+
+  // A picture lasts until the next one, or until sign-out.
+  expect(releaseCapture).not.toHaveBeenCalled();
+  jest.mocked(captureRef).mockResolvedValueOnce('/tmp/second.png');
+  await share();
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
+  endSession();
+  await waitFor(async () => expect(await storedText()).not.toContain('.png'));
+  expect(jest.mocked(releaseCapture).mock.calls).toEqual([['/tmp/card.png'], ['/tmp/second.png']]);
 });

@@ -161,7 +161,6 @@ test.each([
 let clock: jest.SpyInstance | undefined;
 afterEach(() => clock?.mockRestore());
 
-// If this fails after a change, raise CACHE_VERSION and replace the fixture with a new cache.
 test('the cache that release 1.0.0 wrote still opens', async () => {
   const { user, storage } = require('../fixtures/app-cache-1.0.0.json');
   await AsyncStorage.multiSet(Object.entries(storage));

@@ -114,6 +114,12 @@ test('a result that expires, even while open, says so and loses Copy order', asy
   page,
   hedging,
 }) => {
+  // A demo replays saved prices, and a replay never ages.
+  await page.route(/\/scans/, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('"isReplay":true', '"isReplay":false');
+    await route.fulfill({ response, body });
+  });
   await hedging.findPuts('DATES');
   await expect(app.text(/^in 10 days$/)).toBeVisible();
 
@@ -128,6 +134,7 @@ test('a result that expires, even while open, says so and loses Copy order', asy
   await app.expectAccessible();
   await app.press(/^Run again/);
   await expect.poll(hedging.storedScans).toHaveLength(2);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('a result for shares no longer held opens as it was, but cannot be ordered', async ({
@@ -205,4 +212,16 @@ test("the image goes to the browser's share sheet where there is one", async ({
   await hedging.findPuts('NONE');
   await app.press('Share as image');
   await expect(page.locator('body')).toHaveAttribute('data-shared', 'NONE-put-hedge.png image/png');
+});
+
+test('the first Share works offline', async ({ app, page, hedging }) => {
+  const canvasLibrary = page.waitForResponse(/\/index-\w+\.js$/);
+  await hedging.findPuts('ONE');
+  await expect(app.button('Copy order')).toBeVisible();
+  await (await canvasLibrary).finished();
+  await page.context().setOffline(true);
+
+  const download = page.waitForEvent('download');
+  await app.press('Share as image');
+  expect((await download).suggestedFilename()).toBe('ONE-put-hedge.png');
 });

@@ -198,3 +198,15 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await check('discard');
   });
 }
+
+test("in a phone's browser, the header stays clear of the notch", async ({ app, page, user }) => {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 59 } });
+  await user.addPosition();
+  await app.open(user);
+  await app.openPosition('XYZ');
+  for (const part of [app.button('Back'), page.getByRole('heading', { name: 'XYZ' })]) {
+    expect((await part.boundingBox())!.y).toBeGreaterThanOrEqual(59);
+  }
+  await app.screenshot('notch');
+});

@@ -1,3 +1,4 @@
+import { asFailure } from '../support/failed-scan';
 import { expect } from './support/app';
 import { stubTest as test } from './support/hedging';
 
@@ -167,7 +168,7 @@ test('each failure is named in plain words, with Try again', async ({ app, page,
   const failWith = (errorCode: string) =>
     answerOnce(async (route) => {
       const scan = await (await route.fetch()).json();
-      await route.fulfill({ json: { ...scan, status: 'error', errorCode, asOf: null } });
+      await route.fulfill({ json: asFailure(scan, errorCode) });
     });
 
   await answerOnce((route) => route.abort());
@@ -175,7 +176,7 @@ test('each failure is named in plain words, with Try again', async ({ app, page,
   await expect(app.text('No connection')).toBeVisible();
 
   await answerOnce((route) =>
-    route.fulfill({ status: 429, json: { code: 'rate_limited', message: 'Wait a minute.' } }),
+    route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Wait a minute.' } }),
   );
   await app.press('Try again');
   await expect(app.text('Wait a minute.')).toBeVisible();
@@ -194,4 +195,39 @@ test('each failure is named in plain words, with Try again', async ({ app, page,
   await expect(app.button('Copy order')).toBeVisible();
   await app.press('Back');
   await expect(app.button('Find cheapest puts')).toBeVisible();
+});
+
+test('a scan that must wait asks again under its id, until it is answered or left', async ({
+  app,
+  page,
+  user,
+  hedging,
+}) => {
+  const other = await user.addPosition({ symbol: 'PAIR' });
+  const scan = (await user.post('/scans', { positionId: other.id, kind: 'put' })).body;
+  const ids: string[] = [];
+  let mustWait = true;
+  await page.route('**/scans', (route) => {
+    const { id, positionId } = route.request().postDataJSON();
+    ids.push(id);
+    if (!mustWait) return route.continue();
+    const json = asFailure({ ...scan, id, positionId, symbol: 'ONE' }, 'unavailable', 40);
+    return route.fulfill({ status: 201, json });
+  });
+
+  await hedging.findPuts('ONE');
+  await expect(app.text('Checking again within 40 seconds')).toBeVisible();
+  await app.expectAccessible();
+  await app.screenshot('scan-waiting');
+  await app.press('Back');
+  await expect(app.text('None yet.')).toBeVisible();
+  await page.clock.fastForward(40_000);
+
+  await app.press('Find cheapest puts');
+  await expect(app.text("Waiting for ONE's option prices")).toBeVisible();
+  mustWait = false;
+  await page.clock.fastForward(40_000);
+  await expect(app.button('Copy order')).toBeVisible();
+  expect(ids.map((id) => ids.indexOf(id))).toEqual([0, 1, 1]);
+  expect(await hedging.storedScans()).toMatchObject([{ id: ids[1], status: 'found' }]);
 });

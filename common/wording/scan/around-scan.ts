@@ -1,6 +1,6 @@
 import type { Position } from '@/common/api/positions';
 import type { ScanKind, ScanReport } from '@/common/api/scans';
-import { formatCount, formatPercent, formatPrice } from '@/common/format';
+import { countOf, formatCount, formatPercent, formatPrice } from '@/common/format';
 import { priceAtCap, toBasisPoints, toDollars, toUnits } from '@/common/money';
 
 // What the app says before a scan has an answer, and about an answer beside the position of today.
@@ -13,6 +13,14 @@ export function describeCap(capPct: number, spot: number | null): string {
 
 export const describeProgress = (kind: ScanKind, symbol: string): string =>
   `Checking every ${kind} on ${symbol}…`;
+
+export const describeWait = (
+  symbol: string,
+  seconds: number,
+): { label: string; detail: string } => ({
+  label: `Waiting for ${symbol}'s option prices…`,
+  detail: `Prices are in demand, so your scan is in line. Stay here, and it carries on by itself. Checking again within ${countOf(seconds, 'second')}.`,
+});
 
 /** Null while the position is still the one that was scanned. */
 export function describeChangeSince(scan: ScanReport, position: Position): string | null {

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { TOO_FEW_SHARES } from '@/common/api/errors';
 import type { Position } from '@/common/api/positions';
-import { CAP_PCT, SHARES_PER_CONTRACT } from '@/common/limits';
+import { canBeHedged, CAP_PCT } from '@/common/limits';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
@@ -18,7 +18,7 @@ export function HedgeActions({ position }: { position: Position }): ReactElement
   const openPaywall = useCollarPaywall(() => setIsAskingForCap(true));
 
   const [wasRefused, setWasRefused] = useState(false);
-  const hasTooFewShares = position.shares < SHARES_PER_CONTRACT;
+  const hasTooFewShares = !canBeHedged(position.shares);
 
   const findPuts = (): void => {
     if (hasTooFewShares) setWasRefused(true);

@@ -6,17 +6,24 @@ import { requireOnline } from '@/src/utils/require-online';
 
 interface ScanFailureProps {
   failure: Failure;
+  retryLabel?: string;
   onRetry: () => void;
   /** Stands above the failure. */
   children?: ReactNode;
 }
 
-export const ScanFailure = ({ failure, onRetry, children }: ScanFailureProps): ReactElement => (
+export const ScanFailure = ({
+  failure,
+  retryLabel,
+  onRetry,
+  children,
+}: ScanFailureProps): ReactElement => (
   <Screen>
     {children}
     <ErrorState
       title={failure.heading}
       message={failure.explanation}
+      retryLabel={retryLabel}
       onRetry={() => requireOnline() && onRetry()}
     />
   </Screen>

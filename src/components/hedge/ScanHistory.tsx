@@ -1,37 +1,56 @@
 import type { ReactElement } from 'react';
 import type { Position } from '@/common/api/positions';
+import type { Scan } from '@/common/api/scans';
+import { countOf } from '@/common/format';
 import { Button } from '@/components/Button';
 import { Cell } from '@/components/Cell';
 import { Group } from '@/components/Group';
 import { Notice } from '@/components/Notice';
-import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { useNow } from '@/src/hooks/clock';
 import { useScanList } from '@/src/hooks/scans';
 import { messageOf } from '@/src/utils/api-problem';
-import { showToast } from '@/src/utils/toast';
-import { ScanRow } from './ScanRow';
+import { ScanGroup } from './ScanGroup';
 
-type ScanList = ReturnType<typeof useScanList>;
-
-/** A position's earlier scans, the saved ones first. */
+/** A position's earlier scans: the saved ones, the others, and those of a symbol that it once had. */
 export function ScanHistory({ position }: { position: Position }): ReactElement {
   const saved = useScanList(position.id, { saved: true });
   const others = useScanList(position.id, { saved: false });
   const lists = [saved, others];
-  const failed = lists.filter((list) => list.isError && !list.data);
-  const isEmpty = !saved.data?.length && !others.data?.length;
+  const failed = lists.filter((list) => list.error);
+  const scans = [...saved.scans, ...others.scans];
+  const unreadableCount = saved.unreadableCount + others.unreadableCount;
+  const isEmpty = scans.length + unreadableCount === 0;
+
+  const ofSymbol = (symbol: string, among: Scan[]): Scan[] =>
+    among.filter((scan) => scan.symbol === symbol);
+  const formerSymbols = new Set(scans.map(({ symbol }) => symbol));
+  formerSymbols.delete(position.symbol);
 
   return (
     <>
-      <ScanGroup title="Saved" list={saved} />
-      <ScanGroup title="Earlier scans" list={others} />
+      <ScanGroup title="Saved" scans={ofSymbol(position.symbol, saved.scans)} more={saved.more} />
+      <ScanGroup
+        title="Earlier scans"
+        scans={ofSymbol(position.symbol, others.scans)}
+        more={others.more}
+      />
+      {[...formerSymbols].map((symbol) => (
+        <ScanGroup
+          key={symbol}
+          title={`Scans of ${symbol}`}
+          note={`This position was ${symbol} then. They say nothing about ${position.symbol}.`}
+          scans={ofSymbol(symbol, scans)}
+        />
+      ))}
+      {unreadableCount > 0 && (
+        <Notice message={`Update the app to see ${countOf(unreadableCount, 'more scan')}.`} />
+      )}
       {failed[0] && (
         <Notice message={`Earlier scans could not be loaded. ${messageOf(failed[0].error)}`}>
           <Button
             variant="plain"
             label="Try again"
-            onPress={() => failed.forEach((list) => void list.refetch())}
+            onPress={() => failed.forEach((list) => list.retry())}
           />
         </Notice>
       )}
@@ -47,25 +66,5 @@ export function ScanHistory({ position }: { position: Position }): ReactElement 
         </Group>
       )}
     </>
-  );
-}
-
-function ScanGroup({ title, list }: { title: string; list: ScanList }): ReactElement | null {
-  const nowMs = useNow();
-  if (!list.data?.length && !list.hasNextPage) return null;
-
-  const showMore = async (): Promise<void> => {
-    const { error } = await list.fetchNextPage();
-    if (error) showToast(messageOf(error));
-  };
-  return (
-    <Group title={title}>
-      {list.data?.map((scan) => (
-        <ScanRow key={scan.id} scan={scan} nowMs={nowMs} />
-      ))}
-      {list.hasNextPage && (
-        <Row label="Show more" action="accent" busy={list.isFetchingNextPage} onPress={showMore} />
-      )}
-    </Group>
   );
 }

@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { useNow } from '@/src/hooks/clock';
 import { useOpenScan } from '@/src/hooks/run-scan';
 import { useShareImage } from '@/src/hooks/share-image';
+import { useDeleteScanButton } from './DeleteScanButton';
 import { FoundResult } from './FoundResult';
 import { NoResult } from './NoResult';
 import { ResultActions } from './ResultActions';
@@ -33,11 +34,16 @@ export function ScanResult({ scan, position, isEarlier }: ScanResultProps): Reac
   const wording = useMemo(() => describeScan(scan, nowMs), [scan, nowMs]);
   const openScan = useOpenScan(position.id);
   const sharing = useShareImage(`${scan.symbol}-${scan.kind}-hedge`);
-  const runAgain = (): void => openScan(wording.rerun, 'replace');
+  // A date chosen for another symbol may not be among this one's.
+  const isFormerSymbol = scan.symbol !== position.symbol;
+  const rerun = isFormerSymbol ? { ...wording.rerun, expiry: null } : wording.rerun;
+  const rerunLabel = isFormerSymbol ? `Scan ${position.symbol} instead` : undefined;
+  const runAgain = (): void => openScan(rerun, 'replace');
+  useDeleteScanButton(scan);
 
   if (wording.status === 'error') {
     return (
-      <ScanFailure failure={wording} onRetry={runAgain}>
+      <ScanFailure failure={wording} retryLabel={rerunLabel} onRetry={runAgain}>
         <Text variant="detail" color="textMuted" align="center">
           {`${wording.subject}\n${wording.scannedAt}`}
         </Text>
@@ -70,7 +76,7 @@ export function ScanResult({ scan, position, isEarlier }: ScanResultProps): Reac
           {(isEarlier || change !== null) && (
             <Group>
               <Row
-                label="Run again"
+                label={rerunLabel ?? 'Run again'}
                 detail={wording.scannedAt}
                 icon="refresh-cw"
                 action="accent"
