@@ -30,18 +30,25 @@ export const chainNamed = (symbol: string, price: number, rows: readonly OptionC
 
 type TestPosition = Partial<PlanPosition> & { chain: IndexedChain; shares: number };
 
-/** Each position's id is its place in the list. */
+/** Its id is its place in the list. */
+export const positionIn = (
+  symbol: string,
+  at: number,
+  fields: Partial<PlanPosition>,
+): PlanPosition => ({
+  positionId: `${at}`,
+  symbol,
+  account: null,
+  shares: 100,
+  thresholdPct: 20,
+  liveLegs: [],
+  hasShareCheck: false,
+  ...fields,
+});
+
 export const planOf = (positions: TestPosition[], terms = { months: 6, thresholdPct: 20 }) =>
   makePlan(
-    positions.map(({ chain, ...fields }, at) => ({
-      positionId: `${at}`,
-      symbol: chain.quote.symbol,
-      account: null,
-      thresholdPct: 20,
-      liveLegs: [],
-      hasShareCheck: false,
-      ...fields,
-    })),
+    positions.map(({ chain, ...fields }, at) => positionIn(chain.quote.symbol, at, fields)),
     terms,
     { market: marketOfChains(positions.map(({ chain }) => chain)), now: () => NOW },
   );
