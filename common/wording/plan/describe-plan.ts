@@ -42,7 +42,7 @@ export function describePlan(
   }
 
   return {
-    subject: `${worthOf(plan.value)} in shares, protected for ${countOf(months, 'month')}: until ${formatDate(plan.until)} or later`,
+    subject: `${worthOf(plan.value)} in shares, for ${countOf(months, 'month')}, until ${formatDate(plan.until)}`,
     stamp: { source, asOf, delayed, marketOpensAt },
     alerts: [
       ageNote(plan, reading),

@@ -1,5 +1,6 @@
 import type { PlanItem } from '@/common/api/plans';
 import { countOf, formatCount, formatMoney, formatStrike } from '@/common/format';
+import { SHARES_PER_CONTRACT } from '@/common/limits';
 import { valueOfShares } from '@/common/money';
 import { orderOf } from '../hedge/orders';
 import { amountOf, REASONS, titleOf, worthOf } from './phrases';
@@ -43,6 +44,6 @@ function spareCoverNote({ symbol, spareShares }: PlanItem): string | null {
   if (spareShares === 0) return null;
   return (
     `Your puts would cover ${formatCount(spareShares)} more ${spareShares === 1 ? 'share' : 'shares'} than you own. ` +
-    `If ${symbol} is below a put's strike near its end, sell the extra cover, or you could end up owing shares.`
+    `If ${symbol} is below a put's strike near its end, sell the extra ${spareShares > SHARES_PER_CONTRACT ? 'contracts' : 'contract'}, or you could end up owing shares.`
   );
 }

@@ -70,7 +70,7 @@ export interface ProblemList {
 }
 
 export interface PlanWording {
-  /** "9 positions worth $412,300, until at least Jul 6, 2027" */
+  /** "$412,300 in shares, for 6 months, until Jul 6, 2027" */
   subject: string;
   stamp: PriceStamp;
   /** To be read first: that the prices are old or missing, or that positions have changed. */

@@ -1,0 +1,87 @@
+import type { HeldLeg } from '@/common/api/hedges';
+import { monthsField } from '@/common/api/months';
+import type { PlanReport } from '@/common/api/plans';
+import { hedgeCalendarAt, isLive } from '@/common/hedge-calendar';
+import { optionRoot } from '@/common/symbol';
+import { typedNumber, typedThreshold } from '@/common/typed-number';
+import { describePlan } from '@/common/wording/plan/describe-plan';
+import { toOwnedLeg } from '../hedge/owned-legs';
+import { indexedChain } from '../market/indexed-chain';
+import type { IndexedChain } from '../market/market-data';
+import { previewQuote, readChainFile, readChainFiles } from '../market/saved/chain-file';
+import { marketOfChains } from '../plans/chains-at-hand';
+import type { PriceContext } from '../plans/fetch-offers';
+import { makePlan, planTermsOf } from '../plans/plan-report';
+import { planText } from './plan-text';
+import { readOption } from './read-option';
+
+export interface PlanOptions {
+  months: string;
+  threshold: string;
+  chain?: string[];
+  json?: boolean;
+}
+
+/** A position as a holdings file gives it. */
+interface Holding {
+  account: string | null;
+  symbol: string;
+  shares: number;
+  legs: HeldLeg[];
+}
+
+/** What `plan` prints. The one threshold serves both ways, and a position's id is its place, from 1. */
+export async function planHoldings(holdings: Holding[], options: PlanOptions): Promise<string> {
+  const terms = planTermsOf({
+    months: readOption('--months', typedNumber(monthsField), options.months),
+    thresholdPct: readOption('--threshold', typedThreshold, options.threshold),
+  });
+
+  function planOn(market: PriceContext['market'], heldAtMs = Date.now()): Promise<PlanReport> {
+    const calendar = hedgeCalendarAt(heldAtMs);
+    const positions = holdings.map(({ account, symbol, shares, legs }, at) => ({
+      positionId: String(at + 1),
+      account,
+      symbol,
+      shares,
+      thresholdPct: terms.thresholdPct,
+      liveLegs: legs.filter((leg) => isLive(leg, calendar)).map(toOwnedLeg),
+      hasShareCheck: false,
+    }));
+    return makePlan(positions, terms, { market, now: Date.now });
+  }
+
+  const chains = options.chain && (await readReplays(options.chain));
+  const report = chains
+    ? await planOn(marketOfChains(chains), Math.min(...chains.map(({ quote }) => quote.asOfMs)))
+    : await (await import('./with-market')).withMarket(planOn);
+
+  if (holdings.length > 0 && report.symbolsWithoutPrices.length > 0 && report.value === 0) {
+    throw new Error(`None of these positions can be priced.${HINTS[report.source]}`);
+  }
+  return options.json
+    ? JSON.stringify(report, null, 2)
+    : planText(describePlan(report, Date.now()));
+}
+
+const HINTS = {
+  sample:
+    ' Only sample companies such as XYZ are known: for real prices, set TRADIER_TOKEN or use --chain.',
+  saved: ' Give a saved chain for each symbol.',
+  market: '',
+};
+
+/** One chain for each symbol, from the files that hold its parts. */
+async function readReplays(files: string[]): Promise<IndexedChain[]> {
+  const filesByRoot = new Map<string, string[]>();
+  for (const file of files) {
+    const { symbol } = (await previewQuote(file)) ?? (await readChainFile(file)).quote;
+    const root = optionRoot(symbol);
+    filesByRoot.set(root, [...(filesByRoot.get(root) ?? []), file]);
+  }
+  const chains: IndexedChain[] = [];
+  for (const parts of filesByRoot.values()) {
+    chains.push(indexedChain(await readChainFiles(parts), { isReplay: true }));
+  }
+  return chains;
+}

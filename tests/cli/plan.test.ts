@@ -1,0 +1,70 @@
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { planHoldings } from '@/server/cli/plan';
+import { chainJson, OPEN_NOW, scratchFolder, smallChain } from '../market/support';
+
+beforeEach(() => {
+  vi.useFakeTimers({ toFake: ['Date'], now: OPEN_NOW });
+  for (const name of ['TRADIER_TOKEN', 'ALPACA_KEY_ID', 'ALPACA_SECRET_KEY', 'CHAINS_DIR'])
+    vi.stubEnv(name, undefined);
+});
+afterEach(() => {
+  vi.useRealTimers();
+  vi.unstubAllEnvs();
+});
+
+const holding = (symbol: string, shares: number, fields = {}) => ({
+  account: null,
+  symbol,
+  shares,
+  legs: [],
+  ...fields,
+});
+
+/** ABC in two parts, and BRK.B as Cboe spells it. The put that lasts a month costs $1.14. */
+function optionsWithChains() {
+  const { write } = scratchFolder();
+  const abc = smallChain('ABC', 6);
+  const chain = [
+    write('abc-1.json', chainJson({ ...abc, contracts: abc.contracts.slice(0, 3) })),
+    write('brkb.json', chainJson(smallChain('BRKB', 6))),
+    write('abc-2.json', chainJson({ ...abc, contracts: abc.contracts.slice(3) })),
+  ];
+  return { months: '1', threshold: '20%', chain };
+}
+
+it('prints both ways, the orders by account, and what is left out', async () => {
+  const holdings = [
+    holding('ABC', 200, { account: 'IRA' }),
+    holding('BRK.B', 100),
+    holding('DEF', 100),
+  ];
+  const text = await planHoldings(holdings, optionsWithChains());
+  expect(text).toContain('One limit for all: You pay $342. Most you can lose: $4,842 (16.14%).');
+  expect(text).toContain('  IRA:\n  Buy to open 2 ABC Feb 12, 2027 $85 put, limit $1.14');
+  expect(text).toContain('  100 DEF: There is no price for it.');
+});
+
+it('reads an old replay on its own day, held puts included, and offers no order', async () => {
+  vi.setSystemTime('2028-01-05');
+  const legs = [
+    { side: 'buy', type: 'put', strike: 90, expiry: '2027-03-19', price: null, contracts: 1 },
+  ];
+  const holdings = [holding('ABC', 200, { legs })];
+  const options = optionsWithChains();
+  expect(JSON.parse(await planHoldings(holdings, { ...options, json: true }))).toMatchObject({
+    until: '2027-02-06',
+    together: { totalCost: 114, worstLoss: 2_614, items: [{ heldCoverShares: 100 }] },
+  });
+  const text = await planHoldings(holdings, options);
+  expect(text).toContain('This is a replay of Jan 6, 2027');
+  expect(text).not.toContain('For your broker');
+});
+
+it('plans on labelled sample prices, and says so where it knows no symbol', async () => {
+  const options = { months: '6', threshold: '20' };
+  expect(await planHoldings([holding('XYZ', 250)], options)).toContain('Sample prices, not real');
+  await expect(planHoldings([holding('MSFT', 250)], options)).rejects.toThrow(
+    'Only sample companies',
+  );
+  await expect(planHoldings([], { ...options, months: '25' })).rejects.toThrow('--months "25"');
+});
