@@ -1,14 +1,14 @@
 import type { HeldLeg } from '@/common/api/hedges';
-import { monthsField } from '@/common/api/months';
 import type { PlanReport } from '@/common/api/plans';
 import { hedgeCalendarAt, isLive } from '@/common/hedge-calendar';
 import { optionRoot } from '@/common/symbol';
-import { typedNumber, typedThreshold } from '@/common/typed-number';
+import { typedMonths, typedThreshold } from '@/common/typed-number';
 import { describePlan } from '@/common/wording/plan/describe-plan';
 import { toOwnedLeg } from '../hedge/owned-legs';
 import { indexedChain } from '../market/indexed-chain';
 import type { IndexedChain } from '../market/market-data';
-import { previewQuote, readChainFile, readChainFiles } from '../market/saved/chain-file';
+import { readChainFile, readChainFiles } from '../market/saved/chain-file';
+import { previewQuote } from '../market/saved/preview-quote';
 import { marketOfChains } from '../plans/chains-at-hand';
 import type { PriceContext } from '../plans/fetch-offers';
 import { makePlan, planTermsOf } from '../plans/plan-report';
@@ -33,7 +33,7 @@ interface Holding {
 /** What `plan` prints. The one threshold serves both ways, and a position's id is its place, from 1. */
 export async function planHoldings(holdings: Holding[], options: PlanOptions): Promise<string> {
   const terms = planTermsOf({
-    months: readOption('--months', typedNumber(monthsField), options.months),
+    months: readOption('--months', typedMonths, options.months),
     thresholdPct: readOption('--threshold', typedThreshold, options.threshold),
   });
 
