@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { sessionSchema, type VerifyRequest } from '@/common/api/auth';
 import { useApi } from '@/src/context/api-context';
-import { signOut, startSession, useSession } from '@/src/context/session-store';
+import { startSession, useSession } from '@/src/context/session-store';
 import type { ApiClient } from '@/src/utils/api-client';
 import { isRefusal } from '@/src/utils/api-problem';
 import { reportError } from '@/src/utils/crash-reports';
@@ -25,8 +25,6 @@ export function useSignIn(): SignIn {
     },
   };
 }
-
-export const useSignOut = (): (() => void) => signOut;
 
 type CreateApi = (getToken: () => string) => ApiClient;
 

@@ -85,5 +85,5 @@ test('an open question closes when another tab changes the user', async ({
   await otherTab.evaluate((json) => localStorage.setItem('session', json), session);
 
   await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(app.text('Add your first position')).toBeVisible();
+  await expect(app.text(next.email)).toBeVisible();
 });

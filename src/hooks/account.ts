@@ -1,1 +1,0 @@
-export { useDeleteAccount } from './user';
