@@ -44,6 +44,15 @@ export async function getPosition(db: Db, userId: string, id: string): Promise<P
   return row;
 }
 
+/** Refuses unless every one is the user's. */
+export async function getPositions(db: Db, userId: string, ids: string[]): Promise<PositionRow[]> {
+  const rows = await db.selectFrom('positions').selectAll().where('id', 'in', ids).execute();
+  const isComplete =
+    rows.length === new Set(ids).size && rows.every((row) => row.user_id === userId);
+  if (!isComplete) throw positionNotFound();
+  return rows;
+}
+
 /** Stores the row, or returns the one that the user already has under its id. */
 export const insertPosition = (db: Db, row: NewPositionRow): Promise<PositionRow> =>
   db.transaction().execute(async (trx) => {

@@ -11,7 +11,7 @@ import { liveLegsOf } from '../hedge/protection';
 import { pricePositions } from '../positions/priced-positions';
 import {
   getPosition,
-  positionNotFound,
+  getPositions,
   type PositionRow,
   requireCheckedShares,
 } from '../positions/queries';
@@ -31,7 +31,7 @@ import {
   isInFuture,
   legsOn,
   lossWith,
-  recordHedge,
+  insertHedges,
   type RecordingTime,
 } from './record-hedge';
 
@@ -41,14 +41,7 @@ async function prepareToRecord(
   userId: string,
   positionIds: string[],
 ): Promise<(positionId: string) => RecordingTime> {
-  const ids = [...new Set(positionIds)];
-  const rows = await services.db
-    .selectFrom('positions')
-    .selectAll()
-    .where('user_id', '=', userId)
-    .where('id', 'in', ids)
-    .execute();
-  if (rows.length < ids.length) throw positionNotFound();
+  const rows = await getPositions(services.db, userId, positionIds);
   const positions = await pricePositions(services, userId, rows, 'action');
   const spotOf = ({ quote }: Position): number | null => quote && toUnits(quote.price);
   const spots = new Map(positions.map((position) => [position.id, spotOf(position)]));
@@ -70,19 +63,14 @@ export async function recordHedges(
   );
   return services.db.transaction().execute(async (trx) => {
     await lockUser(trx, userId);
-    const hedges: Hedge[] = [];
-    for (const { positionId, ...request } of requests) {
-      const position = await getPosition(trx, userId, positionId);
-      hedges.push(await recordHedge(trx, position, request, timeFor(positionId)));
-    }
-    return hedges;
+    return insertHedges(trx, userId, requests, timeFor);
   });
 }
 
 /** Newest first. */
 export async function listHedges(db: Db, userId: string, positionId: string): Promise<Hedge[]> {
   const { id } = await getPosition(db, userId, positionId);
-  return (await listHedgeRows(db, id)).reverse().map(toHedge);
+  return (await listHedgeRows(db, [id])).reverse().map(toHedge);
 }
 
 const contractsIn = (legs: OwnedLeg[]): OwnedLeg[] => legs.map((leg) => ({ ...leg, price: null }));
@@ -149,7 +137,7 @@ export async function changeHedge(
       ...closingColumns(row, change, time.calendar),
       ...(legs && (await columnsForLegs(trx, position, row, legs, time))),
     });
-    await markHedgesChanged(trx, positionId);
+    await markHedgesChanged(trx, [positionId]);
     return toHedge(await getHedgeRow(trx, userId, id));
   });
 }
@@ -159,7 +147,7 @@ export const deleteHedge = (db: Db, userId: string, id: string): Promise<void> =
     await lockUser(trx, userId);
     const row = await getHedgeRow(trx, userId, id);
     await trx.deleteFrom('hedges').where('id', '=', id).execute();
-    await markHedgesChanged(trx, row.position_id);
+    await markHedgesChanged(trx, [row.position_id]);
   });
 
 /** Before a position takes another symbol. Ended hedges are closed, and a live one refuses. */

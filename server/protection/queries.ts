@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Hedge } from '@/common/api/hedges';
 import type { CalendarDate } from '@/common/dates';
 import { fromHundredths } from '@/common/money';
@@ -65,11 +64,11 @@ export async function readOpenHedges(
 }
 
 /** Open and closed, oldest first. */
-export const listHedgeRows = (db: Db, positionId: string): Promise<HedgeRow[]> =>
+export const listHedgeRows = (db: Db, positionIds: string[]): Promise<HedgeRow[]> =>
   db
     .selectFrom('hedges')
     .selectAll()
-    .where('position_id', '=', positionId)
+    .where('position_id', 'in', positionIds)
     .orderBy('opened_on')
     .orderBy('created_at')
     .orderBy('id')
@@ -89,7 +88,10 @@ export async function updateHedge(trx: Db, id: string, columns: Partial<HedgeRow
 }
 
 /** Every change to a position's hedges ends with this, which withdraws its earlier scans' orders. */
-export async function markHedgesChanged(trx: Db, positionId: string): Promise<void> {
-  await sql`update positions set hedge_version = hedge_version + 1
-    where id = ${positionId}`.execute(trx);
+export async function markHedgesChanged(trx: Db, positionIds: string[]): Promise<void> {
+  await trx
+    .updateTable('positions')
+    .set((eb) => ({ hedge_version: eb('hedge_version', '+', 1) }))
+    .where('id', 'in', positionIds)
+    .execute();
 }

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import type { Hedge, NewHedge, NewLeg } from '@/common/api/hedges';
+import type { Hedge, NewHedge, NewHedges, NewLeg } from '@/common/api/hedges';
 import { addDays, type CalendarDate } from '@/common/dates';
 import { formatDate } from '@/common/format';
 import type { HedgeCalendar } from '@/common/hedge-calendar';
@@ -13,7 +13,7 @@ import { lastExpiryOf, netPremium, type OwnedLeg, toOwnedLeg } from '../hedge/ow
 import { floorOf, liveLegsOf, lossToFloor } from '../hedge/protection';
 import { applyReplacement } from '../hedge/trades';
 import { ApiError } from '../http/api-error';
-import { type PositionRow, requireCheckedShares } from '../positions/queries';
+import { getPositions, type PositionRow, requireCheckedShares } from '../positions/queries';
 import {
   hedgeNotFound,
   legsIn,
@@ -112,25 +112,22 @@ async function replaceHeld(
   return { legs: replaced.legs, stillHeld: replaced.hedges.flatMap(({ kept }) => kept) };
 }
 
-/**
- * Records a hedge, in a transaction that has locked the user and then read the position.
- * A repeat of a request gets the hedge that the first one made, and changes nothing.
- */
-export async function recordHedge(
+/** The row to insert, once what it replaces is closed; or the one that a repeated request made. */
+async function rowFor(
   trx: Db,
   position: PositionRow,
+  rows: HedgeRow[],
   { id = randomUUID(), ...request }: NewHedge,
   time: RecordingTime,
-): Promise<Hedge> {
+): Promise<{ row: HedgeRow; isNew: boolean }> {
   const wanted = legsOn(position.symbol, request.legs);
   const closes = request.closes?.map(toOwnedLeg);
   const hash = createHash('sha256')
     .update(JSON.stringify([wanted, closes, request.openedOn]))
     .digest('base64url');
 
-  const rows = position.hedge_version > 0 ? await listHedgeRows(trx, position.id) : [];
   const earlier = rows.find((row) => row.id === id);
-  if (earlier?.request_hash === hash) return toHedge(earlier);
+  if (earlier?.request_hash === hash) return { row: earlier, isNew: false };
   if (earlier) throw new ApiError('id_in_use', 'This hedge is already saved, with other figures.');
 
   const { openedOn = time.calendar.today } = request;
@@ -144,7 +141,7 @@ export async function recordHedge(
   const { legs, stillHeld } = closes
     ? await replaceHeld(trx, open, closes, wanted, openedOn)
     : { legs: wanted, stillHeld: open.flatMap(legsIn) };
-  const { length: count } = closes ? await listHedgeRows(trx, position.id) : rows;
+  const { length: count } = closes ? await listHedgeRows(trx, [position.id]) : rows;
   if (count >= MAX_HEDGES_PER_POSITION) {
     throw new ApiError(
       'too_many_hedges',
@@ -152,22 +149,72 @@ export async function recordHedge(
     );
   }
 
-  const row = await trx
-    .insertInto('hedges')
-    .values({
-      id,
-      position_id: position.id,
-      symbol: position.symbol,
-      legs: JSON.stringify(legs),
-      entered_version: position.hedge_version,
-      opened_on: openedOn,
-      recorded_loss_bp: lossWith([...stillHeld, ...legs], position.shares, time),
-      request_hash: hash,
-      created_at: time.nowMs,
-    })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirstOrThrow(() => hedgeNotFound());
-  await markHedgesChanged(trx, position.id);
-  return toHedge(row);
+  const row = {
+    id,
+    position_id: position.id,
+    symbol: position.symbol,
+    legs: JSON.stringify(legs),
+    entered_version: position.hedge_version,
+    opened_on: openedOn,
+    closed_on: null,
+    closing_amount_cents: null,
+    recorded_loss_bp: lossWith([...stillHeld, ...legs], position.shares, time),
+    settled_through: null,
+    request_hash: hash,
+    created_at: time.nowMs,
+  };
+  return { row, isNew: true };
+}
+
+/** The requests up to the first that names a position again, and so must see the ones before it. */
+function firstRound(requests: NewHedges['hedges']): NewHedges['hedges'] {
+  const named = new Set<string>();
+  const end = requests.findIndex(({ positionId }) => named.size === named.add(positionId).size);
+  return end === -1 ? requests : requests.slice(0, end);
+}
+
+/**
+ * Records up to 1,000 hedges in a few statements, in a transaction that has locked the user.
+ * A repeat of a request gets the hedge that the first one made, and changes nothing.
+ */
+export async function insertHedges(
+  trx: Db,
+  userId: string,
+  requests: NewHedges['hedges'],
+  timeFor: (positionId: string) => RecordingTime,
+): Promise<Hedge[]> {
+  if (requests.length === 0) return [];
+  const round = firstRound(requests);
+  const ids = round.map(({ positionId }) => positionId);
+  const positions = new Map((await getPositions(trx, userId, ids)).map((row) => [row.id, row]));
+  const held = new Map(ids.map((id): [string, HedgeRow[]] => [id, []]));
+  for (const row of await listHedgeRows(trx, ids)) held.get(row.position_id)!.push(row);
+
+  const hedges: Hedge[] = [];
+  const added: HedgeRow[] = [];
+  for (const { positionId: id, ...request } of round) {
+    const { row, isNew } = await rowFor(
+      trx,
+      positions.get(id)!,
+      held.get(id)!,
+      request,
+      timeFor(id),
+    );
+    hedges.push(toHedge(row));
+    if (isNew) added.push(row);
+  }
+  if (added.length > 0) {
+    const { numInsertedOrUpdatedRows } = await trx
+      .insertInto('hedges')
+      .values(added)
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .executeTakeFirstOrThrow();
+    // An id belongs to a hedge of another position.
+    if (Number(numInsertedOrUpdatedRows) < added.length) throw hedgeNotFound();
+    await markHedgesChanged(
+      trx,
+      added.map((row) => row.position_id),
+    );
+  }
+  return [...hedges, ...(await insertHedges(trx, userId, requests.slice(round.length), timeFor))];
 }

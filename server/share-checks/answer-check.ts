@@ -31,7 +31,7 @@ async function applySplit(
   const ratio = confirmedRatio(check, shares);
   if (!ratio) return {};
   const { before } = check;
-  for (const hedge of await listHedgeRows(trx, row.id)) {
+  for (const hedge of await listHedgeRows(trx, [row.id])) {
     if (hedge.closed_on !== null || hedge.entered_version >= before.hedgeVersion) continue;
     const legs = legsIn(hedge).map((leg) =>
       isLive(leg, calendar) ? legAfterSplit(leg, ratio) : leg,
@@ -76,7 +76,7 @@ export async function answerShareCheck(
     }
     const adjusted = 'ratio' in check && (await applySplit(trx, row, check, shares, calendar));
     await settleExpiredLegs(trx, id, calendar);
-    await markHedgesChanged(trx, id);
+    await markHedgesChanged(trx, [id]);
     return updatePosition(trx, userId, id, {
       shares,
       share_check: null,

@@ -11,9 +11,9 @@ const WAVES = [
 ] as const;
 const VOLATILITY_WITHOUT_OPTIONS = 0.2;
 
-/** Made-up closes that swing around the fixed price. A day's close never changes. */
+/** Made-up closes that swing around the fixed price. Only a split changes a day's close. */
 export function sampleCloses(
-  { price, listing }: SampleCompany,
+  { price, prevClose, listing, isFlatInPast }: SampleCompany,
   from: CalendarDate,
   to: CalendarDate,
 ): CloseHistory['closes'] {
@@ -27,7 +27,8 @@ export function sampleCloses(
       (sum, [days, size]) => sum + size * Math.sin((2 * Math.PI * day) / days + price * days),
       0,
     );
-    closes.push({ date, close: Math.round(100 * price * Math.exp(volatility * swing)) / 100 });
+    const close = Math.round(100 * price * Math.exp(volatility * swing)) / 100;
+    closes.push({ date, close: isFlatInPast ? prevClose : close });
   }
   return closes;
 }

@@ -17,9 +17,11 @@ export interface SampleCompany {
   price: number;
   prevClose: number;
   listing: SampleListing | null;
+  /** Its past closes all equal `prevClose`, where the others' swing around their price. */
+  isFlatInPast?: boolean;
 }
 
-const listing = (
+export const listing = (
   volatility: number,
   strikeStep: number,
   unusual: Partial<SampleListing> = {},
