@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { capField, costBasisField, sharesField, thresholdField } from './api/fields';
+import { closingAmountField, contractsField, optionPriceField, strikeField } from './api/hedges';
 import { monthsField } from './api/months';
 
 const PLAIN = /^-?(\d+\.?\d*|\.\d+)$/;
@@ -37,12 +38,10 @@ const DECIMAL = { readsTwoWays: /^[1-9]\d{0,2},\d{3}$/, offersWholePart: false }
 const MONTHS: Unit = { name: 'a number of months', foreignSign: /[$%]/, ...DECIMAL };
 const DOLLARS: Unit = { name: 'dollars per share', foreignSign: /%/, ...DECIMAL };
 const PERCENT: Unit = { name: 'a percentage', foreignSign: /\$/, ...DECIMAL };
-const SHARES: Unit = {
-  name: 'a number of shares',
-  foreignSign: /[$%]/,
-  readsTwoWays: /^[1-9]\d{0,2}\.\d{3}$/,
-  offersWholePart: true,
-};
+const GROUPING = { readsTwoWays: /^[1-9]\d{0,2}\.\d{3}$/, offersWholePart: false };
+const AMOUNT: Unit = { name: 'an amount in dollars', foreignSign: /%/, ...GROUPING };
+const CONTRACTS: Unit = { name: 'a number of contracts', foreignSign: /[$%]/, ...GROUPING };
+const SHARES: Unit = { ...CONTRACTS, name: 'a number of shares', offersWholePart: true };
 
 /** Applies a number's rule to typed text, for a form's field or a command's option. Blank is null. */
 function typedNumber<Value>(rule: z.ZodType<Value>, unit: Unit): z.ZodType<Value, string> {
@@ -73,6 +72,18 @@ export const typedCostBasis = typedNumber(costBasisField.nullable(), DOLLARS);
 export const typedThreshold = typedNumber(thresholdField, PERCENT);
 export const typedMonths = typedNumber(monthsField, MONTHS);
 export const typedCap = typedNumber(capField, PERCENT);
+export const typedStrike = typedNumber(strikeField, DOLLARS);
+export const typedOptionPrice = typedNumber(optionPriceField.nullable(), DOLLARS);
+export const typedContracts = typedNumber(contractsField, CONTRACTS);
+/** 0 is a trade that did not go through. */
+export const typedFilledContracts = typedNumber(
+  z.union([z.literal(0), contractsField], 'Enter a whole number of contracts, or 0 for none.'),
+  CONTRACTS,
+);
+export const typedAmount = typedNumber(
+  closingAmountField.min(0, 'Enter the amount with no minus sign.').nullable(),
+  AMOUNT,
+);
 
 /** The numbers that a refusal of this text offers in its place. */
 export function offersFor(field: z.ZodType<unknown, string>, typed: string): number[] {

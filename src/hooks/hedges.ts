@@ -1,0 +1,98 @@
+import {
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import * as z from 'zod';
+import { type Hedge, type HedgeChange, hedgeSchema, type NewHedge } from '@/common/api/hedges';
+import type { Scan } from '@/common/api/scans';
+import { useApi } from '@/src/context/api-context';
+import { deleteRecord } from '@/src/utils/deletion';
+import { hapticTap } from '@/src/utils/haptics';
+import { queryKeys } from '@/src/utils/query-keys';
+import { type ScanPage, scanListsKey } from '@/src/utils/scan-cache';
+
+type Change<Input> = UseMutationResult<void, Error, Input>;
+
+/** Beside the position's scans, so that they are renewed together, and dropped with the position. */
+const hedgesKey = (positionId: string): QueryKey => [...queryKeys.scans(positionId), 'hedges'];
+
+/** A position's hedges, open and closed, newest first. */
+export function useHedges(positionId: string): UseQueryResult<Hedge[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: hedgesKey(positionId),
+    queryFn: () =>
+      api.request('GET', `/positions/${positionId}/hedges`, { schema: z.array(hedgeSchema) }),
+  });
+}
+
+/** Marks the cached scans as the server has, so that none offers its order if the connection goes. */
+export function supersedeScans(client: QueryClient, positionId: string): void {
+  const superseded = (scan: Scan): Scan => ({ ...scan, isSuperseded: true });
+  client.setQueriesData<InfiniteData<ScanPage>>(
+    { queryKey: scanListsKey(positionId) },
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page) => ({ ...page, scans: page.scans.map(superseded) })),
+      },
+  );
+  client.setQueriesData<Scan | null>({ queryKey: queryKeys.scans(positionId) }, (scan) =>
+    scan?.status === 'found' ? superseded(scan) : undefined,
+  );
+}
+
+/** A request that changes what protects a position. It is pending until the screens show its effect. */
+function useProtectionChange<Input>(
+  positionId: string,
+  send: (input: Input) => Promise<void>,
+): Change<Input> {
+  const client = useQueryClient();
+  const refresh = (): Promise<unknown> =>
+    Promise.all([
+      client.invalidateQueries({ queryKey: queryKeys.positions }),
+      client.invalidateQueries({ queryKey: queryKeys.scans(positionId) }),
+    ]);
+  return useMutation({
+    mutationFn: send,
+    onSuccess: () => {
+      hapticTap();
+      supersedeScans(client, positionId);
+      return refresh();
+    },
+    // The server may have done it all the same, or have refused for a reason that the position shows.
+    onError: () => void refresh(),
+  });
+}
+
+/** With an `id` that stays the same, a second try records nothing twice. */
+export function useRecordHedge(positionId: string): Change<NewHedge & { id: string }> {
+  const api = useApi();
+  return useProtectionChange(positionId, (body) =>
+    api.request('POST', `/positions/${positionId}/hedges`, { body }),
+  );
+}
+
+export function useChangeHedge(positionId: string, id: string): Change<HedgeChange> {
+  const api = useApi();
+  return useProtectionChange(positionId, (body) => api.request('PATCH', `/hedges/${id}`, { body }));
+}
+
+export function useDeleteHedge(positionId: string, id: string): Change<void> {
+  const api = useApi();
+  return useProtectionChange(positionId, () => deleteRecord(api, `/hedges/${id}`));
+}
+
+/** Settles a position's share check with the number of shares that its owner holds. */
+export function useConfirmShares(positionId: string): Change<number> {
+  const api = useApi();
+  return useProtectionChange(positionId, (shares) =>
+    api.request('POST', `/positions/${positionId}/share-check`, { body: { shares } }),
+  );
+}
