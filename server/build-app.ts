@@ -14,6 +14,8 @@ import { findWebBuild, serveWebBuild } from './http/web-app';
 import { planRoutes } from './plans/routes';
 import { positionRoutes } from './positions/routes';
 import { quoteRoutes } from './quotes/routes';
+import { reminderRoutes } from './reminders/routes';
+import { rememberSiteUrls } from './reminders/site-url';
 import { scanRoutes } from './scans/routes';
 import type { Services } from './services';
 import type { Settings } from './settings';
@@ -29,6 +31,7 @@ const SUBJECTS: ((services: Services, settings: Settings) => FastifyPluginAsyncZ
   positionRoutes,
   scanRoutes,
   planRoutes,
+  reminderRoutes,
   entitlementRoutes,
   topNameRoutes,
 ];
@@ -76,6 +79,7 @@ export function buildApp(services: Services, settings: Settings): FastifyInstanc
       done();
     });
     await requireSession(api, services, settings.rateLimitPerMinute);
+    rememberSiteUrls(api, services);
     for (const routes of SUBJECTS) api.register(routes(services, settings));
   });
 

@@ -1,9 +1,9 @@
-import { type Mailer, openMailer } from './auth/mailer';
 import { serverDatabase } from './db/location';
 import { openDatabase } from './db/open-database';
 import type { Db } from './db/tables';
 import { openStores, type Stores } from './entitlements/stores';
 import { createLog, type Log, messageOf } from './log';
+import { type Mailer, openMailer } from './mail/mailer';
 import type { MarketData } from './market/market-data';
 import { marketOn, openSource } from './market/open-market';
 import type { Mode, Settings } from './settings';

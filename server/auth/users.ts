@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import type { User } from '@/common/api/auth';
 import { ACCOUNT_DELETED } from '@/common/api/errors';
 import type { Db } from '../db/tables';
 import type { AuthTables } from '../db/tables/auth';
 import { ApiError } from '../http/api-error';
 
-export type UserRow = AuthTables['users'];
+export type UserRow = Selectable<AuthTables['users']>;
 
 const userDeleted = (): ApiError => new ApiError('unauthorized', ACCOUNT_DELETED);
 

@@ -47,7 +47,7 @@ export async function serve({ demo }: { demo?: boolean }): Promise<void> {
   const services = await openServices(settings, mode, problems);
   const { db, log, market } = services;
   const app = buildApp(services, settings);
-  const jobs = startJobs(serverJobs(services), services);
+  const jobs = startJobs(serverJobs(services, settings), services);
 
   async function close(): Promise<void> {
     await Promise.all([drain(app), jobs.stop()]);

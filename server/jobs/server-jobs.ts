@@ -1,16 +1,27 @@
 import { deleteExpiredRows } from '../auth/expired-rows';
 import { eraseDeletedPositions } from '../positions/deletion';
+import { sendReminders } from '../reminders/send-reminders';
 import type { Services } from '../services';
+import type { Settings } from '../settings';
 import type { Job } from './scheduler';
 
 const HOURLY = '0 * * * *';
 
 /** All the scheduled work of `serve`. */
-export const serverJobs = ({ db, now }: Services): Job[] => [
-  { name: 'delete-expired-rows', schedule: HOURLY, run: () => deleteExpiredRows(db, now()) },
+export const serverJobs = (services: Services, settings: Settings): Job[] => [
+  {
+    name: 'delete-expired-rows',
+    schedule: HOURLY,
+    run: () => deleteExpiredRows(services.db, services.now()),
+  },
   {
     name: 'erase-deleted-positions',
     schedule: HOURLY,
-    run: (signal) => eraseDeletedPositions(db, signal),
+    run: (signal) => eraseDeletedPositions(services.db, signal),
+  },
+  {
+    name: 'send-reminders',
+    schedule: HOURLY,
+    run: (signal) => sendReminders(services, settings, signal),
   },
 ];

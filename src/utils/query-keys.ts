@@ -5,5 +5,6 @@ export const queryKeys = {
   allScans: ['scans'],
   scans: (positionId: string) => ['scans', positionId] as const,
   entitlements: ['entitlements'],
+  reminders: ['reminders'],
   topNames: ['top-names'],
 } as const;

@@ -14,6 +14,13 @@ async function fillEveryTable(server: TestServer, user: ApiUser) {
   const { legs } = expectStatus(await user.post('/scans', { positionId, kind: 'collar' }), 201);
   expectStatus(await user.post(`/positions/${positionId}/hedges`, { legs }), 201);
   await planned(user);
+  const reminder = {
+    user_id: user.id,
+    position_id: positionId,
+    ends_on: '2027-01-15',
+    stage: 'week_before',
+  } as const;
+  await server.db.insertInto('sent_reminders').values(reminder).execute();
 
   const { email } = user;
   await server.request('POST', '/auth/verify', { body: { email, password: 'a wrong one' } });

@@ -2,12 +2,15 @@ import { deepStrictEqual } from 'node:assert';
 import type { RouteOptions } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { onTestFinished } from 'vitest';
-import type { Mailer } from '@/server/auth/mailer';
 import { buildApp } from '@/server/build-app';
 import { serverDatabase } from '@/server/db/location';
 import { openDatabase } from '@/server/db/open-database';
 import { openStores } from '@/server/entitlements/stores';
+import { startJobs } from '@/server/jobs/scheduler';
+import { serverJobs } from '@/server/jobs/server-jobs';
 import { createLog } from '@/server/log';
+import type { Mailer } from '@/server/mail/mailer';
+import type { Reminder } from '@/server/mail/reminder-mail';
 import type { MarketData } from '@/server/market/market-data';
 import { sampleMarket } from '@/server/market/sample/sample-market';
 import type { Services } from '@/server/services';
@@ -52,6 +55,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     set: (instant: number | string) => void (nowMs = new Date(instant).getTime()),
   };
   const codes = new Map<string, string>();
+  const reminders: Reminder[] = [];
   const logs: string[] = [];
   const services: Services = {
     db: await openDatabase(serverDatabase(settings, mode), mode),
@@ -59,6 +63,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     mailer: options.mailer ?? {
       printsCodes: false,
       sendCode: async (email, code) => void codes.set(email, code),
+      sendReminder: async (reminder) => void reminders.push(reminder),
     },
     stores: openStores(settings.stores, { demo, now: clock.now }),
     log: createLog((line) => logs.push(line)),
@@ -102,6 +107,13 @@ export async function startTestServer(options: TestServerOptions = {}) {
     env,
     clock,
     logs,
+    reminders,
+    /** Runs the server's jobs as at a start. */
+    async runJobs() {
+      const jobs = startJobs(serverJobs(services, settings), services);
+      await jobs.runDue();
+      await jobs.stop();
+    },
     routes,
     request,
     lastCode,

@@ -15,6 +15,7 @@ import { up as hedges } from './013-hedges';
 import { up as shareChecks } from './014-share-checks';
 import { up as plans } from './015-plans';
 import { up as topNamesRecord } from './016-top-names-record';
+import { up as reminders } from './017-reminders';
 
 export type Migration = [
   name: string,
@@ -39,4 +40,5 @@ export const MIGRATIONS: Migration[] = [
   ['014-share-checks', shareChecks],
   ['015-plans', plans],
   ['016-top-names-record', topNamesRecord],
+  ['017-reminders', reminders],
 ];

@@ -9,6 +9,7 @@ import type { PlanTables } from './plans';
 import type { PositionTables } from './positions';
 import type { PriceTables } from './prices';
 import type { QuoteTables } from './quotes';
+import type { ReminderTables } from './reminders';
 import type { ScanTables } from './scans';
 import type { ShareCheckTables } from './share-checks';
 import type { TopNameTables } from './top-names';
@@ -23,6 +24,7 @@ interface Tables
     PriceTables,
     QuoteTables,
     PositionTables,
+    ReminderTables,
     ScanTables,
     EntitlementTables,
     TopNameTables {

@@ -11,6 +11,7 @@ import { useManageSubscriptions } from '@/src/hooks/manage-subscriptions';
 import { usePurchases } from '@/src/hooks/purchases';
 import { useSubscriptions } from '@/src/hooks/subscriptions';
 import { useDeleteAccount } from '@/src/hooks/user';
+import { ReminderSetting } from './ReminderSetting';
 import { SubscriptionRow } from './SubscriptionRow';
 
 export function AccountScreen(): ReactElement {
@@ -34,6 +35,8 @@ export function AccountScreen(): ReactElement {
         </Cell>
         <Row label="Set or change password" onPress={() => navigation.navigate('Password')} />
       </Group>
+
+      <ReminderSetting />
 
       <Group title="Subscriptions">
         {subscriptionTo &&

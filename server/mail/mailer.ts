@@ -1,11 +1,13 @@
 import { createTransport } from 'nodemailer';
+import { CODE_LIFE_MINUTES } from '../auth/codes';
 import { isLoopback } from '../http/loopback';
 import type { Settings } from '../settings';
-import { CODE_LIFE_MINUTES } from './codes';
+import { type Reminder, reminderMail } from './reminder-mail';
 
 export interface Mailer {
   readonly printsCodes: boolean;
   sendCode(email: string, code: string): Promise<void>;
+  sendReminder(reminder: Reminder): Promise<void>;
 }
 
 const TIMEOUT_MS = 10_000;
@@ -14,6 +16,10 @@ const TIMEOUT_MS = 10_000;
 const terminalMailer: Mailer = {
   printsCodes: true,
   sendCode: async (email, code) => console.log(`Sign-in code for ${email}: ${code}`),
+  async sendReminder({ email, endings }) {
+    for (const { symbol, endsOn } of endings)
+      console.log(`Reminder for ${email}: ${symbol} protection ends ${endsOn}`);
+  },
 };
 
 /** Nodemailer reads its options from the URL's query, where the operator's own come first. */
@@ -47,6 +53,13 @@ function smtpMailer(smtpUrl: string, from: string): Mailer {
           `It works once, for ${CODE_LIFE_MINUTES} minutes. Never give it to anyone.`,
           'If you did not ask for it, you can ignore this message.',
         ].join('\n\n'),
+      });
+    },
+    async sendReminder(reminder) {
+      await transport.sendMail({
+        from,
+        to: { name: '', address: reminder.email },
+        ...reminderMail(reminder),
       });
     },
   };

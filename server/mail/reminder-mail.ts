@@ -1,0 +1,56 @@
+import { createHash } from 'node:crypto';
+import { positionLinks } from '@/common/addresses';
+import type { CalendarDate } from '@/common/dates';
+import { formatDate } from '@/common/format';
+
+export interface Ending {
+  positionId: string;
+  symbol: string;
+  endsOn: CalendarDate;
+  stage: 'week_before' | 'day_before';
+}
+
+/** All that one user is due to be reminded of. */
+export interface Reminder {
+  email: string;
+  endings: Ending[];
+  siteUrl: string;
+  stopUrl: string;
+}
+
+interface Mail {
+  subject: string;
+  text: string;
+  messageId: string;
+  headers: Record<string, string>;
+}
+
+const sentenceFor = ({ symbol, endsOn }: Ending): string =>
+  `Your ${symbol} protection ends ${formatDate(endsOn)}`;
+
+/** It names symbols and dates but no amounts, since others may see a mail. */
+export function reminderMail({ endings, siteUrl, stopUrl }: Reminder): Mail {
+  const paragraphs = endings.map((ending) => {
+    const { web, phone } = positionLinks(siteUrl, ending.positionId);
+    return `${sentenceFor(ending)}.\nOpen the position: ${web}\nIn the phone app: ${phone}`;
+  });
+  const fingerprint = createHash('sha256').update(JSON.stringify(endings)).digest('hex');
+  return {
+    subject:
+      endings.length === 1
+        ? sentenceFor(endings[0]!)
+        : `The protection of ${endings.length} of your positions ends soon`,
+    text: [
+      ...paragraphs,
+      'After that day, the puts no longer limit your loss. A put that ends above the share price normally sells your shares. Open the position to see where you stand, or to extend the protection.',
+      `To stop these reminders: ${stopUrl}`,
+    ].join('\n\n'),
+    // A mail that is repeated after a crash has the same id, so that a mailbox keeps one.
+    messageId: `<${fingerprint}@${new URL(siteUrl).hostname}>`,
+    headers: {
+      'List-Unsubscribe': `<${stopUrl}>`,
+      'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+      'Auto-Submitted': 'auto-generated',
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { addDays, type CalendarDate } from '@/common/dates';
+import type { HedgeCalendar } from '@/common/hedge-calendar';
+import { tradingDayFrom } from '@/common/market-calendar';
+import type { Db } from '../db/tables';
+import { floorOf, liveLegsOf } from '../hedge/protection';
+import type { Ending } from '../mail/reminder-mail';
+import { listPositions } from '../positions/queries';
+import { readOpenHedges } from '../protection/queries';
+
+/** Of two reminders that are due, only the later. */
+function stageOn(calendar: HedgeCalendar, endsOn: CalendarDate): Ending['stage'] | null {
+  if (endsOn > calendar.endingThrough) return null;
+  return calendar.today < tradingDayFrom(addDays(endsOn, -1), -1) ? 'week_before' : 'day_before';
+}
+
+/** The user's protection that is still live, ends soon, and has not had its reminder. */
+export async function dueEndings(
+  db: Db,
+  userId: string,
+  calendar: HedgeCalendar,
+): Promise<Ending[]> {
+  const positions = await listPositions(db, userId);
+  const hedges = await readOpenHedges(db, positions);
+  const endings = positions.flatMap(({ id: positionId, symbol, shares }) => {
+    const { endsOn } = floorOf(shares, liveLegsOf(hedges.get(positionId) ?? [], calendar));
+    const stage = endsOn && stageOn(calendar, endsOn);
+    return endsOn && stage ? { positionId, symbol, endsOn, stage } : [];
+  });
+  if (endings.length === 0) return [];
+
+  const sent = await db
+    .selectFrom('sent_reminders')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .where('ends_on', '>', calendar.expiredThrough)
+    .execute();
+  const sentKeys = new Set(sent.map((row) => `${row.position_id} ${row.ends_on} ${row.stage}`));
+  return endings.filter((it) => !sentKeys.has(`${it.positionId} ${it.endsOn} ${it.stage}`));
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useReminders } from '@/src/hooks/reminders';
+
+const LABEL = 'E-mail reminders';
+
+export function ReminderSetting(): ReactElement {
+  const { isOn, problem, refresh, turn } = useReminders();
+  return (
+    <Group>
+      {isOn === undefined ? (
+        <Row label={LABEL} detail={problem} busy={!problem} action="accent" onPress={refresh} />
+      ) : (
+        <SwitchRow
+          label={LABEL}
+          detail="A week and a day before protection ends"
+          isOn={isOn}
+          onChange={turn}
+        />
+      )}
+    </Group>
+  );
+}

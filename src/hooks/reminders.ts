@@ -1,0 +1,43 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { remindersSchema } from '@/common/api/reminders';
+import { useApi } from '@/src/context/api-context';
+import { messageOf } from '@/src/utils/api-problem';
+import { queryKeys } from '@/src/utils/query-keys';
+import { showToast } from '@/src/utils/toast';
+
+const PATH = '/account/reminders';
+
+interface ReminderSwitch {
+  /** Undefined until the server has said. */
+  isOn: boolean | undefined;
+  problem: string | undefined;
+  refresh: () => void;
+  turn: (isOn: boolean) => void;
+}
+
+/** The switch moves at once, and back again if the server does not take the change. */
+export function useReminders(): ReminderSwitch {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { data, error, refetch } = useQuery({
+    queryKey: queryKeys.reminders,
+    queryFn: () => api.request('GET', PATH, { schema: remindersSchema }),
+  });
+  const change = useMutation({
+    scope: { id: PATH },
+    mutationFn: (enabled: boolean) =>
+      api.request('PUT', PATH, { body: { enabled }, schema: remindersSchema }),
+    onMutate: () => queryClient.cancelQueries({ queryKey: queryKeys.reminders }),
+    onSuccess: (stored) => queryClient.setQueryData(queryKeys.reminders, stored),
+    onError: (problem) => {
+      showToast(messageOf(problem));
+      void refetch();
+    },
+  });
+  return {
+    isOn: change.isPending ? change.variables : data?.enabled,
+    problem: error ? messageOf(error) : undefined,
+    refresh: () => void refetch(),
+    turn: (isOn) => change.mutate(isOn),
+  };
+}

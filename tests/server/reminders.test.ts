@@ -1,0 +1,143 @@
+import { expect, test, vi } from 'vitest';
+import { openMailer } from '@/server/mail/mailer';
+import { readSettings } from '@/server/settings';
+import { expectStatus } from '../support/api-user';
+import { startSmtpServer } from '../support/smtp-stand-in';
+import { serverForTest } from '../support/test-server';
+
+const put = (expiry: string) => ({ side: 'buy', type: 'put', strike: 85, expiry, contracts: 2 });
+
+/** Puts that end on Tuesday, January 19, the day after a holiday. */
+async function hedged(options = {}) {
+  const server = await serverForTest(options);
+  const user = await server.signIn();
+  async function addHedged(expiry = '2027-01-19', symbol = 'XYZ') {
+    const { id } = await user.addPosition({ symbol });
+    return expectStatus(await user.post(`/positions/${id}/hedges`, { legs: [put(expiry)] }), 201);
+  }
+  /** What is mailed when the jobs run at noon in New York on this day. */
+  async function mailedOn(day: string, time = '17:00') {
+    server.clock.set(`${day}T${time}:00Z`);
+    await server.runJobs();
+    return server.reminders
+      .splice(0)
+      .map(({ endings }) => endings.map((it) => `${it.symbol} ${it.stage}`).join());
+  }
+  return { server, user, addHedged, mailedOn, hedge: await addHedged() };
+}
+
+test('reminds once a week before, and once on the trading day before', async () => {
+  const { mailedOn } = await hedged();
+  const mailed: Record<string, string[]> = {};
+  for (let day = 11; day <= 20; day++) {
+    const mails = [
+      ...(await mailedOn(`2027-01-${day}`)),
+      ...(await mailedOn(`2027-01-${day}`, '18:00')),
+    ];
+    if (mails.length > 0) mailed[day] = mails;
+  }
+  expect(mailed).toEqual({ 12: ['XYZ week_before'], 15: ['XYZ day_before'] });
+});
+
+test.each([
+  ['2027-01-14', '17:00', ['XYZ week_before']],
+  ['2027-01-19', '20:59', ['XYZ day_before']],
+  ['2027-01-19', '21:00', []],
+])('a server that was down until %s %s UTC sends what still matters', async (day, time, mails) => {
+  expect(await (await hedged()).mailedOn(day, time)).toEqual(mails);
+});
+
+test('two servers send one mail for all that ends soon', async () => {
+  const { server, addHedged } = await hedged();
+  await addHedged('2027-01-15', 'PICKLE');
+  await addHedged('2027-06-17', 'WAFFLE');
+  const other = await serverForTest({ env: server.env });
+  for (const { clock } of [server, other]) clock.set('2027-01-12T17:00:00Z');
+  await Promise.all([server.runJobs(), other.runJobs()]);
+  const mails = [...server.reminders, ...other.reminders];
+  expect(mails.map(({ endings }) => endings.map(({ symbol }) => symbol).sort())).toEqual([
+    ['PICKLE', 'XYZ'],
+  ]);
+});
+
+test('says nothing of a closed hedge, of an extended one, or while switched off', async () => {
+  const { user, hedge, addHedged, mailedOn } = await hedged();
+  expectStatus(await user.patch(`/hedges/${hedge.id}`, { closedOn: '2027-01-06' }), 200);
+  const { positionId } = await addHedged();
+  expectStatus(
+    await user.post(`/positions/${positionId}/hedges`, { legs: [{ ...put('2027-06-17'), contracts: 3 }] }),
+    201,
+  );
+  expect(await mailedOn('2027-01-12')).toEqual([]);
+
+  await addHedged();
+  expect((await user.get('/account/reminders')).body).toEqual({ enabled: true });
+  expectStatus(await user.put('/account/reminders', { enabled: false }), 200);
+  expect(await mailedOn('2027-01-13')).toEqual([]);
+  expectStatus(await user.put('/account/reminders', { enabled: true }), 200);
+  expect(await mailedOn('2027-01-14')).toEqual(['XYZ week_before']);
+});
+
+test('a refused mail holds up no other, and is tried again', async () => {
+  const { server, mailedOn } = await hedged();
+  const other = await server.signIn();
+  const { id } = await other.addPosition();
+  expectStatus(await other.post(`/positions/${id}/hedges`, { legs: [put('2027-01-19')] }), 201);
+  vi.spyOn(server.services.mailer, 'sendReminder').mockRejectedValueOnce(
+    new Error('451 Try later'),
+  );
+
+  expect(await mailedOn('2027-01-12')).toHaveLength(1);
+  expect(server.logs).toEqual([expect.stringContaining('451 Try later')]);
+  expect(await mailedOn('2027-01-12', '18:00')).toHaveLength(1);
+  expect(await mailedOn('2027-01-12', '19:00')).toHaveLength(0);
+});
+
+test('the mail links to the position, holds no amount, and its own link stops the next', async () => {
+  const smtp = await startSmtpServer();
+  const { server, user, hedge, mailedOn } = await hedged();
+  server.services.mailer = openMailer(readSettings(smtp.env), false);
+  const body = { symbol: 'XYZ', shares: 100 };
+  await server.request('POST', '/positions', {
+    token: user.token,
+    body,
+    headers: { host: 'hedge.example' },
+  });
+  await mailedOn('2027-01-12');
+
+  const [{ to, raw }] = smtp.mails;
+  const text = raw.replaceAll('=\r\n', '').replaceAll('=3D', '=');
+  expect(to).toEqual([user.email]);
+  expect(text).toContain('Subject: Your XYZ protection ends Jan 19, 2027');
+  expect(text).toContain(`http://hedge.example/app/positions/${hedge.positionId}`);
+  expect(text).not.toContain('$');
+  const stopPath = /List-Unsubscribe:\s+<http:\/\/hedge.example(\S+)>/.exec(raw)![1];
+  expect(text).toContain(`To stop these reminders: http://hedge.example${stopPath}`);
+
+  const isOn = async () => (await user.get('/account/reminders')).body.enabled;
+  const oneClick = {
+    body: 'List-Unsubscribe=One-Click',
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
+  };
+  expect((await server.request('GET', stopPath)).body).toContain('<form method="post">');
+  expect((await server.request('POST', stopPath.slice(0, -1), oneClick)).status).toBe(404);
+  expect(await isOn()).toBe(true);
+  expect((await server.request('POST', stopPath, oneClick)).body).toContain('Reminders are off');
+  expect(await isOn()).toBe(false);
+  await mailedOn('2027-01-15');
+  expect(smtp.mails).toHaveLength(1);
+});
+
+test('PUBLIC_URL decides the links, and a demo without mail prints its reminders', async () => {
+  const { server, user } = await hedged({ env: { PUBLIC_URL: 'https://hedge.example' } });
+  server.clock.set('2027-01-12T17:00:00Z');
+  await server.runJobs();
+  expect(server.reminders[0].stopUrl).toMatch(/^https:\/\/hedge.example\/reminders\/stop/);
+
+  const print = vi.spyOn(console, 'log').mockReturnValue();
+  await openMailer(readSettings({}), true).sendReminder(server.reminders[0]);
+  expect(print.mock.calls).toEqual([
+    [`Reminder for ${user.email}: XYZ protection ends 2027-01-19`],
+  ]);
+  print.mockRestore();
+});
