@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { DehydratedState } from '@tanstack/react-query';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { DAY_MS } from '@/common/dates';
@@ -19,6 +20,8 @@ type StoredQuery = DehydratedState['queries'][number];
 const isEssential = ({ queryKey: [root] }: StoredQuery): boolean =>
   root === queryKeys.positions[0] || root === queryKeys.entitlements[0];
 
+const isPlan = ({ queryKey: [root] }: StoredQuery): boolean => root === queryKeys.plans[0];
+
 const mostNeededFirst = (a: StoredQuery, b: StoredQuery): number =>
   Number(isEssential(b)) - Number(isEssential(a)) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
 
@@ -28,17 +31,50 @@ const withoutFailure = (query: StoredQuery): StoredQuery => ({
   state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
 });
 
-function serializeWithinLimit(client: PersistedClient): string {
+function withinLimit(all: StoredQuery[]): StoredQuery[] {
   const encoder = new TextEncoder();
   const queries: StoredQuery[] = [];
   let bytesLeft = MAX_BYTES;
-  for (const query of client.clientState.queries.map(withoutFailure).sort(mostNeededFirst)) {
+  for (const query of all.map(withoutFailure).sort(mostNeededFirst)) {
     const bytes = encoder.encode(JSON.stringify(query)).length;
     if (bytes > bytesLeft) continue;
     bytesLeft -= bytes;
     queries.push(query);
   }
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  return queries;
+}
+
+const withQueries = (client: PersistedClient, queries: StoredQuery[]): PersistedClient => ({
+  ...client,
+  clientState: { mutations: [], queries },
+});
+
+/** A plan of many positions would fill a row, so it has one to itself. */
+function persisterOf(userId: string, isSignedIn: () => boolean): Persister {
+  const rowOf = (key: string, holds: (query: StoredQuery) => boolean): Persister =>
+    createAsyncStoragePersister({
+      key: KEY_PREFIX + key,
+      serialize: (client) =>
+        JSON.stringify(withQueries(client, withinLimit(client.clientState.queries.filter(holds)))),
+      deserialize: readCache,
+      storage: {
+        getItem: (key) => AsyncStorage.getItem(key),
+        // Writes are throttled, so one can fall due after sign-out has wiped the cache.
+        setItem: (key, value) => (isSignedIn() ? AsyncStorage.setItem(key, value) : undefined),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+      },
+    });
+  const rows = [rowOf(userId, (query) => !isPlan(query)), rowOf(`${userId}.plan`, isPlan)];
+  return {
+    persistClient: async (client) =>
+      void (await Promise.all(rows.map((row) => row.persistClient(client)))),
+    removeClient: async () => void (await Promise.all(rows.map((row) => row.removeClient()))),
+    async restoreClient() {
+      const stored = await Promise.all(rows.map((row) => row.restoreClient()));
+      const queries = stored.flatMap((client) => client?.clientState.queries ?? []);
+      return stored[0] && withQueries(stored[0], queries);
+    },
+  };
 }
 
 /** How one user's queries are kept on the device, for as long as `isSignedIn` holds. */
@@ -51,17 +87,7 @@ export const offlineCacheOptions = (
   dehydrateOptions: {
     shouldDehydrateQuery: ({ state, gcTime }) => state.data !== undefined && gcTime === Infinity,
   },
-  persister: createAsyncStoragePersister({
-    key: KEY_PREFIX + userId,
-    serialize: serializeWithinLimit,
-    deserialize: readCache,
-    storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
-      // Writes are throttled, so one can fall due after sign-out has wiped the cache.
-      setItem: (key, value) => (isSignedIn() ? AsyncStorage.setItem(key, value) : undefined),
-      removeItem: (key) => AsyncStorage.removeItem(key),
-    },
-  }),
+  persister: persisterOf(userId, isSignedIn),
 });
 
 export async function wipeOfflineCaches(): Promise<void> {

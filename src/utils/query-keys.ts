@@ -4,6 +4,7 @@ export const queryKeys = {
   quote: (symbol: string) => ['quote', symbol] as const,
   allScans: ['scans'],
   scans: (positionId: string) => ['scans', positionId] as const,
+  plans: ['plans'],
   entitlements: ['entitlements'],
   reminders: ['reminders'],
   topNames: ['top-names'],

@@ -21,6 +21,8 @@ export type StackRoutes = {
   PositionDetail: { positionId: string };
   /** Opens the scan with this id or, given a `request`, runs that under this id. */
   HedgeResult: { positionId: string; scanId: string; request?: ScanChoice };
+  /** Opens the plan with this id, or asks for the terms of a new one. */
+  Plan: { planId?: string } | undefined;
   Paywall: { product: Product };
   Password: undefined;
   EarlierList: { listId: string };

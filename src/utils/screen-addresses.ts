@@ -40,6 +40,11 @@ const SCREENS: Record<ScreenName, ScreenAddress> = {
     params: z.object({ positionId: idField, symbol: symbolField }).partial(),
     tab: 'Positions',
   },
+  Plan: {
+    path: `${SCREENS_PATH}/protect-everything/:planId?`,
+    params: z.object({ planId: idField.optional() }),
+    tab: 'Positions',
+  },
   HedgeResult: {
     path: `${POSITION_PATH}/scans/:scanId`,
     params: z.object({ positionId: idField, scanId: idField }),

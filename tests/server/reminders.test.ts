@@ -65,7 +65,9 @@ test('says nothing of a closed hedge, of an extended one, or while switched off'
   expectStatus(await user.patch(`/hedges/${hedge.id}`, { closedOn: '2027-01-06' }), 200);
   const { positionId } = await addHedged();
   expectStatus(
-    await user.post(`/positions/${positionId}/hedges`, { legs: [{ ...put('2027-06-17'), contracts: 3 }] }),
+    await user.post(`/positions/${positionId}/hedges`, {
+      legs: [{ ...put('2027-06-17'), contracts: 3 }],
+    }),
     201,
   );
   expect(await mailedOn('2027-01-12')).toEqual([]);
