@@ -20,6 +20,7 @@ import { requireOnline } from '@/src/utils/require-online';
 import {
   cacheScan,
   findCachedScan,
+  scanKey,
   scanListKey,
   scanListsKey,
   type ScanPage,
@@ -97,20 +98,27 @@ export const fetchScan = (api: ApiClient, scanId: string): Promise<Scan | null> 
     throw error;
   });
 
-/** One of a position's scans, or null. The copy in its lists shows at once, and offline. */
-export function useScan(positionId: string, scanId: string): UseQueryResult<Scan | null> {
+/**
+ * One of a position's scans, or null. The copy in its lists shows at once, and offline. One that has
+ * `justRun` starts out fresh.
+ */
+export function useScan(
+  positionId: string,
+  scanId: string,
+  justRun?: Scan,
+): UseQueryResult<Scan | null> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: [...queryKeys.scans(positionId), scanId],
+    queryKey: scanKey(positionId, scanId),
     queryFn: async () => {
       const scan = await fetchScan(api, scanId);
       if (!scan) uncacheScan(queryClient, positionId, scanId);
       return scan?.positionId === positionId ? scan : null;
     },
-    initialData: () => findCachedScan(queryClient, positionId, scanId),
-    // Another device may have saved or deleted it since.
-    initialDataUpdatedAt: 0,
+    initialData: () => justRun ?? findCachedScan(queryClient, positionId, scanId),
+    // Another device may have saved or deleted a cached one since.
+    initialDataUpdatedAt: justRun ? undefined : 0,
     gcTime: 0,
   });
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { positionSchema } from '@/common/api/positions';
+import { protectionSchema, type ProtectionState } from '@/common/api/hedges';
+import { positionSchema, type ShareCheck } from '@/common/api/positions';
 import { quoteSchema } from '@/common/api/quotes';
 
 // A later server may send values that this app does not know. Each of these schemas then gives up
@@ -12,4 +13,15 @@ export const readableItems = <Item>(item: z.ZodType<Item>): z.ZodType<Item[]> =>
 /** A price that cannot be labelled is not shown. */
 export const quoteIfReadable = quoteSchema.nullable().catch(null);
 
-export const positionReply = positionSchema.extend({ quote: quoteIfReadable });
+/** Kept as it came. The wording answers a name that it does not know with "Update the app". */
+const anyName = <Name extends string>(): z.ZodType<Name> =>
+  z.custom<Name>((name) => typeof name === 'string');
+
+export const positionReply = positionSchema.extend({
+  quote: quoteIfReadable,
+  protection: protectionSchema.extend({ state: anyName<ProtectionState>() }).nullable(),
+  shareCheck: positionSchema.shape.shareCheck
+    .unwrap()
+    .extend({ reason: anyName<ShareCheck['reason']>() })
+    .nullable(),
+});

@@ -24,6 +24,13 @@ export const scanListKey = (positionId: string, saved: boolean): QueryKey => [
 /** Matches both lists, and no single scan. */
 export const scanListsKey = (positionId: string): QueryKey => [...queryKeys.scans(positionId), {}];
 
+const singleScansKey = (positionId: string): QueryKey => [...queryKeys.scans(positionId), 'single'];
+
+export const scanKey = (positionId: string, scanId: string): QueryKey => [
+  ...singleScansKey(positionId),
+  scanId,
+];
+
 export const scansIn = (list: ScanList | undefined): Scan[] =>
   list?.pages.flatMap((page) => page.scans) ?? [];
 
@@ -79,4 +86,23 @@ export function cacheScan(client: QueryClient, scan: Scan): void {
       void client.cancelQueries({ queryKey }).then(() => client.invalidateQueries({ queryKey }));
     }
   }
+}
+
+/** Marks a position's scans as the server does when its hedges change, so that none offers an order. */
+export function supersedeScans(client: QueryClient, positionId: string): void {
+  const superseded = (scan: Scan): Scan => ({ ...scan, isSuperseded: true });
+  client.setQueriesData<Scan | null>(
+    { queryKey: singleScansKey(positionId) },
+    (scan) => scan && superseded(scan),
+  );
+  client.setQueriesData<ScanList>(
+    { queryKey: scanListsKey(positionId) },
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page) => ({ ...page, scans: page.scans.map(superseded) })),
+      },
+  );
+  // A read that is under way would bring them back unmarked.
+  void client.invalidateQueries({ queryKey: queryKeys.scans(positionId) });
 }

@@ -10,8 +10,14 @@ import { useCollarPaywall, useEntitlement } from '@/src/hooks/subscriptions';
 import { requireOnline } from '@/src/utils/require-online';
 import { CollarSheet } from './CollarSheet';
 
+interface HedgeActionsProps {
+  position: Position;
+  /** The screen's filled button is elsewhere. */
+  isSecondary?: boolean;
+}
+
 /** The two scan buttons of Position Detail. */
-export function HedgeActions({ position }: { position: Position }): ReactElement {
+export function HedgeActions({ position, isSecondary }: HedgeActionsProps): ReactElement {
   const openScan = useOpenScan(position.id);
   const collars = useEntitlement('collars');
   const [isAskingForCap, setIsAskingForCap] = useState(false);
@@ -37,7 +43,11 @@ export function HedgeActions({ position }: { position: Position }): ReactElement
       {wasRefused && hasTooFewShares && (
         <Notice tone="caution" message={TOO_FEW_SHARES} announced />
       )}
-      <Button label="Find cheapest puts" onPress={findPuts} />
+      <Button
+        label="Find cheapest puts"
+        variant={isSecondary ? 'soft' : 'filled'}
+        onPress={findPuts}
+      />
       <Button
         label="Find optimal collar"
         variant="soft"
