@@ -50,6 +50,16 @@ const SCREENS: Record<ScreenName, ScreenAddress> = {
     params: z.object({ positionId: idField, scanId: idField }),
     tab: 'Positions',
   },
+  HeldHedge: {
+    path: `${POSITION_PATH}/hedges/:hedgeId`,
+    params: z.object({ positionId: idField, hedgeId: idField }),
+    tab: 'Positions',
+  },
+  HedgeForm: {
+    path: `${POSITION_PATH}/hedge-form/:hedgeId?`,
+    params: z.object({ positionId: idField, hedgeId: idField.optional() }),
+    tab: 'Positions',
+  },
   EarlierList: {
     path: `${TAB_PATHS.TopNames}/:listId`,
     params: z.object({ listId: z.string() }),
