@@ -8,4 +8,5 @@ export const queryKeys = {
   entitlements: ['entitlements'],
   reminders: ['reminders'],
   topNames: ['top-names'],
+  trackRecord: ['track-record'],
 } as const;

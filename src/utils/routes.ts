@@ -21,16 +21,14 @@ export type StackRoutes = {
   PositionDetail: { positionId: string };
   /** Opens the scan with this id or, given a `request`, runs that under this id. */
   HedgeResult: { positionId: string; scanId: string; request?: ScanChoice };
-<<<<<<< ours
   /** Opens the plan with this id, or asks for the terms of a new one. */
   Plan: { planId?: string } | undefined;
-=======
   HeldHedge: { positionId: string; hedgeId: string };
   /** Edits `hedgeId`, or adds a hedge that the user already owns. */
   HedgeForm: { positionId: string; hedgeId?: string };
->>>>>>> theirs
   Paywall: { product: Product };
   Password: undefined;
+  TrackRecord: undefined;
   EarlierList: { listId: string };
 };
 

@@ -60,6 +60,7 @@ const SCREENS: Record<ScreenName, ScreenAddress> = {
     params: z.object({ positionId: idField, hedgeId: idField.optional() }),
     tab: 'Positions',
   },
+  TrackRecord: { path: `${TAB_PATHS.TopNames}/record`, params: z.object({}), tab: 'TopNames' },
   EarlierList: {
     path: `${TAB_PATHS.TopNames}/:listId`,
     params: z.object({ listId: z.string() }),
