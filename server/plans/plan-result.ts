@@ -19,6 +19,7 @@ import { readOpenHedges } from '../protection/queries';
 import type { Services } from '../services';
 import type { PlanPosition, PriceContext } from './fetch-offers';
 import { makePlan } from './plan-report';
+import { listClosedHedgeIds } from './queries';
 
 /** What is stored of a finished plan. */
 interface PlanResult {
@@ -103,16 +104,20 @@ async function changesSince(
   const calendar = hedgeCalendarAt(readAtMs);
   const rows = await listPositions(db, plan.user_id);
   const hedges = await readOpenHedges(db, rows);
+  const closedIds = new Set(await listClosedHedgeIds(db, plan.user_id, plan.created_at));
   const recorded: DonePlan['recorded'] = { each: [], together: [] };
   const changed = new Set([...Object.keys(states), ...rows.map(({ id }) => id)]);
   for (const row of rows) {
     let others = hedges.get(row.id) ?? [];
-    for (const way of others.length > 0 ? wayNameSchema.options : []) {
+    let wasSold = false;
+    for (const way of others.length + closedIds.size > 0 ? wayNameSchema.options : []) {
       const hedgeId = hedgeIdOf(plan.id, way, row.id);
       if (others.some(({ id }) => id === hedgeId)) recorded[way].push(row.id);
       others = others.filter(({ id }) => id !== hedgeId);
+      wasSold ||= closedIds.has(hedgeId);
     }
-    if (stateOf(planPositionOf(row, others, calendar)) === states[row.id]) changed.delete(row.id);
+    const isAsPlanned = stateOf(planPositionOf(row, others, calendar)) === states[row.id];
+    if (isAsPlanned && !wasSold) changed.delete(row.id);
   }
   return { changedPositionIds: [...changed], recorded };
 }

@@ -109,3 +109,20 @@ export async function updateRunningPlan(
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0n;
 }
+
+/** A user's hedges that were recorded since this time, and have been closed. */
+export async function listClosedHedgeIds(
+  db: Db,
+  userId: string,
+  sinceMs: number,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('hedges')
+    .innerJoin('positions', 'positions.id', 'hedges.position_id')
+    .select('hedges.id')
+    .where('positions.user_id', '=', userId)
+    .where('hedges.closed_on', 'is not', null)
+    .where('hedges.created_at', '>=', sinceMs)
+    .execute();
+  return rows.map(({ id }) => id);
+}

@@ -343,6 +343,15 @@ describe('"I bought these"', () => {
     });
   });
 
+  it('does not offer an order again once its hedge has been sold', async () => {
+    const { user, plan, xyz, buy, hedgesOf } = await setUpPlan();
+    await buy('together', xyz);
+    const [{ id, openedOn }] = await hedgesOf(xyz);
+    expectStatus(await user.patch(`/hedges/${id}`, { closedOn: openedOn }), 200);
+    expect((await user.get(`/plans/${plan.id}`)).body.changedPositionIds).toEqual([xyz.id]);
+    expect((await buy('together', xyz)).body.code).toBe('position_changed');
+  });
+
   it('records nothing if one position has changed, has no order, or was bought the other way', async () => {
     const { user, xyz, widget, noodle, buy, hedgesOf } = await setUpPlan();
     expect((await buy('each', xyz, noodle)).body.code).toBe('invalid_request');
