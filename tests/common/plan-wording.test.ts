@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '@/common/dates';
-import { describePlan, describeProgress } from '@/common/wording/plan/describe-plan';
+import { describeProgress } from '@/common/wording/plan/around-plan';
+import { describePlan } from '@/common/wording/plan/describe-plan';
 import type { FoundWayWording, PlanWording } from '@/common/wording/plan/plan-wording';
 import { chainNamed, NOW, planOf, put } from '../hedge/plan-chains';
 
@@ -22,21 +23,26 @@ describe("a plan's wording", () => {
     expect(plan).toMatchObject({
       alerts: [],
       firstChoice: 'together',
-      comparison: 'One limit for all costs $500 less, and its worst loss is $6,050 lower.',
+      comparison: 'One limit for all costs $500 less, and at worst you lose $6,050 less.',
       problems: [
-        { heading: 'Cannot be protected', positions: [{ title: '50 CCC', value: '$1,000' }] },
+        {
+          heading: 'Cannot be protected',
+          summary: '$1,000 of CCC cannot be protected, and counts as falling to zero.',
+          positions: [{ title: '50 CCC', value: '$1,000' }],
+        },
       ],
     });
     expect(found(plan)).toMatchObject({
       cost: { value: '$800' },
       worstLoss: { value: '$8,750', detail: '19.45%' },
       cautions: [
-        'The limit is for the total, so some positions can fall further than their own thresholds: BBB and CCC. BBB can lose $6,200 (24.8%).',
+        'The limit is for the total, so BBB can fall further than its own threshold. It can lose $6,200 (24.8%).',
         'Your puts would cover more shares of AAA than you own, so you could end up owing shares.',
       ],
     });
     expect(found(plan).accounts[0].positions[0]).toMatchObject({
-      instruction: 'Buy 2 contracts of the put expiring Jul 16, 2027 with strike $95.',
+      instruction:
+        'Buy 2 contracts of the put expiring Jul 16, 2027 with strike $95. Limit price $3.00.',
       cost: '$600',
       worstCase: 'Can lose $1,550 (8.16%)',
       notes: [expect.stringContaining('10 more shares than you own')],
@@ -59,17 +65,18 @@ describe("a plan's wording", () => {
   });
 
   it.each([
-    ['an old replay', {}, 3, 'This is a replay of Jan 5, 2027', false],
-    ['old prices', { isReplay: false }, 3, 'too old to trade on', true],
-    ['a changed position', { changedPositionIds: ['1'] }, 0, 'Your positions have changed', true],
-  ])('offers no order on %s', async (_, changes, days, alert, isOutOfDate) => {
-    const plan = describePlan({ ...(await planOf(PORTFOLIO)), ...changes }, NOW + days * DAY_MS);
-    expect(plan).toMatchObject({ alerts: [expect.stringContaining(alert)], isOutOfDate });
-    for (const way of [found(plan), found(plan, 1)]) {
-      expect(way.brokerOrders).toBeNull();
-      expect(orderStates(way)).toEqual([null, null, null]);
-    }
-  });
+    ['an old replay', {}, 3, 'This is a replay of Jan 5, 2027', false, [null, null]],
+    ['old prices', { isReplay: false }, 3, 'too old to trade on', true, ['open', 'open']],
+    ['a change', { changedPositionIds: ['1'] }, 0, 'positions have changed', true, ['open', null]],
+  ])(
+    'offers no order on %s, but lets a real purchase be recorded',
+    async (_, changes, days, alert, isOutOfDate, states) => {
+      const plan = describePlan({ ...(await planOf(PORTFOLIO)), ...changes }, NOW + days * DAY_MS);
+      expect(plan).toMatchObject({ alerts: [expect.stringContaining(alert)], isOutOfDate });
+      expect(JSON.stringify(plan.ways)).not.toMatch(/Buy |Limit price/);
+      expect([found(plan), found(plan, 1)].map(orderStates)).toEqual([states, states]);
+    },
+  );
 
   it('offers only the rest of the way that the user has begun to buy', async () => {
     const recorded = { each: ['0'], together: [] };
@@ -78,9 +85,17 @@ describe("a plan's wording", () => {
       firstChoice: 'each',
       alerts: [expect.stringContaining('1 of the 2 orders')],
     });
-    expect(orderStates(found(plan, 1))).toEqual(['recorded', null, 'open']);
+    expect(orderStates(found(plan, 1))).toEqual(['recorded', 'open']);
     expect(found(plan, 1).brokerOrders).not.toContain('AAA');
     expect(found(plan).brokerOrders).toBeNull();
+  });
+
+  it('says when a way has been bought whole', async () => {
+    const recorded = { each: [], together: ['0', '1'] };
+    expect(describePlan({ ...(await planOf(PORTFOLIO)), recorded }, NOW)).toMatchObject({
+      alerts: [],
+      completion: 'Every order of “One limit for all” is recorded.',
+    });
   });
 
   it('claims neither the cheapest nor the whole portfolio when prices are missing', async () => {

@@ -1,23 +1,11 @@
-import type { DonePlan, Plan, PlanReport, WayName } from '@/common/api/plans';
-import { countOf, formatCount, formatDate, formatMoney } from '@/common/format';
+import type { DonePlan, PlanReport, WayName } from '@/common/api/plans';
+import { countOf, formatCount, formatMoney } from '@/common/format';
 import { readingOf } from '../scan/expiry';
 import { lossInDollars } from '../scan/phrases';
 import { ageNote } from '../scan/price-notes';
-import type { Failure } from '../scan/scan-wording';
-import { describeWay, type OrderState, WAY_TITLES } from './describe-way';
-import { REASONS, symbolList, titleOf, worthOf } from './phrases';
-import type { PlanWording, ProblemList } from './plan-wording';
-
-/** "Fetching prices: 3 of 9 positions" */
-export const describeProgress = ({ done, total }: Plan['progress']): string =>
-  done < total
-    ? `Fetching prices: ${formatCount(done)} of ${countOf(total, 'position')}`
-    : 'Comparing the puts';
-
-export const PLAN_FAILED: Failure = {
-  heading: 'The plan could not be finished',
-  explanation: 'Something went wrong on our side. Nothing has changed, and you can try again.',
-};
+import { describeWay, type Orders, WAY_TITLES } from './describe-way';
+import { REASONS, symbolList, titleOf, totalValueOf, worthOf } from './phrases';
+import type { PlanWording, ProblemList, ProblemPosition } from './plan-wording';
 
 const CHANGED =
   'Your positions have changed since this plan was made, so its figures no longer hold.';
@@ -33,29 +21,44 @@ export function describePlan(
   const hasChanged = changedPositionIds.length > 0;
   const begunWay = (['together', 'each'] as const).find((name) => recorded[name].length > 0);
 
-  function orderStateIn(name: WayName): OrderState {
+  const changed = new Set(changedPositionIds);
+  const boughtCount = begunWay ? recorded[begunWay].length : 0;
+  const orderCount = begunWay
+    ? plan[begunWay].items.filter(({ legs }) => legs.length > 0).length
+    : 0;
+  const isComplete = begunWay !== undefined && boughtCount === orderCount;
+
+  function ordersOf(name: WayName): Orders {
     const bought = new Set(recorded[name]);
     // Orders of the two ways, mixed, would keep the promise of neither.
-    const isOpen = reading.prices === 'current' && !hasChanged && (begunWay ?? name) === name;
-    return ({ positionId, legs }) =>
-      bought.has(positionId) ? 'recorded' : isOpen && legs.length > 0 ? 'open' : null;
+    const canRecord = reading.prices !== 'replay' && (begunWay ?? name) === name;
+    return {
+      areOnOffer: reading.prices === 'current' && !hasChanged,
+      stateOf({ positionId, legs }) {
+        if (bought.has(positionId)) return 'recorded';
+        return canRecord && legs.length > 0 && !changed.has(positionId) ? 'open' : null;
+      },
+    };
   }
 
   return {
-    subject: `${worthOf(plan.value)} in shares, for ${countOf(months, 'month')}, until ${formatDate(plan.until)}`,
+    subject: `${worthOf(plan.value)} in shares, for ${countOf(months, 'month')}`,
     stamp: { source, asOf, delayed, marketOpensAt },
     alerts: [
       ageNote(plan, reading),
       hasChanged && CHANGED,
       !plan.isCheapest &&
         `Prices were missing for ${symbolList(plan.symbolsWithoutPrices)}, so there may be a better plan. Try again later.`,
-      begunWay && unboughtNote(plan, begunWay, recorded[begunWay].length),
+      begunWay &&
+        !isComplete &&
+        `You have recorded ${formatCount(boughtCount)} of the ${formatCount(orderCount)} orders of “${WAY_TITLES[begunWay]}”. Its figures hold only once you have bought them all.`,
     ].filter((alert) => typeof alert === 'string'),
     isOutOfDate: reading.prices === 'too_old' || hasChanged,
+    completion: isComplete ? `Every order of “${WAY_TITLES[begunWay]}” is recorded.` : null,
     rerun: { months, thresholdPct },
     ways: [
-      describeWay(plan, 'together', orderStateIn('together')),
-      describeWay(plan, 'each', orderStateIn('each')),
+      describeWay(plan, 'together', ordersOf('together')),
+      describeWay(plan, 'each', ordersOf('each')),
     ],
     firstChoice:
       begunWay ??
@@ -71,13 +74,6 @@ export function describePlan(
   };
 }
 
-function unboughtNote(plan: PlanReport, name: WayName, bought: number): string | null {
-  const orders = plan[name].items.filter(({ legs }) => legs.length > 0).length;
-  return bought < orders
-    ? `You have recorded ${formatCount(bought)} of the ${formatCount(orders)} orders. The plan's figures hold only once you have bought them all.`
-    : null;
-}
-
 function comparisonOf({ together, each }: PlanReport): string | null {
   if (together.status === 'none' || each.status === 'none') return null;
   const extraCost = together.totalCost - each.totalCost;
@@ -90,12 +86,13 @@ function comparisonOf({ together, each }: PlanReport): string | null {
   const loss =
     extraLoss === 0
       ? 'the same'
-      : `${lossInDollars(Math.abs(extraLoss))} ${extraLoss < 0 ? 'lower' : 'higher'}`;
-  return `${WAY_TITLES.together} costs ${cost}, and its worst loss is ${loss}.`;
+      : `${lossInDollars(Math.abs(extraLoss))} ${extraLoss < 0 ? 'less' : 'more'}`;
+  const isTradeOff = extraCost * extraLoss < 0;
+  return `${WAY_TITLES.together} costs ${cost}, ${isTradeOff ? 'but' : 'and'} at worst you lose ${loss}.`;
 }
 
 function problemsOf({ unprotectable, leftOut }: PlanReport): ProblemList[] {
-  const rowsOf = (positions: typeof unprotectable | typeof leftOut): ProblemList['positions'] =>
+  const rowsOf = (positions: typeof unprotectable | typeof leftOut): ProblemPosition[] =>
     positions.map((position) => ({
       positionId: position.positionId,
       title: titleOf(position),
@@ -103,15 +100,19 @@ function problemsOf({ unprotectable, leftOut }: PlanReport): ProblemList[] {
       value: position.value === null ? null : worthOf(position.value),
       reason: REASONS[position.reason],
     }));
+  const namesOf = (positions: { symbol: string }[]): string =>
+    symbolList(positions.map(({ symbol }) => symbol));
   return [
     {
       heading: 'Cannot be protected',
       explanation: 'Both ways count these shares as falling to zero.',
+      summary: `${worthOf(totalValueOf(unprotectable))} of ${namesOf(unprotectable)} cannot be protected, and counts as falling to zero.`,
       positions: rowsOf(unprotectable),
     },
     {
       heading: 'Left out',
       explanation: 'These are in none of the figures, and the plan does not protect them.',
+      summary: `The plan leaves out ${namesOf(leftOut)}, so you can lose more than it shows.`,
       positions: rowsOf(leftOut),
     },
   ].filter(({ positions }) => positions.length > 0);

@@ -1,17 +1,28 @@
 import type { PlanItem } from '@/common/api/plans';
-import { countOf, formatCount, formatMoney, formatStrike } from '@/common/format';
+import {
+  countOf,
+  formatCount,
+  formatDate,
+  formatExactPrice,
+  formatMoney,
+  formatStrike,
+} from '@/common/format';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
 import { valueOfShares } from '@/common/money';
 import { orderOf } from '../hedge/orders';
 import { amountOf, REASONS, titleOf, worthOf } from './phrases';
 import type { PositionWording } from './plan-wording';
 
-export function describePosition(item: PlanItem, order: PositionWording['order']): PositionWording {
+export function describePosition(
+  item: PlanItem,
+  order: PositionWording['order'],
+  isOnOffer: boolean,
+): PositionWording {
   const [put] = item.legs;
   return {
     positionId: item.positionId,
     title: titleOf(item),
-    instruction: put ? orderOf(put).instruction : 'Nothing to buy.',
+    instruction: put ? instructionOf(put, isOnOffer && order === 'open') : 'Nothing to buy.',
     cost: put ? formatMoney(item.cost) : null,
     worstCase: `${item.worstLoss < 0 ? 'Gains at least' : 'Can lose'} ${amountOf(item)}`,
     notes: [
@@ -29,6 +40,11 @@ export function describePosition(item: PlanItem, order: PositionWording['order']
     order,
   };
 }
+
+const instructionOf = (put: PlanItem['legs'][number], isOnOffer: boolean): string =>
+  isOnOffer
+    ? `${orderOf(put).instruction} Limit price ${formatExactPrice(put.price)}.`
+    : `${countOf(put.contracts, 'contract')} of the ${formatStrike(put.strike)} put expiring ${formatDate(put.expiry)}.`;
 
 function unprotectedNote({
   unprotectedShares: count,

@@ -5,10 +5,15 @@ import { brokerTextOf, limitOrderOf } from '../hedge/orders';
 import { describePrices } from '../prices';
 import { gainInDollars, lossInDollars } from '../scan/phrases';
 import { describePosition } from './describe-position';
-import { amountOf, symbolList, worthOf } from './phrases';
+import { amountOf, symbolList, totalValueOf, worthOf } from './phrases';
 import type { FoundWayWording, NoneWayWording, PositionWording, WayWording } from './plan-wording';
 
-export type OrderState = (item: PlanItem) => PositionWording['order'];
+/** What can still be done with one way's orders. */
+export interface Orders {
+  stateOf: (item: PlanItem) => PositionWording['order'];
+  /** The open ones can still be placed. */
+  areOnOffer: boolean;
+}
 
 type Body<Wording> = Omit<Wording, 'name' | 'title' | 'description'>;
 
@@ -17,17 +22,17 @@ export const WAY_TITLES: Record<WayName, string> = {
   each: 'Each on its own',
 };
 
-export function describeWay(plan: PlanReport, name: WayName, stateOf: OrderState): WayWording {
+export function describeWay(plan: PlanReport, name: WayName, orders: Orders): WayWording {
   const way = plan[name];
-  const adjective = plan.isCheapest ? 'cheapest ' : '';
+  const puts = plan.isCheapest ? 'The cheapest puts' : 'Puts';
   return {
     name,
     title: WAY_TITLES[name],
     description:
       name === 'together'
-        ? `${plan.isCheapest ? 'The cheapest puts' : 'Puts'} that keep the total loss within ${formatPercent(plan.thresholdPct)}.`
-        : `Each position's ${adjective}put, at its own threshold.`,
-    ...(way.status === 'found' ? found(plan, name, way, stateOf) : none(plan, name, way)),
+        ? `${puts} that hold the total loss to ${formatPercent(plan.thresholdPct)}.`
+        : `${puts} for each position's own threshold.`,
+    ...(way.status === 'found' ? found(plan, name, way, orders) : none(plan, name, way)),
   };
 }
 
@@ -49,12 +54,17 @@ function found(
   plan: PlanReport,
   name: WayName,
   way: FoundWay,
-  stateOf: OrderState,
+  { stateOf, areOnOffer }: Orders,
 ): Body<FoundWayWording> {
-  const accounts = byAccount(way.items);
+  // The others have a list of their own, which serves both ways.
+  const unprotectable = new Set(plan.unprotectable.map(({ positionId }) => positionId));
+  const listed = way.items.filter(
+    (it) => !unprotectable.has(it.positionId) || it.heldCoverShares > 0,
+  );
+  const accounts = byAccount(listed);
   const orderLines = accounts.flatMap(({ heading, items }) => {
     const lines = items
-      .filter((item) => stateOf(item) === 'open')
+      .filter((item) => areOnOffer && stateOf(item) === 'open')
       .flatMap(({ symbol, legs }) => legs.map((leg) => limitOrderOf(symbol, leg)));
     return lines.length > 0 && heading !== null ? [`${heading}:`, ...lines, ''] : lines;
   });
@@ -69,12 +79,13 @@ function found(
     },
     outcome: outcomeOf(plan, way),
     cautions: [
-      name === 'together' ? fallsFurther(way) : overTheLimit(plan, way),
+      name === 'together' ? fallsFurther(listed) : overTheLimit(plan, way),
       spareCover(way),
     ].filter((caution) => caution !== null),
+    ordersHeading: orderLines.length > 0 ? 'What to buy' : 'Position by position',
     accounts: accounts.map(({ heading, items }) => ({
       heading,
-      positions: items.map((item) => describePosition(item, stateOf(item))),
+      positions: items.map((item) => describePosition(item, stateOf(item), areOnOffer)),
     })),
     brokerOrders: orderLines.length > 0 ? brokerTextOf(orderLines, describePrices(plan)) : null,
   };
@@ -91,17 +102,16 @@ function outcomeOf(plan: PlanReport, way: FoundWay): string {
   return hasOrders ? `${worstCase}, cost included.` : `There is nothing to buy. ${worstCase}.`;
 }
 
-function fallsFurther({ items }: FoundWay): string | null {
+function fallsFurther(items: PlanItem[]): string | null {
   const beyond = items
     .filter(({ worstLossPct, thresholdPct }) => worstLossPct > thresholdPct)
     .sort((a, b) => b.worstLoss - a.worstLoss);
   const [largest] = beyond;
   if (!largest) return null;
   const names = symbolList(beyond.map(({ symbol }) => symbol));
-  return (
-    `The limit is for the total, so some positions can fall further than their own thresholds: ${names}. ` +
-    `${largest.symbol} can lose ${amountOf(largest)}.`
-  );
+  return beyond.length === 1
+    ? `The limit is for the total, so ${names} can fall further than its own threshold. It can lose ${amountOf(largest)}.`
+    : `The limit is for the total, so ${names} can fall further than their own thresholds. ${largest.symbol} can lose ${amountOf(largest)}.`;
 }
 
 function overTheLimit({ thresholdPct }: PlanReport, way: FoundWay): string | null {
@@ -134,7 +144,7 @@ function none(plan: PlanReport, name: WayName, way: NoneWay): Body<NoneWayWordin
   }
 
   const limit = formatPercent(plan.thresholdPct);
-  const bare = plan.unprotectable.reduce((sum, { value }) => sum + value, 0);
+  const bare = totalValueOf(plan.unprotectable);
   const explanation = [
     way.noneReason === 'none_qualifies'
       ? `No set of puts keeps the total loss within ${limit}.`

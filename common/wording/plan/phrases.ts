@@ -26,6 +26,9 @@ export const titleOf = ({ shares, symbol }: { shares: number; symbol: string }):
 
 export const worthOf = (value: number): string => formatMoney(Math.round(value));
 
+export const totalValueOf = (positions: { value: number }[]): number =>
+  positions.reduce((sum, { value }) => sum + value, 0);
+
 /** "MSFT", "MSFT and AAPL", "A, B, C, D and 12 more" */
 export function symbolList(symbols: string[]): string {
   const distinct = [...new Set(symbols)];

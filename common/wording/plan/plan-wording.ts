@@ -7,7 +7,7 @@ export interface PositionWording {
   positionId: string;
   /** "250 MSFT" */
   title: string;
-  /** What to buy, or that there is nothing to. */
+  /** What to buy, or that there is nothing to. It only names a put that is not on offer. */
   instruction: string;
   /** Null where nothing is bought. */
   cost: string | null;
@@ -15,7 +15,7 @@ export interface PositionWording {
   worstCase: string;
   /** What stays unprotected and why, and what to watch for. */
   notes: string[];
-  /** `open` can be ticked for "I bought these". Null where no order is offered. */
+  /** `open` can be ticked for "I bought these", also once the prices are too old to trade on. */
   order: 'open' | 'recorded' | null;
 }
 
@@ -41,8 +41,9 @@ export interface FoundWayWording extends WayHeading {
   outcome: string;
   /** What this way does not do. */
   cautions: string[];
+  ordersHeading: string;
   accounts: AccountWording[];
-  /** The text to give a broker, by account. Null if no order is open. */
+  /** The text to give a broker, by account. Null if no order is on offer. */
   brokerOrders: string | null;
 }
 
@@ -56,27 +57,33 @@ export interface NoneWayWording extends WayHeading {
 
 export type WayWording = FoundWayWording | NoneWayWording;
 
+export interface ProblemPosition {
+  positionId: string;
+  title: string;
+  account: string | null;
+  value: string | null;
+  reason: string;
+}
+
 /** Positions that no put in the plan protects. */
 export interface ProblemList {
   heading: string;
   explanation: string;
-  positions: {
-    positionId: string;
-    title: string;
-    account: string | null;
-    value: string | null;
-    reason: string;
-  }[];
+  /** One sentence, for a reader who may not reach the list. */
+  summary: string;
+  positions: ProblemPosition[];
 }
 
 export interface PlanWording {
-  /** "$412,300 in shares, for 6 months, until Jul 6, 2027" */
+  /** "$412,300 in shares, for 6 months" */
   subject: string;
   stamp: PriceStamp;
   /** To be read first: that the prices are old or missing, or that positions have changed. */
   alerts: string[];
   /** The main action is to plan again, and no order is offered. */
   isOutOfDate: boolean;
+  /** Says so, once every order of one way has been recorded. */
+  completion: string | null;
   rerun: PlanTerms;
   ways: [together: WayWording, each: WayWording];
   /** The way to show until the user picks the other. */

@@ -1,0 +1,20 @@
+import type { Plan, PlanTerms } from '@/common/api/plans';
+import { countOf, formatCount, formatInstant, formatPercent } from '@/common/format';
+import type { Failure } from '../scan/scan-wording';
+
+/** "Fetching prices: 3 of 9 positions" */
+export const describeProgress = ({ done, total }: Plan['progress']): string =>
+  done < total
+    ? `Fetching prices: ${formatCount(done)} of ${countOf(total, 'position')}`
+    : 'Comparing the puts';
+
+export const PLAN_FAILED: Failure = {
+  heading: 'The plan could not be finished',
+  explanation: 'Something went wrong on our side. Nothing has changed, and you can try again.',
+};
+
+/** "6 months, 20% limit" */
+export const describeTerms = ({ months, thresholdPct }: PlanTerms): string =>
+  `${countOf(months, 'month')}, ${formatPercent(thresholdPct)} limit`;
+
+export const describeMaking = ({ createdAt }: Plan): string => `Made ${formatInstant(createdAt)}`;
