@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { type Edge, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FooterBar } from './FooterBar';
 import { Text } from './Text';
 import { column, spacing, useTheme } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -79,13 +80,7 @@ export function Screen({
           )}
           {children}
         </ScrollView>
-        {footer ? (
-          <View style={[styles.footerBar, { borderTopColor: colors.separator }]}>
-            <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
-              {footer}
-            </View>
-          </View>
-        ) : null}
+        {footer ? <FooterBar bottomInset={bottomInset}>{footer}</FooterBar> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -94,6 +89,4 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { ...column, flexGrow: 1, gap: spacing.xl, padding: spacing.lg },
-  footerBar: { borderTopWidth: StyleSheet.hairlineWidth },
-  footer: { ...column, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

@@ -1,0 +1,75 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { DEFAULT_PLAN_MONTHS, type PlanTerms } from '@/common/api/plans';
+import { THRESHOLD_PCT } from '@/common/limits';
+import { typedThreshold } from '@/common/typed-number';
+import { describeMaking, describeTerms } from '@/common/wording/plan/around-plan';
+import { Button } from '@/components/Button';
+import { Group } from '@/components/Group';
+import { PercentSlider } from '@/components/PercentSlider';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useLatestPlan } from '@/src/hooks/plans';
+import { PeriodPicker } from './PeriodPicker';
+
+interface NewPlanProps {
+  isStarting: boolean;
+  onStart: (terms: PlanTerms) => void;
+  onOpen: (planId: string) => void;
+}
+
+/** Asks for a period and one limit. A plan that is still running opens in its place. */
+export function NewPlan({ isStarting, onStart, onOpen }: NewPlanProps): ReactElement {
+  const latest = useLatestPlan().data;
+  const runningId = latest?.status === 'running' ? latest.id : undefined;
+  useEffect(() => {
+    if (runningId) onOpen(runningId);
+  }, [runningId, onOpen]);
+
+  // Until they are changed, the terms are those of the last plan.
+  const [chosenMonths, setMonths] = useState<number>();
+  const [typedLimit, setTypedLimit] = useState<string>();
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const months = chosenMonths ?? latest?.months ?? DEFAULT_PLAN_MONTHS;
+  const limit = typedLimit ?? String(latest?.thresholdPct ?? THRESHOLD_PCT.default);
+  const { data: thresholdPct, error } = typedThreshold.safeParse(limit);
+  const showsError = wasSubmitted || limit.trim() !== '';
+
+  function submit(): void {
+    setWasSubmitted(true);
+    if (thresholdPct !== undefined && !isStarting) onStart({ months, thresholdPct });
+  }
+
+  return (
+    <Screen footer={<Button label="Find the cheapest plan" busy={isStarting} onPress={submit} />}>
+      {latest?.status === 'done' && (
+        <Group>
+          <Row
+            icon="shield"
+            label="Your last plan"
+            detail={`${describeTerms(latest)}. ${describeMaking(latest)}`}
+            onPress={() => onOpen(latest.id)}
+          />
+        </Group>
+      )}
+      <Text color="textMuted">
+        Puts are insurance for shares. See what they cost for all your positions at once, in two
+        ways. It is free, and nothing is bought.
+      </Text>
+      <Group padded>
+        <PeriodPicker months={months} onChange={setMonths} />
+        <PercentSlider
+          label="Most you accept losing"
+          hint="Of the whole portfolio, even if every stock falls to zero. The cost of the puts is included."
+          value={limit}
+          onChangeText={setTypedLimit}
+          percent={thresholdPct ?? null}
+          range={THRESHOLD_PCT}
+          error={showsError ? error?.issues[0]?.message : undefined}
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
+      </Group>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { Plan } from '@/common/api/plans';
+import { describeProgress, describeTerms } from '@/common/wording/plan/around-plan';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { spacing, useTheme } from '@/components/theme';
+import { useCancelPlan } from '@/src/hooks/plans';
+import { requireOnline } from '@/src/utils/require-online';
+
+interface PlanProgressProps {
+  plan: Plan;
+  onCancelled: () => void;
+}
+
+export function PlanProgress({ plan, onCancelled }: PlanProgressProps): ReactElement {
+  const { colors } = useTheme();
+  const { mutate, isPending } = useCancelPlan(plan.id, onCancelled);
+  const { done, total } = plan.progress;
+  const progress = describeProgress(plan.progress);
+  const cancel = (
+    <Button
+      variant="plain"
+      label="Cancel the plan"
+      busy={isPending}
+      onPress={() => requireOnline() && mutate()}
+    />
+  );
+
+  return (
+    <Screen footer={cancel}>
+      <Stack gap="lg" style={styles.centred}>
+        <ActivityIndicator size="large" color={colors.accent} aria-hidden />
+        <Text variant="title" heading={2} align="center">
+          {describeTerms(plan)}
+        </Text>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={progress}
+          aria-valuemin={0}
+          aria-valuemax={total}
+          aria-valuenow={done}
+          style={[styles.track, { backgroundColor: colors.separator }]}
+        >
+          <View style={{ flex: done, backgroundColor: colors.accent }} />
+          <View style={{ flex: total - done }} />
+        </View>
+        <Text align="center">{progress}</Text>
+        <Text variant="detail" color="textMuted" align="center">
+          You can leave this screen or close the app. The plan goes on, and will be here when you
+          come back.
+        </Text>
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  track: { flexDirection: 'row', height: spacing.sm, borderRadius: spacing.xs, overflow: 'hidden' },
+});

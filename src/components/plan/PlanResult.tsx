@@ -1,0 +1,94 @@
+import { type ReactElement, useMemo, useRef, useState } from 'react';
+import type { DonePlan, PlanTerms, WayName } from '@/common/api/plans';
+import { describePlan } from '@/common/wording/plan/describe-plan';
+import { Button } from '@/components/Button';
+import { type GroupList, GroupListScreen } from '@/components/GroupListScreen';
+import { Notice } from '@/components/Notice';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useNow } from '@/src/hooks/clock';
+import { useTicks } from '@/src/hooks/plan-ticks';
+import { PriceLabel } from '../positions/PriceLabel';
+import { groupsOf, type PlanRow } from './plan-groups';
+import { PlanActions } from './PlanActions';
+import { OrderRow, ProblemRow } from './PlanRows';
+import { WayOutcome } from './WayOutcome';
+import { WayPicker } from './WayPicker';
+
+interface PlanResultProps {
+  plan: DonePlan;
+  isStarting: boolean;
+  onStart: (terms: PlanTerms) => void;
+  onNew: () => void;
+}
+
+export function PlanResult({ plan, ...actions }: PlanResultProps): ReactElement {
+  const nowMs = useNow();
+  const wording = useMemo(() => describePlan(plan, nowMs), [plan, nowMs]);
+  const { subject, stamp, alerts, completion, ways, comparison, problems, smallPrint } = wording;
+  const [chosen, setChosen] = useState<WayName>();
+  const way = ways.find(({ name }) => name === (chosen ?? wording.firstChoice))!;
+  const ticks = useTicks(way);
+  const list = useRef<GroupList>(null);
+
+  const above = (
+    <>
+      <Stack>
+        <Stack gap="xs">
+          <Text variant="headline" heading={2}>
+            {subject}
+          </Text>
+          <PriceLabel stamp={stamp} />
+        </Stack>
+        {alerts.map((alert) => (
+          <Notice key={alert} tone="caution" message={alert} />
+        ))}
+        {completion !== null && <Notice tone="accent" icon="check" message={completion} />}
+        <WayPicker ways={ways} chosen={way.name} onChoose={setChosen} />
+        {comparison !== null && <Text strong>{comparison}</Text>}
+        <Button
+          variant="plain"
+          icon="sliders"
+          label="Change period or limit"
+          onPress={actions.onNew}
+        />
+      </Stack>
+      <WayOutcome way={way} problems={problems} />
+    </>
+  );
+  const renderRow = (row: PlanRow): ReactElement =>
+    'reason' in row ? (
+      <ProblemRow position={row} />
+    ) : (
+      <OrderRow
+        position={row}
+        isTicked={ticks.tickedIds.has(row.positionId)}
+        onToggle={ticks.toggle}
+      />
+    );
+
+  return (
+    <GroupListScreen
+      ref={list}
+      above={above}
+      groups={groupsOf(way, problems, ticks)}
+      keyOf={({ positionId }) => positionId}
+      renderRow={renderRow}
+      below={
+        <Text variant="caption" color="textMuted">
+          {smallPrint.join(' ')}
+        </Text>
+      }
+      footer={
+        <PlanActions
+          planId={plan.id}
+          wording={wording}
+          way={way}
+          ticks={ticks}
+          onShowOrders={() => list.current?.showFirstGroup()}
+          {...actions}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import type { PositionWording, ProblemPosition } from '@/common/wording/plan/plan-wording';
+import { Badge } from '@/components/Badge';
+import { Cell } from '@/components/Cell';
+import { IconText } from '@/components/IconText';
+import { Inline } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useTheme } from '@/components/theme';
+
+interface OrderRowProps {
+  position: PositionWording;
+  isTicked: boolean;
+  onToggle: (positionId: string) => void;
+}
+
+/** A position with its order, cost and worst case. An open order can be ticked. */
+export const OrderRow = memo(function OrderRow({
+  position,
+  isTicked,
+  onToggle,
+}: OrderRowProps): ReactElement {
+  const { colors } = useTheme();
+  const { positionId, title, cost, instruction, worstCase, notes, order } = position;
+  const lines = (
+    <>
+      <TitleLine title={title} amount={cost} />
+      {order === 'recorded' && <Badge tone="accent" label="Recorded" />}
+      <Text variant="detail">{instruction}</Text>
+      <Text variant="detail" strong>
+        {worstCase}
+      </Text>
+      {notes.map((note) => (
+        <Text key={note} variant="caption" color="textMuted">
+          {note}
+        </Text>
+      ))}
+    </>
+  );
+  if (order !== 'open') return <Cell>{lines}</Cell>;
+
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isTicked}
+      onPress={() => onToggle(positionId)}
+      style={({ pressed }) => pressed && { backgroundColor: colors.pressed }}
+    >
+      <Cell>
+        <IconText
+          icon={isTicked ? 'check-square' : 'square'}
+          color={isTicked ? 'accent' : 'outline'}
+        >
+          {lines}
+        </IconText>
+      </Cell>
+    </Pressable>
+  );
+});
+
+/** Opens the position, where some causes can be mended. */
+export const ProblemRow = memo(function ProblemRow({
+  position,
+}: {
+  position: ProblemPosition;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { positionId, title, account, value, reason } = position;
+  const name = account === null ? title : `${title} in ${account}`;
+  const worth = value === null ? null : `Worth ${value}`;
+  return (
+    <Cell
+      onPress={() => navigation.navigate('PositionDetail', { positionId })}
+      accessibilityLabel={[name, worth, reason].filter(Boolean).join(', ')}
+    >
+      <TitleLine title={name} amount={worth} />
+      <Text variant="detail" color="textMuted">
+        {reason}
+      </Text>
+    </Cell>
+  );
+});
+
+const TitleLine = ({ title, amount }: { title: string; amount: string | null }): ReactElement => (
+  <Inline spread gap="lg">
+    <Text strong style={styles.part}>
+      {title}
+    </Text>
+    {amount !== null && (
+      <Text strong style={styles.part}>
+        {amount}
+      </Text>
+    )}
+  </Inline>
+);
+
+const styles = StyleSheet.create({ part: { flexShrink: 1 } });

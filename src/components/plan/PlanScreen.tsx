@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import type { PlanTerms } from '@/common/api/plans';
+import { PLAN_FAILED } from '@/common/wording/plan/around-plan';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { EmptyState, ErrorState, LoadingState } from '@/components/States';
+import { usePlan, useStartPlan } from '@/src/hooks/plans';
+import { messageOf } from '@/src/utils/api-problem';
+import { requireOnline } from '@/src/utils/require-online';
+import type { ScreenProps } from '@/src/utils/routes';
+import { NewPlan } from './NewPlan';
+import { PlanProgress } from './PlanProgress';
+import { PlanResult } from './PlanResult';
+
+/** Protect Everything. The form and its plan take each other's place, so Back leads to Positions. */
+export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>): ReactElement {
+  const planId = route.params?.planId;
+  const { mutate, isPending } = useStartPlan();
+  const show = (id?: string): void => navigation.setParams({ planId: id });
+  const start = (terms: PlanTerms): void => {
+    if (requireOnline()) mutate(terms, { onSuccess: ({ id }) => show(id) });
+  };
+
+  if (planId === undefined) return <NewPlan isStarting={isPending} onStart={start} onOpen={show} />;
+  return (
+    <OpenPlan
+      key={planId}
+      id={planId}
+      isStarting={isPending}
+      onStart={start}
+      onNew={() => show()}
+    />
+  );
+}
+
+interface OpenPlanProps {
+  id: string;
+  isStarting: boolean;
+  onStart: (terms: PlanTerms) => void;
+  onNew: () => void;
+}
+
+function OpenPlan({ id, ...actions }: OpenPlanProps): ReactElement {
+  const { data: plan, error, refetch } = usePlan(id);
+  const { isStarting, onStart, onNew } = actions;
+  if (plan?.status === 'done') return <PlanResult plan={plan} {...actions} />;
+  if (plan?.status === 'running') return <PlanProgress plan={plan} onCancelled={onNew} />;
+
+  return (
+    <Screen>
+      {plan ? (
+        <EmptyState
+          icon="alert-circle"
+          title={PLAN_FAILED.heading}
+          message={PLAN_FAILED.explanation}
+        >
+          <Button
+            label="Try again"
+            busy={isStarting}
+            onPress={() => onStart({ months: plan.months, thresholdPct: plan.thresholdPct })}
+          />
+        </EmptyState>
+      ) : plan === null ? (
+        <EmptyState
+          icon="search"
+          title="Plan not found"
+          message="It was cancelled, or has made way for newer plans."
+        >
+          <Button label="New plan" onPress={onNew} />
+        </EmptyState>
+      ) : error ? (
+        <ErrorState
+          title="The plan could not be loaded"
+          message={messageOf(error)}
+          onRetry={refetch}
+        />
+      ) : (
+        <LoadingState label="Loading the plan" />
+      )}
+    </Screen>
+  );
+}

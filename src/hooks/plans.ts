@@ -1,0 +1,137 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useRef } from 'react';
+import { type Plan, type PlanPurchase, planSchema, type PlanTerms } from '@/common/api/plans';
+import { useApi } from '@/src/context/api-context';
+import type { ApiClient } from '@/src/utils/api-client';
+import { gotNoReply, isOutage, isRefusal, messageOf } from '@/src/utils/api-problem';
+import { deleteRecord } from '@/src/utils/deletion';
+import { hapticTap } from '@/src/utils/haptics';
+import { newId } from '@/src/utils/new-id';
+import { queryKeys } from '@/src/utils/query-keys';
+import { supersedeScans } from '@/src/utils/scan-cache';
+import { showToast } from '@/src/utils/toast';
+
+const LATEST = 'latest';
+const PROGRESS_EVERY_MS = 1_000;
+const RETRY_AFTER_MS = 5_000;
+
+const planKey = (id: string): string[] => [...queryKeys.plans, id];
+
+/** Null if the server holds no such plan. */
+const fetchPlan = (api: ApiClient, id: string): Promise<Plan | null> =>
+  api.request('GET', `/plans/${id}`, { schema: planSchema }).catch((error) => {
+    if (isRefusal(error, 'not_found')) return null;
+    throw error;
+  });
+
+function usePlanQuery(id: string, enabled: boolean): UseQueryResult<Plan | null> {
+  const api = useApi();
+  return useQuery({
+    queryKey: planKey(id),
+    queryFn: () => fetchPlan(api, id),
+    enabled,
+    // Any other screen may change a position, and so put the plan out of date.
+    subscribed: useIsFocused(),
+    staleTime: 0,
+    refetchInterval: ({ state }) =>
+      isOutage(state.error)
+        ? RETRY_AFTER_MS
+        : state.data?.status === 'running' && PROGRESS_EVERY_MS,
+    // Only the latest is kept on the device.
+    ...(id !== LATEST && { gcTime: 0 }),
+  });
+}
+
+/** The running or newest plan, or null. */
+export const useLatestPlan = (): UseQueryResult<Plan | null> => usePlanQuery(LATEST, true);
+
+/** One plan, or null. It is followed while it runs. */
+export function usePlan(id: string): UseQueryResult<Plan | null> {
+  const latest = useLatestPlan();
+  const isAnother = !latest.isPending && latest.data?.id !== id;
+  const another = usePlanQuery(id, isAnother);
+  return isAnother ? another : latest;
+}
+
+/** A read that is under way may have missed the change, and would overwrite it. */
+async function cachePlan(client: QueryClient, key: string, plan: Plan | null): Promise<void> {
+  await client.cancelQueries({ queryKey: planKey(key) });
+  client.setQueryData(planKey(key), plan);
+}
+
+/** Gives the new plan, or the one that is running already. */
+export function useStartPlan(): UseMutationResult<Plan, Error, PlanTerms> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const unanswered = useRef<(PlanTerms & { id: string }) | null>(null);
+
+  async function start(terms: PlanTerms): Promise<Plan> {
+    const earlier = unanswered.current;
+    const isRepeat =
+      earlier?.months === terms.months && earlier.thresholdPct === terms.thresholdPct;
+    const body = isRepeat ? earlier : { ...terms, id: newId() };
+    unanswered.current = null;
+    try {
+      return await api.request('POST', '/plans', { body, schema: planSchema });
+    } catch (error) {
+      if (gotNoReply(error)) unanswered.current = body;
+      const running = isRefusal(error, 'plan_running') && (await fetchPlan(api, LATEST));
+      if (!running) throw error;
+      showToast(messageOf(error), 'info');
+      return running;
+    }
+  }
+
+  return useMutation({
+    mutationFn: start,
+    onSuccess: (plan) => cachePlan(queryClient, LATEST, plan),
+    onError: (error) => showToast(messageOf(error)),
+  });
+}
+
+export function useCancelPlan(
+  id: string,
+  onCancelled: () => void,
+): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteRecord(api, `/plans/${id}`),
+    onSuccess: () => {
+      // The plan before it is the latest again.
+      queryClient.removeQueries({ queryKey: queryKeys.plans });
+      onCancelled();
+    },
+    onError: (error) => showToast(messageOf(error)),
+  });
+}
+
+/** "I bought these". A repeat records nothing twice. */
+export function useRecordPurchase(id: string): UseMutationResult<Plan, Error, PlanPurchase> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => api.request('POST', `/plans/${id}/hedges`, { body, schema: planSchema }),
+    onSuccess: async (plan, { positionIds }) => {
+      for (const positionId of positionIds) supersedeScans(queryClient, positionId);
+      const isLatest = queryClient.getQueryData<Plan | null>(planKey(LATEST))?.id === id;
+      await cachePlan(queryClient, isLatest ? LATEST : id, plan);
+      hapticTap();
+    },
+    onError: (error) => {
+      showToast(messageOf(error));
+      // A position has changed, or the request was carried out and its reply lost.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.plans });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.allScans });
+    },
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.positions }),
+  });
+}
