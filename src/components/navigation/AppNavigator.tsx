@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForgetDeletedScans } from '@/src/hooks/scans';
 import { usePrepareSharing } from '@/src/hooks/share-image';
 import { useForgetLapsedLists } from '@/src/hooks/top-names';
@@ -11,6 +11,7 @@ import { PaywallScreen } from '../paywall/PaywallScreen';
 import { PositionDetailScreen } from '../positions/PositionDetailScreen';
 import { PositionFormScreen } from '../positions/PositionFormScreen';
 import { EarlierListScreen } from '../top-names/EarlierListScreen';
+import { PlanScreen, prefetchScreens } from './lazy-screens';
 import { NavigationRoot } from './NavigationRoot';
 import { OfflineFrame } from './OfflineFrame';
 import { stackOptions } from './platform-options';
@@ -23,6 +24,7 @@ export function AppNavigator(): ReactElement {
   useForgetDeletedScans();
   useForgetLapsedLists();
   usePrepareSharing();
+  useEffect(prefetchScreens, []);
   return (
     <NavigationRoot linking={screenAddresses}>
       <Stack.Navigator
@@ -48,6 +50,11 @@ export function AppNavigator(): ReactElement {
           name="HedgeResult"
           component={HedgeResultScreen}
           options={{ title: 'Hedge Result' }}
+        />
+        <Stack.Screen
+          name="Plan"
+          component={PlanScreen}
+          options={{ title: 'Protect Everything' }}
         />
         <Stack.Screen name="Paywall" component={PaywallScreen} options={{ title: 'Plans' }} />
         <Stack.Screen name="Password" component={PasswordScreen} options={{ title: 'Password' }} />
