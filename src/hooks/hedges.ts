@@ -1,6 +1,5 @@
 import {
-  type InfiniteData,
-  type QueryClient,
+  type InvalidateOptions,
   type QueryKey,
   useMutation,
   type UseMutationResult,
@@ -10,12 +9,11 @@ import {
 } from '@tanstack/react-query';
 import * as z from 'zod';
 import { type Hedge, type HedgeChange, hedgeSchema, type NewHedge } from '@/common/api/hedges';
-import type { Scan } from '@/common/api/scans';
 import { useApi } from '@/src/context/api-context';
 import { deleteRecord } from '@/src/utils/deletion';
 import { hapticTap } from '@/src/utils/haptics';
 import { queryKeys } from '@/src/utils/query-keys';
-import { type ScanPage, scanListsKey } from '@/src/utils/scan-cache';
+import { supersedeScans } from '@/src/utils/scan-cache';
 
 type Change<Input> = UseMutationResult<void, Error, Input>;
 
@@ -32,39 +30,24 @@ export function useHedges(positionId: string): UseQueryResult<Hedge[]> {
   });
 }
 
-/** Marks the cached scans as the server has, so that none offers its order if the connection goes. */
-export function supersedeScans(client: QueryClient, positionId: string): void {
-  const superseded = (scan: Scan): Scan => ({ ...scan, isSuperseded: true });
-  client.setQueriesData<InfiniteData<ScanPage>>(
-    { queryKey: scanListsKey(positionId) },
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({ ...page, scans: page.scans.map(superseded) })),
-      },
-  );
-  client.setQueriesData<Scan | null>({ queryKey: queryKeys.scans(positionId) }, (scan) =>
-    scan?.status === 'found' ? superseded(scan) : undefined,
-  );
-}
-
 /** A request that changes what protects a position. It is pending until the screens show its effect. */
 function useProtectionChange<Input>(
   positionId: string,
   send: (input: Input) => Promise<void>,
 ): Change<Input> {
   const client = useQueryClient();
-  const refresh = (): Promise<unknown> =>
+  const refresh = (options?: InvalidateOptions): Promise<unknown> =>
     Promise.all([
       client.invalidateQueries({ queryKey: queryKeys.positions }),
-      client.invalidateQueries({ queryKey: queryKeys.scans(positionId) }),
+      client.invalidateQueries({ queryKey: queryKeys.scans(positionId) }, options),
     ]);
   return useMutation({
     mutationFn: send,
     onSuccess: () => {
       hapticTap();
       supersedeScans(client, positionId);
-      return refresh();
+      // That has asked for the scans and hedges already.
+      return refresh({ cancelRefetch: false });
     },
     // The server may have done it all the same, or have refused for a reason that the position shows.
     onError: () => void refresh(),

@@ -107,6 +107,9 @@ export function useSavePosition(
   });
 }
 
+const HOLDS_A_HEDGE =
+  'It holds a hedge, whose record and reminders go with it. The contracts at your broker stay as they are. ';
+
 interface DeletePosition {
   /** Asks first, and then says whether the position was deleted. */
   askToDelete: (position: Position) => Promise<boolean>;
@@ -128,11 +131,11 @@ export function useDeletePosition(): DeletePosition {
   });
 
   const askToDelete = useCallback(
-    ({ id, symbol }: Position) =>
+    ({ id, symbol, protection }: Position) =>
       confirmAndDelete(
         {
           title: `Delete ${symbol}?`,
-          message: 'Its scans, saved ones included, are deleted too. This cannot be undone.',
+          message: `${protection ? HOLDS_A_HEDGE : ''}Its scans, saved ones included, are deleted too. This cannot be undone.`,
         },
         () => mutateAsync(id),
       ),

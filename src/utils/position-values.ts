@@ -16,15 +16,18 @@ export interface Valuation {
   oldestQuote: Quote;
   /** The symbols that count at their last known price, beside current ones. */
   lastKnownSymbols: string[];
+  /** The positions that are left out: those with no price, and those with a share check. */
   unpricedCount: number;
+  uncheckedCount: number;
 }
 
 const sumDollars = (amounts: number[]): number =>
   amounts.reduce((cents, dollars) => cents + Math.round(dollars * 100), 0) / 100;
 
-/** What the positions that have a price are worth together, or null if none has one. */
+/** What the positions whose price and shares are known are worth together, or null with none. */
 export function valuationOf(positions: Position[]): Valuation | null {
-  const priced = positions.flatMap(({ shares, quote }) => (quote ? { shares, quote } : []));
+  const checked = positions.filter(({ shareCheck }) => !shareCheck);
+  const priced = checked.flatMap(({ shares, quote }) => (quote ? { shares, quote } : []));
   if (priced.length === 0) return null;
 
   const value = sumDollars(priced.map(({ shares, quote }) => valueOfShares(shares, quote.price)));
@@ -42,6 +45,7 @@ export function valuationOf(positions: Position[]): Valuation | null {
       Date.parse(b.asOf) < Date.parse(a.asOf) ? b : a,
     ),
     lastKnownSymbols: [...new Set(lastKnown.map(({ symbol }) => symbol))],
-    unpricedCount: positions.length - priced.length,
+    unpricedCount: checked.length - priced.length,
+    uncheckedCount: positions.length - checked.length,
   };
 }

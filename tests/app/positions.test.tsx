@@ -36,7 +36,7 @@ test('Acceptance check 2: Add a position', async () => {
   expect(screen.getByText('The largest drop that you accept: $5,000.')).toBeOnTheScreen();
   await press('Save');
 
-  await findRow('XYZ, $25,000.00, 250 shares at $100.00, 20% threshold');
+  await findRow('XYZ, $25,000.00, 250 shares at $100.00, 20% threshold, Not protected');
   expect(screen.getByText('Sample prices, not real')).toBeOnTheScreen();
   expect(Alert.alert).not.toHaveBeenCalled();
   expect((await user.get('/positions')).body).toMatchObject([
@@ -114,7 +114,7 @@ test('bad input is named beside its field and stores nothing; what people type w
 
   await type('Symbol', ' xyz ');
   await press('Save');
-  await findRow('XYZ, $100,000.00, 1,000 shares at $100.00, 12.5% threshold');
+  await findRow('XYZ, $100,000.00, 1,000 shares at $100.00, 12.5% threshold, Not protected');
   expect((await user.get('/positions')).body).toMatchObject([{ costBasis: 42.1 }]);
 });
 
@@ -267,7 +267,7 @@ test('an edit leaves alone what another device saved meanwhile', async () => {
   await user.patch(`/positions/${id}`, { shares: 900, costBasis: 50 });
   await type('Threshold', '15');
   await press('Save');
-  await findRow('XYZ, $90,000.00, 900 shares at $100.00, 15% threshold');
+  await findRow('XYZ, $90,000.00, 900 shares at $100.00, 15% threshold, Not protected');
   expect((await user.get('/positions')).body).toMatchObject([{ costBasis: 50 }]);
 });
 
@@ -345,7 +345,7 @@ async function launchWithQuotes(changes: Record<string, object | null>) {
 test('a price that is no longer quoted is marked, and does not speak for the others', async () => {
   await launchWithQuotes({ XYZ: { noLongerQuoted: true, asOf: '2020-03-02T21:00:00Z' } });
   await findRow(/^XYZ, .*, No longer quoted: last known price$/);
-  await findRow(/^WIDGET, .* threshold$/);
+  await findRow(/^WIDGET, .* threshold, Not protected$/);
   screen.getByText('$46,240.00');
   screen.getByText('Includes XYZ at the last known price.');
   expect(screen.queryByText(/2020|since previous close/)).toBeNull();
@@ -359,7 +359,7 @@ test('a price that is no longer quoted is marked, and does not speak for the oth
 test('positions with no price say so in place of a value', async () => {
   await launchWithQuotes({ XYZ: null, WIDGET: null });
   await screen.findByText(/^There are no prices for your positions/);
-  await press('XYZ, No price, 250 shares, 20% threshold');
+  await press('XYZ, No price, 250 shares, 20% threshold, Not protected');
   await screen.findByText(/^There is no price for XYZ right now/);
 });
 

@@ -1,16 +1,22 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useLayoutEffect } from 'react';
 import type { Position } from '@/common/api/positions';
+import { describeProtection } from '@/common/wording/protection/describe-protection';
+import { describeShareCheck } from '@/common/wording/protection/describe-share-check';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { useNow } from '@/src/hooks/clock';
 import { useDeletePosition } from '@/src/hooks/positions';
 import { valuationOf } from '@/src/utils/position-values';
 import type { ScreenProps } from '@/src/utils/routes';
 import { HedgeActions } from '../hedge/HedgeActions';
 import { ScanHistory } from '../hedge/ScanHistory';
+import { HedgeList } from '../protection/HedgeList';
+import { ProtectionCard } from '../protection/ProtectionCard';
+import { ShareCheckCard } from '../protection/ShareCheckCard';
 import { PositionFacts } from './PositionFacts';
 import { ValueSummary } from './ValueSummary';
 import { WithPosition } from './WithPosition';
@@ -27,7 +33,9 @@ function PositionDetail({
   position,
   navigation,
 }: Pick<Props, 'navigation'> & { position: Position }): ReactElement {
-  const { id: positionId, symbol } = position;
+  const { id: positionId, symbol, shareCheck } = position;
+  const protection = describeProtection(position, useNow());
+  const shareQuestion = describeShareCheck(position);
   const queryClient = useQueryClient();
   const { askToDelete, isDeleting } = useDeletePosition();
 
@@ -51,9 +59,8 @@ function PositionDetail({
   };
   return (
     <Screen onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
-      {valuation ? (
-        <ValueSummary label={position.quote?.name ?? 'Value'} valuation={valuation} />
-      ) : (
+      {valuation && <ValueSummary label={position.quote?.name ?? 'Value'} valuation={valuation} />}
+      {!valuation && !shareCheck && (
         <Notice
           tone="caution"
           message={`There is no price for ${symbol} right now, so its value is not shown.`}
@@ -64,8 +71,11 @@ function PositionDetail({
           message={`${symbol} may have been renamed, bought or delisted. If it has a new symbol, edit the position.`}
         />
       )}
+      {shareQuestion && <ShareCheckCard positionId={positionId} wording={shareQuestion} />}
+      {protection && <ProtectionCard positionId={positionId} wording={protection} />}
       <PositionFacts position={position} />
-      <HedgeActions position={position} />
+      {!shareCheck && <HedgeActions position={position} isSecondary={Boolean(protection?.offer)} />}
+      <HedgeList position={position} />
       <ScanHistory position={position} />
       <Group>
         <Row

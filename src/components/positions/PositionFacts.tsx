@@ -6,10 +6,13 @@ import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 
 export function PositionFacts({ position }: { position: Position }): ReactElement {
-  const { shares, thresholdPct, costBasis, quote } = position;
+  const { shares, thresholdPct, costBasis, account, protection, shareCheck } = position;
+  // After a split, the price and the cost are of different shares.
+  const quote = shareCheck ? null : position.quote;
   return (
     <Group>
-      <Row label="Shares" value={formatCount(shares)} />
+      {account !== null && <Row label="Account" value={account} />}
+      <Row label={shareCheck ? 'Shares, as last entered' : 'Shares'} value={formatCount(shares)} />
       {quote && (
         <Row
           label={quote.noLongerQuoted ? 'Last known price' : 'Last price'}
@@ -17,6 +20,7 @@ export function PositionFacts({ position }: { position: Position }): ReactElemen
         />
       )}
       <Row label="Threshold" value={formatPercent(thresholdPct)} />
+      {!protection && !shareCheck && <Row label="Protection" value="None" />}
       {costBasis !== null &&
         (quote ? (
           <Row

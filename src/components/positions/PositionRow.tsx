@@ -2,32 +2,45 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import type { Position } from '@/common/api/positions';
 import { countOf, formatPercent, formatPrice } from '@/common/format';
+import type { HedgeCalendar } from '@/common/hedge-calendar';
 import { valueOfShares } from '@/common/money';
 import { NO_LONGER_QUOTED } from '@/common/wording/prices';
+import { protectionLineOf } from '@/common/wording/protection/protection-line';
+import { standingOf } from '@/common/wording/protection/standing';
 import { Badge } from '@/components/Badge';
 import { Inline } from '@/components/Stack';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
 import { Text } from '@/components/Text';
+import { ProtectionLine } from '../protection/ProtectionLine';
 
 interface PositionRowProps {
   position: Position;
+  calendar: HedgeCalendar;
   onDelete: (position: Position) => Promise<unknown>;
 }
 
 export const PositionRow = memo(function PositionRow({
   position,
+  calendar,
   onDelete,
 }: PositionRowProps): ReactElement {
   const navigation = useNavigation();
-  const { id, symbol, shares, thresholdPct, quote } = position;
-  const value = quote ? formatPrice(valueOfShares(shares, quote.price)) : 'No price';
+  const { id, symbol, shares, thresholdPct, account, shareCheck } = position;
+  // A new price times the old number of shares would be no value at all.
+  const quote = shareCheck ? null : position.quote;
+  const noValue = shareCheck ? 'Value not known' : 'No price';
+  const value = quote ? formatPrice(valueOfShares(shares, quote.price)) : noValue;
   const size = countOf(shares, 'share') + (quote ? ` at ${formatPrice(quote.price)}` : '');
   const mark = quote?.noLongerQuoted ? `${NO_LONGER_QUOTED}: last known price` : null;
   const threshold = `${formatPercent(thresholdPct)} threshold`;
+  const standing = standingOf(position, calendar);
+  const protection = protectionLineOf(position, standing, calendar);
 
   return (
     <SwipeToDelete
-      rowLabel={[symbol, value, size, threshold, mark].filter(Boolean).join(', ')}
+      rowLabel={[symbol, account, value, size, threshold, protection, mark]
+        .filter(Boolean)
+        .join(', ')}
       deleteLabel={`Delete ${symbol}`}
       onPress={() => navigation.navigate('PositionDetail', { positionId: id })}
       onDelete={() => onDelete(position)}
@@ -38,6 +51,11 @@ export const PositionRow = memo(function PositionRow({
           {value}
         </Text>
       </Inline>
+      {account !== null && (
+        <Text variant="detail" color="textMuted" numberOfLines={1}>
+          {account}
+        </Text>
+      )}
       <Inline spread>
         <Text variant="detail" color="textMuted">
           {size}
@@ -46,6 +64,7 @@ export const PositionRow = memo(function PositionRow({
           {threshold}
         </Text>
       </Inline>
+      <ProtectionLine standing={standing} text={protection} />
       {mark !== null && (
         <Inline>
           <Badge tone="caution" label={mark} />

@@ -1,20 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useMemo } from 'react';
 import type { Position } from '@/common/api/positions';
+import { describeOverview } from '@/common/wording/protection/describe-overview';
 import { Button } from '@/components/Button';
+import { Group } from '@/components/Group';
 import { ListScreen } from '@/components/ListScreen';
 import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Inline } from '@/components/Stack';
 import { EmptyState, ErrorState, LoadingState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { useDeletePosition, useLivePrices, usePositions } from '@/src/hooks/positions';
+import { useHedgeCalendar } from '@/src/hooks/protection';
 import { messageOf } from '@/src/utils/api-problem';
 import { valuationOf } from '@/src/utils/position-values';
+import { ProtectionOverview } from '../protection/ProtectionOverview';
 import { PositionRow } from './PositionRow';
 import { ValueSummary } from './ValueSummary';
 
 const TITLE = 'Positions';
+const UNPRICED = 'There are no prices for your positions right now, so there is no total.';
+const UNCHECKED = 'There is no total until your shares are checked.';
 
 const bySymbol = (a: Position, b: Position): number =>
   Number(a.symbol > b.symbol) - Number(a.symbol < b.symbol);
@@ -57,12 +64,20 @@ interface PositionListProps {
 }
 
 function PositionList({ positions, onAdd, onRefresh }: PositionListProps): ReactElement {
+  const navigation = useNavigation();
   const { askToDelete } = useDeletePosition();
   const sorted = useMemo(() => [...positions].sort(bySymbol), [positions]);
   const valuation = useMemo(() => valuationOf(positions), [positions]);
+  const calendar = useHedgeCalendar();
+  const overview = useMemo(
+    () => describeOverview(positions, valuation?.value, calendar),
+    [positions, valuation, calendar],
+  );
   const renderRow = useCallback(
-    (position: Position) => <PositionRow position={position} onDelete={askToDelete} />,
-    [askToDelete],
+    (position: Position) => (
+      <PositionRow position={position} calendar={calendar} onDelete={askToDelete} />
+    ),
+    [calendar, askToDelete],
   );
 
   const header = (
@@ -82,8 +97,19 @@ function PositionList({ positions, onAdd, onRefresh }: PositionListProps): React
       {valuation ? (
         <ValueSummary label="Total value" valuation={valuation} />
       ) : (
-        <Notice message="There are no prices for your positions right now, so there is no total." />
+        <Notice message={positions.some(({ shareCheck }) => shareCheck) ? UNCHECKED : UNPRICED} />
       )}
+      <Group>
+        <ProtectionOverview overview={overview} />
+        {positions.length > 1 && (
+          <Row
+            label="Protect everything"
+            icon="layers"
+            action="accent"
+            onPress={() => navigation.navigate('Plan')}
+          />
+        )}
+      </Group>
     </>
   );
   return <ListScreen header={header} items={sorted} renderRow={renderRow} onRefresh={onRefresh} />;

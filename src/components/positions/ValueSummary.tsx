@@ -22,6 +22,15 @@ function DayMove({ from, to }: Move): ReactElement {
   );
 }
 
+function labelOf(label: string, { unpricedCount, uncheckedCount }: Valuation): string {
+  const leftOut = [
+    unpricedCount > 0 &&
+      `${countOf(unpricedCount, 'position')} that ${unpricedCount === 1 ? 'has' : 'have'} no price`,
+    uncheckedCount > 0 && `${countOf(uncheckedCount, 'position')} whose shares need checking`,
+  ].filter(Boolean);
+  return leftOut.length > 0 ? `${label}, without ${leftOut.join(' and ')}` : label;
+}
+
 interface ValueSummaryProps {
   label: string;
   valuation: Valuation;
@@ -29,14 +38,12 @@ interface ValueSummaryProps {
 
 /** The large number that a screen of positions leads with. */
 export function ValueSummary({ label, valuation }: ValueSummaryProps): ReactElement {
-  const { value, sincePreviousClose, oldestQuote, lastKnownSymbols, unpricedCount } = valuation;
+  const { value, sincePreviousClose, oldestQuote, lastKnownSymbols } = valuation;
   return (
     <Stack gap="sm">
       <Stack gap="xs">
         <Text variant="detail" color="textMuted">
-          {unpricedCount > 0
-            ? `${label}, without ${countOf(unpricedCount, 'position')} that ${unpricedCount === 1 ? 'has' : 'have'} no price`
-            : label}
+          {labelOf(label, valuation)}
         </Text>
         <Figure>{formatPrice(value)}</Figure>
         {sincePreviousClose && <DayMove {...sincePreviousClose} />}

@@ -1,0 +1,61 @@
+import type { Position } from '@/common/api/positions';
+import type { HedgeCalendar } from '@/common/hedge-calendar';
+import { valueOfShares } from '@/common/money';
+import { symbolList } from '../plan/phrases';
+import { gainInDollars } from '../scan/phrases';
+import { dayOf } from './phrases';
+import { hasFloor, needsAttention, type Standing, standingOf } from './standing';
+
+export interface Overview {
+  /** Null where it is not known that anything is protected, or that nothing is. */
+  headline: string | null;
+  nextEnd: string | null;
+  /** Names the positions to open, since their rows may be far down. */
+  attention: string | null;
+  hasProtection: boolean;
+}
+
+const IN_DOUBT: Standing[] = ['unknown', 'check_shares', 'part_ended', 'uncovered_call'];
+
+function headlineOf(protectedValue: number, totalValue: number): string {
+  // Rounded down, so that only everything reads as 100%.
+  const percent = Math.floor((protectedValue / totalValue) * 100 + 1e-9);
+  return `${gainInDollars(protectedValue)} protected, ${percent < 1 ? 'under 1' : percent}% of the total`;
+}
+
+/** What stands above the list of positions. `totalValue` is the total shown there, if any. */
+export function describeOverview(
+  positions: Position[],
+  totalValue: number | undefined,
+  calendar: HedgeCalendar,
+): Overview {
+  const standings = positions.map((position) => standingOf(position, calendar));
+  const floors = positions.flatMap(({ symbol, quote, protection }, index) =>
+    protection?.endsOn && hasFloor(standings[index]!)
+      ? { symbol, quote, shares: protection.coveredShares, endsOn: protection.endsOn }
+      : [],
+  );
+  const protectedValue = floors.reduce(
+    (sum, { shares, quote }) => sum + valueOfShares(shares, quote?.price ?? 0),
+    0,
+  );
+  const [nextEnd] = floors.map(({ endsOn }) => endsOn).sort();
+  const ending = floors.filter(({ endsOn }) => endsOn === nextEnd).map(({ symbol }) => symbol);
+  const toOpen = positions.filter((_, index) => needsAttention(standings[index]!));
+  const isBare = floors.length === 0 && !standings.some((standing) => IN_DOUBT.includes(standing));
+
+  return {
+    headline:
+      totalValue && protectedValue > 0
+        ? headlineOf(protectedValue, totalValue)
+        : isBare
+          ? 'Nothing is protected'
+          : null,
+    nextEnd: nextEnd ? `Next to end: ${symbolList(ending)}, on ${dayOf(nextEnd, calendar)}` : null,
+    attention:
+      toOpen.length > 0
+        ? `Needs a look: ${symbolList(toOpen.map(({ symbol }) => symbol).sort())}`
+        : null,
+    hasProtection: floors.length > 0,
+  };
+}

@@ -1,0 +1,157 @@
+import type { Position } from '@/common/api/positions';
+import { type HedgeCalendar, hedgeCalendarAt, isLive } from '@/common/hedge-calendar';
+import { canBeHedged, SHARES_PER_CONTRACT } from '@/common/limits';
+import { monthsForScan } from '@/common/scan-months';
+import { REASONS } from '../plan/phrases';
+import type { FollowUp } from '../scan/scan-wording';
+import { countingPuts, soldCalls } from './held-legs';
+import type { HeldPosition } from './held-position';
+import { endedDayOf } from './phrases';
+import * as say from './sentences';
+import { hasFloor, needsAttention, type Standing, standingOf } from './standing';
+
+export interface ProtectionWording {
+  title: string;
+  needsAttention: boolean;
+  /** The first says what matters most. */
+  paragraphs: string[];
+  warnings: string[];
+  /** A scan, or with no `choice` the position's form. */
+  offer: FollowUp | { label: string; choice?: undefined } | null;
+}
+
+interface StateWording {
+  title: string;
+  paragraphs: (string | null)[];
+  /** The label of the scan that it offers. */
+  scan?: string;
+}
+
+const EXTEND = 'Extend';
+
+const UPDATE_THE_APP: ProtectionWording = {
+  title: 'Update the app',
+  needsAttention: true,
+  paragraphs: ['This version cannot tell how this position is protected.'],
+  warnings: [],
+  offer: null,
+};
+
+type HeldStanding = Exclude<Standing, 'none' | 'check_shares' | 'unknown'>;
+
+function wordState(standing: HeldStanding, held: HeldPosition): StateWording {
+  const terms = (): (string | null)[] => [
+    say.floor(held),
+    say.callsInTheMoney(held) ?? say.ceiling(held),
+    say.bareShares(held),
+    say.cost(held),
+  ];
+  switch (standing) {
+    case 'protected':
+      return { title: 'Protected', paragraphs: terms(), scan: EXTEND };
+    case 'partial':
+      return { title: 'Partly protected', paragraphs: terms(), scan: 'Protect the rest' };
+    case 'slipped':
+      return {
+        title: 'Your floor has slipped',
+        paragraphs: [say.slip(held), ...terms()],
+        scan: 'Raise the floor',
+      };
+    case 'below_floor':
+      return {
+        title: 'Below your floor',
+        paragraphs: [say.putsInTheMoney(held), ...terms().slice(1)],
+        scan: 'Replace',
+      };
+    case 'above_ceiling': {
+      const [floor = null, calledAway = null, ...rest] = terms();
+      return {
+        title: 'Your shares may be called away',
+        paragraphs: [calledAway, floor, ...rest],
+        scan: 'Replace',
+      };
+    }
+    case 'ending': {
+      const [floor = null, ...rest] = terms();
+      return {
+        title: 'Ending soon',
+        paragraphs: [say.lastDay(held), say.putsInTheMoney(held) ?? floor, ...rest],
+        scan: EXTEND,
+      };
+    }
+    case 'ended':
+      return {
+        title: 'Not protected',
+        paragraphs: [`Your protection ended on ${endedDayOf(held.protection, held.calendar)}.`],
+        scan: 'Protect again',
+      };
+    case 'part_ended':
+      return {
+        title: 'Part of your hedge has ended',
+        paragraphs: [
+          `Some contracts expired on ${endedDayOf(held.protection, held.calendar)}. What is still protected will show once the app can reach the server.`,
+        ],
+      };
+    case 'no_put':
+      // Its offer is Find cheapest puts, which every position has.
+      return {
+        title: 'Not protected',
+        paragraphs: [
+          held.calls.length > 0
+            ? 'You have sold calls on these shares, but nothing protects them from a fall.'
+            : 'No put that counts protects these shares from a fall.',
+          say.callsInTheMoney(held),
+        ],
+      };
+    case 'uncovered_call':
+      return {
+        title: 'Your calls are not covered',
+        paragraphs: [
+          REASONS.uncovered_call,
+          'Buy the extra calls back with your broker. If the figures here are wrong, correct the shares or the hedge.',
+        ],
+      };
+  }
+}
+
+function offerOf(held: HeldPosition, label: string, nowMs: number): FollowUp {
+  const { shares, protection, calendar } = held;
+  const months = monthsForScan(held, nowMs, { extend: label === EXTEND });
+  // Odd shares that are covered today stay covered.
+  const coverAll =
+    protection.coveredShares > shares - (shares % SHARES_PER_CONTRACT) &&
+    isLive({ expiry: protection.endsOn ?? '' }, calendar);
+  return { label, choice: { kind: 'put', months, coverAll } };
+}
+
+const given = (sentences: (string | null)[]): string[] => sentences.filter((text) => text !== null);
+
+function heldPositionOf(position: Position, calendar: HedgeCalendar): HeldPosition | null {
+  const { protection } = position;
+  if (!protection) return null;
+  const live = protection.legs.filter((leg) => isLive(leg, calendar));
+  return { ...position, protection, calendar, puts: countingPuts(live), calls: soldCalls(live) };
+}
+
+/** What Position Detail says. Null with no hedge, or while a share check has its question to ask. */
+export function describeProtection(position: Position, nowMs: number): ProtectionWording | null {
+  const calendar = hedgeCalendarAt(nowMs);
+  const standing = standingOf(position, calendar);
+  const held = heldPositionOf(position, calendar);
+  if (standing === 'unknown') return UPDATE_THE_APP;
+  if (!held || standing === 'none' || standing === 'check_shares') return null;
+
+  const { title, paragraphs, scan } = wordState(standing, held);
+  const scanOffer = scan && canBeHedged(held.shares) ? offerOf(held, scan, nowMs) : null;
+  return {
+    title,
+    needsAttention: needsAttention(standing),
+    paragraphs: given(paragraphs),
+    warnings: given([
+      say.sparePuts(held),
+      hasFloor(standing) ? say.callOutlastingPut(held) : null,
+      standing === 'ended' ? null : say.adjustedPuts(held),
+    ]),
+    offer: standing === 'uncovered_call' ? { label: 'Edit shares' } : scanOffer,
+  };
+}

@@ -1,0 +1,45 @@
+import type { Position } from '@/common/api/positions';
+import { formatCount, formatPercent } from '@/common/format';
+import type { HedgeCalendar } from '@/common/hedge-calendar';
+import { soldCalls } from './held-legs';
+import { dayOf, endedDayOf, timeUntil } from './phrases';
+import type { Standing } from './standing';
+
+/** What a row of Positions says about protection. */
+export function protectionLineOf(
+  { shares, protection }: Position,
+  standing: Standing,
+  calendar: HedgeCalendar,
+): string {
+  if (standing === 'unknown') return 'Update the app to see its protection';
+  if (standing === 'check_shares') return 'Check your shares: they may have changed';
+  if (standing === 'none' || !protection) return 'Not protected';
+
+  const { coveredShares, lossToFloorPct } = protection;
+  const endsOn = protection.endsOn ?? calendar.today;
+  switch (standing) {
+    case 'uncovered_call':
+      return 'Calls sold on more shares than you hold';
+    case 'ended':
+      return `Protection ended ${endedDayOf(protection, calendar)}`;
+    case 'part_ended':
+      return `Part of the hedge ended ${endedDayOf(protection, calendar)}`;
+    case 'no_put':
+      return soldCalls(protection.legs).length > 0
+        ? 'Not protected: only sold calls'
+        : 'Not protected';
+    case 'ending':
+      return `Protection ends ${timeUntil(endsOn, calendar)}`;
+    case 'below_floor':
+      return 'Below your floor: the puts have value';
+    case 'above_ceiling':
+      return 'Above your ceiling: may be called away';
+    case 'slipped':
+      return `Floor has slipped to ${formatPercent(lossToFloorPct ?? 0)} below`;
+    case 'partial':
+    case 'protected': {
+      const some = `${formatCount(coveredShares)} of ${formatCount(shares)} protected`;
+      return `${coveredShares < shares ? some : 'Protected'} until ${dayOf(endsOn, calendar)}`;
+    }
+  }
+}

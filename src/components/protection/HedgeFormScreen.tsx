@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import type { Hedge, HeldLeg } from '@/common/api/hedges';
+import { MAX_LEGS_PER_HEDGE } from '@/common/limits';
+import { Button } from '@/components/Button';
+import { FormField } from '@/components/FormField';
+import { Group } from '@/components/Group';
+import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { useHedgeForm } from '@/src/hooks/hedge-form';
+import { useHedgeCalendar } from '@/src/hooks/protection';
+import { blankLeg, dateHint, typedPastDate } from '@/src/utils/hedge-form';
+import type { ScreenProps } from '@/src/utils/routes';
+import { WithPosition } from '../positions/WithPosition';
+import { LegFields } from './LegFields';
+import { WithHedge } from './WithHedge';
+
+export function HedgeFormScreen({ route }: ScreenProps<'HedgeForm'>): ReactElement {
+  const { positionId, hedgeId } = route.params;
+  return (
+    <WithPosition id={positionId}>
+      {() =>
+        hedgeId ? (
+          <WithHedge positionId={positionId} id={hedgeId}>
+            {(hedge) => <HedgeForm positionId={positionId} hedge={hedge} />}
+          </WithHedge>
+        ) : (
+          <HedgeForm positionId={positionId} />
+        )
+      }
+    </WithPosition>
+  );
+}
+
+function HedgeForm({ positionId, hedge }: { positionId: string; hedge?: Hedge }): ReactElement {
+  const { today } = useHedgeCalendar();
+  const { control, submit, isSaving, refusal } = useHedgeForm(positionId, today, hedge);
+  const { fields, append, remove } = useFieldArray({ control, name: 'legs' });
+  const [legs, openedOn] = useWatch({ control, name: ['legs', 'openedOn'] });
+  const add = (type: HeldLeg['type']): void => append(blankLeg(type, legs.at(-1)));
+
+  const footer = (
+    <>
+      {refusal !== undefined && <Notice tone="error" message={refusal} />}
+      <Button label="Save hedge" busy={isSaving} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      {fields.map(({ id, ...initial }, index) => (
+        <LegFields
+          key={id}
+          control={control}
+          index={index}
+          leg={legs[index] ?? initial}
+          today={today}
+          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+        />
+      ))}
+      {fields.length < MAX_LEGS_PER_HEDGE && (
+        <Group>
+          <Row label="Add a sold call" icon="plus" action="accent" onPress={() => add('call')} />
+          <Row label="Add a bought put" icon="plus" action="accent" onPress={() => add('put')} />
+        </Group>
+      )}
+      <Group padded>
+        <FormField
+          control={control}
+          name="openedOn"
+          label="Traded on"
+          hint={dateHint(typedPastDate(today), openedOn)}
+          autoCorrect={false}
+          onSubmitEditing={submit}
+        />
+      </Group>
+    </Screen>
+  );
+}

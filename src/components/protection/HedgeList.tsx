@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import type { Hedge } from '@/common/api/hedges';
+import type { Position } from '@/common/api/positions';
+import { countOf } from '@/common/format';
+import { hedgeStatusOf, hedgeTitleOf } from '@/common/wording/protection/describe-hedge';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
+import { useHedges } from '@/src/hooks/hedges';
+import { useHedgeCalendar } from '@/src/hooks/protection';
+import { messageOf } from '@/src/utils/api-problem';
+
+/** A position's open hedges, its past ones behind one row, and the way to add one. */
+export function HedgeList({ position }: { position: Position }): ReactElement | null {
+  const { id: positionId, symbol, protection, shareCheck } = position;
+  const navigation = useNavigation();
+  const calendar = useHedgeCalendar();
+  const { data, error, refetch } = useHedges(positionId);
+  const [showsPast, setShowsPast] = useState(false);
+  const open = data?.filter(({ closedOn }) => closedOn === null) ?? [];
+  const past = data?.filter(({ closedOn }) => closedOn !== null) ?? [];
+  const isMissing = !data && error !== null && protection !== null;
+  const hasRows = open.length + past.length > 0 || isMissing;
+  if (shareCheck && !hasRows) return null;
+
+  const rowOf = (hedge: Hedge): ReactElement => (
+    <Row
+      key={hedge.id}
+      label={hedgeTitleOf(hedge, symbol)}
+      detail={hedgeStatusOf(hedge, calendar)}
+      onPress={() => navigation.navigate('HeldHedge', { positionId, hedgeId: hedge.id })}
+    />
+  );
+  return (
+    <Group title={hasRows ? 'Your hedges' : undefined}>
+      {isMissing && (
+        <Row
+          label="Load your hedges"
+          detail={messageOf(error)}
+          icon="refresh-cw"
+          action="accent"
+          onPress={() => void refetch()}
+        />
+      )}
+      {open.map(rowOf)}
+      {showsPast
+        ? past.map(rowOf)
+        : past.length > 0 && (
+            <Row
+              label={`Show ${countOf(past.length, 'past hedge')}`}
+              icon="clock"
+              action="accent"
+              onPress={() => setShowsPast(true)}
+            />
+          )}
+      {!shareCheck && (
+        <Row
+          label="Add a hedge I already own"
+          icon="plus"
+          action="accent"
+          onPress={() => navigation.navigate('HedgeForm', { positionId })}
+        />
+      )}
+    </Group>
+  );
+}

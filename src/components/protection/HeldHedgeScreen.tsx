@@ -1,0 +1,131 @@
+import { type ReactElement, useState } from 'react';
+import type { Hedge } from '@/common/api/hedges';
+import type { Position } from '@/common/api/positions';
+import {
+  hedgeFactsOf,
+  hedgeStatusOf,
+  hedgeTitleOf,
+  LEG_TITLES,
+  legFactsOf,
+} from '@/common/wording/protection/describe-hedge';
+import type { Fact } from '@/common/wording/scan/scan-wording';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
+import { LoadingState } from '@/components/States';
+import { Text } from '@/components/Text';
+import { useChangeHedge, useDeleteHedge } from '@/src/hooks/hedges';
+import { useHedgeCalendar } from '@/src/hooks/protection';
+import { messageOf } from '@/src/utils/api-problem';
+import { confirm } from '@/src/utils/confirm';
+import { confirmAndDelete } from '@/src/utils/deletion';
+import { requireOnline } from '@/src/utils/require-online';
+import type { ScreenProps } from '@/src/utils/routes';
+import { showToast } from '@/src/utils/toast';
+import { WithPosition } from '../positions/WithPosition';
+import { CloseHedgeSheet } from './CloseHedgeSheet';
+import { WithHedge } from './WithHedge';
+
+const DELETE = {
+  title: 'Delete this hedge?',
+  message:
+    'Only its record is deleted: the contracts at your broker stay as they are. This cannot be undone.',
+};
+
+const REOPEN = {
+  title: 'Reopen this hedge?',
+  message: 'It counts as held again, and what you entered on closing it is dropped.',
+  confirmLabel: 'Reopen',
+};
+
+export function HeldHedgeScreen({ navigation, route }: ScreenProps<'HeldHedge'>): ReactElement {
+  const { positionId, hedgeId } = route.params;
+  const deletion = useDeleteHedge(positionId, hedgeId);
+  const remove = async (): Promise<void> => {
+    const isDeleted = await confirmAndDelete(DELETE, deletion.mutateAsync);
+    if (isDeleted && navigation.isFocused()) navigation.goBack();
+  };
+  const edit = (): void => navigation.navigate('HedgeForm', { positionId, hedgeId });
+
+  if (deletion.isPending || deletion.isSuccess) {
+    return (
+      <Screen>
+        <LoadingState label="Deleting the hedge" />
+      </Screen>
+    );
+  }
+  return (
+    <WithPosition id={positionId}>
+      {(position) => (
+        <WithHedge positionId={positionId} id={hedgeId}>
+          {(hedge) => (
+            <HeldHedge position={position} hedge={hedge} onEdit={edit} onDelete={remove} />
+          )}
+        </WithHedge>
+      )}
+    </WithPosition>
+  );
+}
+
+interface HeldHedgeProps {
+  position: Position;
+  hedge: Hedge;
+  onEdit: () => void;
+  onDelete: () => void;
+}
+
+const rowOf = (fact: Fact): ReactElement => <Row key={fact.label} {...fact} />;
+
+function HeldHedge({ position, hedge, onEdit, onDelete }: HeldHedgeProps): ReactElement {
+  const calendar = useHedgeCalendar();
+  const { mutate, isPending } = useChangeHedge(position.id, hedge.id);
+  const [isClosing, setIsClosing] = useState(false);
+  const reopen = async (): Promise<void> => {
+    if (!requireOnline() || !(await confirm(REOPEN))) return;
+    mutate({ closedOn: null }, { onError: (error) => showToast(messageOf(error)) });
+  };
+
+  return (
+    <Screen>
+      <Stack gap="xs">
+        <Text variant="title" heading={2}>
+          {hedgeTitleOf(hedge, position.symbol)}
+        </Text>
+        <Text color="textMuted">{`${hedge.symbol} · ${hedgeStatusOf(hedge, calendar)}`}</Text>
+      </Stack>
+      <Group>{hedgeFactsOf(hedge).map(rowOf)}</Group>
+      <Group>
+        <Row label="Edit hedge" icon="edit-2" action="accent" onPress={onEdit} />
+        {hedge.closedOn === null ? (
+          <Row
+            label="Close hedge"
+            detail="If you have sold it, or it is over"
+            icon="check-circle"
+            action="accent"
+            onPress={() => setIsClosing(true)}
+          />
+        ) : (
+          <Row
+            label="Reopen hedge"
+            icon="rotate-ccw"
+            action="accent"
+            busy={isPending}
+            onPress={reopen}
+          />
+        )}
+      </Group>
+      {hedge.legs.map((leg, index) => (
+        <Group key={index} title={LEG_TITLES[leg.type]}>
+          {legFactsOf(leg).map(rowOf)}
+        </Group>
+      ))}
+      <Group>
+        <Row label="Delete hedge" icon="trash-2" action="loss" onPress={onDelete} />
+      </Group>
+      {isClosing && (
+        <CloseHedgeSheet hedge={hedge} today={calendar.today} onClose={() => setIsClosing(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import type { Overview } from '@/common/wording/protection/describe-overview';
+import { Cell } from '@/components/Cell';
+import { IconText } from '@/components/IconText';
+import { Text } from '@/components/Text';
+
+/** How much of the total is protected, as one line of a Group. */
+export function ProtectionOverview({ overview }: { overview: Overview }): ReactElement {
+  const { headline, nextEnd, attention, hasProtection } = overview;
+  const bareIcon = headline === null ? 'alert-circle' : 'shield-off';
+  return (
+    <Cell>
+      <IconText
+        icon={hasProtection ? 'shield' : bareIcon}
+        color={hasProtection ? 'accent' : 'textMuted'}
+      >
+        {headline !== null && <Text strong={hasProtection}>{headline}</Text>}
+        {nextEnd !== null && (
+          <Text variant="detail" color="textMuted">
+            {nextEnd}
+          </Text>
+        )}
+        {attention !== null && (
+          <Text variant="detail" color="caution">
+            {attention}
+          </Text>
+        )}
+      </IconText>
+    </Cell>
+  );
+}

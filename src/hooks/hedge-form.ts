@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+import type { Hedge } from '@/common/api/hedges';
+import type { CalendarDate } from '@/common/dates';
+import { gotNoReply, isRefusal, messageOf } from '@/src/utils/api-problem';
+import {
+  type HedgeFields,
+  hedgeFormSchema,
+  type TypedHedge,
+  typedHedgeOf,
+} from '@/src/utils/hedge-form';
+import { newId } from '@/src/utils/new-id';
+import { requireOnline } from '@/src/utils/require-online';
+import { useChangeHedge, useRecordHedge } from './hedges';
+import { useDiscardGuard } from './position-form';
+
+export type HedgeFormControl = Control<TypedHedge, unknown, HedgeFields>;
+
+interface HedgeForm {
+  control: HedgeFormControl;
+  submit: () => void;
+  isSaving: boolean;
+  /** Why the last save failed. */
+  refusal?: string;
+}
+
+/** Edits `hedge`, or adds one, and then goes back. */
+export function useHedgeForm(positionId: string, today: CalendarDate, hedge?: Hedge): HedgeForm {
+  const navigation = useNavigation();
+  const [id] = useState(() => hedge?.id ?? newId());
+  const record = useRecordHedge(positionId);
+  const change = useChangeHedge(positionId, id);
+  const { control, formState, handleSubmit } = useForm<TypedHedge, unknown, HedgeFields>({
+    resolver: zodResolver(hedgeFormSchema(today)),
+    defaultValues: typedHedgeOf(hedge, today),
+  });
+  const { isDirty, dirtyFields } = formState;
+  const [mayBeSaved, setMayBeSaved] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
+  const isSaving = record.isPending || change.isPending;
+  const isSaved = record.isSuccess || change.isSuccess;
+
+  // The screen is left from an effect, so that the guard has been lifted by then.
+  useDiscardGuard(!isSaved && (isDirty || isSaving || mayBeSaved), { isSaving, mayBeSaved });
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  async function save({ legs, openedOn }: HedgeFields): Promise<void> {
+    if (hedge) {
+      // An edit sends only what was changed here, and so undoes nothing from another device.
+      return change.mutateAsync({
+        ...((dirtyFields.legs || mayBeSaved) && { legs }),
+        ...((dirtyFields.openedOn || mayBeSaved) && { openedOn }),
+      });
+    }
+    try {
+      await record.mutateAsync({ id, legs, openedOn });
+    } catch (error) {
+      // The try that got no reply was stored, and the form has been changed since.
+      if (!isRefusal(error, 'id_in_use')) throw error;
+      await change.mutateAsync({ legs, openedOn });
+    }
+  }
+
+  const submit = handleSubmit(async (fields) => {
+    if (isSaving || isSaved || !requireOnline()) return;
+    setRefusal(undefined);
+    await save(fields).catch((error) => {
+      if (gotNoReply(error)) setMayBeSaved(true);
+      setRefusal(messageOf(error));
+    });
+  });
+
+  return { control, submit: () => void submit(), isSaving, refusal };
+}

@@ -1,0 +1,276 @@
+import { describe, expect, test } from 'vitest';
+import { hedgeCalendarAt } from '@/common/hedge-calendar';
+import { toUnits } from '@/common/money';
+import { monthsForScan } from '@/common/scan-months';
+import { hedgeFactsOf, hedgeStatusOf } from '@/common/wording/protection/describe-hedge';
+import { describeOverview } from '@/common/wording/protection/describe-overview';
+import { describeProtection } from '@/common/wording/protection/describe-protection';
+import { describeShareCheck } from '@/common/wording/protection/describe-share-check';
+import { protectionLineOf } from '@/common/wording/protection/protection-line';
+import { standingOf } from '@/common/wording/protection/standing';
+import { toOwnedLeg } from '@/server/hedge/owned-legs';
+import { protectionOf } from '@/server/hedge/protection';
+import { valuationOf } from '@/src/utils/position-values';
+import { positionReply } from '@/src/utils/reply-schemas';
+
+const NOW = '2027-01-05T18:00:00Z';
+const END = '2027-04-16';
+
+const put = (contracts, strike, expiry = END) => ({
+  type: 'put',
+  contracts,
+  strike,
+  expiry,
+  price: 3,
+});
+const call = (contracts, strike, expiry = END) => ({
+  type: 'call',
+  contracts,
+  strike,
+  expiry,
+  price: 1,
+});
+
+/** A position as the server sends it at NOW, and as the app reads it. */
+function held(legs, { price = 100, shares = 200, ...fields }: any = {}) {
+  const hedges = legs.length > 0 ? [{ legs: legs.map(toOwnedLeg), recordedLoss: 1500 }] : [];
+  const holding = { shares, threshold: 2000, hedges, hasShareCheck: Boolean(fields.shareCheck) };
+  const stamp = { source: 'market', asOf: NOW, delayed: false, marketOpensAt: null };
+  return positionReply.parse({
+    ...{ id: 'p', userId: 'u', symbol: 'XYZ', shares, thresholdPct: 20 },
+    ...{ createdAt: NOW, updatedAt: NOW, costBasis: null, months: null, account: null },
+    quote: { symbol: 'XYZ', name: 'New Co', price, prevClose: 99, noLongerQuoted: false, ...stamp },
+    protection: protectionOf(holding, toUnits(price), hedgeCalendarAt(Date.parse(NOW))),
+    shareCheck: null,
+    ...fields,
+  });
+}
+
+function read(position, at = NOW) {
+  const calendar = hedgeCalendarAt(Date.parse(at));
+  const wording = describeProtection(position, Date.parse(at));
+  return {
+    ...wording,
+    text: wording?.paragraphs.join(' '),
+    line: protectionLineOf(position, standingOf(position, calendar), calendar),
+    overview: describeOverview([position], valuationOf([position])?.value, calendar),
+  };
+}
+
+const check = (reason, fields = {}) => ({
+  shareCheck: {
+    reason,
+    ratio: null,
+    suggestedShares: null,
+    formerName: null,
+    expiredOn: null,
+    ...fields,
+  },
+});
+
+describe('each state', () => {
+  test('protected gives the floor, the loss to it, the bare shares and what was paid', () => {
+    expect(read(held([put(2, 85)], { shares: 250 }))).toMatchObject({
+      line: '200 of 250 protected until Apr 16',
+      paragraphs: [
+        "You can sell 200 shares at $85 until Apr 16. From today's price, the most they can lose is $3,000 (15%).",
+        '50 shares, worth $5,000, are not protected.',
+        'You paid $600 for this hedge, which these figures leave out.',
+      ],
+      warnings: [],
+      offer: { label: 'Extend', choice: { kind: 'put', months: 4, coverAll: false } },
+      overview: {
+        headline: '$20,000 protected, 80% of the total',
+        nextEnd: 'Next to end: XYZ, on Apr 16',
+      },
+    });
+  });
+
+  test.each([
+    [
+      'partial',
+      held([put(1, 85)]),
+      '100 shares, worth $10,000, are not protected.',
+      'Protect the rest',
+    ],
+    ['two strikes', held([put(1, 85), put(1, 80)]), 'sell 200 shares for $16,500 in all', 'Extend'],
+    [
+      'a collar',
+      held([put(2, 85), call(2, 110)]),
+      'may sell 200 shares at $110, so you give up',
+      'Extend',
+    ],
+    [
+      'slipped',
+      held([put(2, 85)], { price: 125 }),
+      'now 32% below the price, more than your 20%.',
+      'Raise the floor',
+    ],
+    [
+      'below_floor',
+      held([put(2, 85)], { price: 60 }),
+      'your puts are worth at least $5,000.',
+      'Replace',
+    ],
+    [
+      'below_floor, with a cost basis',
+      held([put(2, 85)], { price: 60, costBasis: 50 }),
+      'they sell 200 shares at $85 on Apr 16. That sale realises a gain of $7,000',
+      'Replace',
+    ],
+    [
+      'above_ceiling',
+      held([put(2, 85), call(2, 95)]),
+      'may sell 200 shares at $95 at any time.',
+      'Replace',
+    ],
+    [
+      'ending',
+      held([put(2, 85, '2027-01-08')]),
+      "ends in 3 days, at the close on Jan 8. At today's price, the puts then run out unused, and you keep your shares.",
+      'Extend',
+    ],
+    [
+      'ending in the money',
+      held([put(2, 110, '2027-01-06')]),
+      'they sell 200 shares at $110 on Jan 6.',
+      'Extend',
+    ],
+    [
+      'ended',
+      held([put(2, 85, '2026-12-18')]),
+      'Your protection ended on Dec 18, 2026.',
+      'Protect again',
+    ],
+    ['no_put', held([call(2, 110)]), 'nothing protects them from a fall.', undefined],
+    [
+      'uncovered_call',
+      held([put(2, 85), call(3, 110)]),
+      'Your loss on them has no limit.',
+      'Edit shares',
+    ],
+    [
+      'too few shares to scan',
+      held([put(1, 85)], { shares: 60 }),
+      'sell 60 shares at $85',
+      undefined,
+    ],
+  ])('%s', (_, position, sentence, offer) => {
+    expect(read(position).text).toContain(sentence);
+    expect(read(position).offer?.label).toBe(offer);
+  });
+
+  test('puts on more shares than are held warn of owing shares, and stay so when extended', () => {
+    const { warnings, offer } = read(held([put(2, 85), put(1, 80)], { shares: 250 }));
+    expect(warnings).toEqual([
+      expect.stringMatching(/50 more shares .* below \$80 .* owing shares/),
+    ]);
+    expect(offer?.choice?.coverAll).toBe(true);
+  });
+
+  test('a put that ends before a sold call has a warning', () => {
+    expect(read(held([put(2, 85), call(2, 110, '2027-07-16')])).warnings).toEqual([
+      expect.stringContaining('A put ends on Apr 16, but a call that you sold runs until Jul 16.'),
+    ]);
+  });
+});
+
+describe('a position that was cached months ago', () => {
+  const position = held([put(2, 85)]);
+
+  test('counts down to the close on its last day, from a price that is not called today’s', () => {
+    expect(read(position, '2027-04-08T18:00:00Z').line).toBe('Protected until Apr 16');
+    expect(read(position, '2027-04-09T18:00:00Z').line).toBe('Protection ends in 7 days');
+    const lastMinute = read(position, '2027-04-16T19:59:00Z');
+    expect(lastMinute.line).toBe('Protection ends today');
+    expect(lastMinute.text).toContain('At the last price');
+  });
+
+  test.each([
+    [[put(2, 85)], 'Protection ended Apr 16'],
+    [[put(2, 85), call(2, 110, '2027-07-16')], 'Not protected: only sold calls'],
+    [[put(1, 85), put(1, 80, '2027-07-16')], 'Part of the hedge ended Apr 16'],
+    [[put(2, 85), call(3, 110, '2027-07-16')], 'Calls sold on more shares than you hold'],
+  ])('is not protected from that close on', (legs, expected) => {
+    const { line, text, overview } = read(held(legs), '2027-04-16T20:00:00Z');
+    expect(line).toBe(expected);
+    expect(text).not.toContain('You can sell');
+    expect(overview).toMatchObject({
+      hasProtection: false,
+      nextEnd: null,
+      attention: 'Needs a look: XYZ',
+    });
+  });
+});
+
+describe('a share check', () => {
+  test.each([
+    [
+      check('split', { ratio: 4, suggestedShares: 800 }),
+      'XYZ split 4-for-1. Do you now hold 800 shares?',
+      800,
+    ],
+    [check('split', { ratio: 1.5 }), 'XYZ split 3-for-2. How many shares do you hold now?', null],
+    [check('split', { ratio: 0.1 }), 'XYZ split 1-for-10.', null],
+    [check('split', { ratio: 1.2371 }), 'XYZ seems to have split.', null],
+    [check('price_jump'), 'Do you still hold 200 shares?', 200],
+    [check('exercised', { expiredOn: '2026-12-18' }), 'when it expired on Dec 18, 2026.', 200],
+    [check('renamed', { formerName: 'Old Co' }), 'XYZ now stands for New Co, not Old Co.', 200],
+  ])('asks its question', (fields, question, suggestedShares) => {
+    expect(describeShareCheck(held([], fields))).toMatchObject({
+      question: expect.stringContaining(question),
+      suggestedShares,
+    });
+  });
+
+  test('shows no floor, and keeps the position out of the total', () => {
+    const position = held([put(2, 85)], { price: 25, ...check('split', { ratio: 4 }) });
+    expect(describeProtection(position, Date.parse(NOW))).toBeNull();
+    expect(read(position).overview.headline).toBeNull();
+    expect(valuationOf([position, held([])])).toMatchObject({ value: 20_000, uncheckedCount: 1 });
+  });
+});
+
+test.each([
+  held([], check('merged')),
+  held([], { protection: { ...held([put(2, 85)]).protection, state: 'halted' } }),
+])('a name from a later server asks for an update, and claims nothing', (position) => {
+  expect(read(position)).toMatchObject({
+    title: 'Update the app',
+    line: 'Update the app to see its protection',
+    overview: { headline: null },
+  });
+  expect(describeShareCheck(position)).toBeNull();
+});
+
+test.each([
+  // From Jan 5: the end, the position's own period, and what Replace and Extend ask for.
+  ['2027-01-08', null, 1, 1],
+  ['2027-02-05', null, 1, 2],
+  ['2027-02-08', null, 2, 2],
+  ['2027-02-05', 6, 6, 6],
+  ['2029-06-15', 3, 24, 24],
+  ['2026-12-18', null, null, null],
+])('a scan does not shorten protection that ends on %s', (end, months, reaching, passing) => {
+  const position = held([put(2, 85, end)], { months });
+  expect(monthsForScan(position, Date.parse(NOW))).toBe(reaching);
+  expect(monthsForScan(position, Date.parse(NOW), { extend: true })).toBe(passing);
+});
+
+test('a closed collar says what it cost and what it made', () => {
+  const legs = held([put(2, 85), call(2, 110)]).protection!.legs;
+  const hedge: any = {
+    legs,
+    openedOn: '2027-01-05',
+    closedOn: '2027-02-01',
+    closingAmount: -150.5,
+  };
+  expect(hedgeStatusOf(hedge, hedgeCalendarAt(Date.parse(NOW)))).toBe('Closed Feb 1, 2027');
+  expect(hedgeFactsOf(hedge).map(({ label, value }) => `${label} ${value}`)).toEqual([
+    'Opened Jan 5, 2027',
+    'You paid $400',
+    'Closed Feb 1, 2027',
+    'Closing cost $150.50',
+    'Loss on the hedge $550.50',
+  ]);
+});
