@@ -3,7 +3,7 @@ import type { Quote } from '@/common/api/quotes';
 import { type HedgeCalendar, hedgeCalendarAt } from '@/common/hedge-calendar';
 import { toDollars, toPercent } from '@/common/money';
 import { protectionOf } from '../hedge/protection';
-import { readOpenHedges } from '../protection/queries';
+import { openHedgesOf } from '../protection/queries';
 import { latestQuotes } from '../quotes/latest-quotes';
 import type { Services } from '../services';
 import { pendingCheckOf, seenIn, toShareCheck } from '../share-checks/price-watch';
@@ -58,11 +58,10 @@ export async function pricePositions(
       userId,
       rows.map((row) => row.symbol),
     ));
-  const hedges = await readOpenHedges(services.db, rows);
   const calendar = hedgeCalendarAt(services.now());
   const priced = rows.map((row): PricedPosition => {
     const quote = quotes.get(row.symbol);
-    return { row, hedges: hedges.get(row.id) ?? [], seen: quote && seenIn(quote) };
+    return { row, hedges: openHedgesOf(row), seen: quote && seenIn(quote) };
   });
   await reviewShares(services, userId, priced, calendar, purpose);
   return priced.map((position) => toPosition(position, quotes.get(position.row.symbol), calendar));

@@ -21,7 +21,7 @@ import {
   legsIn,
   listHedgeRows,
   markHedgesChanged,
-  readOpenHedges,
+  openHedgesOf,
   toHedge,
   updateHedge,
 } from './queries';
@@ -76,17 +76,16 @@ export async function listHedges(db: Db, userId: string, positionId: string): Pr
 const contractsIn = (legs: OwnedLeg[]): OwnedLeg[] => legs.map((leg) => ({ ...leg, price: null }));
 
 /** Other contracts make it a new record. A corrected price does not. */
-async function columnsForLegs(
-  trx: Db,
+function columnsForLegs(
   position: PositionRow,
   row: HedgeRow,
   legs: OwnedLeg[],
   time: RecordingTime,
-): Promise<Partial<HedgeRow>> {
+): Partial<HedgeRow> {
   if (isDeepStrictEqual(contractsIn(legs), contractsIn(legsIn(row))))
     return { legs: JSON.stringify(legs) };
   requireCheckedShares(position);
-  const open = (await readOpenHedges(trx, [position])).get(position.id) ?? [];
+  const open = openHedgesOf(position);
   const otherLegs = open.flatMap((hedge) => (hedge.id === row.id ? [] : hedge.legs));
   return {
     legs: JSON.stringify(legs),
@@ -135,7 +134,7 @@ export async function changeHedge(
     await updateHedge(trx, id, {
       opened_on: openedOn,
       ...closingColumns(row, change, time.calendar),
-      ...(legs && (await columnsForLegs(trx, position, row, legs, time))),
+      ...(legs && columnsForLegs(position, row, legs, time)),
     });
     await markHedgesChanged(trx, [positionId]);
     return toHedge(await getHedgeRow(trx, userId, id));
@@ -156,11 +155,12 @@ export async function leaveHedgesBehind(
   position: PositionRow,
   calendar: HedgeCalendar,
 ): Promise<void> {
-  const open = (await readOpenHedges(trx, [position])).get(position.id) ?? [];
+  const open = openHedgesOf(position);
   if (liveLegsOf(open, calendar).length > 0) {
     throw invalid(
       `This position has a hedge on ${position.symbol}. Close or delete it before changing the symbol.`,
     );
   }
   for (const { id, legs } of open) await updateHedge(trx, id, { closed_on: lastExpiryOf(legs) });
+  if (open.length > 0) await markHedgesChanged(trx, [position.id]);
 }

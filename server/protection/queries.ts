@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import type { Hedge } from '@/common/api/hedges';
 import type { CalendarDate } from '@/common/dates';
+import type { HedgeCalendar } from '@/common/hedge-calendar';
 import { fromHundredths } from '@/common/money';
 import { formatOptionSymbol, optionRoot } from '@/common/symbol';
 import type { Db } from '../db/tables';
@@ -35,33 +37,15 @@ export const toHedge = (row: HedgeRow): Hedge => ({
   closingAmount: row.closing_amount_cents && fromHundredths(row.closing_amount_cents),
 });
 
-/** By position id, in one query; or in none, if no position ever had a hedge. */
-export async function readOpenHedges(
-  db: Db,
-  positions: readonly Pick<PositionRow, 'id' | 'hedge_version'>[],
-): Promise<Map<string, StoredOpenHedge[]>> {
-  const byPosition = new Map<string, StoredOpenHedge[]>();
-  const ids = positions.filter((row) => row.hedge_version > 0).map((row) => row.id);
-  if (ids.length === 0) return byPosition;
-  const rows = await db
-    .selectFrom('hedges')
-    .select(['id', 'position_id', 'legs', 'recorded_loss_bp', 'settled_through'])
-    .where('position_id', 'in', ids)
-    .where('closed_on', 'is', null)
-    .execute();
-  for (const row of rows) {
-    const hedge = {
-      id: row.id,
-      legs: legsIn(row),
-      recordedLoss: row.recorded_loss_bp,
-      settledThrough: row.settled_through,
-    };
-    const others = byPosition.get(row.position_id);
-    if (others) others.push(hedge);
-    else byPosition.set(row.position_id, [hedge]);
-  }
-  return byPosition;
-}
+export const openHedgesOf = (position: Pick<PositionRow, 'open_hedges'>): StoredOpenHedge[] =>
+  position.open_hedges === null ? [] : JSON.parse(position.open_hedges);
+
+/** By position id. */
+export const readOpenHedges = async (
+  _db: Db,
+  positions: readonly PositionRow[],
+): Promise<Map<string, StoredOpenHedge[]>> =>
+  new Map(positions.filter((row) => row.open_hedges).map((row) => [row.id, openHedgesOf(row)]));
 
 /** Open and closed, oldest first. */
 export const listHedgeRows = (db: Db, positionIds: string[]): Promise<HedgeRow[]> =>
@@ -87,11 +71,38 @@ export async function updateHedge(trx: Db, id: string, columns: Partial<HedgeRow
   await trx.updateTable('hedges').set(columns).where('id', '=', id).execute();
 }
 
-/** Every change to a position's hedges ends with this, which withdraws its earlier scans' orders. */
+/** A position's `open_hedges`. Joined as text, since the two databases share no JSON function. */
+const OPEN_HEDGES = sql<string | null>`(
+  select '[' || string_agg(
+    '{"id":"' || id || '","legs":' || legs ||
+    ',"recordedLoss":' || coalesce(cast(recorded_loss_bp as text), 'null') ||
+    ',"settledThrough":' || coalesce('"' || settled_through || '"', 'null') || '}',
+    ',' order by created_at, id) || ']'
+  from hedges where position_id = positions.id and closed_on is null)`;
+
+/** Marks the legs of a position's hedges that have expired as accounted for. */
+export async function settleExpiredLegs(
+  trx: Db,
+  positionId: string,
+  calendar: HedgeCalendar,
+): Promise<void> {
+  await trx
+    .updateTable('hedges')
+    .set({ settled_through: calendar.expiredThrough })
+    .where('position_id', '=', positionId)
+    .execute();
+  await trx
+    .updateTable('positions')
+    .set({ open_hedges: OPEN_HEDGES })
+    .where('id', '=', positionId)
+    .execute();
+}
+
+/** Every change to hedges ends with this. It copies them to their positions, and withdraws earlier orders. */
 export async function markHedgesChanged(trx: Db, positionIds: string[]): Promise<void> {
   await trx
     .updateTable('positions')
-    .set((eb) => ({ hedge_version: eb('hedge_version', '+', 1) }))
+    .set((eb) => ({ hedge_version: eb('hedge_version', '+', 1), open_hedges: OPEN_HEDGES }))
     .where('id', 'in', positionIds)
     .execute();
 }

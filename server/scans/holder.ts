@@ -4,19 +4,15 @@ import { isStandard } from '../hedge/owned-legs';
 import { liveLegsOf } from '../hedge/protection';
 import { ApiError } from '../http/api-error';
 import { type PositionRow, requireCheckedShares } from '../positions/queries';
-import { readOpenHedges } from '../protection/queries';
+import { openHedgesOf } from '../protection/queries';
 import type { Services } from '../services';
 import { seenInMarket } from '../share-checks/price-watch';
 import { reviewShares } from '../share-checks/review-shares';
 import type { Holder } from './scan-record';
 
-/** A position that never had a hedge costs no query here, and its review uses the chain's quote. */
-export async function holderOf(
-  services: Services,
-  row: PositionRow,
-  kind: ScanKind,
-): Promise<Holder> {
-  const hedges = (await readOpenHedges(services.db, [row])).get(row.id) ?? [];
+/** It costs no query or request: the row holds the legs, and the review uses the chain's quote. */
+export function holderOf(services: Services, row: PositionRow, kind: ScanKind): Holder {
+  const hedges = openHedgesOf(row);
   const calendar = hedgeCalendarAt(services.now());
   const liveLegs = liveLegsOf(hedges, calendar);
   if (kind === 'collar' && liveLegs.some((leg) => leg.type === 'call' && !isStandard(leg))) {

@@ -35,12 +35,7 @@ export async function runScan(
   await checkDailyLimit(db, limit);
 
   const terms = termsOf({ symbol, shares, thresholdPct: toPercent(threshold_bp) }, request);
-  const record = await scanMarket(
-    market,
-    terms,
-    now,
-    await holderOf(services, position, request.kind),
-  );
+  const record = await scanMarket(market, terms, now, holderOf(services, position, request.kind));
   const scan = {
     id: request.id ?? randomUUID(),
     positionId,

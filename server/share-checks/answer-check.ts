@@ -6,10 +6,15 @@ import { isWholeSplit, legAfterSplit, splitImpliedBy } from '../hedge/stock-spli
 import { ApiError } from '../http/api-error';
 import { pricePosition, pricePositions } from '../positions/priced-positions';
 import { getPosition, type PositionRow, updatePosition } from '../positions/queries';
-import { legsIn, listHedgeRows, markHedgesChanged, updateHedge } from '../protection/queries';
+import {
+  legsIn,
+  listHedgeRows,
+  markHedgesChanged,
+  settleExpiredLegs,
+  updateHedge,
+} from '../protection/queries';
 import type { Services } from '../services';
 import { type PendingCheck, pendingCheckOf, watchFrom } from './price-watch';
-import { settleExpiredLegs } from './review-shares';
 
 type PriceCheck = Extract<PendingCheck, { ratio: number }>;
 

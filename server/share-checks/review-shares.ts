@@ -10,7 +10,7 @@ import type { OwnedLeg } from '../hedge/owned-legs';
 import { messageOf } from '../log';
 import { MarketError } from '../market/market-data';
 import type { PositionRow } from '../positions/queries';
-import type { StoredOpenHedge } from '../protection/queries';
+import { settleExpiredLegs, type StoredOpenHedge } from '../protection/queries';
 import type { Services } from '../services';
 import { closeInQuote, mayHaveBeenExercised, newlyExpiredLegs } from './expired-legs';
 import {
@@ -143,19 +143,6 @@ interface Change {
   from: PositionRow;
   to: PositionRow;
   isSettled: boolean;
-}
-
-/** Marks the legs of a position's hedges that have expired as accounted for. */
-export async function settleExpiredLegs(
-  trx: Db,
-  positionId: string,
-  calendar: HedgeCalendar,
-): Promise<void> {
-  await trx
-    .updateTable('hedges')
-    .set({ settled_through: calendar.expiredThrough })
-    .where('position_id', '=', positionId)
-    .execute();
 }
 
 /** Leaves alone a position that another request has reviewed or changed in the meantime. */

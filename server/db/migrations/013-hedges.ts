@@ -17,6 +17,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   )`.execute(db);
   await sql`create index hedges_of_position on hedges (position_id, closed_on)`.execute(db);
   await sql`alter table positions add hedge_version integer not null default 0`.execute(db);
+  await sql`alter table positions add open_hedges text`.execute(db);
   await sql`alter table scans add hedge_version integer not null default 0`.execute(db);
   await sql`alter table scans add replacement text`.execute(db);
 }

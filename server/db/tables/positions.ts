@@ -13,8 +13,10 @@ export interface PositionTables {
     months: number | null;
     /** The user's label for the brokerage account that holds it. */
     account: string | null;
-    /** Rises with every change to its hedges, so 0 means that it never had one. */
+    /** Rises with every change to its hedges. */
     hedge_version: Generated<number>;
+    /** JSON of `StoredOpenHedge[]`, copied from `hedges`, so that one read gives shares and legs together. */
+    open_hedges: string | null;
     /** How many stock splits have been noticed. */
     split_count: Generated<number>;
     /** JSON of `PriceWatch`. Null until a price of the symbol is seen. */
