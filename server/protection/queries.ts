@@ -40,7 +40,7 @@ export const toHedge = (row: HedgeRow): Hedge => ({
 export const openHedgesOf = (position: Pick<PositionRow, 'open_hedges'>): StoredOpenHedge[] =>
   position.open_hedges === null ? [] : JSON.parse(position.open_hedges);
 
-/** By position id. */
+/** `openHedgesOf` each, by position id. */
 export const readOpenHedges = async (
   _db: Db,
   positions: readonly PositionRow[],

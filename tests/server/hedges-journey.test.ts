@@ -78,6 +78,13 @@ it.skipIf(!hasReferenceData)(
 
     // A week before the end, which is when the first reminder is due.
     expect((await positionAt('2027-01-08T15:00:00Z')).protection.state).toBe('ending');
+    await server.runJobs();
+    expect(server.reminders).toMatchObject([
+      {
+        email: user.email,
+        endings: [{ symbol: 'MSFT', endsOn: '2027-01-15', stage: 'week_before' }],
+      },
+    ]);
 
     // No saved chain has January's close, so the shares must be confirmed.
     expect((await positionAt('2027-01-15T21:00:00Z')).shareCheck.reason).toBe('exercised');

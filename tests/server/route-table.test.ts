@@ -6,7 +6,14 @@ import { planned } from '../support/plans';
 import { dumpTables } from '../support/test-database';
 import { startTestServer, type TestServer } from '../support/test-server';
 
-const PUBLIC = ['GET /health', 'GET /openapi.json', 'POST /auth/code', 'POST /auth/verify'];
+const PUBLIC = [
+  'GET /health',
+  'GET /openapi.json',
+  'GET /reminders/stop',
+  'POST /auth/code',
+  'POST /auth/verify',
+  'POST /reminders/stop',
+];
 
 interface Ids {
   position: string;
@@ -22,6 +29,9 @@ const EXAMPLES: Record<string, (ids: Ids) => { param?: string; query?: object; b
   'POST /auth/code': () => ({ body: { email: 'ada@example.com' } }),
   'POST /auth/verify': () => ({ body: { email: 'ada@example.com', password: 'a guess' } }),
   'PUT /account/password': () => ({ body: { password: 'long enough to pass', code: '123456' } }),
+  'PUT /account/reminders': () => ({ body: { enabled: true } }),
+  'GET /reminders/stop': () => ({ query: { token: 'a-token' } }),
+  'POST /reminders/stop': () => ({ query: { token: 'a-token' } }),
   'GET /quotes/:symbol': () => ({ param: 'XYZ' }),
   'POST /positions': ({ position }) => ({
     body: { id: position, symbol: 'XYZ', shares: 250, thresholdPct: 20, costBasis: null },
