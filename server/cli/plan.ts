@@ -1,5 +1,6 @@
-import type { HeldLeg } from '@/common/api/hedges';
+import type { FilePosition } from '@/common/api/holdings';
 import type { PlanReport } from '@/common/api/plans';
+import { countOf } from '@/common/format';
 import { hedgeCalendarAt, isLive } from '@/common/hedge-calendar';
 import { optionRoot } from '@/common/symbol';
 import { typedMonths, typedThreshold } from '@/common/typed-number';
@@ -12,6 +13,7 @@ import { previewQuote } from '../market/saved/preview-quote';
 import { marketOfChains } from '../plans/chains-at-hand';
 import type { PriceContext } from '../plans/fetch-offers';
 import { makePlan, planTermsOf } from '../plans/plan-report';
+import { notesOf, readHoldingsFile } from './holdings';
 import { planText } from './plan-text';
 import { readOption } from './read-option';
 
@@ -22,12 +24,17 @@ export interface PlanOptions {
   json?: boolean;
 }
 
-/** A position as a holdings file gives it. */
-interface Holding {
-  account: string | null;
-  symbol: string;
-  shares: number;
-  legs: HeldLeg[];
+type Holding = Pick<FilePosition, 'account' | 'symbol' | 'shares' | 'legs'>;
+
+export async function plan(file: string, options: PlanOptions): Promise<void> {
+  const read = await readHoldingsFile(file);
+  const hint = '`hedge-finder holdings` says why.';
+  if (read.positions.length === 0) throw new Error(`${file} holds no position. ${hint}`);
+  const report = await planHoldings(read.positions, options);
+  const leftOut = read.skipped.filter(({ symbol }) => symbol !== null).length;
+  if (leftOut > 0) console.error(`Skipped ${countOf(leftOut, 'row')} of securities. ${hint}`);
+  for (const note of notesOf(read)) console.error(note);
+  console.log(report);
 }
 
 /** What `plan` prints. The one threshold serves both ways, and a position's id is its place, from 1. */

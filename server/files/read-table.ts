@@ -24,6 +24,12 @@ export interface Table {
   rows: AsyncIterable<TableRow>;
 }
 
+/** Every row that is not empty, headers and titles included. */
+export interface Rows {
+  delimiter: string;
+  rows: AsyncIterable<Row>;
+}
+
 type IsHeader = (columns: string[]) => boolean;
 
 interface Header {
@@ -124,16 +130,28 @@ async function* underHeaders(
   }
 }
 
+function checkedHeader(text: string, isHeader: IsHeader): Header | undefined {
+  const start = tidyLines(text.slice(0, HEADER_WITHIN_CHARACTERS));
+  const header = findHeader(start, isHeader);
+  // An open quote above the header can hide it.
+  if (header || findHeader(start.replaceAll('"', ''), isHeader)) checkQuotes(text);
+  return header;
+}
+
 /**
  * Reads CSV as spreadsheets save or copy it. Each row that `isHeader` accepts begins a section, and
  * the separator is the one that reveals the first. Null if there is no such row.
  */
 export function readTable(text: string, isHeader: IsHeader): Table | null {
-  const start = tidyLines(text.slice(0, HEADER_WITHIN_CHARACTERS));
-  const header = findHeader(start, isHeader);
-  // An open quote above the header can hide it.
-  if (header || findHeader(start.replaceAll('"', ''), isHeader)) checkQuotes(text);
+  const header = checkedHeader(text, isHeader);
   if (!header) return null;
   const rows = underHeaders(parseRows(text, header), header.columns, isHeader);
   return { above: header.above, rows };
+}
+
+/** The same for a reader that follows the sections itself. */
+export function readRows(text: string, isHeader: IsHeader): Rows | null {
+  const header = checkedHeader(text, isHeader);
+  if (!header) return null;
+  return { delimiter: header.delimiter, rows: parseRows(text, { ...header, line: 0 }) };
 }

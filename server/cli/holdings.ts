@@ -1,0 +1,58 @@
+import { countOf } from '@/common/format';
+import { MAX_HOLDINGS_BYTES, MAX_HOLDINGS_ROWS } from '@/common/limits';
+import { describeFilePosition, positionName, skippedGroups } from '@/common/wording/import';
+import { readDataFile } from '../files/read-data-file';
+import { type Holdings, readHoldings } from '../holdings/read-holdings';
+
+export const readHoldingsFile = (path: string): Promise<Holdings> =>
+  readDataFile(path, {
+    maxBytes: MAX_HOLDINGS_BYTES,
+    maxRows: MAX_HOLDINGS_ROWS,
+    fromTable: readHoldings,
+    fromJson: () => {
+      throw new Error('Holdings are read from CSV, not from JSON.');
+    },
+  });
+
+export const notesOf = ({ positions, notes }: Holdings): string[] => [
+  ...notes,
+  ...positions.flatMap((held) => held.notes.map((note) => `${positionName(held)}: ${note}`)),
+];
+
+function holdingsJson(read: Holdings): string {
+  const positions = read.positions.map(({ account, symbol, shares, costBasis, legs }) => ({
+    account,
+    symbol,
+    shares,
+    costBasis,
+    legs,
+  }));
+  const skipped = read.skipped.map(({ line, reason }) => ({ line, reason }));
+  return JSON.stringify({ positions, skipped, notes: notesOf(read) }, null, 2);
+}
+
+function holdingsText({ positions, skipped, notes }: Holdings): string {
+  const sections = [
+    [
+      countOf(positions.length, 'position'),
+      ...positions.flatMap((position) => [
+        `  ${positionName(position)}`,
+        ...describeFilePosition(position).map((line) => `    ${line}`),
+      ]),
+    ],
+    notes,
+    [
+      `${countOf(skipped.length, 'row')} skipped`,
+      ...skippedGroups(skipped).map(({ reason, rows }) => `  ${reason}: ${rows}`),
+    ],
+  ];
+  return sections
+    .filter((lines) => lines.length > 0)
+    .map((lines) => lines.join('\n'))
+    .join('\n\n');
+}
+
+export async function holdings(file: string, { json }: { json?: boolean }): Promise<void> {
+  const read = await readHoldingsFile(file);
+  console.log(json ? holdingsJson(read) : holdingsText(read));
+}

@@ -1,0 +1,56 @@
+import { accountLabel } from '@/common/account-label';
+import { MAX_ACCOUNT_LENGTH } from '@/common/limits';
+import { plainText } from '../top-names/plain-text';
+
+const TITLES = [
+  /\bfor account (.+?)(?: as of\b|$)/i,
+  /^(?:account|acct)(?: (?:name|number|no\.?|id|#))? ?[:#] ?(.+)/i,
+  // "Individual ...001", "Joint XXXX-1234", "Account Z12345678"
+  /^((?:.*(?:\.{3}|…|[x*•]{2}-?|\D -|ending in) ?\d{3,}|account [A-Z]{0,2}\d[\d-]{3,}.*)\)?)$/i,
+  /^(?!.*\b(?:as of|export|report|statement|summary|total|fund)s?\b)(?=.{3,40}$)(.*\b(?:ira|roth|401 ?\(?k|403 ?\(?b|hsa|brokerage|individual|joint|taxable)\b.*)/i,
+];
+const LONGEST_TITLE = 200;
+
+/** The account that a title names for the rows under it. */
+export const accountInTitle = (title: string): string | undefined =>
+  title.length > LONGEST_TITLE
+    ? undefined
+    : TITLES.map((pattern) => pattern.exec(title)?.[1]).find(Boolean);
+
+/** Leaves room for the letters that tell two alike apart. */
+const LONGEST_LABEL = MAX_ACCOUNT_LENGTH - 6;
+
+/** A long label loses its middle, since the number is at its end. */
+function labelOf(written: string): string {
+  const label = [...accountLabel(plainText(written))];
+  if (label.join('').length <= LONGEST_LABEL) return label.join('');
+  return `${label.slice(0, 24).join('')}…${label.slice(-12).join('')}`;
+}
+
+const lettersFor = (index: number): string =>
+  (index >= 26 ? lettersFor(Math.floor(index / 26) - 1) : '') +
+  String.fromCharCode(65 + (index % 26));
+
+export const accountKey = (account: string | null): string => account?.toLowerCase() ?? '';
+
+/**
+ * The label of each account, by its key as the file writes it. Accounts that would share a label
+ * get a letter each, in the order of their full numbers, so that the next download gives the same.
+ */
+export function labelAccounts(written: Iterable<string>, prefix = ''): Map<string, string | null> {
+  const alike = new Map<string, Map<string, string>>();
+  for (const account of new Set(written)) {
+    const label = labelOf(`${prefix} ${account}`);
+    const group = alike.get(accountKey(label)) ?? new Map<string, string>();
+    if (!group.has(accountKey(account))) group.set(accountKey(account), label);
+    alike.set(accountKey(label), group);
+  }
+  return new Map(
+    [...alike.values()].flatMap((group) =>
+      [...group.keys()].sort().map((key, at): [string, string | null] => {
+        const label = group.get(key)!;
+        return [key, group.size > 1 ? `${label} (${lettersFor(at)})`.trim() : label || null];
+      }),
+    ),
+  );
+}

@@ -1,0 +1,125 @@
+// What a table's columns mean, told by their names alone. A name is compared without its case,
+// spaces and punctuation, with "#" as "number" and "%" as "percent".
+
+const NAMES = {
+  symbol: /^(stock|security)?(symbol|ticker|tickersymbol)s?(cusip|isin)?$/,
+  shares:
+    /^(total|current)?(quantity|qty|shares|units|sharecount|sharequantity)(number|held|owned)?$|^(number|no|num)(of)?(shares|units)$|^(menge|anzahl)$/,
+  description: /^(security|investment|company|stock|fund)?(description|name)$|^company$/,
+  accountName:
+    /^(account|acct)(name|nickname|registration|description)?$|^(portfolio|broker|brokerage)$/,
+  accountNumber: /^(client)?(account|acct)(name)?(number|no|num|id)$/,
+  costPerShare:
+    /^(average|avg)(cost|price|costbasis|costprice|unitcost|(buy|purchase)price|pricepaid)((per)?share)?$|^(cost|costbasis|basis|paid|pricepaid|purchaseprice)(per)?(share|unit)$|^(unitcost|sharecost|costprice|costbasisprice|pricepaid|(purchase|buy|entry)price|boughtat|einstandskurs)$/,
+  totalCost:
+    /^total(cost|costbasis|basis|paid|invested)$|^(cost|costbasis)(total|money)$|^(book(cost|value)|(amount)?invested)$/,
+  /** Brokers mean the total by these, and people often mean one share. */
+  cost: /^(adjusted)?(cost|costbasis|basis|paid)$/,
+  price: /^(last|current|market|mkt|close|closing|share|mark)?price$|^(last|mark)$/,
+  value: /^(current|market|mkt|total|position)?(value|val)$/,
+  gain: /^(total|unreali[sz]ed)?(gain|gainloss|gl|pl|pnl)(dollar|amt)?$/,
+  currency: /^(local|trading)?(currency|ccy)(primary)?$|^währung$/,
+  exchange: /^(listing)?(exchange|market)$/,
+  /** Words about the row, such as "Mutual Fund", "Short", "Lot" or "Buy". */
+  tag: /^(asset|security|investment|instrument|position|product|option|row|record)?(type|class|category)$|^(side|position|longshort|putcall|callput|status|datadiscriminator|levelofdetail)$/,
+  action: /^(action|activity|activitytype|transaction|transactiontype|buysell)$/,
+  tradeDate: /^tradedate$/,
+  acquired:
+    /^(date(acquired|purchased|bought)|(acquired|acquisition|purchase|open|lot|buy)date|acquired)$/,
+  /** Only a list of trades, payments or past sales has one of these. */
+  history:
+    /^(settle|settlement|run|activity|transaction|process|closed|close|sale|sell|sold)date$|^(total|sales?)?proceeds$|^(datesold|datetime|exectime|transcode|netamount|principalamount|saleprice|ordertype)$/,
+  strike: /^strike(price)?$/,
+  expiry: /^(exp|expiry|expiration|expires)(date)?$/,
+  multiplier: /^mult(iplier)?$/,
+} satisfies Record<string, RegExp>;
+
+export type Meaning = keyof typeof NAMES;
+
+/** Names that have their meaning only where no column has a plainer one. */
+const SECOND_CHOICES: [Meaning, RegExp][] = [
+  ['symbol', /^(stock|security|(financial)?instrument|code|holding|asset|investment)s?$/],
+  ['shares', /^(position|pos|holding|held|owned)$/],
+];
+
+const MEANINGS = Object.keys(NAMES) as Meaning[];
+const LONGEST_NAME = 60;
+
+export interface Columns {
+  names: string[];
+  /** The places of the columns that have each meaning, from the left. */
+  places: Partial<Record<Meaning, number[]>>;
+}
+
+const keyOf = (name: string): string =>
+  name
+    .toLowerCase()
+    .replace('#', 'number')
+    .replace('%', 'percent')
+    .replace(/[^\p{L}\d]/gu, '');
+
+/** "Cost (per share)" needs its brackets, and "Qty (Quantity)" does not. */
+function keysOf(name: string): string[] {
+  if (name.length > LONGEST_NAME || !/[a-z]{2}|\/l/i.test(name)) return [];
+  const hasAside = name.includes('(') && !name.includes('%');
+  return hasAside ? [keyOf(name), keyOf(name.replace(/\(.*/, ''))] : [keyOf(name)];
+}
+
+const ANY_NAME = new RegExp(MEANINGS.map((meaning) => NAMES[meaning].source).join('|'));
+
+export function meaningOf(name: string): Meaning | undefined {
+  const key = keysOf(name).find((candidate) => ANY_NAME.test(candidate));
+  return key === undefined ? undefined : MEANINGS.find((meaning) => NAMES[meaning].test(key));
+}
+
+const isNumeric = (cell: string): boolean => /^[^\p{L}\d]*\d[^\p{L}]*$/u.test(cell);
+
+/** Null unless the row is a header, of any table. */
+export function columnsOf(names: string[]): Columns | null {
+  // Years can head columns, so a row with numbers is a header if it plainly names the symbol.
+  if (names.some(isNumeric) && !names.some((name) => /symbol|ticker/i.test(name))) return null;
+  const places: Columns['places'] = {};
+  names.forEach((name, at) => {
+    const meaning = meaningOf(name);
+    if (meaning) (places[meaning] ??= []).push(at);
+  });
+  for (const [meaning, pattern] of SECOND_CHOICES) {
+    const at = names.findIndex(
+      (name, place) => place !== places.symbol?.[0] && pattern.test(keysOf(name).at(-1) ?? ''),
+    );
+    if (at >= 0) places[meaning] ??= [at];
+  }
+  const isHeader = names.some(isNumeric)
+    ? places.symbol && places.shares
+    : Object.keys(places).length > 1;
+  return isHeader ? { names, places } : null;
+}
+
+export const nameOf = ({ names, places }: Columns, meaning: Meaning): string =>
+  names[places[meaning]?.[0] ?? -1] ?? '';
+
+/** A portfolio kept as its purchases and sales, as Yahoo Finance saves one. */
+export const isLedger = (columns: Columns): boolean =>
+  Boolean(columns.places.tradeDate) && /purchase/i.test(nameOf(columns, 'costPerShare'));
+
+export function listsTransactions(columns: Columns): boolean {
+  const { history, action, tradeDate, value, cost, totalCost, costPerShare } = columns.places;
+  if (history) return true;
+  if (isLedger(columns)) return false;
+  const isValuedToday = /last|current|market|mkt/i.test(
+    nameOf(columns, 'price') + (value ? nameOf(columns, 'value') : ''),
+  );
+  return !isValuedToday && Boolean(action ?? (tradeDate && !(cost ?? totalCost ?? costPerShare)));
+}
+
+const NOTHING = /^(-*|[–—]|n\/?a|none|null)$/i;
+
+/** The cells with this meaning that hold something. */
+export const cellsOf = (
+  { cells, columns }: { cells: string[]; columns: Columns },
+  meaning: Meaning,
+): string[] =>
+  (columns.places[meaning] ?? []).map((at) => cells[at] ?? '').filter((it) => !NOTHING.test(it));
+
+export const cellOf = (row: Parameters<typeof cellsOf>[0], meaning: Meaning): string =>
+  cellsOf(row, meaning)[0] ?? '';

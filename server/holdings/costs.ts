@@ -1,0 +1,84 @@
+import { MAX_PRICE_DOLLARS, SHARES_PER_CONTRACT } from '@/common/limits';
+import { quoted } from '../top-names/plain-text';
+import { cellOf, type Columns, type Meaning, nameOf } from './columns';
+import type { NumberReader } from './numbers';
+import type { HoldingEntry } from './read-row';
+
+/** A cost and a gain may each be rounded. */
+const AGREES_WITHIN = 0.01;
+/** Few holdings have risen or fallen by more than this many times. */
+const LIKELY_MOVE = 10;
+
+const sharesIn = (entry: HoldingEntry): number =>
+  Math.abs(entry.quantity) * ('root' in entry ? SHARES_PER_CONTRACT : 1);
+
+/** Reads what was paid for a share, whichever way a table gives it. */
+export class CostReader {
+  /** For each table with a column such as "Cost": above zero if its rows show that to be a total. */
+  private readonly votes = new Map<Columns, { exact: number; rough: number }>();
+  readonly notes = new Set<string>();
+
+  constructor(private readonly numbers: NumberReader) {}
+
+  private figure({ row }: HoldingEntry, meaning: Meaning): number | null {
+    return this.numbers.read(cellOf(row, meaning), row.line);
+  }
+
+  private valueLessGain(entry: HoldingEntry): number | null {
+    const gain = this.figure(entry, 'gain');
+    const value = gain === null ? null : this.figure(entry, 'value');
+    return value === null ? null : value - gain!;
+  }
+
+  learnFrom(entry: HoldingEntry): void {
+    const cost = Math.abs(this.figure(entry, 'cost') ?? 0);
+    if (!cost || 'root' in entry) return;
+    const shares = sharesIn(entry);
+    const votes = this.votes.get(entry.row.columns) ?? { exact: 0, rough: 0 };
+    this.votes.set(entry.row.columns, votes);
+    const vote = (total: number, within: number): number => {
+      const fits = (reading: number): number =>
+        Number(Math.abs(Math.log(reading / total)) <= within);
+      return fits(cost) - fits(cost * shares);
+    };
+    const price = this.figure(entry, 'price');
+    votes.exact += vote(this.valueLessGain(entry) ?? NaN, AGREES_WITHIN);
+    votes.rough += vote(
+      price ? price * shares : (this.figure(entry, 'value') ?? NaN),
+      Math.log(LIKELY_MOVE),
+    );
+  }
+
+  private fromPlainCost(entry: HoldingEntry): number | null {
+    const cost = this.figure(entry, 'cost');
+    if (!cost) return null;
+    const { columns } = entry.row;
+    const { exact = 0, rough = 0 } = this.votes.get(columns) ?? {};
+    const byNeighbour =
+      Number(Boolean(columns.places.costPerShare)) - Number(Boolean(columns.places.totalCost));
+    const verdict = byNeighbour || exact || rough || Number(sharesIn(entry) === 1);
+    if (verdict !== 0) return verdict > 0 ? cost / sharesIn(entry) : cost;
+    this.notes.add(
+      `The column ${quoted(nameOf(columns, 'cost'))} could be the cost of one share or of all, so it is left out. Name it "Cost per share" or "Total cost".`,
+    );
+    return null;
+  }
+
+  /** Null if unknown, which some files write as 0. */
+  perShare(entry: HoldingEntry): number | null {
+    const { columns } = entry.row;
+    const stated = (): number | null => this.figure(entry, 'costPerShare');
+    const fromTotal = (): number | null =>
+      (this.figure(entry, 'totalCost') ?? 0) / sharesIn(entry) || this.fromPlainCost(entry);
+    // A plain "Gain" may be the day's.
+    const hasWholeGain = /unreali|total/i.test(nameOf(columns, 'gain'));
+    const statesCost =
+      columns.places.cost ?? columns.places.totalCost ?? columns.places.costPerShare;
+    const fromGain = (): number =>
+      hasWholeGain && !statesCost ? (this.valueLessGain(entry) ?? 0) / sharesIn(entry) : 0;
+    // An option's average cost may be for the contract, but its total is always plain.
+    const cost = 'root' in entry ? fromTotal() || stated() : stated() || fromTotal();
+    const size = Math.abs(cost || fromGain());
+    return size > 0 && size <= MAX_PRICE_DOLLARS ? size : null;
+  }
+}

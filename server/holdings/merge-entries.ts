@@ -1,0 +1,123 @@
+import { contractsField, type HeldLeg } from '@/common/api/hedges';
+import { type FilePosition, MAX_IMPORTED_LEGS, type SkippedRow } from '@/common/api/holdings';
+import { formatCount } from '@/common/format';
+import { MAX_SHARES } from '@/common/limits';
+import { toDollars, toUnits } from '@/common/money';
+import type { CostReader } from './costs';
+import { groupBy } from './group-by';
+import type { OptionTerms } from './option-names';
+import type { HoldingEntry, OptionEntry, StockEntry } from './read-row';
+import { type Reason, skip } from './skipped';
+import { lotsAmong, quantityOf } from './tax-lots';
+
+export interface MergeContext {
+  costs: CostReader;
+  lineAt: (line: number) => string;
+  skipped: SkippedRow[];
+}
+
+export function skipAll(entries: HoldingEntry[], reason: Reason, { skipped }: MergeContext): void {
+  for (const entry of entries) {
+    skipped.push(skip(entry.row.line, reason, 'root' in entry ? entry.root : entry.symbol));
+  }
+}
+
+function withoutLots<Entry extends HoldingEntry>(entries: Entry[], context: MergeContext): Entry[] {
+  const lots = new Set(lotsAmong(entries, context.lineAt));
+  skipAll([...lots], 'lot', context);
+  return entries.filter((entry) => !lots.has(entry));
+}
+
+/** Null unless every row has a cost, and none is a sale, which does not say which shares went. */
+function averageCost(entries: HoldingEntry[], { costs }: MergeContext): number | null {
+  const quantity = quantityOf(entries);
+  let total = 0;
+  for (const entry of entries) {
+    const cost = costs.perShare(entry);
+    if (cost === null || entry.quantity * quantity < 0) return null;
+    total += cost * entry.quantity;
+  }
+  return toDollars(toUnits(total / quantity));
+}
+
+type Hedging = Pick<FilePosition, 'legs' | 'keepsHeldLegs' | 'notes'>;
+
+function hedgeIn(symbol: string, options: OptionEntry[], context: MergeContext): Hedging {
+  const puts: [HeldLeg, OptionEntry[]][] = [];
+  const calls: HeldLeg[] = [];
+  const doubts = new Set<Reason>();
+  const refuse = (entries: OptionEntry[], reason: Reason): void => {
+    doubts.add(reason);
+    skipAll(entries, reason, context);
+  };
+
+  for (const rows of groupBy(options, ({ terms }) => JSON.stringify(terms)).values()) {
+    const terms: OptionTerms | Reason = rows[0]!.terms;
+    if (typeof terms === 'string') {
+      refuse(rows, terms);
+      continue;
+    }
+    const entries = withoutLots(rows, context);
+    const quantity = quantityOf(entries);
+    const contracts = Math.abs(quantity);
+    const side = quantity > 0 ? 'buy' : 'sell';
+    if (quantity === 0) skipAll(entries, 'noShares', context);
+    else if (!contractsField.safeParse(contracts).success) refuse(entries, 'unreadOption');
+    else if (terms.type === 'call' && side === 'buy') skipAll(entries, 'boughtCall', context);
+    else if (terms.type === 'put' && side === 'sell') refuse(entries, 'soldPut');
+    else {
+      const leg = { side, ...terms, price: averageCost(entries, context), contracts } as const;
+      if (terms.type === 'put') puts.push([leg, entries]);
+      else calls.push(leg);
+    }
+  }
+  if (puts.length + calls.length > MAX_IMPORTED_LEGS) {
+    throw new Error(`One account has over ${MAX_IMPORTED_LEGS} different options on ${symbol}.`);
+  }
+  if (doubts.size === 0) {
+    return { legs: [...puts.map(([leg]) => leg), ...calls], keepsHeldLegs: false, notes: [] };
+  }
+
+  for (const [, entries] of puts) skipAll(entries, 'doubtfulPut', context);
+  const keepsHeldLegs = doubts.has('adjusted') || doubts.has('unreadOption');
+  const note = keepsHeldLegs
+    ? `An option on ${symbol} is adjusted or cannot be read, so no put is imported. If it is a sold call, add it to the position before you sell another.`
+    : `You have also sold a put on ${symbol}, which undoes protection, so no put is imported.`;
+  return { legs: calls, keepsHeldLegs, notes: [note] };
+}
+
+/** One stock's rows in one account, with the options on it. Null if they make no position. */
+export function mergeEntries(
+  account: string | null,
+  rows: StockEntry[],
+  options: OptionEntry[],
+  context: MergeContext,
+): FilePosition | null {
+  const entries = withoutLots(rows, context);
+  const { symbol } = rows[0]!;
+  const exact = quantityOf(entries);
+  const shares = Math.floor(exact);
+  if (shares < 1 || shares > MAX_SHARES) {
+    const whyTooFew = exact < 0 ? 'short' : exact === 0 ? 'noShares' : 'underOneShare';
+    skipAll(entries, shares < 1 ? whyTooFew : 'tooManyShares', context);
+    skipAll(options, 'optionAlone', context);
+    return null;
+  }
+
+  const hedging = hedgeIn(symbol, options, context);
+  const hasSales = entries.some(({ quantity }) => quantity < 0);
+  const notes = [
+    entries.length > 1 && `${formatCount(entries.length)} rows are added together.`,
+    hasSales && 'Sales are taken off. They do not say which shares went, so the cost is left out.',
+    exact !== shares && `${exact} shares are rounded down to ${formatCount(shares)}.`,
+  ].filter((note) => note !== false);
+  return {
+    account,
+    symbol,
+    shares,
+    costBasis: averageCost(entries, context),
+    ...hedging,
+    notes: [...notes, ...hedging.notes],
+    lines: entries.map(({ row }) => row.line),
+  };
+}

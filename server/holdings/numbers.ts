@@ -1,0 +1,48 @@
+import { quoted } from '../top-names/plain-text';
+
+type DecimalMark = '.' | ',';
+
+const UNIT = /^(us\$|usd)|(usd|shares?|shs?|units?)$|[$€£¥+\s'’]/gi;
+const NEGATIVE = /^\((.*)\)$|^[-−–](.*)$|^(.*)-$/;
+const SPELLINGS: Record<DecimalMark, RegExp> = {
+  '.': /^(\d+|[1-9]\d{0,2}(,\d{3})+|(?=\.\d))(\.\d*)?(e-?\d\d?)?$/i,
+  ',': /^(\d+|[1-9]\d{0,2}(\.\d{3})+|(?=,\d))(,\d*)?(e-?\d\d?)?$/i,
+};
+const LONGEST_NUMBER = 40;
+
+function valueWith(mark: DecimalMark, cell: string): number | null {
+  if (cell.length > LONGEST_NUMBER) return null;
+  const signed = cell.replace(UNIT, '');
+  const digits = signed.replace(NEGATIVE, '$1$2$3');
+  if (!SPELLINGS[mark].test(digits)) return null;
+  const size = Number(digits.replaceAll(mark === '.' ? ',' : '.', '').replace(',', '.'));
+  return digits === signed ? size : -size;
+}
+
+/** Reads a file's numbers. "1.200" is settled by the way that the file writes its others. */
+export class NumberReader {
+  private readonly marks = new Set<DecimalMark>();
+
+  constructor(private readonly separator: string) {}
+
+  learnFrom(cell: string): void {
+    const hasPoint = valueWith('.', cell) !== null;
+    if (hasPoint !== (valueWith(',', cell) !== null)) this.marks.add(hasPoint ? '.' : ',');
+  }
+
+  /** Null if the cell is no number. */
+  read(cell: string, line: number): number | null {
+    const withPoint = valueWith('.', cell);
+    const withComma = valueWith(',', cell);
+    if (withPoint === null || withComma === null || withPoint === withComma) {
+      return withPoint ?? withComma;
+    }
+    if (this.marks.size === 1) return this.marks.has('.') ? withPoint : withComma;
+    // Where the comma is the decimal mark, spreadsheets part their cells with semicolons.
+    const isAmerican = this.separator === ',' || (this.separator === '\t' && cell.includes(','));
+    if (this.marks.size === 0 && isAmerican) return withPoint;
+    throw new Error(
+      `Line ${line}: ${quoted(cell)} can be read as ${withPoint} or as ${withComma}. Write it with no thousands mark, or with another number of decimals.`,
+    );
+  }
+}

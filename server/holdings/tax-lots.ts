@@ -1,0 +1,40 @@
+import { cellOf } from './columns';
+import type { HoldingEntry } from './read-row';
+
+/** Sums of fractions are rounded to this, or 0.7 + 0.2 + 0.1 would be less than one share. */
+const PARTS_OF_A_SHARE = 1e6;
+
+export const quantityOf = (entries: HoldingEntry[]): number =>
+  Math.round(entries.reduce((sum, { quantity }) => sum + quantity, 0) * PARTS_OF_A_SHARE) /
+  PARTS_OF_A_SHARE;
+
+const isDated = ({ row }: HoldingEntry): boolean =>
+  /\d/.test(cellOf(row, 'acquired') || cellOf(row, 'tradeDate'));
+
+/** The spaces before a row's symbol, which its cells have lost. */
+function indentOf({ row }: HoldingEntry, lineAt: (line: number) => string): number {
+  const line = lineAt(row.line);
+  const before = line.slice(0, Math.max(0, line.indexOf(cellOf(row, 'symbol'))));
+  return before.length - before.trimEnd().length;
+}
+
+/**
+ * Of one security's rows in one account, those that only break down another row. Lots with no such
+ * row are the holding itself.
+ */
+export function lotsAmong<Entry extends HoldingEntry>(
+  entries: Entry[],
+  lineAt: (line: number) => string,
+): Entry[] {
+  if (entries.length < 2) return [];
+  const firstIndent = indentOf(entries[0]!, lineAt);
+  const marked = entries.filter((it) => it.isLot || indentOf(it, lineAt) > firstIndent);
+  if (marked.length > 0 && marked.length < entries.length) {
+    // A stray space is no indent, so unnamed lots must add up.
+    const addsUp = 2 * quantityOf(marked) === quantityOf(entries);
+    if (addsUp || marked.every(({ isLot }) => isLot)) return marked;
+  }
+  const dated = entries.filter(isDated);
+  const undated = entries.filter((entry) => !isDated(entry));
+  return undated.length > 0 && quantityOf(dated) === quantityOf(undated) ? dated : [];
+}
