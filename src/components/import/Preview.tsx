@@ -1,0 +1,124 @@
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import type { ImportPreview } from '@/common/api/holdings';
+import { countOf } from '@/common/format';
+import { describeCounts } from '@/common/wording/import';
+import { Button } from '@/components/Button';
+import { GroupListScreen, type ListGroup } from '@/components/GroupListScreen';
+import { Notice } from '@/components/Notice';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useSaveImport } from '@/src/hooks/import';
+import { isRefusal, messageOf } from '@/src/utils/api-problem';
+import { confirm } from '@/src/utils/confirm';
+import { countsIn, importOf, type Toggled } from '@/src/utils/import-choices';
+import { requireOnline } from '@/src/utils/require-online';
+import { showToast } from '@/src/utils/toast';
+import { previewGroups, type PreviewItem } from './preview-groups';
+import { PreviewRow } from './PreviewRow';
+
+export type Progress = 'choosing' | 'saving' | 'saved';
+
+interface PreviewProps {
+  preview: ImportPreview;
+  onProgress: (progress: Progress) => void;
+  onPreviewAgain: () => void;
+  onStartOver: () => void;
+}
+
+const OUTDATED = ['position_changed', 'not_found', 'check_shares', 'symbol_not_found'] as const;
+
+const confirmRemoval = (count: number): Promise<boolean> =>
+  confirm({
+    title: `Remove ${countOf(count, 'position')}?`,
+    message: 'Scans and recorded hedges are deleted too. This cannot be undone.',
+    confirmLabel: 'Remove and save',
+  });
+
+const listGroupsOf = (preview: ImportPreview): ListGroup<PreviewItem>[] =>
+  previewGroups(preview).map(({ key, title, hint, data }) => ({
+    key,
+    data,
+    heading: (
+      <>
+        <Text variant="headline" heading={2}>
+          {title}
+        </Text>
+        {hint !== undefined && (
+          <Text variant="detail" color="textMuted">
+            {hint}
+          </Text>
+        )}
+      </>
+    ),
+  }));
+
+export function Preview({
+  preview,
+  onProgress,
+  onPreviewAgain,
+  onStartOver,
+}: PreviewProps): ReactElement {
+  const { mutate, error, isPending } = useSaveImport(preview);
+  const groups = useMemo(() => listGroupsOf(preview), [preview]);
+  const [toggled, setToggled] = useState<Toggled>(new Set());
+  const toggle = useCallback((id: string) => {
+    setToggled((before) => {
+      const after = new Set(before);
+      return after.delete(id) ? after : after.add(id);
+    });
+  }, []);
+
+  const request = importOf(preview, toggled);
+  const counts = countsIn(request);
+  const summary = describeCounts(counts);
+  const found = preview.positions.length;
+
+  async function save(): Promise<void> {
+    if (!requireOnline() || (counts.removed > 0 && !(await confirmRemoval(counts.removed)))) return;
+    onProgress('saving');
+    mutate(request, {
+      onSuccess: () => showToast(`Imported: ${summary}.`, 'success'),
+      onSettled: (saved) => onProgress(saved ? 'saved' : 'choosing'),
+    });
+  }
+
+  const above = (
+    <Stack gap="sm">
+      <Text variant="title" heading={2} announced>
+        {found > 0 ? `${countOf(found, 'position')} found` : 'No positions found'}
+      </Text>
+      <Text color="textMuted">
+        {summary ? `Once you save: ${summary}.` : 'There is nothing to save.'}
+      </Text>
+      {preview.notes.map((note) => (
+        <Notice key={note} tone="caution" message={note} />
+      ))}
+    </Stack>
+  );
+  const footer = (
+    <>
+      {error && <Notice tone="error" message={messageOf(error)} />}
+      {OUTDATED.some((code) => isRefusal(error, code)) ? (
+        <Button label="Preview again" onPress={onPreviewAgain} />
+      ) : (
+        <Button label="Save" disabled={!summary} busy={isPending} onPress={() => void save()} />
+      )}
+      <Button variant="plain" label="Start over" disabled={isPending} onPress={onStartOver} />
+    </>
+  );
+  return (
+    <GroupListScreen
+      above={above}
+      groups={groups}
+      keyOf={({ key }) => key}
+      renderRow={(item) => (
+        <PreviewRow
+          item={item}
+          isToggled={toggled.has(item.choice?.heldId ?? '')}
+          onToggle={toggle}
+        />
+      )}
+      footer={footer}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import {
+  type HoldingsFile,
+  type Import,
+  type ImportPreview,
+  importPreviewSchema,
+  type ImportResult,
+  importResultSchema,
+} from '@/common/api/holdings';
+import { useApi } from '@/src/context/api-context';
+import { queryKeys } from '@/src/utils/query-keys';
+import { supersedeScans } from '@/src/utils/scan-cache';
+
+/** A mutation, and one that is dropped at once, so that no cache ever holds the file. */
+export function usePreviewImport(): UseMutationResult<ImportPreview, Error, HoldingsFile> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body) =>
+      api.request('POST', '/imports/preview', { body, schema: importPreviewSchema }),
+    gcTime: 0,
+  });
+}
+
+export function useSaveImport(
+  preview: ImportPreview,
+): UseMutationResult<ImportResult, Error, Import> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => api.request('POST', '/imports', { body, schema: importResultSchema }),
+    onSuccess: (_, saved) => {
+      const updated = new Set(saved.positions.map(({ held }) => held?.id));
+      for (const { held, opens, closes } of preview.positions) {
+        const hasOtherLegs = opens.length > 0 || closes.length > 0;
+        if (held && updated.has(held.id) && hasOtherLegs) supersedeScans(queryClient, held.id);
+      }
+      // Awaited, so that Positions is whole when the user comes back to it.
+      return queryClient.invalidateQueries({ queryKey: queryKeys.positions });
+    },
+    onSettled: (_, error) => {
+      // A save that got no reply may have gone through.
+      if (error) void queryClient.invalidateQueries({ queryKey: queryKeys.positions });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.plans });
+    },
+  });
+}
