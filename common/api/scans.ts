@@ -151,7 +151,10 @@ const withEveryKeyAs = <Shape extends object, Value>(
 const particularShape = { ...pricesShape, ...hedgeShape, ...noneShape, ...errorShape };
 
 /** Every scan has every field in JSON. Those of the other statuses are null. */
-export const NULL_SCAN_FIELDS = withEveryKeyAs(particularShape, null);
+export const NULL_SCAN_FIELDS = withEveryKeyAs(
+  { status: null, ...everyScanShape, ...particularShape },
+  null,
+);
 
 const baseSchema = z.object({
   id: z.string(),

@@ -53,8 +53,10 @@ function figuresInDollars(figures: Figures): HedgeFigures {
   return converted;
 }
 
-/** Where an error has no prices to speak of. */
-const WITHOUT_PRICES = {
+/** What a scan reports where its status has nothing to say. It has every field, since adding that many to an object takes longer than a scan. */
+const UNSAID = {
+  ...NULL_SCAN_FIELDS,
+  legs: [],
   until: null,
   byExpiry: [],
   byPeriod: [],
@@ -63,9 +65,6 @@ const WITHOUT_PRICES = {
   delayed: false,
   marketOpensAt: null,
   isReplay: false,
-};
-
-const AS_FOR_UNHEDGED_SHARES = {
   trades: null,
   netCost: null,
   heldEndsOn: null,
@@ -75,43 +74,36 @@ const AS_FOR_UNHEDGED_SHARES = {
 
 export function toReport({ terms, source, createdAtMs, result }: ScanRecord): ScanReport {
   const createdAt = new Date(createdAtMs).toISOString();
-  const asked = {
-    ...terms,
-    ...NULL_SCAN_FIELDS,
-    ...AS_FOR_UNHEDGED_SHARES,
-    legs: [],
-    source,
-    createdAt,
-  };
-  if (result.status === 'error') return { ...asked, ...WITHOUT_PRICES, ...result };
+  if (result.status === 'error') return { ...UNSAID, ...terms, ...result, source, createdAt };
 
-  const { overview, prices, replacement, ...answer } = result;
-  const priced = {
-    ...asked,
-    ...overview,
-    ...toPriceStamp(source, prices.asOfMs, prices),
+  const { overview, prices } = result;
+  const priced = Object.assign(toPriceStamp(source, prices.asOfMs, prices), {
     spot: toDollars(prices.spot),
     isReplay: prices.isReplay,
     expiriesWithoutPrices: [...prices.expiriesWithoutPrices],
-  };
-  if (answer.status === 'none') return { ...priced, ...answer };
-
-  const {
-    legs: [first, ...others],
-    figures,
-    ...cover
-  } = answer;
+    createdAt,
+  });
+  if (result.status === 'none') {
+    const { status, noneReason, priceProblem, suggestedThresholdPct, collarWouldWork } = result;
+    const reasons = { status, noneReason, priceProblem, suggestedThresholdPct, collarWouldWork };
+    return { ...UNSAID, ...terms, ...overview, ...priced, ...reasons };
+  }
+  const [first, ...others] = result.legs;
   return {
+    ...UNSAID,
+    ...terms,
+    ...overview,
     ...priced,
-    ...cover,
-    ...replacement,
-    ...figuresInDollars(figures),
+    ...figuresInDollars(result.figures),
+    ...result.replacement,
+    status: 'found',
     legs: [legInDollars(first), ...others.map(legInDollars)],
+    unhedgedShares: result.unhedgedShares,
   };
 }
 
 export const toScan = (scan: StoredScan): Scan =>
-  Object.assign({ id: scan.id, positionId: scan.positionId, saved: scan.saved }, toReport(scan));
+  Object.assign(toReport(scan), { id: scan.id, positionId: scan.positionId, saved: scan.saved });
 
 /** Scans a chain that is at hand. */
 export const reportScan = (
