@@ -104,6 +104,17 @@ describe('a crowd', () => {
     expect(await outcomeOf(times(25, (at) => ask(`S${at}`, 'planner')))).toHaveLength(25);
     expect(elapsedMs()).toBeLessThanOrEqual(1_000);
   });
+
+  test('has its chains finished in turn even there, and a newcomer’s early', async () => {
+    const { vendor, ask } = start({ quota: 10_000, expiries: 3 });
+    let finished = 0;
+    const many = times(200, (at) => ask(`S${at}`, 'greedy').then(() => finished++));
+    await pass(300);
+    expect(vendor.chainsFetched().length).toBeLessThanOrEqual(32);
+    await outcomeOf(ask('ONE', 'modest'));
+    expect(finished).toBeLessThan(100);
+    expect(await outcomeOf(many)).toHaveLength(200);
+  });
 });
 
 describe('turns', () => {
@@ -213,6 +224,13 @@ describe('turns', () => {
 });
 
 describe('look-ups', () => {
+  test('work for a user who waits for as many scans as one may', async () => {
+    const { market, scan } = start();
+    times(250, (at) => scan(`S${at}`, 'greedy')).catch(() => {});
+    await pass(5_000);
+    expect(await outcomeOf(market.getQuote('NEW', { userId: 'greedy' }))).toHaveProperty('price');
+  });
+
   test('a burst of one user’s costs two requests, and many users’ of one symbol one', async () => {
     const { vendor, market } = start();
     const burst = times(200, (at) =>

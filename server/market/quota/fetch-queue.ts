@@ -14,7 +14,7 @@ import type { SharedStore } from '../vendor/shared-store';
 import { Dispatcher } from './dispatcher';
 import type { Wait } from './line';
 import { EndedElsewhere, type QueuedFetch } from './queued-fetch';
-import { type Purpose, WINDOW_EDGE_MS } from './rules';
+import { isQuote, type Purpose, WINDOW_EDGE_MS } from './rules';
 import { exhaust, learnFrom, usageOf } from './window';
 
 export type QueuedCall = VendorCall & Pick<ChainCall, 'reserve'>;
@@ -128,7 +128,8 @@ export class FetchQueue {
 
   private start<Result>(task: Task<Result>): QueuedFetch {
     const own = [...this.dispatcher.fetches.values()].filter((it) => it.isWantedBy(task.user));
-    if (own.length >= MAX_FETCHES_PER_USER) throw mustWait(FAR_BACK_SECONDS);
+    // Quotes are gathered into a few batches, and must work for a user with many scans waiting.
+    if (own.length >= MAX_FETCHES_PER_USER && !isQuote(task)) throw mustWait(FAR_BACK_SECONDS);
     const fetch = this.dispatcher.add(task.key, task.estimate);
     const call: QueuedCall = {
       reserve: (requests) => fetch.reserve(requests),

@@ -50,6 +50,8 @@ export type Verdict =
 const PLACE_KEPT_MS = 2 * MINUTE_MS;
 /** How long the others wait for a process that has died. */
 const CLAIM_MS = 10_000;
+/** Where the quota is ample, a process that began every chain at once would finish none in time. */
+const MAX_STARTED_PER_PROCESS = 32;
 
 export const newLine = (allowed: number, nowMs: number): Line => ({
   window: newWindow(allowed, nowMs),
@@ -97,6 +99,7 @@ export function advance(
   const scanning = present.filter(({ purpose }) => purpose === 'fetch').map(({ user }) => user);
   const rules = new Rules(window, scanning, nowMs);
   let free = window.allowed - window.used;
+  let started = wishes.filter(isStartedChain).length;
   // While a fetch ahead is learning its cost, nobody behind it can be told how long to wait.
   let isUncertain = false;
   for (const candidate of inOrder(present, rules)) {
@@ -104,7 +107,10 @@ export function advance(
     const { claim } = line.entries[key]!;
     const isBarred = rules.isBarred(candidate);
     const granted = isBarred ? 0 : rules.grant(candidate, free);
-    if (asking.has(key) && granted > 0 && (!claim || claim.owner === owner)) {
+    const isStarting = stage === 'sized' && !isQuote(candidate);
+    const hasRoom = !isStarting || started < MAX_STARTED_PER_PROCESS;
+    if (asking.has(key) && granted > 0 && hasRoom && (!claim || claim.owner === owner)) {
+      started += Number(isStarting);
       take(line, owner, candidate, granted, nowMs);
       verdicts.set(key, { granted, untilMs: window.resetsAtMs, hasStarted: stage !== 'unsized' });
     } else if (asking.has(key)) {
@@ -117,6 +123,9 @@ export function advance(
   }
   return verdicts;
 }
+
+const isStartedChain = ({ stage, users }: Wish): boolean =>
+  stage === 'started' && !Object.values(users).some(isQuote);
 
 function prune({ entries, ended }: Line, nowMs: number): void {
   for (const [key, entry] of Object.entries(entries)) {
