@@ -10,7 +10,7 @@ import { openServices, type Services } from '../services';
 import { checkSettings, type Mode, type Settings } from '../settings';
 import { closeOnExit } from './shutdown';
 
-const PRICE_SOURCES = { sample: 'samples, not real', saved: 'saved chains', market: 'Tradier' };
+const PRICE_SOURCES = { sample: 'samples, not real', saved: 'saved chains', market: 'the market' };
 
 async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
   await app.ready();
@@ -25,7 +25,7 @@ function announce(url: string, settings: Settings, mode: Mode, { market, mailer 
   const lines = [
     `Hedge Finder is running at ${url}${mode === 'demo' ? ' in demo mode' : ''}`,
     `  Database: ${describeLocation(serverDatabase(settings, mode))}`,
-    `  Prices: ${PRICE_SOURCES[market.source]}`,
+    `  Prices: ${market.vendor?.name ?? PRICE_SOURCES[market.source]}`,
     mailer.printsCodes && '  Sign in with any e-mail address: its code is printed here.',
     !findWebBuild(settings.webDir) && '  There is no web build, so only the API is served.',
   ];

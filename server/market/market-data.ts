@@ -62,9 +62,17 @@ export interface ChainRequest extends MarketRequest {
   expiries?: DateRange;
 }
 
+export interface Vendor {
+  readonly name: string;
+  /** How many chains one user can ask for at once without waiting for the quota. */
+  readonly chainsAtOnce: number;
+}
+
 /** Every method settles within MARKET_TIMEOUT_MS, and fails only with a MarketError. */
 export interface MarketData {
   readonly source: PriceSource;
+  /** Set if the source is `market`. */
+  readonly vendor?: Vendor | undefined;
   /** Null for an unknown symbol. */
   getQuote(symbol: string, request?: MarketRequest): Promise<MarketQuote | null>;
   /** One batch. Unknown and unsupported symbols are left out. */

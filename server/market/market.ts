@@ -13,6 +13,7 @@ import {
   type MarketQuote,
   type MarketRequest,
   scanDateOf,
+  type Vendor,
 } from './market-data';
 import type { QuoteAnswer } from './source';
 
@@ -24,6 +25,7 @@ export type PricesChainRequest = ChainRequest & { nearestToDays?: number };
 /** A source with its cache, shared work and deadlines. */
 export interface Prices {
   readonly kind: PriceSource;
+  readonly vendor?: Vendor;
   /** A `lookup` is of a symbol that a user has typed. A `refresh` has stored quotes to fall back on. */
   quotes(
     symbols: readonly string[],
@@ -80,6 +82,7 @@ export function marketOf(prices: Prices, { now, onWait }: MarketOptions): Market
 
   return {
     source: prices.kind,
+    vendor: prices.vendor,
     getChain,
     close: () => prices.close(),
 

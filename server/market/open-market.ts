@@ -1,6 +1,8 @@
 import { statSync } from 'node:fs';
 import type { PriceSource } from '@/common/api/quotes';
 import type { Log } from '../log';
+import { alpacaSource } from './alpaca/alpaca-source';
+import type { AlpacaSettings } from './alpaca/api';
 import { localPrices } from './local-prices';
 import { marketOf, type MarketOptions } from './market';
 import type { MarketData } from './market-data';
@@ -10,10 +12,13 @@ import type { Source } from './source';
 import { tradierSource } from './tradier/tradier-source';
 import { type VendorOptions, vendorPrices } from './vendor/vendor-prices';
 
-interface SourceOptions {
+interface SourceSettings extends AlpacaSettings {
   chainsDir?: string | undefined;
   tradierToken?: string | undefined;
   tradierUrl?: string | undefined;
+}
+
+interface SourceOptions extends SourceSettings {
   demo: boolean;
   now: () => number;
   log: Pick<Log, 'warn'>;
@@ -21,14 +26,20 @@ interface SourceOptions {
 
 type LayerOptions = MarketOptions & VendorOptions & Pick<SourceOptions, 'demo'>;
 
-/** The kind of prices that these settings choose. */
-export const priceSourceOf = (
-  settings: Pick<SourceOptions, 'tradierToken' | 'chainsDir'>,
-): PriceSource => (settings.tradierToken ? 'market' : settings.chainsDir ? 'saved' : 'sample');
+/** One key without the other is a mistake to report, and no reason to use another source. */
+const isAlpacaSet = ({ alpacaKeyId, alpacaSecretKey }: SourceSettings): boolean =>
+  Boolean(alpacaKeyId || alpacaSecretKey);
 
-/** Tradier if it has a token, else a folder of saved chains, else in demo mode the sample. */
+/** The kind of prices that these settings choose. */
+export function priceSourceOf(settings: SourceSettings): PriceSource {
+  if (isAlpacaSet(settings) || settings.tradierToken) return 'market';
+  return settings.chainsDir ? 'saved' : 'sample';
+}
+
+/** Alpaca, else Tradier, else a folder of saved chains, else in demo mode the sample. */
 export function openSource(options: SourceOptions): Source {
   const { chainsDir, tradierToken, tradierUrl, demo, now, log } = options;
+  if (isAlpacaSet(options)) return alpacaSource(options);
   if (tradierToken) return tradierSource(tradierToken, tradierUrl);
   if (chainsDir) {
     if (!statSync(chainsDir, { throwIfNoEntry: false })?.isDirectory()) {
@@ -37,7 +48,9 @@ export function openSource(options: SourceOptions): Source {
     return savedSource({ chainsDir, log });
   }
   if (demo) return sampleSource(now);
-  throw new Error('There is no source of prices: set TRADIER_TOKEN or CHAINS_DIR.');
+  throw new Error(
+    'There is no source of prices: set TRADIER_TOKEN or CHAINS_DIR, or ALPACA_KEY_ID and ALPACA_SECRET_KEY.',
+  );
 }
 
 /** Puts the cache, shared work, deadlines, the quota and the index above a source. */

@@ -28,7 +28,7 @@ export interface LocalSource {
 /** A vendor's API, behind a quota. It fails with a VendorError. */
 export interface VendorSource {
   readonly kind: 'market';
-  /** For the log. */
+  /** For the operator. */
   readonly name: string;
   /** Equal for all who have the same quota and prices. Only its hash is stored. */
   readonly identity: string;
@@ -36,8 +36,10 @@ export interface VendorSource {
   readonly requestsPerMinute: number;
   /** Assumed of a chain until its fetch reserves what it needs. */
   readonly requestsPerChain: number;
+  /** The separate quota for extras, until a reply gives the real figure. */
+  readonly extrasPerMinute?: number;
   /** Unknown symbols are left out. */
-  fetchQuotes(symbols: readonly string[], call: VendorCall): Promise<Map<string, QuoteAnswer>>;
+  fetchQuotes(symbols: readonly string[], call: QuoteCall): Promise<Map<string, QuoteAnswer>>;
   fetchChain(symbol: string, wanted: WantedExpiries, call: ChainCall): Promise<VendorChain>;
   /** From one fetch, so that a stock split cannot fall between two parts. */
   fetchCloses(symbol: string, range: Required<DateRange>, call: VendorCall): Promise<CloseHistory>;
@@ -84,11 +86,30 @@ export interface VendorCall {
   reportQuota(report: QuotaReport): void;
 }
 
-export interface ChainCall extends VendorCall {
+/** JSON that changes only overnight and that prices can do without, such as open interest. */
+export interface Extra<Value extends object> {
+  name: string;
+  /** An earlier day's will do until today's has arrived. */
+  servesWhenOld?: boolean;
+  fetch(call: VendorCall): Promise<Value>;
+}
+
+export interface QuoteCall extends VendorCall {
+  /**
+   * Fetches an extra beside the prices, unless it is kept. Call the result once they are in: it
+   * never fails, and waits only briefly. What comes later is kept for the next fetch.
+   */
+  startExtra<Value extends object>(extra: Extra<Value>): () => Promise<Value | undefined>;
+}
+
+export interface ChainCall extends QuoteCall {
   /** Waits until this many requests can be made together. Call it before asking for any price. */
   reserve(requests: number): Promise<void>;
   /** For JSON that changes only overnight, such as a list of expiries. Null is not kept. */
-  keptForDay<Value>(name: string, fetch: () => Promise<Value | null>): Promise<Value | null>;
+  keptForDay<Value extends object>(
+    name: string,
+    fetch: () => Promise<Value | null>,
+  ): Promise<Value | null>;
   /** Expiries put here are still here if this fetch fails and is soon tried again. */
   readonly arrived: Map<CalendarDate, FetchedExpiry>;
   now(): number;

@@ -48,7 +48,7 @@ export function simulatedVendor({ quota = 120, expiries = 30, clockAheadMs = 0 }
       return new Map(known.map((symbol) => [symbol, chainOf(symbol).quote]));
     },
     async fetchChain(symbol, _wanted, call) {
-      await call.keptForDay(symbol, () => send(call, 'list').then(() => true));
+      await call.keptForDay(symbol, () => send(call, 'list').then(() => []));
       await call.reserve(1 + expiries);
       await send(call, `chain ${symbol}`);
       const { quote, contracts } = chainOf(symbol);

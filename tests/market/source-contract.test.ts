@@ -3,7 +3,7 @@ import { type Chain, MarketError } from '@/server/market/market-data';
 import { openMarket } from '@/server/market/open-market';
 import { sampleMarket } from '@/server/market/sample/sample-market';
 import { startTradierStandIn } from '../support/tradier-stand-in';
-import { chainJson, OPEN_NOW, recordedLog, scanOf, scratchFolder } from './support';
+import { alpacaForTest, chainJson, OPEN_NOW, recordedLog, scanOf, scratchFolder } from './support';
 
 const now = () => OPEN_NOW;
 const base = { demo: false, now, log: recordedLog().log };
@@ -17,8 +17,16 @@ const chains = [xyz, noodle, corner];
 const LAST_DAYS = { from: '2027-01-04' };
 const { closes } = await sample.getCloses('XYZ', LAST_DAYS);
 
-const rowsOf = ({ contracts }: Chain, expiry: string) =>
-  contracts.filter((row) => row.expiry === expiry);
+const listings = [...chains, { ...xyz, closes: [...closes, { date: '2027-01-06', close: 100 }] }];
+
+/** Each source has an order of its own. */
+const rowsOf = ({ contracts }: Chain, expiry = '') =>
+  contracts
+    .filter((row) => row.expiry.startsWith(expiry))
+    .sort(
+      (a, b) =>
+        a.expiry.localeCompare(b.expiry) || a.type.localeCompare(b.type) || a.strike - b.strike,
+    );
 
 const SOURCES = {
   sample: async () => openMarket({ ...base, demo: true }),
@@ -31,17 +39,18 @@ const SOURCES = {
     }
     return openMarket({ ...base, chainsDir: folder });
   },
-  async market() {
-    const tradier = await startTradierStandIn({ listings: chains });
-    tradier.list({ ...xyz, closes: [...closes, { date: '2027-01-06', close: 100 }] });
+  async Tradier() {
+    const tradier = await startTradierStandIn({ listings });
     onTestFinished(tradier.close);
     return openMarket({ ...base, tradierToken: tradier.token, tradierUrl: tradier.url });
   },
+  Alpaca: async () => (await alpacaForTest({ listings })).market,
 };
 
 describe.each(Object.entries(SOURCES))('the %s source', (source, open) => {
   test('names itself', async () => {
-    expect((await open()).source).toBe(source);
+    const market = await open();
+    expect(market.source === 'market' ? market.vendor?.name : market.source).toBe(source);
   });
 
   test('quotes a symbol, and gives null for an unknown one', async () => {
@@ -95,7 +104,7 @@ describe.each(Object.entries(SOURCES))('the %s source', (source, open) => {
     const market = await open();
     await market.getChain('XYZ');
     const chain = await market.getChain('XYZ', { expiries: { from: '2027-01-06' } });
-    expect(chain.contracts).toEqual(xyz.contracts);
+    expect(rowsOf(chain)).toEqual(rowsOf(xyz));
     expect(rowsOf(chain, '2027-01-08').length).toBeGreaterThan(0);
   });
 
@@ -122,9 +131,17 @@ describe.each(Object.entries(SOURCES))('the %s source', (source, open) => {
 describe('choosing a source', () => {
   const tradierUrl = 'http://127.0.0.1:9/v1';
 
-  test('Tradier comes before a folder, and a folder before the sample', () => {
+  const alpacaUrls = {
+    alpacaDataUrl: 'http://127.0.0.1:9',
+    alpacaTradingUrl: 'http://127.0.0.1:9',
+  };
+  const alpaca = { ...alpacaUrls, alpacaKeyId: 'id', alpacaSecretKey: 'secret' };
+
+  test('the order is Alpaca, Tradier, a folder, and the sample', () => {
     const options = { ...base, demo: true, chainsDir: scratchFolder().folder, tradierUrl };
-    expect(openMarket({ ...options, tradierToken: 'token' }).source).toBe('market');
+    const tradier = { ...options, tradierToken: 'token' };
+    expect(openMarket({ ...tradier, ...alpaca }).vendor?.name).toBe('Alpaca');
+    expect(openMarket(tradier).vendor?.name).toBe('Tradier');
     expect(openMarket(options).source).toBe('saved');
   });
 
@@ -134,6 +151,11 @@ describe('choosing a source', () => {
     expect(() => openMarket({ ...base, chainsDir })).toThrow(/CHAINS_DIR .*missing/);
     expect(() => openMarket({ ...base, tradierUrl, tradierToken: 'Bearer secret' })).toThrow(
       /^TRADIER_TOKEN (?!.*secret)/,
+    );
+    const halfSet = { ...base, ...alpacaUrls, alpacaKeyId: 'id', demo: true };
+    expect(() => openMarket(halfSet)).toThrow('Set both ALPACA_KEY_ID and ALPACA_SECRET_KEY.');
+    expect(() => openMarket({ ...halfSet, alpacaSecretKey: 'a secret' })).toThrow(
+      /^ALPACA_SECRET_KEY (?!.*secret)/,
     );
   });
 });

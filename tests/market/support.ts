@@ -6,8 +6,10 @@ import { indexedChain } from '@/server/market/indexed-chain';
 import type { Chain } from '@/server/market/market-data';
 import { openMarket } from '@/server/market/open-market';
 import { reportScan, termsOf } from '@/server/scans/scan-report';
+import { type AlpacaStandInOptions, startAlpacaStandIn } from '../support/alpaca-stand-in';
 import { folderForTest } from '../support/test-folder';
-import { type StandInOptions, startTradierStandIn } from '../support/tradier-stand-in';
+import { startTradierStandIn } from '../support/tradier-stand-in';
+import type { StandInOptions } from '../support/vendor-stand-in';
 
 /** Wednesday 2027-01-06, 11:00 in New York, with the market open. */
 export const OPEN_NOW = Date.parse('2027-01-06T16:00:00Z');
@@ -74,4 +76,27 @@ export async function tradierForTest(
   onTestFinished(market.close);
   const asked = (route: string) => tradier.requests.filter((request) => request.route === route);
   return { tradier, market, clock, warnings, asked };
+}
+
+/** So long that names and open interest are waited for, however busy the machine is. */
+export const PATIENT_MS = 10 * 60_000;
+
+/** The same for Alpaca. */
+export async function alpacaForTest(
+  options: AlpacaStandInOptions & { nowMs?: number; timeoutMs?: number; secretKey?: string } = {},
+) {
+  const alpaca = await startAlpacaStandIn({ listings: [smallChain('ABC')], ...options });
+  onTestFinished(alpaca.close);
+  const clock = { nowMs: options.nowMs ?? OPEN_NOW };
+  const { log, warnings } = recordedLog();
+  const market = openMarket({
+    ...alpaca.settings,
+    ...(options.secretKey && { alpacaSecretKey: options.secretKey }),
+    demo: false,
+    timeoutMs: options.timeoutMs ?? PATIENT_MS,
+    now: () => clock.nowMs,
+    log,
+  });
+  onTestFinished(market.close);
+  return { ...alpaca, market, clock, warnings };
 }

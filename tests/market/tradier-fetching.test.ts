@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '@/common/dates';
-import type { Fault } from '../support/tradier-stand-in';
+import type { Fault } from '../support/vendor-stand-in';
 import { OPEN_NOW, smallChain, tradierForTest } from './support';
 
 const CHAINS = 'options/chains';
@@ -163,7 +163,7 @@ describe('faults', () => {
     const { market, tradier, warnings } = await tradierForTest();
     tradier.fail({}, { status: 400, body: `Bad header: Bearer ${tradier.token}` });
     const error = await market.getQuote('ABC').catch((thrown) => thrown);
-    expect(warnings[0]).toContain('Bearer [token]');
+    expect(warnings[0]).toContain('Bearer [key]');
     expect(`${error.stack} ${error.cause} ${warnings}`).not.toContain(tradier.token);
   });
 });

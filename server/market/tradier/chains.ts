@@ -3,7 +3,8 @@ import type { CalendarDate } from '@/common/dates';
 import { isWithin, nearestFirst } from '../expiries';
 import type { ChainCall, FetchedExpiry, VendorChain, WantedExpiries } from '../source';
 import { withoutPricesAmong } from '../vendor/assemble-chain';
-import { type TradierGet, tradierSpelling } from './client';
+import type { VendorGet } from '../vendor/vendor-client';
+import { tradierSpelling } from './api';
 import { chainReply, expirationsReply, quotesReply } from './replies';
 
 const EXPIRIES_AT_ONCE = 16;
@@ -34,7 +35,7 @@ function missingDates(
 
 /** One request for the quote and one for each expiry, after the day's list of them. */
 export async function fetchChain(
-  get: TradierGet,
+  get: VendorGet,
   symbol: string,
   wanted: WantedExpiries,
   call: ChainCall,

@@ -1,7 +1,8 @@
 import { isWithin } from '../expiries';
 import type { QuoteAnswer, VendorSource } from '../source';
+import { vendorClient } from '../vendor/vendor-client';
+import { tradierApi, tradierSpelling } from './api';
 import { fetchChain } from './chains';
-import { tradierClient, tradierSpelling } from './client';
 import { historyReply, quotesReply } from './replies';
 
 const PRODUCTION_URL = 'https://api.tradier.com/v1';
@@ -10,19 +11,16 @@ const SYMBOLS_PER_REQUEST = 500;
 
 /** Today's market, from Tradier's brokerage API. */
 export function tradierSource(token: string, url = PRODUCTION_URL): VendorSource {
-  if (!/^[!-~]+$/.test(token)) {
-    throw new Error('TRADIER_TOKEN holds a space or an odd character. Copy the token again.');
-  }
-  const access = { token, url: url.replace(/\/+$/, '') };
+  const api = tradierApi(token, url);
   return {
     kind: 'market',
     name: 'Tradier',
-    identity: `${access.url} ${token}`,
+    identity: `${api.url} ${token}`,
     requestsPerMinute: 120,
     requestsPerChain: 32,
 
     async fetchQuotes(symbols, call) {
-      const get = tradierClient(access, call);
+      const get = vendorClient(api, call);
       const answers = new Map<string, QuoteAnswer>();
       for (let start = 0; start < symbols.length; start += SYMBOLS_PER_REQUEST) {
         const batch = symbols.slice(start, start + SYMBOLS_PER_REQUEST).map(tradierSpelling);
@@ -32,13 +30,12 @@ export function tradierSource(token: string, url = PRODUCTION_URL): VendorSource
       return answers;
     },
 
-    fetchChain: (symbol, wanted, call) =>
-      fetchChain(tradierClient(access, call), symbol, wanted, call),
+    fetchChain: (symbol, wanted, call) => fetchChain(vendorClient(api, call), symbol, wanted, call),
 
     async fetchCloses(symbol, range, call) {
       const { from: start, to: end } = range;
       const query = { symbol: tradierSpelling(symbol), interval: 'daily', start, end };
-      const days = await tradierClient(access, call)('history', query, historyReply);
+      const days = await vendorClient(api, call)('history', query, historyReply);
       return { closes: days.filter(({ date }) => isWithin(range, date)), isSplitAdjusted: true };
     },
   };

@@ -24,7 +24,7 @@ export class ExpiringCache<Value> {
     return kept && this.now() < kept.expiresAtMs ? kept.value : undefined;
   }
 
-  /** For a value that has only just been set, though its time may have come meanwhile. */
+  /** Even if its time has come. */
   lastKnown(key: string): Value | undefined {
     return this.entries.get(key)?.value;
   }

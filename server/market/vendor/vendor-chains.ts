@@ -4,10 +4,16 @@ import { indexedChain } from '../indexed-chain';
 import type { ChainAnswer, PricesChainRequest } from '../market';
 import { MarketError } from '../market-data';
 import type { Asker, FetchQueue, QueuedCall } from '../quota/fetch-queue';
-import type { FetchedExpiry, VendorChain, VendorSource, WantedExpiries } from '../source';
+import type {
+  ChainCall,
+  FetchedExpiry,
+  VendorChain,
+  VendorSource,
+  WantedExpiries,
+} from '../source';
 import { assembleChain } from './assemble-chain';
 import { ExpiringCache } from './expiring-cache';
-import { endOfDay, freshUntil } from './freshness';
+import { freshUntil } from './freshness';
 import type { Kept, SharedStore } from './shared-store';
 import type { VendorQuotes } from './vendor-quotes';
 
@@ -34,20 +40,19 @@ export class VendorChains {
   private readonly kept: ExpiringCache<ChainAnswer>;
   /** What arrived of chains that failed, for the next try. */
   private readonly arrived: ExpiringCache<Map<CalendarDate, FetchedExpiry>>;
-  private readonly daily: ExpiringCache<unknown>;
 
   constructor(
     private readonly source: VendorSource,
     private readonly queue: FetchQueue,
     private readonly store: SharedStore,
     private readonly quotes: VendorQuotes,
+    private readonly dailyCall: Pick<ChainCall, 'keptForDay' | 'startExtra'>,
     private readonly now: () => number,
   ) {
     this.kept = new ExpiringCache(now, (chain) =>
       chain && typeof chain === 'object' ? chain.contracts.length : 0,
     );
     this.arrived = new ExpiringCache(now, () => 0, MAX_UNFINISHED_CHAINS);
-    this.daily = new ExpiringCache(now, (value) => (Array.isArray(value) ? value.length : 0));
   }
 
   /** A whole chain also serves any request for a part of it. */
@@ -91,9 +96,9 @@ export class VendorChains {
     const arrived = this.arrived.get(key) ?? new Map<CalendarDate, FetchedExpiry>();
     const value = await this.source.fetchChain(symbol, wanted, {
       ...call,
+      ...this.dailyCall,
       arrived,
       now,
-      keptForDay: (name, fetch) => this.keptForDay(name, fetch),
       reserve: async (requests) => {
         await call.reserve(requests);
         // The wait for a turn may have been long.
@@ -109,24 +114,6 @@ export class VendorChains {
     const fetched = { value, expiresAtMs: freshUntil(now()) };
     await this.store.write(key, fetched);
     return fetched;
-  }
-
-  private async keptForDay<Value>(
-    name: string,
-    fetch: () => Promise<Value | null>,
-  ): Promise<Value | null> {
-    const key = `daily ${name}`;
-    const inMemory = this.daily.get(key) as Value | undefined;
-    if (inMemory !== undefined) return inMemory;
-    let kept = await this.store.read<Value>(key);
-    if (!kept) {
-      const value = await fetch();
-      if (value === null) return null;
-      kept = { value, expiresAtMs: endOfDay(this.now()) };
-      await this.store.write(key, kept);
-    }
-    this.daily.set(key, kept.value, kept.expiresAtMs);
-    return kept.value;
   }
 }
 

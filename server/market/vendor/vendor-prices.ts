@@ -9,7 +9,9 @@ import type { CloseHistory, MarketRequest } from '../market-data';
 import { type Asker, FetchQueue } from '../quota/fetch-queue';
 import type { Purpose } from '../quota/rules';
 import type { VendorSource } from '../source';
+import { DailyValues } from './daily-values';
 import { ExpiringCache } from './expiring-cache';
+import { Extras } from './extras';
 import { freshUntil } from './freshness';
 import { SharedStore } from './shared-store';
 import { VendorChains } from './vendor-chains';
@@ -27,6 +29,10 @@ export interface VendorOptions {
 const digest = (text: string): string =>
   createHash('sha256').update(text).digest('base64url').slice(0, 16);
 
+/** What two seconds of the quota allow. */
+const chainsAtOnce = ({ requestsPerMinute, requestsPerChain }: VendorSource): number =>
+  Math.ceil(requestsPerMinute / requestsPerChain / 30);
+
 /** A vendor's prices, kept while fresh and fetched in turn within its quota. */
 export function vendorPrices(source: VendorSource, options: VendorOptions): Prices {
   const { db, now, log, timeoutMs = MARKET_TIMEOUT_MS } = options;
@@ -40,8 +46,12 @@ export function vendorPrices(source: VendorSource, options: VendorOptions): Pric
 
   const store = new SharedStore(db, digest(source.identity), now, advise);
   const queue = new FetchQueue(source, { store, timeoutMs, advise });
-  const quotes = new VendorQuotes(source, queue, now);
-  const chains = new VendorChains(source, queue, store, quotes, now);
+  const daily = new DailyValues(store, now);
+  const requestsPerMinute = source.extrasPerMinute ?? 0;
+  const extras = new Extras(daily, { requestsPerMinute, timeoutMs, advise });
+  const quotes = new VendorQuotes(source, queue, extras.start, now);
+  const dailyCall = { keptForDay: daily.get.bind(daily), startExtra: extras.start };
+  const chains = new VendorChains(source, queue, store, quotes, dailyCall, now);
   const histories = new ExpiringCache<CloseHistory>(now, ({ closes }) => closes.length);
 
   const thisProcess = randomUUID();
@@ -52,6 +62,7 @@ export function vendorPrices(source: VendorSource, options: VendorOptions): Pric
 
   return {
     kind: source.kind,
+    vendor: { name: source.name, chainsAtOnce: chainsAtOnce(source) },
     quotes: (symbols, purpose, request) => quotes.get(symbols, askerOf(request, purpose)),
     chain: async (symbol, request) =>
       chains.inMemory(symbol, request) ?? chains.get(symbol, request, askerOf(request, 'fetch')),
@@ -70,6 +81,6 @@ export function vendorPrices(source: VendorSource, options: VendorOptions): Pric
         })
       );
     },
-    close: () => queue.close(),
+    close: async () => void (await Promise.all([queue.close(), extras.close()])),
   };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import pTimeout from 'p-timeout';
 import type { Asker, FetchQueue, QueuedCall } from '../quota/fetch-queue';
 import { sessionTime } from '../session-time';
-import type { QuoteAnswer, VendorSource } from '../source';
+import type { QuoteAnswer, QuoteCall, VendorSource } from '../source';
 import { ExpiringCache } from './expiring-cache';
 import { freshUntil } from './freshness';
 
@@ -29,6 +29,7 @@ export class VendorQuotes {
   constructor(
     private readonly source: VendorSource,
     private readonly queue: FetchQueue,
+    private readonly startExtra: QuoteCall['startExtra'],
     private readonly now: () => number,
   ) {
     this.kept = new ExpiringCache(now, () => 0, MAX_QUOTES_KEPT);
@@ -85,7 +86,7 @@ export class VendorQuotes {
     const symbols = missing.filter((symbol) => !this.sentFor.has(symbol));
     if (symbols.length > 0) {
       const sent = this.source
-        .fetchQuotes(symbols, call)
+        .fetchQuotes(symbols, { ...call, startExtra: this.startExtra })
         .then((answers) => {
           const expiresAtMs = freshUntil(this.now());
           for (const symbol of symbols) this.keep(symbol, answers.get(symbol) ?? null, expiresAtMs);

@@ -1,0 +1,133 @@
+import { addDays, addMonths, type CalendarDate, newYorkDate } from '@/common/dates';
+import { optionRoot } from '@/common/symbol';
+import { isWithin } from '../expiries';
+import type { DateRange } from '../market-data';
+import type { ChainCall, FetchedExpiry, VendorCall, VendorChain, WantedExpiries } from '../source';
+import { withoutPricesAmong } from '../vendor/assemble-chain';
+import { vendorClient } from '../vendor/vendor-client';
+import { type AlpacaApis, getPages } from './api';
+import { fetchQuotes } from './quotes';
+import { contractsReply, type OptionSnapshot, optionSnapshotsReply } from './replies';
+
+/**
+ * Pages come one after another, so a chain is cut into ranges of dates that are fetched side by
+ * side. These start so many days after the first date that counts. SPY has about a page in each.
+ */
+const RANGE_STARTS = [0, 7, 21, 38, 63, 98, 143, 203, 313, 493];
+export const REQUESTS_PER_CHAIN = RANGE_STARTS.length + 1;
+/** No option is listed further out. */
+const LONGEST_MONTHS = 72;
+
+type OpenInterest = Record<string, number>;
+
+const rangesFrom = (first: CalendarDate): DateRange[] =>
+  RANGE_STARTS.map((start, at) => {
+    const next = RANGE_STARTS[at + 1];
+    return { from: addDays(first, start), ...(next && { to: addDays(first, next - 1) }) };
+  });
+
+const overlap = (a: DateRange, b: DateRange): boolean => isWithin(a, b.from) || isWithin(b, a.from);
+
+async function fetchOpenInterest(
+  { trading }: AlpacaApis,
+  symbol: string,
+  today: CalendarDate,
+  call: VendorCall,
+): Promise<OpenInterest> {
+  const query = {
+    underlying_symbols: symbol,
+    // The default is the coming weekend.
+    expiration_date_lte: addMonths(today, LONGEST_MONTHS),
+    limit: '10000',
+  };
+  const get = vendorClient(trading, call);
+  return Object.fromEntries(await getPages(get, 'v2/options/contracts', query, contractsReply));
+}
+
+/** The rows of one range, with the time of its first request. */
+interface FetchedRange {
+  rows: OptionSnapshot[];
+  fetchedAtMs: number;
+}
+
+function expiriesIn(
+  ranges: FetchedRange[],
+  symbol: string,
+  openInterest: OpenInterest = {},
+): FetchedExpiry[] {
+  const expiries = new Map<CalendarDate, FetchedExpiry>();
+  for (const { rows, fetchedAtMs } of ranges) {
+    for (const { optionSymbol, type, strike, expiry: date, latestQuote } of rows) {
+      const expiry = expiries.get(date) ?? { date, contracts: [], quotedAtMs: 0, fetchedAtMs };
+      expiries.set(date, expiry);
+      expiry.quotedAtMs = Math.max(expiry.quotedAtMs, latestQuote?.t ?? 0);
+      expiry.contracts?.push({
+        symbol,
+        type,
+        strike,
+        expiry: date,
+        bid: latestQuote?.bp ?? null,
+        ask: latestQuote?.ap ?? null,
+        openInterest: openInterest[optionSymbol] ?? null,
+      });
+    }
+  }
+  return [...expiries.values()];
+}
+
+/** One request for the quote, and one or more for each range of dates. */
+export async function fetchChain(
+  apis: AlpacaApis,
+  symbol: string,
+  { range, firstFrom, nearestTo }: WantedExpiries,
+  call: ChainCall,
+): Promise<VendorChain> {
+  const today = newYorkDate(call.now());
+  const get = vendorClient(apis.data, call);
+  const route = `v1beta1/options/snapshots/${encodeURIComponent(symbol)}`;
+  const reply = optionSnapshotsReply(optionRoot(symbol));
+  const fetched = new Map<DateRange, FetchedRange>();
+
+  async function fetchRange(dates: DateRange): Promise<void> {
+    const query = {
+      // Unless it is named, the feed falls back to altered prices.
+      feed: 'opra',
+      limit: '1000',
+      expiration_date_gte: dates.from,
+      ...(dates.to && { expiration_date_lte: dates.to }),
+    };
+    const fetchedAtMs = call.now();
+    const rows = await getPages(get, route, query, reply);
+    fetched.set(dates, { rows: rows.filter((row) => isWithin(dates, row.expiry)), fetchedAtMs });
+  }
+  const fetchRanges = (ranges: DateRange[]): Promise<unknown> =>
+    Promise.all(ranges.filter((dates) => !fetched.has(dates)).map(fetchRange));
+
+  function hasPricesIn(dates: DateRange): boolean {
+    const expiries = expiriesIn([...fetched.values()], symbol);
+    const hasNoPrices = withoutPricesAmong(expiries);
+    return expiries.some((it) => isWithin(dates, it.date) && it.quotedAtMs && !hasNoPrices(it));
+  }
+
+  const near = { from: today, to: addDays(firstFrom, -1) };
+  const far = rangesFrom(firstFrom);
+  const first = far[0]!;
+  const asked = range ?? { from: nearestTo && nearestTo < firstFrom ? today : firstFrom };
+  const needed = [near, ...far].filter((dates) => dates === first || overlap(dates, asked));
+
+  await call.reserve(1 + needed.length);
+  const quoting = fetchQuotes(apis, [symbol], call);
+  const arrivedOpenInterest = call.startExtra({
+    name: `open interest ${symbol}`,
+    fetch: (extraCall) => fetchOpenInterest(apis, symbol, today, extraCall),
+  });
+  const [quotes] = await Promise.all([quoting, fetchRanges(needed)]);
+  const quote = quotes.get(symbol) ?? null;
+  if (quote === null || typeof quote === 'string') return { quote, expiries: [] };
+
+  // The first expiry with prices tests the share's price, wherever it lies.
+  if (far.some((dates) => !fetched.has(dates)) && !hasPricesIn(first)) await fetchRanges(far);
+  if ([...fetched.values()].every(({ rows }) => rows.length === 0)) await fetchRanges([near]);
+  const openInterest = await arrivedOpenInterest();
+  return { quote, expiries: expiriesIn([...fetched.values()], symbol, openInterest) };
+}

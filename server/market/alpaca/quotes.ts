@@ -1,0 +1,70 @@
+import { newYorkDate } from '@/common/dates';
+import { closeOf, marketOpensAt } from '@/common/market-calendar';
+import { sessionTime } from '../session-time';
+import type { QuoteAnswer, QuoteCall } from '../source';
+import { vendorClient, type VendorGet } from '../vendor/vendor-client';
+import { type AlpacaApis, InvalidSymbolError } from './api';
+import { assetsReply, type StockSnapshot, stockSnapshotsReply } from './replies';
+
+/** Keeps the address under the 8 KB that web servers commonly accept. */
+const SYMBOLS_PER_REQUEST = 500;
+
+/** No listed stock's symbol has a digit, and Alpaca would refuse its whole batch. */
+const canBeListed = (symbol: string): boolean => !/\d/.test(symbol);
+
+/** The regular session's price: the latest trade may be from outside it, and a day's bar never is. */
+function quoteIn(snapshot: StockSnapshot, symbol: string, name: string | null): QuoteAnswer {
+  const { latestTrade, dailyBar, prevDailyBar } = snapshot;
+  if (!latestTrade) return 'no_price';
+  const session = newYorkDate(sessionTime(latestTrade.t));
+  const bars = [dailyBar, prevDailyBar].flatMap((bar) => (bar && bar.date <= session ? bar : []));
+  const last =
+    marketOpensAt(latestTrade.t) === null
+      ? { date: session, close: latestTrade.p, asOfMs: latestTrade.t }
+      : bars[0] && { ...bars[0], asOfMs: closeOf(bars[0].date) };
+  if (!last?.close) return 'no_price';
+  const prevClose = bars.find(({ date }) => date < last.date)?.close ?? null;
+  return { symbol, name, price: last.close, prevClose, asOfMs: last.asOfMs };
+}
+
+async function fetchSnapshots(
+  get: VendorGet,
+  symbols: string[],
+): Promise<Record<string, StockSnapshot | null>> {
+  if (symbols.length === 0) return {};
+  try {
+    // Unless it is named, the feed falls back to one small exchange's trades.
+    const query = { symbols: symbols.join(), feed: 'sip' };
+    return await get('v2/stocks/snapshots', query, stockSnapshotsReply);
+  } catch (error) {
+    if (!(error instanceof InvalidSymbolError && symbols.includes(error.symbol))) throw error;
+    const others = symbols.filter((symbol) => symbol !== error.symbol);
+    return fetchSnapshots(get, others);
+  }
+}
+
+export async function fetchQuotes(
+  { data, trading }: AlpacaApis,
+  symbols: readonly string[],
+  call: QuoteCall,
+): Promise<Map<string, QuoteAnswer>> {
+  // All the names come in one request, where one for each symbol would soon pass the quota.
+  const arrivedNames = call.startExtra({
+    name: 'names',
+    servesWhenOld: true,
+    fetch: (extraCall) =>
+      vendorClient(trading, extraCall)('v2/assets', { status: 'active' }, assetsReply),
+  });
+  const wanted = symbols.filter(canBeListed);
+  const batches = Array.from({ length: Math.ceil(wanted.length / SYMBOLS_PER_REQUEST) }, (_, at) =>
+    wanted.slice(at * SYMBOLS_PER_REQUEST, (at + 1) * SYMBOLS_PER_REQUEST),
+  );
+  const get = vendorClient(data, call);
+  const replies = await Promise.all(batches.map((batch) => fetchSnapshots(get, batch)));
+  const names = await arrivedNames();
+  const answers = new Map<string, QuoteAnswer>();
+  for (const [symbol, snapshot] of replies.flatMap((reply) => Object.entries(reply))) {
+    if (snapshot) answers.set(symbol, quoteIn(snapshot, symbol, names?.[symbol] || null));
+  }
+  return answers;
+}

@@ -1,0 +1,89 @@
+import * as z from 'zod';
+import { newYorkDate } from '@/common/dates';
+import { parseOptionSymbol } from '@/common/symbol';
+import { isCount, isPrice, sharePrice } from '../chain-values';
+import type { Page } from './api';
+
+const time = z.iso.datetime({ offset: true }).transform(Date.parse);
+const price = z.number().refine(isPrice, 'Not a price');
+const paged = { next_page_token: z.string().nullable() };
+
+const dailyBar = z
+  .object({ t: time, c: z.unknown().transform(sharePrice) })
+  .transform(({ t, c }) => ({ date: newYorkDate(t), close: c }));
+export type DailyBar = z.infer<typeof dailyBar>;
+
+/** An odd snapshot costs only its own symbol a price, not the rest of the batch. */
+const stockSnapshot = z
+  .object({
+    latestTrade: z.object({ t: time, p: z.unknown().transform(sharePrice) }).nullish(),
+    dailyBar: dailyBar.nullish(),
+    prevDailyBar: dailyBar.nullish().catch(null),
+  })
+  .catch({});
+export type StockSnapshot = z.infer<typeof stockSnapshot>;
+
+/** Keyed by symbol, so that a reply such as `{"message": …}` is not taken for "none is known". */
+export const stockSnapshotsReply = z.record(
+  z.string().regex(/^[A-Z.]+$/),
+  stockSnapshot.nullable(),
+);
+
+export const barsReply = (symbol: string): z.ZodType<Page<DailyBar>> =>
+  z
+    .object({ ...paged, bars: z.record(z.string(), z.array(dailyBar)).nullable() })
+    .transform((reply) => ({ rows: reply.bars?.[symbol] ?? [], next: reply.next_page_token }));
+
+/** A row that cannot be read fails its whole page: left out, it might be the cheapest put. */
+const optionSnapshot = z.object({
+  optionSymbol: z.string(),
+  type: z.enum(['put', 'call']),
+  strike: z.number(),
+  expiry: z.iso.date(),
+  latestQuote: z.object({ bp: price, ap: price, t: time.catch(0) }).nullish(),
+});
+export type OptionSnapshot = z.infer<typeof optionSnapshot>;
+
+/** Rows of another root, such as an adjusted one, are not read at all. */
+export const optionSnapshotsReply = (root: string): z.ZodType<Page<OptionSnapshot>> =>
+  z
+    .object({
+      ...paged,
+      snapshots: z
+        .record(z.string(), z.object({ latestQuote: z.unknown().optional() }))
+        .transform((snapshots): unknown[] =>
+          Object.entries(snapshots).flatMap(([optionSymbol, { latestQuote }]) => {
+            const parts = parseOptionSymbol(optionSymbol);
+            return parts && parts.root !== root ? [] : { optionSymbol, latestQuote, ...parts };
+          }),
+        )
+        .pipe(z.array(optionSnapshot)),
+    })
+    .transform((reply) => ({ rows: reply.snapshots, next: reply.next_page_token }));
+
+/** Option symbols with their open interest. */
+export const contractsReply: z.ZodType<Page<[string, number]>> = z
+  .object({
+    next_page_token: z.string().nullish(),
+    option_contracts: z.array(
+      z.object({ symbol: z.string(), open_interest: z.string().nullish() }),
+    ),
+  })
+  .transform((reply) => ({
+    rows: reply.option_contracts
+      .map(({ symbol, open_interest }): [string, number] => [symbol, Number(open_interest || NaN)])
+      .filter(([, count]) => isCount(count)),
+    next: reply.next_page_token ?? null,
+  }));
+
+/** Alpaca ends a name with the kind of share, which only lengthens it. */
+const SHARE_KIND = /\s+(common stock|common shares|ordinary shares)$/i;
+
+/** Names by symbol. */
+export const assetsReply = z
+  .array(z.object({ symbol: z.string(), name: z.string().nullish() }))
+  .transform((assets) =>
+    Object.fromEntries(
+      assets.map(({ symbol, name }) => [symbol, (name ?? '').trim().replace(SHARE_KIND, '')]),
+    ),
+  );
