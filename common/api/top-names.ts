@@ -10,8 +10,8 @@ const protectionSchema = z.discriminatedUnion('status', [
     costPct: z.number(),
   }),
   z.object({
-    status: z.literal('none').describe('The scan ran, and no put is a result at this expiry'),
-    expiry: z.string(),
+    status: z.literal('none').describe('The scan ran, and found no put'),
+    expiry: z.string().describe('The date that a put had to last until'),
   }),
   z.object({
     status: z
@@ -27,7 +27,7 @@ const postedSchema = z.object({
   prevClose: z.number().nullable(),
   source: priceSourceSchema,
   asOf: instantField,
-  protection: protectionSchema.describe('20% protection at the expiry nearest six months'),
+  protection: protectionSchema.describe('The cheapest 20% protection that lasts six months'),
 });
 export type PostedFigures = z.infer<typeof postedSchema>;
 
@@ -48,6 +48,7 @@ export type TopName = z.infer<typeof topNameSchema>;
 export const topNamesListSchema = z.object({
   id: z.string(),
   listDate: z.string(),
+  postedAt: instantField.nullable().describe('Null in the sample'),
   isToday: z.boolean().describe('Today is the date in New York'),
   isSample: z.boolean().describe("Demo mode's made-up list, served until a real one is posted"),
   previousListDate: z.string().nullable(),
@@ -59,3 +60,6 @@ export const topNamesListsSchema = z.array(topNamesListSchema);
 
 /** How far back `GET /top-names` reaches. */
 export const RECENT_LISTS_DAYS = 30;
+
+/** The period that a name's protection is priced for, and that the record follows a list for. */
+export const TOP_NAMES_MONTHS = 6;

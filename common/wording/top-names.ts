@@ -1,18 +1,22 @@
 import type { PriceSource, PriceStamp } from '../api/quotes';
 import type { Protection, TopName, TopNamesList } from '../api/top-names';
-import { formatDay, formatInstant, formatPercent } from '../format';
+import type { CalendarDate } from '../dates';
+import { formatDate, formatDay, formatInstant, formatPercent } from '../format';
 import { TOP_NAMES_THRESHOLD_PCT } from '../limits';
+import { closeOf } from '../market-calendar';
 import { describePrices } from './prices';
 
-const PROTECTION = `${TOP_NAMES_THRESHOLD_PCT}% protection`;
+/** "Jul 16" in today's year, and "Jan 15, 2028" in another. */
+export const formatDayFrom = (today: CalendarDate, date: CalendarDate): string =>
+  date.slice(0, 4) === today.slice(0, 4) ? formatDay(date) : formatDate(date);
 
 /** What protecting a name cost when it was posted, or why there is no figure. */
-export function describeProtection(protection: Protection): string {
+export function describeProtection(protection: Protection, today: CalendarDate): string {
   switch (protection.status) {
     case 'found':
-      return `${PROTECTION} until ${formatDay(protection.expiry)}: ${formatPercent(protection.costPct)}`;
+      return `Costs ${formatPercent(protection.costPct)} to protect until ${formatDayFrom(today, protection.expiry)}`;
     case 'none':
-      return `No ${PROTECTION} until ${formatDay(protection.expiry)}`;
+      return `No ${TOP_NAMES_THRESHOLD_PCT}% protection until ${formatDayFrom(today, protection.expiry)}`;
     case 'no_chain':
       return 'No options to protect it with';
     case 'no_prices':
@@ -47,11 +51,17 @@ export const postedStampOf = (items: readonly TopName[]): PriceStamp | undefined
 function costsNote(stamp: PriceStamp): string {
   const { warning } = describePrices(stamp);
   return (
-    `Protection is the cheapest put that keeps a loss within ${TOP_NAMES_THRESHOLD_PCT}%. ` +
+    `Protection is the cheapest put that keeps a loss within ${TOP_NAMES_THRESHOLD_PCT}% until that date. ` +
     `Its cost is shown as a percentage of the shares’ value, as of ${formatInstant(stamp.asOf)}.` +
     (warning ? ` ${warning}.` : '')
   );
 }
+
+/** Null for a list that was posted before the close of its own date. */
+export const describeLateness = ({ listDate, postedAt }: TopNamesList): string | null =>
+  postedAt && Date.parse(postedAt) >= closeOf(listDate)
+    ? `Posted late, on ${formatInstant(postedAt)}.`
+    : null;
 
 interface ListDescription {
   lead: string;
@@ -64,6 +74,7 @@ interface ListDescription {
 /** `serverPrices` is the source that a scan would use, where that is known. */
 export function describeList(
   { items, isSample, previousListDate }: TopNamesList,
+  today: CalendarDate,
   serverPrices?: PriceSource,
 ): ListDescription {
   const quotes = items.flatMap(({ quote }) => quote ?? []);
@@ -82,7 +93,7 @@ export function describeList(
       .filter((quote) => quote.noLongerQuoted)
       .map(({ symbol }) => `${symbol} is no longer quoted: its price is the last known.`),
     posted && costsNote(posted),
-    previousListDate && `Moves are since the list of ${formatDay(previousListDate)}.`,
+    previousListDate && `Moves are since the list of ${formatDayFrom(today, previousListDate)}.`,
     'The publisher’s ranking promises no returns. It is information, not advice.',
   ];
   return {

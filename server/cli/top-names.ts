@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { type CalendarDate, newYorkDate } from '@/common/dates';
 import { formatDate } from '@/common/format';
 import { commandDatabase, type DatabaseLocation, serverDatabase } from '../db/location';
-import { servedMode } from '../db/served';
+import { servedMode, servedPriceSource } from '../db/served';
 import type { Db } from '../db/tables';
 import { terminalLog } from '../log';
 import { openMarket, priceSourceOf } from '../market/open-market';
@@ -12,17 +12,23 @@ import { checkReplacement } from '../top-names/check-replacement';
 import { sourceMismatch } from '../top-names/check-source';
 import { readListFile } from '../top-names/list-file';
 import {
-  endList,
   listsPostedFor,
-  liveListOf,
   liveListsUpTo,
   scheduledDates,
   storeList,
+  withdrawList,
 } from '../top-names/list-store';
-import { listText, recordText } from '../top-names/list-text';
+import { listText, versionText } from '../top-names/list-text';
+import { plainText } from '../top-names/plain-text';
 import type { PostedName } from '../top-names/posted-list';
 import { prepareList } from '../top-names/prepare-list';
 import { showProgress } from '../top-names/progress';
+import { recordOf } from '../top-names/record/figures';
+import { lastClosedAt } from '../top-names/record/measure';
+import { updateRecord } from '../top-names/record/measure-lists';
+import { placedLists } from '../top-names/record/queries';
+import { readLedger } from '../top-names/record/read-record';
+import { effectText, recordText } from '../top-names/record/record-text';
 import { withDatabase } from './with-database';
 
 interface PublishOptions {
@@ -57,6 +63,11 @@ async function audienceOf(db: Db, listDate: CalendarDate): Promise<string> {
     : 'Subscribers see it now.';
 }
 
+async function placeInRecord(db: Db, listDate: CalendarDate): Promise<string> {
+  const source = (await servedPriceSource(db)) ?? priceSourceOf(readSettings(process.env));
+  return effectText(await placedLists(db, source), listDate, lastClosedAt(Date.now()));
+}
+
 export async function publishTopNames(file: string, options: PublishOptions): Promise<void> {
   const { date: listDate = today(), replace, dryRun } = options;
   const settings = readSettings(process.env);
@@ -67,7 +78,7 @@ export async function publishTopNames(file: string, options: PublishOptions): Pr
 
   async function post(db: Db, names: PostedName[]): Promise<string> {
     const { replaced } = await storeList(db, { listDate, names }, { replace, nowMs: now() });
-    return `${replaced ? 'Replaced' : 'Posted'} the list for ${day}. ${await audienceOf(db, listDate)}`;
+    return `${replaced ? 'Replaced' : 'Posted'} the list for ${day}. ${await audienceOf(db, listDate)}\n${await placeInRecord(db, listDate)}`;
   }
 
   async function publish(db?: Db): Promise<void> {
@@ -94,7 +105,7 @@ export async function publishTopNames(file: string, options: PublishOptions): Pr
     const outcome = dryRun
       ? `Dry run: nothing was posted. This would ${live ? 'replace' : 'be'} the list for ${day}.`
       : await (db ? post(db, names) : withDatabase((made) => post(made, names), { create: true }));
-    console.log(`${listText({ listDate, names }, previous)}\n${outcome}`);
+    console.log(`${listText({ listDate, names }, previous, today())}\n${outcome}`);
     if (failures.length > 0) {
       const advice = dryRun ? '' : ' To try again, publish with --replace.';
       console.error(
@@ -121,17 +132,17 @@ async function showLatest(db: Db): Promise<void> {
 }
 
 async function showDate(db: Db, date: CalendarDate): Promise<void> {
-  const record = await listsPostedFor(db, date);
-  if (record.length === 0) throw new Error(`No list was ever posted for ${date}.`);
+  const versions = await listsPostedFor(db, date);
+  if (versions.length === 0) throw new Error(`No list was ever posted for ${date}.`);
 
   const [list, previous] = await liveListsUpTo(db, date, 2);
   if (list?.listDate === date) {
     console.log(`Top Names for ${formatDate(date)}. ${await audienceOf(db, date)}\n`);
-    console.log(listText(list, previous));
+    console.log(listText(list, previous, today()));
   } else {
     console.log(`The list for ${formatDate(date)} was withdrawn.`);
   }
-  console.log(record.map(recordText).join('\n'));
+  console.log([...versions.map(versionText), await placeInRecord(db, date)].join('\n'));
 }
 
 export const showTopNames = ({ date }: { date?: CalendarDate | undefined }): Promise<void> =>
@@ -139,13 +150,37 @@ export const showTopNames = ({ date }: { date?: CalendarDate | undefined }): Pro
 
 export const withdrawTopNames = (date: CalendarDate): Promise<void> =>
   withDatabase(async (db) => {
-    const list = await liveListOf(db, date);
-    if (!list || !(await endList(db, list, 'withdrawn', Date.now()))) {
+    if (!(await withdrawList(db, date, Date.now()))) {
       throw new Error(`There is no list for ${date} to withdraw.`);
     }
     const [latest] = await liveListsUpTo(db, today(), 1);
     const onShow = latest
       ? `Subscribers see the list of ${formatDate(latest.listDate)}.`
       : NOTHING_ON_SHOW;
-    console.log(`Withdrew the list for ${formatDate(date)}. ${onShow}`);
+    console.log(
+      `Withdrew the list for ${formatDate(date)}. ${onShow}\n${await placeInRecord(db, date)}`,
+    );
+  });
+
+export const printRecord = ({ json }: { json: boolean }): Promise<void> =>
+  withDatabase(async (db) => {
+    const settings = readSettings(process.env);
+    const mismatch = await sourceMismatch(db, priceSourceOf(settings));
+    if (mismatch) throw new Error(`The record was not brought up to date. ${mismatch}`);
+
+    const demo = await isDemo(db, commandDatabase(settings), settings);
+    const { onWait } = showProgress();
+    const now = Date.now;
+    const market = openMarket({ ...settings, db, demo, now, log: terminalLog, onWait });
+    const { failures, unpriced } = await updateRecord(db, { market, now }).finally(() =>
+      market.close(),
+    );
+
+    const record = recordOf(await readLedger({ db, market, demo, now }));
+    console.log(json ? JSON.stringify(record, null, 2) : recordText(record));
+    if (unpriced.size > 0) console.error(`A close is missing for ${[...unpriced].join(', ')}.`);
+    if (failures.length > 0) {
+      const lead = 'The price source failed, so the record is not up to date. Try again later.';
+      throw new Error([lead, ...failures.map(plainText)].join('\n  '));
+    }
   });

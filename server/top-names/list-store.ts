@@ -5,6 +5,7 @@ import type { ListStatus, TopNameTables } from '../db/tables/top-names';
 import { checkReplacement } from './check-replacement';
 import { fromItemRow, toItemRow } from './item-rows';
 import type { DatedNames, PostedList } from './posted-list';
+import { raiseRevision } from './record/queries';
 
 export type ListRow = TopNameTables['top_name_lists'];
 
@@ -16,7 +17,7 @@ export async function liveListsUpTo(
 ): Promise<PostedList[]> {
   const lists = await db
     .selectFrom('top_name_lists')
-    .select(['id', 'list_date'])
+    .select(['id', 'list_date', 'posted_at'])
     .where('status', '=', 'live')
     .where('list_date', '<=', date)
     .orderBy('list_date', 'desc')
@@ -35,9 +36,10 @@ export async function liveListsUpTo(
     )
     .orderBy('rank')
     .execute();
-  return lists.map(({ id, list_date: listDate }) => ({
+  return lists.map(({ id, list_date: listDate, posted_at: postedAtMs }) => ({
     id,
     listDate,
+    postedAt: new Date(postedAtMs).toISOString(),
     names: items.filter((item) => item.list_id === id).map(fromItemRow),
   }));
 }
@@ -63,13 +65,13 @@ export async function scheduledDates(db: Db, today: CalendarDate): Promise<Calen
   return lists.map((list) => list.list_date);
 }
 
-export async function liveListOf(db: Db, date: CalendarDate): Promise<PostedList | undefined> {
+async function liveListOf(db: Db, date: CalendarDate): Promise<PostedList | undefined> {
   const [latest] = await liveListsUpTo(db, date, 1);
   return latest?.listDate === date ? latest : undefined;
 }
 
 /** Marks a list, and says whether it was still live. */
-export async function endList(
+async function endList(
   db: Db,
   { id }: PostedList,
   status: Exclude<ListStatus, 'live'>,
@@ -83,6 +85,15 @@ export async function endList(
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0n;
 }
+
+/** Takes a date's list down, and says whether it had one. */
+export const withdrawList = (db: Db, date: CalendarDate, nowMs: number): Promise<boolean> =>
+  db.transaction().execute(async (trx) => {
+    const list = await liveListOf(trx, date);
+    if (!list || !(await endList(trx, list, 'withdrawn', nowMs))) return false;
+    await raiseRevision(trx);
+    return true;
+  });
 
 /** Stores a list whole or not at all, and says whether it replaced one. */
 export function storeList(
@@ -117,6 +128,7 @@ export function storeList(
       .insertInto('top_name_items')
       .values(names.map((name) => toItemRow(list.id, name)))
       .execute();
+    await raiseRevision(trx);
     return { replaced };
   });
 }

@@ -7,10 +7,11 @@ export type PostedName = Pick<TopName, 'rank' | 'symbol' | 'name' | 'posted'>;
 export interface PostedList {
   id: string;
   listDate: CalendarDate;
+  postedAt: string | null;
   names: PostedName[];
 }
 
-export type DatedNames = Omit<PostedList, 'id'>;
+export type DatedNames = Pick<PostedList, 'listDate' | 'names'>;
 
 function moveSince(
   previous: DatedNames | undefined,
@@ -35,6 +36,7 @@ export const presentList = (
 ): TopNamesList => ({
   id: list.id,
   listDate: list.listDate,
+  postedAt: list.postedAt,
   isToday: list.listDate === today,
   isSample: false,
   previousListDate: previous?.listDate ?? null,

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { addDays, type CalendarDate } from '@/common/dates';
+import { addDays, type CalendarDate, newYorkDate } from '@/common/dates';
 import { isTradingDay, tradingDayFrom } from '@/common/market-calendar';
 import { type MarketData, MarketError, type MarketQuote } from '../market/market-data';
 import { type CheckedEntry, checkEntries, problemsIn, wrongCount } from './check-entries';
@@ -11,6 +11,8 @@ import { priceName } from './price-name';
 /** A longer file is not a list with slips in it, so its rows are neither looked up nor named. */
 const MAX_ENTRIES_CHECKED = 30;
 const NAMES_PRICED_AT_ONCE = 3;
+/** A list keeps the prices of its posting, and a date further off is a slip of the hand. */
+const MAX_DAYS_AHEAD = 31;
 
 const NOT_FOUND_IN = {
   market: 'was not found',
@@ -34,7 +36,10 @@ interface PreparedList {
   failures: string[];
 }
 
-function dateProblems({ listDate, isDateTaken }: Posting): string[] {
+function dateProblems({ listDate, isDateTaken, now }: Posting): string[] {
+  if (listDate > addDays(newYorkDate(now()), MAX_DAYS_AHEAD)) {
+    return [`${listDate} is over ${MAX_DAYS_AHEAD} days away. Check the date.`];
+  }
   if (isDateTaken) return [`${listDate} already has a list. Add --replace to replace it.`];
   if (isTradingDay(listDate)) return [];
   const next = tradingDayFrom(addDays(listDate, 1), 1);

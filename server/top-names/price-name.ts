@@ -1,5 +1,5 @@
-import type { PostedFigures, Protection } from '@/common/api/top-names';
-import type { CalendarDate } from '@/common/dates';
+import { type PostedFigures, type Protection, TOP_NAMES_MONTHS } from '@/common/api/top-names';
+import { addMonths, newYorkDate } from '@/common/dates';
 import { SHARES_PER_CONTRACT, TOP_NAMES_THRESHOLD_PCT } from '@/common/limits';
 import {
   type IndexedChain,
@@ -9,31 +9,25 @@ import {
 } from '../market/market-data';
 import { reportScan, termsOf } from '../scans/scan-report';
 
-const SIX_MONTHS_IN_DAYS = 182;
-
-function protectionAt(
-  expiry: CalendarDate,
-  chain: IndexedChain,
-  market: MarketData,
-  nowMs: number,
-): Protection {
-  const { totalCost, costPct, noneReason, errorCode } = reportScan(
-    chain,
-    termsOf(
-      {
-        symbol: chain.quote.symbol,
-        shares: SHARES_PER_CONTRACT,
-        thresholdPct: TOP_NAMES_THRESHOLD_PCT,
-      },
-      { kind: 'put', expiry },
-    ),
-    market.source,
-    nowMs,
+/** The scan that a subscriber gets by tapping the name, for 100 shares. */
+function protectionIn(chain: IndexedChain, market: MarketData, nowMs: number): Protection {
+  const { symbol } = chain.quote;
+  const terms = termsOf(
+    { symbol, shares: SHARES_PER_CONTRACT, thresholdPct: TOP_NAMES_THRESHOLD_PCT },
+    { kind: 'put', months: TOP_NAMES_MONTHS },
   );
-  if (totalCost !== null && costPct !== null)
-    return { status: 'found', expiry, totalCost, costPct };
-  if (errorCode !== null) return withoutCost(errorCode);
-  return noneReason === 'no_prices' ? { status: 'no_prices' } : { status: 'none', expiry };
+  const scan = reportScan(chain, terms, market.source, nowMs);
+  if (scan.status === 'error') return withoutCost(scan.errorCode);
+  if (scan.status === 'found') {
+    const { legs, totalCost, costPct } = scan;
+    return { status: 'found', expiry: legs[0].expiry, totalCost, costPct };
+  }
+  const until = scan.until!;
+  const lacksPrices =
+    scan.noneReason === 'no_prices' ||
+    (scan.noneReason === 'no_expiry_that_far' &&
+      scan.expiriesWithoutPrices.some((expiry) => expiry >= until));
+  return lacksPrices ? { status: 'no_prices' } : { status: 'none', expiry: until };
 }
 
 const withoutCost = (code: string): Protection => ({
@@ -46,7 +40,7 @@ interface PricedName {
   failure: string | null;
 }
 
-/** A name's price and the cost of protecting 100 of its shares, from one expiry's contracts. */
+/** A name's price and the cost of protecting 100 of its shares, from only the expiries that can win. */
 export async function priceName(
   market: MarketData,
   quote: MarketQuote,
@@ -60,10 +54,11 @@ export async function priceName(
     protection,
   });
   try {
-    const { chain, expiry } = await market.getExpiryNear(quote.symbol, SIX_MONTHS_IN_DAYS);
+    const from = addMonths(newYorkDate(now()), TOP_NAMES_MONTHS);
+    const chain = await market.getChain(quote.symbol, { expiries: { from } });
     // The chain's own quote, so that the stored cost is a percentage of the stored price.
     return {
-      figures: figuresOf(chain.quote, protectionAt(expiry, chain, market, now())),
+      figures: figuresOf(chain.quote, protectionIn(chain, market, now())),
       failure: null,
     };
   } catch (error) {

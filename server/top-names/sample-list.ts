@@ -35,7 +35,11 @@ export async function sampleList(nowMs: number): Promise<TopNamesList> {
       return rank ? { ...name, rank } : [];
     }),
   };
-  const list = presentList({ id: SAMPLE_LIST_ID, listDate: today, names }, previous, today);
+  const list = presentList(
+    { id: SAMPLE_LIST_ID, listDate: today, postedAt: null, names },
+    previous,
+    today,
+  );
   for (const [index, item] of list.items.entries()) {
     item.quote = toQuote(toQuoteRow(quotes[index]!, market.source), nowMs);
   }

@@ -81,6 +81,8 @@ const EXAMPLES: Record<string, (ids: Ids) => { param?: string; query?: object; b
     body: { way: 'each', positionIds: [position] },
   }),
   'POST /entitlements/cancel': () => ({ body: { product: 'collars' } }),
+  'GET /top-names/record': () => ({ query: { limit: 5 } }),
+  'GET /top-names/:id': () => ({ param: randomUUID() }),
   'POST /entitlements/verify': () => ({
     body: { store: 'local', product: 'collars', transactionId: 'a-purchase' },
   }),

@@ -3,7 +3,12 @@ import path from 'node:path';
 import { onTestFinished, vi } from 'vitest';
 import type { PriceSource } from '@/common/api/quotes';
 import { grant } from '@/server/cli/grant';
-import { publishTopNames, showTopNames, withdrawTopNames } from '@/server/cli/top-names';
+import {
+  printRecord,
+  publishTopNames,
+  showTopNames,
+  withdrawTopNames,
+} from '@/server/cli/top-names';
 import { recordPriceSource } from '@/server/db/served';
 import { dumpTables } from './test-database';
 import { folderForTest } from './test-folder';
@@ -62,6 +67,7 @@ export async function publisherForTest(
       ),
     show: (date?: string) => outputOf(() => showTopNames({ date })),
     withdraw: (date: string) => outputOf(() => withdrawTopNames(date)),
+    printRecord: (json = false) => outputOf(() => printRecord({ json })),
     latest: async () => (await subscriber.get('/top-names/today')).body,
     recent: async () => (await subscriber.get('/top-names')).body,
     async stored() {

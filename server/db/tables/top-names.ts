@@ -28,4 +28,14 @@ export interface TopNameTables {
     protection_cost: Units | null;
     protection_cost_bp: BasisPoints | null;
   };
+  /** One row for each list that counts in the record. Once frozen, it never changes. */
+  top_name_results: {
+    list_id: string;
+    end_date: CalendarDate;
+    /** JSON: the two closes of each name, and of SPY. */
+    measures: string;
+    frozen_at: number | null;
+  };
+  /** One row. It rises with each change to a list or result, so a server can keep the record. */
+  top_name_revision: { revision: number };
 }

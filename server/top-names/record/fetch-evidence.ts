@@ -1,0 +1,67 @@
+import { BENCHMARK_SYMBOL } from '@/common/api/top-names-record';
+import { addDays, type CalendarDate, newYorkDate } from '@/common/dates';
+import { type CloseHistory, type MarketData, MarketError } from '@/server/market/market-data';
+import { sampleCloses } from '@/server/market/sample/sample-closes';
+import type { Ask } from '@/server/plans/patience';
+import type { Evidence } from './measure';
+
+/** Reaches the last close of a name that stopped trading just before its list began. */
+const DAYS_BEFORE_START = 14;
+const BACKGROUND = { isBackground: true };
+
+/** The sample has no real symbol, so made-up lists are set beside a made-up market. */
+const SAMPLE_BENCHMARK = {
+  symbol: BENCHMARK_SYMBOL,
+  name: 'Sample market',
+  price: 500,
+  prevClose: 500,
+  listing: null,
+};
+
+export interface Fetched {
+  evidence: Map<string, Evidence>;
+  /** What the source failed on, and why. */
+  failures: string[];
+}
+
+/** One history for each symbol from its earliest start, and one batch of quotes if any ends early. */
+export async function fetchEvidence(
+  market: MarketData,
+  earliestStarts: Map<string, CalendarDate>,
+  lastClosed: CalendarDate,
+  ask: Ask,
+): Promise<Fetched> {
+  const { source } = market;
+  const historyOf = async (symbol: string, from: CalendarDate): Promise<CloseHistory> =>
+    source === 'sample' && symbol === BENCHMARK_SYMBOL
+      ? { closes: sampleCloses(SAMPLE_BENCHMARK, from, lastClosed), isSplitAdjusted: true }
+      : market.getCloses(symbol, { from, to: lastClosed }, BACKGROUND);
+
+  const evidence = new Map<string, Evidence>();
+  const failures: string[] = [];
+  for (const [symbol, start] of earliestStarts) {
+    const history = await ask(() => historyOf(symbol, addDays(start, -DAYS_BEFORE_START)));
+    if (!(history instanceof MarketError)) {
+      evidence.set(symbol, { ...history, source, quotedOn: lastClosed });
+      continue;
+    }
+    failures.push(`${symbol}: ${history.message}`);
+    // It is asked for first. Without it no list can be priced, and the source is likely down.
+    if (symbol === BENCHMARK_SYMBOL) return { evidence, failures };
+  }
+
+  const silent = [...evidence].filter(
+    ([symbol, { closes }]) => symbol !== BENCHMARK_SYMBOL && closes.at(-1)?.date !== lastClosed,
+  );
+  if (silent.length === 0) return { evidence, failures };
+  const symbols = silent.map(([symbol]) => symbol);
+  const quotes = await ask(() => market.getQuotes(symbols, BACKGROUND));
+  if (quotes instanceof MarketError) {
+    return { evidence, failures: [...failures, `Quotes: ${quotes.message}`] };
+  }
+  for (const [symbol, known] of silent) {
+    const quote = quotes.get(symbol);
+    known.quotedOn = quote ? newYorkDate(quote.asOfMs) : null;
+  }
+  return { evidence, failures };
+}

@@ -1,0 +1,52 @@
+import { LRUCache } from 'lru-cache';
+import type { TrackRecord } from '@/common/api/top-names-record';
+import { newYorkDate } from '@/common/dates';
+import { lastMarketClose } from '@/common/market-calendar';
+import type { Services } from '@/server/services';
+import { type Ledger, recordOf } from './figures';
+import { lastClosedAt } from './measure';
+import { currentRevision, placedLists } from './queries';
+import { sampleEntries } from './sample-record';
+
+type Context = Pick<Services, 'db' | 'market' | 'demo' | 'now'>;
+
+export async function readLedger({ db, market, demo, now }: Context): Promise<Ledger> {
+  const nowMs = now();
+  const today = newYorkDate(nowMs);
+  const posted = await placedLists(db, market.source);
+  // A withdrawn list was seen too, so taking every list down does not bring the sample back.
+  const isSample =
+    demo &&
+    !posted.some(({ place, version }) => place !== 'never_seen' && version.listDate <= today);
+  return {
+    entries: isSample ? await sampleEntries(nowMs) : posted,
+    lastClosed: lastClosedAt(nowMs),
+    isSample,
+    serverSource: isSample ? 'sample' : market.source,
+  };
+}
+
+export interface KeptRecord {
+  ledger: Ledger;
+  record: TrackRecord;
+  /** The record as a reply. */
+  json: Buffer;
+}
+
+/** Works the record out once for each change, close and day, however many ask and however long it is. */
+export function keepRecord(context: Context): () => Promise<KeptRecord> {
+  const kept = new LRUCache<string, KeptRecord>({
+    max: 1,
+    ignoreFetchAbort: true,
+    async fetchMethod() {
+      const ledger = await readLedger(context);
+      const record = recordOf(ledger);
+      return { ledger, record, json: Buffer.from(JSON.stringify(record)) };
+    },
+  });
+  return async () => {
+    const revision = await currentRevision(context.db);
+    const nowMs = context.now();
+    return kept.forceFetch(`${revision} ${newYorkDate(nowMs)} ${lastMarketClose(nowMs)}`);
+  };
+}
