@@ -5,6 +5,8 @@ import { column, radius, spacing, useTheme } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface ListScreenProps<Item> {
+  /** Above the tab bar, or under the navigator's header. */
+  frame?: 'tab' | 'stack';
   /** Scrolls with the list, above it. */
   header: ReactNode;
   items: Item[];
@@ -13,15 +15,17 @@ interface ListScreenProps<Item> {
   onRefresh: () => Promise<unknown>;
 }
 
-/** A tab that is one long Group, and draws only the rows near the screen. */
+/** A screen that is one long Group, and draws only the rows near the screen. */
 export function ListScreen<Item extends { id: string }>({
+  frame = 'tab',
   header,
   items,
   renderRow,
   onRefresh,
 }: ListScreenProps<Item>): ReactElement {
   const { colors } = useTheme();
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const isTab = frame === 'tab';
   const pull = usePullToRefresh(onRefresh);
   const lastIndex = items.length - 1;
 
@@ -43,13 +47,16 @@ export function ListScreen<Item extends { id: string }>({
   );
 
   return (
-    <View style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>
+    <View style={{ flex: 1, paddingTop: isTab ? top : 0, paddingLeft: left, paddingRight: right }}>
       <FlatList
         data={items}
         renderItem={renderItem}
         windowSize={7}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: spacing.xl + (isTab ? 0 : bottom) },
+        ]}
         refreshControl={<RefreshControl {...pull} />}
       />
     </View>
@@ -57,7 +64,7 @@ export function ListScreen<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { ...column, padding: spacing.lg, paddingBottom: spacing.xl },
+  content: { ...column, padding: spacing.lg },
   header: { gap: spacing.lg, marginBottom: spacing.xl },
   row: { overflow: 'hidden' },
   first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group },

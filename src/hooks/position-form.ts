@@ -13,7 +13,7 @@ import { hapticTap } from '@/src/utils/haptics';
 import { requireOnline } from '@/src/utils/require-online';
 import { showToast } from '@/src/utils/toast';
 import { guardUnload } from '@/src/utils/unload-guard';
-import { useSavePosition } from './positions';
+import { usePositions, useSavePosition } from './positions';
 
 const formSchema = z.object({
   symbol: symbolField,
@@ -30,6 +30,8 @@ export interface PositionFormOptions {
   /** The position to edit. Without one, the form adds a position. */
   position?: Position;
   symbol?: string;
+  /** The period that a new position starts with. */
+  months?: number;
   onSaved: (saved: Position) => void;
 }
 
@@ -38,12 +40,19 @@ interface PositionForm extends Pick<Form, 'control' | 'setFocus'> {
   isSaving: boolean;
   /** Why the server refused the last save, where no one field is to blame. */
   refusal?: string;
+  /** The user's other positions in a symbol. */
+  heldIn: (symbol: string | null) => Position[];
 }
 
 const blamesSymbol = (error: unknown): boolean =>
   isRefusal(error, 'symbol_not_found') || isRefusal(error, 'unsupported_symbol');
 
-export function usePositionForm({ position, symbol, onSaved }: PositionFormOptions): PositionForm {
+export function usePositionForm({
+  position,
+  symbol,
+  months,
+  onSaved,
+}: PositionFormOptions): PositionForm {
   const { control, formState, handleSubmit, setError, setFocus }: Form = useForm({
     resolver: zodResolver(formSchema),
     // A field that the user has left alone follows what another device saves.
@@ -56,6 +65,7 @@ export function usePositionForm({ position, symbol, onSaved }: PositionFormOptio
     },
   });
   const { mutate, data: saved, error, isPending } = useSavePosition(position?.id);
+  const { data: positions = [] } = usePositions();
   const { dirtyFields } = formState;
   const hasChanges = Object.keys(dirtyFields).length > 0;
   // The server may hold this save, so its fields are sent again even if they are changed back.
@@ -78,16 +88,19 @@ export function usePositionForm({ position, symbol, onSaved }: PositionFormOptio
     const sent = Object.fromEntries(
       Object.entries(fields).filter(([name]) => !position || name in changed),
     );
-    mutate(sent, {
-      onSuccess: hapticTap,
-      onError: (problem) => {
-        const message = messageOf(problem);
-        if (blamesSymbol(problem)) setError('symbol', { message }, { shouldFocus: true });
-        if (!gotNoReply(problem)) return;
-        setUnanswered(sent);
-        showToast(message);
+    mutate(
+      { ...sent, months },
+      {
+        onSuccess: hapticTap,
+        onError: (problem) => {
+          const message = messageOf(problem);
+          if (blamesSymbol(problem)) setError('symbol', { message }, { shouldFocus: true });
+          if (!gotNoReply(problem)) return;
+          setUnanswered(sent);
+          showToast(message);
+        },
       },
-    });
+    );
   });
 
   return {
@@ -95,6 +108,7 @@ export function usePositionForm({ position, symbol, onSaved }: PositionFormOptio
     setFocus,
     submit: () => void submit(),
     isSaving: isPending,
+    heldIn: (typed) => positions.filter((it) => it.symbol === typed && it.id !== saved?.id),
     refusal: error && !blamesSymbol(error) && !gotNoReply(error) ? messageOf(error) : undefined,
   };
 }

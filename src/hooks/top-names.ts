@@ -2,18 +2,21 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { type TopNamesList, topNamesListSchema } from '@/common/api/top-names';
+import { type PastList, pastListSchema } from '@/common/api/top-names-record';
 import { MINUTE_MS } from '@/common/dates';
 import { useApi } from '@/src/context/api-context';
 import { isRefusal } from '@/src/utils/api-problem';
 import { queryKeys } from '@/src/utils/query-keys';
 import { quoteIfReadable, readableItems } from '@/src/utils/reply-schemas';
 import { useEntitlement } from './subscriptions';
+import { readableMarks } from './track-record';
 
 const nameSchema = topNamesListSchema.shape.items.element;
 const { move, posted } = nameSchema.shape;
 
 /** A value that this app does not know costs a name one detail, and not the whole list. */
 const listReply = topNamesListSchema.extend({
+  postedAt: topNamesListSchema.shape.postedAt.catch(null),
   items: nameSchema
     .extend({
       quote: quoteIfReadable,
@@ -48,6 +51,23 @@ export function useRecentLists(): UseQueryResult<TopNamesList[]> {
     queryKey: [...queryKeys.topNames, 'recent'],
     queryFn: () => api.request('GET', '/top-names', { schema: readableItems(listReply) }),
     subscribed: useIsFocused(),
+  });
+}
+
+const pastListReply = pastListSchema.extend({
+  standing: pastListSchema.shape.standing.catch('counted'),
+  list: listReply.nullable(),
+  result: pastListSchema.shape.result.unwrap().extend({ marks: readableMarks }).nullable(),
+});
+
+/** A list of any date. There are too many to keep on the device. */
+export function usePastList(id: string): UseQueryResult<PastList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryKeys.topNames, 'past', id],
+    queryFn: () =>
+      api.request('GET', `/top-names/${encodeURIComponent(id)}`, { schema: pastListReply }),
+    gcTime: 0,
   });
 }
 

@@ -11,10 +11,12 @@ function fromRelease1(cached: Fields): Fields {
   const isQuote = 'prevClose' in cached && 'delayed' in cached;
   const isLeg = 'optionSymbol' in cached;
   const isScan = 'byExpiry' in cached;
+  const isTopNamesList = 'previousListDate' in cached;
   return {
     ...cached,
     ...(isPosition && { months: null, account: null, protection: null, shareCheck: null }),
     ...(isQuote && { noLongerQuoted: false }),
+    ...(isTopNamesList && { postedAt: null }),
     ...(isLeg && { bid: null, ask: null, openInterest: null }),
     ...(isScan && {
       months: null,

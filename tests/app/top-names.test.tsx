@@ -69,7 +69,7 @@ describe('with posted lists', () => {
     const { costPct } = (await latestListOf(subscriber)).items[1].posted.protection;
     expect(await row('XYZ')).toHaveAccessibleName(
       'Rank 2, XYZ, down 1, XYZ Sample Company, $100.00, +0.50%, ' +
-        `20% protection until Sep 18: ${costPct}%`,
+        `Costs ${costPct}% to protect until Sep 18${new Date().getFullYear() === 2026 ? '' : ', 2026'}`,
     );
     expect(within(await row('WAFFLE')).getByText('new')).toBeOnTheScreen();
 
@@ -77,19 +77,31 @@ describe('with posted lists', () => {
     expect(await screen.findByLabelText('Symbol')).toHaveDisplayValue('XYZ');
     await type('Shares', '200');
     await press('Save');
-    await press('Find cheapest puts');
     expect(await screen.findByText(/^Buy 2 contracts of the put/)).toBeOnTheScreen();
 
     await waitUntilStored('"shares":200');
     await reopen();
     expect(await within(await row('XYZ')).findByText('You hold this')).toBeOnTheScreen();
     expect(screen.getAllByText('You hold this')).toHaveLength(1);
+
+    await press(/^Rank 2, XYZ/);
+    await screen.findByText(/^You already hold XYZ/);
+    await press('Use my 200 shares');
+    await screen.findByText(/^Buy 2 contracts of the put/);
+    const positions = (await subscriber.get('/positions')).body;
+    expect(positions).toMatchObject([{ shares: 200, months: 6 }]);
+    const scan = { months: 6, costPct, legs: [{ expiry: '2026-09-18' }] };
+    expect((await subscriber.get(`/positions/${positions[0].id}/scans`)).body).toMatchObject([
+      scan,
+      scan,
+    ]);
   });
 
   test('an earlier list opens with the prices of its posting', async () => {
     await openAs(subscriber);
     await press(/^Mar 10, 2026, Led by XYZ, WIDGET, GADGET/);
     await heading('Mar 10, 2026');
+    expect(screen.getByText(/^Posted late, on Mar 11, 2026, 11:\d\d AM ET/)).toBeOnTheScreen();
     expect(screen.getByText('<b>=A1</b>')).toBeOnTheScreen();
     expect(screen.getByText(/Prices are from when it was posted/)).toBeOnTheScreen();
     expect(within(await row('CORNER')).getByText(/^No options/)).toBeOnTheScreen();
@@ -163,6 +175,7 @@ describe('in a demo with no list', () => {
     await openAs(await server.signIn());
     await paywall();
     expect(rows()).toEqual([]);
+    await screen.findByText(/^Of \d+ finished lists, \d+ beat SPY/);
     await press(/^Subscribe to Top Names/);
 
     expect(await screen.findByText(/^A sample list of made-up companies/)).toBeOnTheScreen();

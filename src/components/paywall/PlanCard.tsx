@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import type { Subscription } from '@/src/hooks/subscriptions';
 import type { Plan } from '@/src/utils/billing';
 import { describeEntitlement } from '@/src/utils/subscription-status';
+import { RecordSummary } from '../top-names/RecordSummary';
 
 const PITCHES: Record<Product, { summary: string; points: string[] }> = {
   collars: {
@@ -82,6 +83,7 @@ export function PlanCard({
           </IconText>
         ))}
       </Stack>
+      {product === 'topnames' && <RecordSummary />}
       {canBuy && isUnconfirmed && (
         <Notice
           tone="caution"

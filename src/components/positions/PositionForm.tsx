@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { SYMBOL_NOT_FOUND } from '@/common/api/errors';
 import { symbolField } from '@/common/api/fields';
+import type { Position } from '@/common/api/positions';
 import type { PriceSource } from '@/common/api/quotes';
 import { countOf, formatExactPrice, formatMoney, formatPrice } from '@/common/format';
 import { SHARES_PER_CONTRACT, THRESHOLD_PCT } from '@/common/limits';
@@ -22,6 +23,7 @@ import { type PositionFormOptions, usePositionForm } from '@/src/hooks/position-
 import { useSymbolCheck } from '@/src/hooks/quotes';
 import { useServerInfo } from '@/src/hooks/server-info';
 import { NumberField } from './NumberField';
+import { AlreadyHeld } from './PositionFormHeld';
 import { PriceLabel } from './PriceLabel';
 
 /** Why a symbol may be unknown, where the server does not have the whole market. */
@@ -43,8 +45,13 @@ function costBasisHint(shares?: number, costBasis?: number | null): string {
   return `You paid ${formatExactPrice(costBasis)} a share${total}. ${purpose}`;
 }
 
-export function PositionForm(props: PositionFormOptions): ReactElement {
-  const { control, setFocus, submit, isSaving, refusal } = usePositionForm(props);
+interface PositionFormProps extends PositionFormOptions {
+  /** The user takes a position that exists, in place of adding one. */
+  onChooseHeld?: (position: Position) => void;
+}
+
+export function PositionForm({ onChooseHeld, ...props }: PositionFormProps): ReactElement {
+  const { control, setFocus, submit, isSaving, refusal, heldIn } = usePositionForm(props);
   const typed = useWatch({ control });
   const symbol = symbolField.safeParse(typed.symbol).data ?? null;
   const shares = typedShares.safeParse(typed.shares).data;
@@ -78,6 +85,7 @@ export function PositionForm(props: PositionFormOptions): ReactElement {
           onSubmitEditing={() => setFocus('shares')}
         />
         {problem === SYMBOL_NOT_FOUND && knownSymbols && <Notice message={knownSymbols} />}
+        {onChooseHeld && <AlreadyHeld held={heldIn(symbol)} onChoose={onChooseHeld} />}
         {heldSymbol && symbol && symbol !== heldSymbol && (
           <Notice
             tone="caution"

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Position } from '@/common/api/positions';
+import { TOP_NAMES_MONTHS } from '@/common/api/top-names';
+import { canBeHedged } from '@/common/limits';
+import { newId } from '@/src/utils/new-id';
 import type { ScreenProps } from '@/src/utils/routes';
 import { PositionForm } from './PositionForm';
 import { WithPosition } from './WithPosition';
@@ -10,15 +13,29 @@ export function PositionFormScreen({
 }: ScreenProps<'PositionForm'>): ReactElement {
   const { positionId, symbol } = route.params ?? {};
 
-  const leave = ({ id }: Position): void => {
-    // Someone who came with a symbol came to hedge it.
-    if (symbol) navigation.replace('PositionDetail', { positionId: id });
-    else navigation.popTo('Tabs', { screen: 'Positions' });
-  };
-  if (!positionId) return <PositionForm symbol={symbol} onSaved={leave} />;
+  const showPositions = (): void => navigation.popTo('Tabs', { screen: 'Positions' });
+  const open = ({ id }: Position): void => navigation.replace('PositionDetail', { positionId: id });
+  function hedge(position: Position): void {
+    if (!canBeHedged(position.shares) || position.shareCheck) return open(position);
+    const request = { kind: 'put', months: TOP_NAMES_MONTHS } as const;
+    navigation.replace('HedgeResult', { positionId: position.id, scanId: newId(), request });
+  }
+
+  // Someone who came from a Top Name came to hedge it, for the period that its row priced.
+  if (symbol && !positionId) {
+    return (
+      <PositionForm
+        symbol={symbol}
+        months={TOP_NAMES_MONTHS}
+        onSaved={hedge}
+        onChooseHeld={hedge}
+      />
+    );
+  }
+  if (!positionId) return <PositionForm onSaved={showPositions} onChooseHeld={open} />;
   return (
     <WithPosition id={positionId}>
-      {(position) => <PositionForm position={position} onSaved={leave} />}
+      {(position) => <PositionForm position={position} onSaved={showPositions} />}
     </WithPosition>
   );
 }

@@ -1,11 +1,16 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import type { PastList } from '@/common/api/top-names-record';
 import { formatDate } from '@/common/format';
+import { WHY_NO_RETURNS } from '@/common/wording/top-names-record';
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
-import { useRecentLists } from '@/src/hooks/top-names';
+import { usePastList, useRecentLists } from '@/src/hooks/top-names';
+import { isRefusal } from '@/src/utils/api-problem';
 import type { ScreenProps } from '@/src/utils/routes';
 import { ListNotLoaded } from './ListNotLoaded';
+import { ListReturns } from './ListReturns';
 import { RankedList } from './RankedList';
 import { SubscribersOnly } from './SubscribersOnly';
 
@@ -18,23 +23,46 @@ export const EarlierListScreen = (props: ScreenProps<'EarlierList'>): ReactEleme
 );
 
 function EarlierList({ route, navigation }: ScreenProps<'EarlierList'>): ReactElement {
-  const { data: lists, error, refetch } = useRecentLists();
-  const list = lists?.find(({ id }) => id === route.params.listId);
+  const { listId } = route.params;
+  const { data: past, error, refetch } = usePastList(listId);
+  // The last 30 days are on the device, without their returns.
+  const kept = useRecentLists().data?.find(({ id }) => id === listId);
+  const isGone = isRefusal(error, 'not_found') || isRefusal(error, 'invalid_request');
 
-  if (list) return <RankedList list={list} heading={formatDate(list.listDate)} />;
-  if (lists) {
-    return (
-      <EmptyState
-        icon="award"
-        title="This list is no longer available"
-        message="The publisher has replaced or withdrawn it, or it is over 30 days old."
-      >
-        <Button
-          label="See the latest list"
-          onPress={() => navigation.popTo('Tabs', { screen: 'TopNames' })}
-        />
-      </EmptyState>
-    );
-  }
-  return <ListNotLoaded error={error} onRetry={refetch} />;
+  if (past && !isGone) return <LoadedList {...past} />;
+  if (error && kept) return <RankedList list={kept} heading={formatDate(kept.listDate)} />;
+  if (!isGone) return <ListNotLoaded error={error} onRetry={refetch} />;
+  return (
+    <EmptyState
+      icon="award"
+      title="This list is no longer available"
+      message="The publisher has replaced or withdrawn it, and it is not part of the track record."
+    >
+      <Button
+        label="See the latest list"
+        onPress={() => navigation.popTo('Tabs', { screen: 'TopNames' })}
+      />
+    </EmptyState>
+  );
+}
+
+function LoadedList({ standing, list, result }: PastList): ReactElement {
+  const [showsPosted, setShowsPosted] = useState(false);
+  const whyNoReturns = WHY_NO_RETURNS[standing];
+  return (
+    <>
+      {result && <ListReturns result={result} />}
+      {whyNoReturns !== null && <Notice message={whyNoReturns} />}
+      {list &&
+        (!result || showsPosted ? (
+          <RankedList list={list} heading={result ? 'As posted' : formatDate(list.listDate)} />
+        ) : (
+          <Button
+            label="Show the list as posted"
+            variant="soft"
+            onPress={() => setShowsPosted(true)}
+          />
+        ))}
+    </>
+  );
 }

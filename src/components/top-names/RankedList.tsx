@@ -2,10 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TopNamesList } from '@/common/api/top-names';
-import { describeList } from '@/common/wording/top-names';
+import { newYorkDate } from '@/common/dates';
+import { describeLateness, describeList } from '@/common/wording/top-names';
 import { Group } from '@/components/Group';
+import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useNow } from '@/src/hooks/clock';
 import { usePositions } from '@/src/hooks/positions';
 import { useServerInfo } from '@/src/hooks/server-info';
 import { PriceLabel } from '../positions/PriceLabel';
@@ -22,8 +25,10 @@ interface RankedListProps {
 export function RankedList({ list, heading, action }: RankedListProps): ReactElement {
   const navigation = useNavigation();
   const held = new Set(usePositions().data?.map(({ symbol }) => symbol));
+  const today = newYorkDate(useNow());
   const serverPrices = useServerInfo()?.priceSource;
-  const { lead, stamp, hasCurrentPrices, smallPrint } = describeList(list, serverPrices);
+  const { lead, stamp, hasCurrentPrices, smallPrint } = describeList(list, today, serverPrices);
+  const lateness = describeLateness(list);
 
   return (
     <Stack gap="md">
@@ -38,12 +43,14 @@ export function RankedList({ list, heading, action }: RankedListProps): ReactEle
           {lead}
         </Text>
       </Stack>
+      {lateness !== null && <Notice icon="clock" message={lateness} />}
       {stamp && <PriceLabel stamp={stamp} />}
       <Group note={smallPrint}>
         {list.items.map((item) => (
           <NameRow
             key={item.symbol}
             item={item}
+            today={today}
             isHeld={held.has(item.symbol)}
             isPriceOlder={hasCurrentPrices && item.quote === null}
             onPress={() => navigation.navigate('PositionForm', { symbol: item.symbol })}

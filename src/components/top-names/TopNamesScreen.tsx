@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import type { TopNamesList } from '@/common/api/top-names';
 import { newYorkDate } from '@/common/dates';
-import { formatDate, formatDay } from '@/common/format';
+import { formatDayFrom } from '@/common/wording/top-names';
 import { Button } from '@/components/Button';
+import { Group } from '@/components/Group';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
@@ -13,6 +14,7 @@ import { showToast } from '@/src/utils/toast';
 import { EarlierLists } from './EarlierLists';
 import { ListNotLoaded } from './ListNotLoaded';
 import { RankedList } from './RankedList';
+import { RecordSummary } from './RecordSummary';
 import { SubscribersOnly } from './SubscribersOnly';
 
 const TAB = { frame: 'tab', title: 'Top Names' } as const;
@@ -46,6 +48,11 @@ function SubscriberTab(): ReactElement {
         </EmptyState>
       )}
       {list && <LatestList list={list} fetchedAtMs={dataUpdatedAt} refresh={refresh} />}
+      {list !== undefined && (
+        <Group title="Track record" padded>
+          <RecordSummary />
+        </Group>
+      )}
       {list && <EarlierLists before={list.listDate} lists={recent} />}
     </Screen>
   );
@@ -62,8 +69,7 @@ function LatestList({ list, fetchedAtMs, refresh }: LatestListProps): ReactEleme
   const today = newYorkDate(useNow());
   // The server's word holds for the day on which it was given, and a cached list outlives that.
   const isToday = list.isToday && newYorkDate(fetchedAtMs) >= today;
-  const isThisYear = list.listDate.slice(0, 4) === today.slice(0, 4);
-  const date = isThisYear ? formatDay(list.listDate) : formatDate(list.listDate);
+  const date = formatDayFrom(today, list.listDate);
 
   async function refreshAndSaySo(): Promise<void> {
     if (await refresh()) showToast('The list is up to date.', 'success');

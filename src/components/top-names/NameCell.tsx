@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TopName } from '@/common/api/top-names';
+import { Cell } from '@/components/Cell';
+import { Inline } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { spacing } from '@/components/theme';
+import { useRowLayout } from './row-layout';
+
+type Name = Pick<TopName, 'rank' | 'symbol' | 'name'>;
+
+/** Null where the name is only the symbol again. */
+export const companyOf = ({ symbol, name }: Name): string | null => (name === symbol ? null : name);
+
+interface NameCellProps {
+  item: Name;
+  /** What the row shows after its symbol, in the same order, so that voice control finds it. */
+  words: (string | number | false | null)[];
+  besideSymbol?: ReactNode;
+  figures: ReactNode;
+  /** Lines under the name and figures. */
+  children: ReactNode;
+  onPress: () => void;
+}
+
+/** A ranked name with its figures, which stand beside it or, in large text, under it. */
+export function NameCell({
+  item,
+  words,
+  besideSymbol,
+  figures,
+  children,
+  onPress,
+}: NameCellProps): ReactElement {
+  const { isStacked, rankWidth } = useRowLayout();
+  const company = companyOf(item);
+  const label = [`Rank ${item.rank}`, item.symbol, ...words].filter(Boolean).join(', ');
+  const rankText = (
+    <Text color="textMuted" strong style={{ minWidth: rankWidth }}>
+      {item.rank}
+    </Text>
+  );
+  const Figures = isStacked ? Inline : View;
+
+  return (
+    <Cell onPress={onPress} accessibilityLabel={label} chevron={false}>
+      <View style={styles.beside}>
+        {!isStacked && rankText}
+        <View style={[styles.fill, styles.lines]}>
+          <View style={isStacked ? styles.lines : styles.beside}>
+            <View style={!isStacked && styles.fill}>
+              <Inline>
+                {isStacked && rankText}
+                <Text variant="headline">{item.symbol}</Text>
+                {besideSymbol}
+              </Inline>
+              {company ? (
+                <Text variant="detail" color="textMuted" numberOfLines={isStacked ? 3 : 2}>
+                  {company}
+                </Text>
+              ) : null}
+            </View>
+            <Figures style={!isStacked && styles.figures}>{figures}</Figures>
+          </View>
+          {children}
+        </View>
+      </View>
+    </Cell>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { flexDirection: 'row', gap: spacing.sm },
+  lines: { gap: spacing.xs },
+  fill: { flex: 1 },
+  figures: { alignItems: 'flex-end' },
+});

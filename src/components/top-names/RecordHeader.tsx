@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from 'react';
+import type { TrackRecord } from '@/common/api/top-names-record';
+import { describeSummary, HOW_IT_IS_COUNTED, NO_PROMISE } from '@/common/wording/top-names-record';
+import { Cell } from '@/components/Cell';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { OriginNotice } from './OriginNotice';
+
+/** The summary, and the method. That opens here because the foot of the list is years away. */
+export function RecordHeader({ record }: { record: TrackRecord }): ReactElement {
+  const [showsMethod, setShowsMethod] = useState(false);
+  const { sentences, details } = describeSummary(record.summary);
+  const [headline, ...rest] = sentences;
+  return (
+    <>
+      <OriginNotice origin={record} />
+      <Stack gap="sm">
+        <Text variant="title" heading={2}>
+          {headline}
+        </Text>
+        {rest.length > 0 && <Text>{rest.join(' ')}</Text>}
+        <Text variant="detail" color="textMuted">
+          {[...details, NO_PROMISE].join(' ')}
+        </Text>
+      </Stack>
+      <Group>
+        <Row
+          label={showsMethod ? 'Hide how it is counted' : 'How it is counted'}
+          icon="info"
+          action="accent"
+          onPress={() => setShowsMethod(!showsMethod)}
+        />
+        {showsMethod &&
+          HOW_IT_IS_COUNTED.map((rule) => (
+            <Cell key={rule}>
+              <Text variant="detail">{rule}</Text>
+            </Cell>
+          ))}
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { memo, type ReactElement } from 'react';
+import { BENCHMARK_SYMBOL, type RecordList } from '@/common/api/top-names-record';
+import { formatDate } from '@/common/format';
+import { describeMarks, describeProgress, formatReturn } from '@/common/wording/top-names-record';
+import { Cell } from '@/components/Cell';
+import { Inline } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { type BarRange, PairedBars } from './PairedBars';
+
+interface RecordRowProps {
+  list: RecordList;
+  range: BarRange;
+  /** Missing for a reader who may not see the names. */
+  onOpen: ((listId: string) => void) | undefined;
+}
+
+export const RecordRow = memo(function RecordRow({
+  list,
+  range,
+  onOpen,
+}: RecordRowProps): ReactElement {
+  const date = formatDate(list.listDate);
+  const progress = describeProgress(list);
+  const marks = describeMarks(list);
+  const content = (
+    <>
+      <Inline spread>
+        <Text variant="headline">{date}</Text>
+        <Text variant="caption" color="textMuted">
+          {progress}
+        </Text>
+      </Inline>
+      <PairedBars list={list} range={range} />
+      {marks.map((mark) => (
+        <Text key={mark} variant="caption" color="caution">
+          {mark}
+        </Text>
+      ))}
+    </>
+  );
+  if (!onOpen) return <Cell>{content}</Cell>;
+
+  const returns = [
+    `List ${formatReturn(list.returnPct)}`,
+    `${BENCHMARK_SYMBOL} ${formatReturn(list.spyReturnPct)}`,
+  ];
+  return (
+    <Cell
+      onPress={() => onOpen(list.id)}
+      accessibilityLabel={[date, progress, ...returns, ...marks].join(', ')}
+    >
+      {content}
+    </Cell>
+  );
+});

@@ -1,0 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type TrackRecord, trackRecordSchema } from '@/common/api/top-names-record';
+import { useApi } from '@/src/context/api-context';
+import { queryKeys } from '@/src/utils/query-keys';
+import { readableItems } from '@/src/utils/reply-schemas';
+
+const LISTS_KEPT_OFFLINE = 20;
+
+const listSchema = trackRecordSchema.shape.lists.element;
+export const readableMarks = readableItems(listSchema.shape.marks.element);
+const recordReply = trackRecordSchema.extend({
+  lists: listSchema.extend({ marks: readableMarks }).array(),
+});
+
+/** The summary and the newest lists, which are kept on the device. */
+export function useRecordSummary(): UseQueryResult<TrackRecord> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryKeys.trackRecord, 'newest'],
+    queryFn: () =>
+      api.request('GET', `/top-names/record?limit=${LISTS_KEPT_OFFLINE}`, { schema: recordReply }),
+    subscribed: useIsFocused(),
+  });
+}
+
+/** Every list. It grows for ever, so it stays out of the offline cache. */
+export function useWholeRecord(): UseQueryResult<TrackRecord> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryKeys.trackRecord, 'whole'],
+    queryFn: () => api.request('GET', '/top-names/record', { schema: recordReply }),
+    gcTime: 0,
+  });
+}
