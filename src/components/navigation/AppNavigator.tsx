@@ -11,7 +11,7 @@ import { PaywallScreen } from '../paywall/PaywallScreen';
 import { PositionDetailScreen } from '../positions/PositionDetailScreen';
 import { PositionFormScreen } from '../positions/PositionFormScreen';
 import { EarlierListScreen } from '../top-names/EarlierListScreen';
-import { PlanScreen, prefetchScreens } from './lazy-screens';
+import { HedgeFormScreen, HeldHedgeScreen, PlanScreen, prefetchScreens } from './lazy-screens';
 import { NavigationRoot } from './NavigationRoot';
 import { OfflineFrame } from './OfflineFrame';
 import { stackOptions } from './platform-options';
@@ -55,6 +55,12 @@ export function AppNavigator(): ReactElement {
           name="Plan"
           component={PlanScreen}
           options={{ title: 'Protect Everything' }}
+        />
+        <Stack.Screen name="HeldHedge" component={HeldHedgeScreen} options={{ title: 'Hedge' }} />
+        <Stack.Screen
+          name="HedgeForm"
+          component={HedgeFormScreen}
+          options={({ route }) => ({ title: route.params.hedgeId ? 'Edit Hedge' : 'Add Hedge' })}
         />
         <Stack.Screen name="Paywall" component={PaywallScreen} options={{ title: 'Plans' }} />
         <Stack.Screen name="Password" component={PasswordScreen} options={{ title: 'Password' }} />

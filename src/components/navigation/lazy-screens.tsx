@@ -1,4 +1,6 @@
 // The screens that the web app keeps out of its first script. A phone has them all at hand.
 export { PlanScreen } from '../plan/PlanScreen';
+export { HedgeFormScreen } from '../protection/HedgeFormScreen';
+export { HeldHedgeScreen } from '../protection/HeldHedgeScreen';
 
 export const prefetchScreens = (): void => {};

@@ -46,6 +46,12 @@ function lazyScreen<Props extends object>(
 }
 
 export const PlanScreen = lazyScreen(async () => (await import('../plan/PlanScreen')).PlanScreen);
+export const HedgeFormScreen = lazyScreen(
+  async () => (await import('../protection/HedgeFormScreen')).HedgeFormScreen,
+);
+export const HeldHedgeScreen = lazyScreen(
+  async () => (await import('../protection/HeldHedgeScreen')).HeldHedgeScreen,
+);
 
 /** Fetches the scripts while there is a connection. A failure is left for the screen to meet. */
 export const prefetchScreens = (): void => void Promise.allSettled(loaders.map((load) => load()));
