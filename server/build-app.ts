@@ -5,6 +5,7 @@ import { dropForwardedPorts } from './auth/forwarded-for';
 import { requireSession } from './auth/require-session';
 import { authRoutes } from './auth/routes';
 import { entitlementRoutes } from './entitlements/routes';
+import { importRoutes } from './holdings/routes';
 import { ApiError } from './http/api-error';
 import { applyBrowserPolicy } from './http/browser-policy';
 import { errorHandler } from './http/error-handler';
@@ -30,6 +31,7 @@ const SUBJECTS: ((services: Services, settings: Settings) => FastifyPluginAsyncZ
   quoteRoutes,
   positionRoutes,
   scanRoutes,
+  importRoutes,
   planRoutes,
   reminderRoutes,
   entitlementRoutes,

@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { CAP_PCT, MONTHS, THRESHOLD_PCT } from '@/common/limits';
 import { version } from '@/package.json';
 import { messageOf } from '../log';
+import type { PlanOptions } from './plan';
 import type { ScanOptions } from './scan';
 
 // Each command is imported when it runs, so that `scan` does not wait for the server to load.
@@ -11,6 +12,8 @@ const readDate = async (typed: string): Promise<string> =>
   (await import('./typed-date')).parseTypedDate(typed);
 const readOptionalDate = async (typed?: string): Promise<string | undefined> =>
   typed === undefined ? undefined : readDate(typed);
+
+const collect = (file: string, earlier: string[] = []): string[] => [...earlier, file];
 
 const program = new Command('hedge-finder')
   .description("Finds the cheapest put or collar that keeps a position's loss within a threshold.")
@@ -48,7 +51,7 @@ program
   .option(
     '--chain <file>',
     "a saved chain: JSON, or Cboe's CSV; repeat it for a chain saved in parts",
-    (file, earlier: string[] = []) => [...earlier, file],
+    collect,
   )
   .option('--json', "print the API's JSON")
   .action(async (symbol: string | undefined, options: ScanOptions) =>
@@ -56,6 +59,33 @@ program
       ...options,
       expiry: await readOptionalDate(options.expiry),
     }),
+  );
+
+const HOLDINGS_FILE = "a broker's download of positions, or a sheet of your own";
+
+program
+  .command('holdings')
+  .description('print what an import would read from a file')
+  .argument('<file>', HOLDINGS_FILE)
+  .option('--json', 'print JSON')
+  .action(async (file: string, options: { json?: boolean }) =>
+    (await import('./holdings')).holdings(file, options),
+  );
+
+program
+  .command('plan')
+  .description('find the cheapest puts for all the holdings in a file')
+  .argument('<file>', HOLDINGS_FILE)
+  .requiredOption('--months <count>', `how long the puts must last, ${MONTHS.min} to ${MONTHS.max}`)
+  .option(
+    '--threshold <percent>',
+    `largest loss accepted, ${THRESHOLD_PCT.min} to ${THRESHOLD_PCT.max}`,
+    `${THRESHOLD_PCT.default}`,
+  )
+  .option('--chain <file>', 'a saved chain; repeat it for each symbol, or each part', collect)
+  .option('--json', "print the API's JSON")
+  .action(async (file: string, options: PlanOptions) =>
+    (await import('./plan')).plan(file, options),
   );
 
 const topNames = program.command('top-names').description('post and manage the daily list');

@@ -5,6 +5,7 @@ import type {
   FastifySchemaValidationError,
 } from 'fastify';
 import { type ApiErrorBody, ERROR_STATUS } from '@/common/api/errors';
+import { formatCount } from '@/common/format';
 import { MAX_REQUEST_BYTES } from '@/common/limits';
 import { DatabaseError, type DatabaseProblem } from '../db/database-error';
 import type { Log } from '../log';
@@ -33,7 +34,7 @@ function describeIssue({ message = '', instancePath }: FastifySchemaValidationEr
   return `${field && `${field}: `}${message.replace(/\.?$/, '.')}`;
 }
 
-function refusalFor(error: FastifyError): ApiError | null {
+function refusalFor(error: FastifyError, maxBytes = MAX_REQUEST_BYTES): ApiError | null {
   if (error instanceof ApiError) return error;
   if (error instanceof DatabaseError) return DATABASE_REFUSALS[error.problem];
   if (error instanceof MarketError) {
@@ -49,7 +50,7 @@ function refusalFor(error: FastifyError): ApiError | null {
   if (statusCode === 413) {
     return new ApiError(
       'request_too_large',
-      `A request holds ${MAX_REQUEST_BYTES / 1024} KB at most.`,
+      `A request holds ${formatCount(maxBytes / 1024)} KB at most.`,
     );
   }
   if (statusCode === 415)
@@ -61,7 +62,7 @@ function refusalFor(error: FastifyError): ApiError | null {
 export const errorHandler =
   (log: Log) =>
   (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
-    const refusal = refusalFor(error);
+    const refusal = refusalFor(error, request.routeOptions.bodyLimit);
     const { code, message, details } =
       refusal ?? new ApiError('internal', 'Something went wrong on the server. Try again.');
     const { retryAfterMs, product } = details;

@@ -18,6 +18,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** Edits `positionId`, or adds a position, with `symbol` filled in if it is given. */
   PositionForm: { positionId?: string; symbol?: string } | undefined;
+  Import: undefined;
   PositionDetail: { positionId: string };
   /** Opens the scan with this id or, given a `request`, runs that under this id. */
   HedgeResult: { positionId: string; scanId: string; request?: ScanChoice };

@@ -40,6 +40,7 @@ const SCREENS: Record<ScreenName, ScreenAddress> = {
     params: z.object({ positionId: idField, symbol: symbolField }).partial(),
     tab: 'Positions',
   },
+  Import: { path: `${SCREENS_PATH}/import`, params: z.object({}), tab: 'Positions' },
   Plan: {
     path: `${SCREENS_PATH}/protect-everything/:planId?`,
     params: z.object({ planId: idField.optional() }),

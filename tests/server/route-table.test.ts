@@ -73,6 +73,22 @@ const EXAMPLES: Record<string, (ids: Ids) => { param?: string; query?: object; b
   'GET /scans/:id': ({ scan }) => ({ param: scan }),
   'PATCH /scans/:id': ({ scan }) => ({ param: scan, body: { saved: true } }),
   'DELETE /scans/:id': ({ scan }) => ({ param: scan }),
+  'POST /imports/preview': () => ({ body: { text: 'XYZ 250', base64: undefined, account: 'IRA' } }),
+  'POST /imports': ({ position }) => ({
+    body: {
+      positions: [
+        {
+          account: null,
+          symbol: 'XYZ',
+          shares: 300,
+          costBasis: null,
+          legs: [PUT],
+          held: { id: position, version: '' },
+        },
+      ],
+      remove: [],
+    },
+  }),
   'POST /plans': ({ plan }) => ({ body: { id: plan, months: 6, thresholdPct: 20 } }),
   'GET /plans/:id': ({ plan }) => ({ param: plan }),
   'DELETE /plans/:id': ({ plan }) => ({ param: plan }),

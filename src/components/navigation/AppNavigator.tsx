@@ -12,6 +12,7 @@ import { PositionDetailScreen } from '../positions/PositionDetailScreen';
 import { PositionFormScreen } from '../positions/PositionFormScreen';
 import { EarlierListScreen } from '../top-names/EarlierListScreen';
 import { HedgeFormScreen, HeldHedgeScreen, PlanScreen, prefetchScreens } from './lazy-screens';
+import { ImportScreen, PlanScreen, prefetchScreens } from './lazy-screens';
 import { NavigationRoot } from './NavigationRoot';
 import { OfflineFrame } from './OfflineFrame';
 import { stackOptions } from './platform-options';
@@ -62,6 +63,7 @@ export function AppNavigator(): ReactElement {
           component={HedgeFormScreen}
           options={({ route }) => ({ title: route.params.hedgeId ? 'Edit Hedge' : 'Add Hedge' })}
         />
+        <Stack.Screen name="Import" component={ImportScreen} options={{ title: 'Import' }} />
         <Stack.Screen name="Paywall" component={PaywallScreen} options={{ title: 'Plans' }} />
         <Stack.Screen name="Password" component={PasswordScreen} options={{ title: 'Password' }} />
         <Stack.Screen

@@ -45,6 +45,9 @@ function lazyScreen<Props extends object>(
   return LazyScreen;
 }
 
+export const ImportScreen = lazyScreen(
+  async () => (await import('../import/ImportScreen')).ImportScreen,
+);
 export const PlanScreen = lazyScreen(async () => (await import('../plan/PlanScreen')).PlanScreen);
 export const HedgeFormScreen = lazyScreen(
   async () => (await import('../protection/HedgeFormScreen')).HedgeFormScreen,

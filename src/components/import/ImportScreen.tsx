@@ -1,0 +1,47 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import type { HoldingsFile } from '@/common/api/holdings';
+import { usePreviewImport } from '@/src/hooks/import';
+import { useDiscardGuard } from '@/src/hooks/position-form';
+import { messageOf } from '@/src/utils/api-problem';
+import { requireOnline } from '@/src/utils/require-online';
+import type { ScreenProps } from '@/src/utils/routes';
+import { ChooseSource, type Typed } from './ChooseSource';
+import { Preview, type Progress } from './Preview';
+
+export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
+  const [typed, setTyped] = useState<Typed>({ rows: '', account: '' });
+  const [progress, setProgress] = useState<Progress>('choosing');
+  const { mutate, data: preview, variables, error, isPending, reset } = usePreviewImport();
+
+  // The screen is left from an effect, so that the guard has been lifted by then.
+  const isSaving = progress === 'saving';
+  useDiscardGuard(isSaving || (progress !== 'saved' && typed.rows.trim() !== ''), { isSaving });
+  useEffect(() => {
+    if (progress === 'saved') navigation.goBack();
+  }, [progress, navigation]);
+
+  function read(file: HoldingsFile): void {
+    if (requireOnline()) mutate(file);
+  }
+
+  if (preview) {
+    return (
+      <Preview
+        preview={preview}
+        onProgress={setProgress}
+        onPreviewAgain={() => read(variables!)}
+        onStartOver={reset}
+      />
+    );
+  }
+  return (
+    <ChooseSource
+      typed={typed}
+      onType={setTyped}
+      onRead={read}
+      source={variables && (variables.text === undefined ? 'file' : 'rows')}
+      isReading={isPending}
+      refusal={error ? messageOf(error) : undefined}
+    />
+  );
+}
