@@ -120,6 +120,12 @@ topNames
     (await import('./top-names')).withdrawTopNames(await readDate(date)),
   );
 
+topNames
+  .command('record')
+  .description('bring the closes up to date, and print how each list did beside SPY')
+  .option('--json', "print the API's JSON", false)
+  .action(async (options: { json: boolean }) => (await import('./top-names')).printRecord(options));
+
 program
   .command('grant')
   .description('give an existing user a subscription outside the stores')

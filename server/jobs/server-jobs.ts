@@ -3,6 +3,7 @@ import { eraseDeletedPositions } from '../positions/deletion';
 import { sendReminders } from '../reminders/send-reminders';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
+import { recordJob } from '../top-names/record/job';
 import type { Job } from './scheduler';
 
 const HOURLY = '0 * * * *';
@@ -24,4 +25,5 @@ export const serverJobs = (services: Services, settings: Settings): Job[] => [
     schedule: HOURLY,
     run: (signal) => sendReminders(services, settings, signal),
   },
+  recordJob(services),
 ];

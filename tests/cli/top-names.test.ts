@@ -38,6 +38,8 @@ test('beside a running demo with no market setting, a posting is seen at once', 
   expect(list.items.map(({ symbol }) => symbol)).toEqual(EXAMPLE_SYMBOLS);
 
   expect((await server.cli('top-names', 'show')).stdout).toContain('Top Names for Mar 11, 2026');
+  const record = JSON.parse((await server.cli('top-names', 'record', '--json')).stdout);
+  expect(record).toEqual((await subscriber.get('/top-names/record')).body);
   await command(server, 'top-names', 'withdraw', '2026-03-11');
   expect((await latestListOf(subscriber)).isSample).toBe(true);
 });
@@ -94,12 +96,12 @@ test.skipIf(!hasReferenceData)(
     expect(items[2].symbol).toBe('BRK.B');
     expect(items[0].posted.protection).toMatchObject({ status: 'found', expiry: '2027-01-15' });
     for (const { symbol, posted } of items) {
-      const { status, expiry, totalCost = null, costPct = null } = posted.protection;
+      const { status, totalCost = null, costPct = null } = posted.protection;
       const position = await subscriber.addPosition({ symbol, shares: 100, thresholdPct: 20 });
       const scan = await subscriber.post('/scans', {
         positionId: position.id,
         kind: 'put',
-        expiry,
+        months: 6,
       });
       expect(scan.body).toMatchObject({
         status,

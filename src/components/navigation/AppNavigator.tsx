@@ -11,8 +11,14 @@ import { PaywallScreen } from '../paywall/PaywallScreen';
 import { PositionDetailScreen } from '../positions/PositionDetailScreen';
 import { PositionFormScreen } from '../positions/PositionFormScreen';
 import { EarlierListScreen } from '../top-names/EarlierListScreen';
-import { HedgeFormScreen, HeldHedgeScreen, PlanScreen, prefetchScreens } from './lazy-screens';
-import { ImportScreen, PlanScreen, prefetchScreens } from './lazy-screens';
+import {
+  HedgeFormScreen,
+  HeldHedgeScreen,
+  PlanScreen,
+  prefetchScreens,
+  ImportScreen,
+  TrackRecordScreen,
+} from './lazy-screens';
 import { NavigationRoot } from './NavigationRoot';
 import { OfflineFrame } from './OfflineFrame';
 import { stackOptions } from './platform-options';
@@ -66,6 +72,11 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="Import" component={ImportScreen} options={{ title: 'Import' }} />
         <Stack.Screen name="Paywall" component={PaywallScreen} options={{ title: 'Plans' }} />
         <Stack.Screen name="Password" component={PasswordScreen} options={{ title: 'Password' }} />
+        <Stack.Screen
+          name="TrackRecord"
+          component={TrackRecordScreen}
+          options={{ title: 'Track Record' }}
+        />
         <Stack.Screen
           name="EarlierList"
           component={EarlierListScreen}

@@ -3,5 +3,6 @@ export { ImportScreen } from '../import/ImportScreen';
 export { PlanScreen } from '../plan/PlanScreen';
 export { HedgeFormScreen } from '../protection/HedgeFormScreen';
 export { HeldHedgeScreen } from '../protection/HeldHedgeScreen';
+export { TrackRecordScreen } from '../top-names/TrackRecordScreen';
 
 export const prefetchScreens = (): void => {};

@@ -55,6 +55,9 @@ export const HedgeFormScreen = lazyScreen(
 export const HeldHedgeScreen = lazyScreen(
   async () => (await import('../protection/HeldHedgeScreen')).HeldHedgeScreen,
 );
+export const TrackRecordScreen = lazyScreen(
+  async () => (await import('../top-names/TrackRecordScreen')).TrackRecordScreen,
+);
 
 /** Fetches the scripts while there is a connection. A failure is left for the screen to meet. */
 export const prefetchScreens = (): void => void Promise.allSettled(loaders.map((load) => load()));
