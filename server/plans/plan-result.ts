@@ -15,7 +15,7 @@ import type { OpenHedge } from '../hedge/owned-legs';
 import { liveLegsOf } from '../hedge/protection';
 import { pricePositions } from '../positions/priced-positions';
 import { listPositions, type PositionRow } from '../positions/queries';
-import { readOpenHedges } from '../protection/queries';
+import { openHedgesOf } from '../protection/queries';
 import type { Services } from '../services';
 import type { PlanPosition, PriceContext } from './fetch-offers';
 import { makePlan } from './plan-report';
@@ -67,8 +67,7 @@ export async function planUserPositions(
   const readAtMs = now();
   const calendar = hedgeCalendarAt(readAtMs);
   const rows = await listPositions(db, userId);
-  const hedges = await readOpenHedges(db, rows);
-  const positions = rows.map((row) => planPositionOf(row, hedges.get(row.id) ?? [], calendar));
+  const positions = rows.map((row) => planPositionOf(row, openHedgesOf(row), calendar));
   progress.total = positions.length;
 
   const context: PriceContext = {
@@ -103,12 +102,11 @@ async function changesSince(
 ): Promise<Pick<DonePlan, 'changedPositionIds' | 'recorded'>> {
   const calendar = hedgeCalendarAt(readAtMs);
   const rows = await listPositions(db, plan.user_id);
-  const hedges = await readOpenHedges(db, rows);
   const closedIds = new Set(await listClosedHedgeIds(db, plan.user_id, plan.created_at));
   const recorded: DonePlan['recorded'] = { each: [], together: [] };
   const changed = new Set([...Object.keys(states), ...rows.map(({ id }) => id)]);
   for (const row of rows) {
-    let others = hedges.get(row.id) ?? [];
+    let others = openHedgesOf(row);
     let wasSold = false;
     for (const way of others.length + closedIds.size > 0 ? wayNameSchema.options : []) {
       const hedgeId = hedgeIdOf(plan.id, way, row.id);
