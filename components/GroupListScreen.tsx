@@ -40,8 +40,9 @@ export function GroupListScreen<Item>({
   const list = useRef<SectionList<Item, ListGroup<Item>>>(null);
   const aboveHeight = useRef(0);
   useImperativeHandle(ref, () => ({
+    // It stops short, so that a toast does not cover the group's heading.
     showFirstGroup: () =>
-      list.current?.getScrollResponder()?.scrollTo({ y: aboveHeight.current + spacing.lg }),
+      list.current?.getScrollResponder()?.scrollTo({ y: aboveHeight.current - spacing.xl }),
   }));
 
   return (

@@ -23,7 +23,7 @@ describe("a plan's wording", () => {
     expect(plan).toMatchObject({
       alerts: [],
       firstChoice: 'together',
-      comparison: 'One limit for all costs $500 less, and at worst you lose $6,050 less.',
+      comparison: '“One limit for all” costs $500 less, and at worst you lose $6,050 less.',
       problems: [
         {
           heading: 'Cannot be protected',
@@ -48,7 +48,11 @@ describe("a plan's wording", () => {
       notes: [expect.stringContaining('10 more shares than you own')],
     });
     expect(found(plan, 1).cautions).toEqual([
-      'The total can fall by more than 20%. Shares worth $10,000 are not protected.',
+      '$9,000 of AAA gets no put this way, and counts as falling to zero.',
+    ]);
+    expect([found(plan), found(plan, 1)].map(({ verdict }) => verdict.text)).toEqual([
+      'Within 20%',
+      'Over 20%',
     ]);
   });
 
@@ -115,6 +119,7 @@ describe("a plan's wording", () => {
     expect(plan.ways[0]).toMatchObject({
       explanation:
         'No set of puts keeps the total loss within 10%. Shares worth $1,000 of the $45,000 cannot be protected. The lowest whole limit that works is 15%.',
+      summary: 'Needs a limit of 15%',
       followUp: { label: 'Plan at 15%', terms: { months: 6, thresholdPct: 15 } },
     });
   });

@@ -1,5 +1,5 @@
 import type { Plan, PlanTerms } from '@/common/api/plans';
-import { countOf, formatCount, formatInstant, formatPercent } from '@/common/format';
+import { countOf, formatCount, formatPercent } from '@/common/format';
 import type { Failure } from '../scan/scan-wording';
 
 /** "Fetching prices: 3 of 9 positions" */
@@ -16,5 +16,3 @@ export const PLAN_FAILED: Failure = {
 /** "6 months, 20% limit" */
 export const describeTerms = ({ months, thresholdPct }: PlanTerms): string =>
   `${countOf(months, 'month')}, ${formatPercent(thresholdPct)} limit`;
-
-export const describeMaking = ({ createdAt }: Plan): string => `Made ${formatInstant(createdAt)}`;

@@ -4,7 +4,7 @@ import { readingOf } from '../scan/expiry';
 import { lossInDollars } from '../scan/phrases';
 import { ageNote } from '../scan/price-notes';
 import { describeWay, type Orders, WAY_TITLES } from './describe-way';
-import { REASONS, symbolList, titleOf, totalValueOf, worthOf } from './phrases';
+import { REASONS, symbolList, symbolsOf, titleOf, totalValueOf, worthOf } from './phrases';
 import type { PlanWording, ProblemList, ProblemPosition } from './plan-wording';
 
 const CHANGED =
@@ -18,6 +18,8 @@ export function describePlan(
   const { changedPositionIds = [], recorded = { each: [], together: [] } } = plan;
   const { source, asOf, delayed, marketOpensAt, months, thresholdPct } = plan;
   const reading = readingOf(plan, nowMs);
+  const mayImprove = !plan.isCheapest && reading.prices !== 'replay';
+  const scope = `${worthOf(plan.value)} in shares`;
   const hasChanged = changedPositionIds.length > 0;
   const begunWay = (['together', 'each'] as const).find((name) => recorded[name].length > 0);
 
@@ -42,18 +44,20 @@ export function describePlan(
   }
 
   return {
-    subject: `${worthOf(plan.value)} in shares, for ${countOf(months, 'month')}`,
+    subject: `${scope}, for ${countOf(months, 'month')}`,
+    scope,
     stamp: { source, asOf, delayed, marketOpensAt },
     alerts: [
       ageNote(plan, reading),
       hasChanged && CHANGED,
       !plan.isCheapest &&
-        `Prices were missing for ${symbolList(plan.symbolsWithoutPrices)}, so there may be a better plan. Try again later.`,
+        `Prices were missing for ${symbolList(plan.symbolsWithoutPrices)}, so there may be a better plan.${mayImprove ? ' Try again later.' : ''}`,
       begunWay &&
         !isComplete &&
         `You have recorded ${formatCount(boughtCount)} of the ${formatCount(orderCount)} orders of “${WAY_TITLES[begunWay]}”. Its figures hold only once you have bought them all.`,
     ].filter((alert) => typeof alert === 'string'),
     isOutOfDate: reading.prices === 'too_old' || hasChanged,
+    mayImprove,
     completion: isComplete ? `Every order of “${WAY_TITLES[begunWay]}” is recorded.` : null,
     rerun: { months, thresholdPct },
     ways: [
@@ -88,7 +92,7 @@ function comparisonOf({ together, each }: PlanReport): string | null {
       ? 'the same'
       : `${lossInDollars(Math.abs(extraLoss))} ${extraLoss < 0 ? 'less' : 'more'}`;
   const isTradeOff = extraCost * extraLoss < 0;
-  return `${WAY_TITLES.together} costs ${cost}, ${isTradeOff ? 'but' : 'and'} at worst you lose ${loss}.`;
+  return `“${WAY_TITLES.together}” costs ${cost}, ${isTradeOff ? 'but' : 'and'} at worst you lose ${loss}.`;
 }
 
 function problemsOf({ unprotectable, leftOut }: PlanReport): ProblemList[] {
@@ -100,19 +104,17 @@ function problemsOf({ unprotectable, leftOut }: PlanReport): ProblemList[] {
       value: position.value === null ? null : worthOf(position.value),
       reason: REASONS[position.reason],
     }));
-  const namesOf = (positions: { symbol: string }[]): string =>
-    symbolList(positions.map(({ symbol }) => symbol));
   return [
     {
       heading: 'Cannot be protected',
       explanation: 'Both ways count these shares as falling to zero.',
-      summary: `${worthOf(totalValueOf(unprotectable))} of ${namesOf(unprotectable)} cannot be protected, and counts as falling to zero.`,
+      summary: `${worthOf(totalValueOf(unprotectable))} of ${symbolsOf(unprotectable)} cannot be protected, and counts as falling to zero.`,
       positions: rowsOf(unprotectable),
     },
     {
       heading: 'Left out',
       explanation: 'These are in none of the figures, and the plan does not protect them.',
-      summary: `The plan leaves out ${namesOf(leftOut)}, so you can lose more than it shows.`,
+      summary: `The plan leaves out ${symbolsOf(leftOut)}, so you can lose more than it shows.`,
       positions: rowsOf(leftOut),
     },
   ].filter(({ positions }) => positions.length > 0);

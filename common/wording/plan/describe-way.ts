@@ -5,7 +5,7 @@ import { brokerTextOf, limitOrderOf } from '../hedge/orders';
 import { describePrices } from '../prices';
 import { gainInDollars, lossInDollars } from '../scan/phrases';
 import { describePosition } from './describe-position';
-import { amountOf, symbolList, totalValueOf, worthOf } from './phrases';
+import { amountOf, symbolsOf, totalValueOf, worthOf } from './phrases';
 import type { FoundWayWording, NoneWayWording, PositionWording, WayWording } from './plan-wording';
 
 /** What can still be done with one way's orders. */
@@ -56,11 +56,10 @@ function found(
   way: FoundWay,
   { stateOf, areOnOffer }: Orders,
 ): Body<FoundWayWording> {
-  // The others have a list of their own, which serves both ways.
+  // These have a list and a caution of their own, which serve both ways.
   const unprotectable = new Set(plan.unprotectable.map(({ positionId }) => positionId));
-  const listed = way.items.filter(
-    (it) => !unprotectable.has(it.positionId) || it.heldCoverShares > 0,
-  );
+  const canHavePut = ({ positionId }: PlanItem): boolean => !unprotectable.has(positionId);
+  const listed = way.items.filter((item) => canHavePut(item) || item.heldCoverShares > 0);
   const accounts = byAccount(listed);
   const orderLines = accounts.flatMap(({ heading, items }) => {
     const lines = items
@@ -69,6 +68,7 @@ function found(
     return lines.length > 0 && heading !== null ? [`${heading}:`, ...lines, ''] : lines;
   });
   const isGain = way.worstLoss < 0;
+  const isWithinLimit = way.worstLossPct <= plan.thresholdPct;
   return {
     status: 'found',
     cost: { label: 'You pay', value: formatMoney(way.totalCost) },
@@ -77,9 +77,15 @@ function found(
       value: isGain ? gainInDollars(-way.worstLoss) : lossInDollars(way.worstLoss),
       detail: formatPercent(Math.abs(way.worstLossPct)),
     },
+    verdict: {
+      isWithinLimit,
+      text: `${isWithinLimit ? 'Within' : 'Over'} ${formatPercent(plan.thresholdPct)}`,
+    },
     outcome: outcomeOf(plan, way),
     cautions: [
-      name === 'together' ? fallsFurther(listed) : overTheLimit(plan, way),
+      name === 'together'
+        ? fallsFurther(listed.filter(canHavePut))
+        : bareShares(listed.filter(canHavePut)),
       spareCover(way),
     ].filter((caution) => caution !== null),
     ordersHeading: orderLines.length > 0 ? 'What to buy' : 'Position by position',
@@ -108,29 +114,29 @@ function fallsFurther(items: PlanItem[]): string | null {
     .sort((a, b) => b.worstLoss - a.worstLoss);
   const [largest] = beyond;
   if (!largest) return null;
-  const names = symbolList(beyond.map(({ symbol }) => symbol));
+  const names = symbolsOf(beyond);
   return beyond.length === 1
     ? `The limit is for the total, so ${names} can fall further than its own threshold. It can lose ${amountOf(largest)}.`
     : `The limit is for the total, so ${names} can fall further than their own thresholds. ${largest.symbol} can lose ${amountOf(largest)}.`;
 }
 
-function overTheLimit({ thresholdPct }: PlanReport, way: FoundWay): string | null {
-  if (way.worstLossPct <= thresholdPct) return null;
-  const bare = way.items.reduce((sum, item) => sum + item.unprotectedShares * item.spot, 0);
-  const total = `The total can fall by more than ${formatPercent(thresholdPct)}.`;
-  return bare > 0 ? `${total} Shares worth ${worthOf(bare)} are not protected.` : total;
+function bareShares(items: PlanItem[]): string | null {
+  const bare = items.filter(({ unprotectedShares }) => unprotectedShares > 0);
+  if (bare.length === 0) return null;
+  const value = bare.reduce((sum, item) => sum + item.unprotectedShares * item.spot, 0);
+  return `${worthOf(value)} of ${symbolsOf(bare)} gets no put this way, and counts as falling to zero.`;
 }
 
 function spareCover({ items }: FoundWay): string | null {
-  const symbols = items.filter(({ spareShares }) => spareShares > 0).map(({ symbol }) => symbol);
-  return symbols.length > 0
-    ? `Your puts would cover more shares of ${symbolList(symbols)} than you own, so you could end up owing shares.`
+  const spare = items.filter(({ spareShares }) => spareShares > 0);
+  return spare.length > 0
+    ? `Your puts would cover more shares of ${symbolsOf(spare)} than you own, so you could end up owing shares.`
     : null;
 }
 
 function none(plan: PlanReport, name: WayName, way: NoneWay): Body<NoneWayWording> {
   const suggested = way.suggestedThresholdPct;
-  const base = { status: 'none', followUp: null } as const;
+  const base = { status: 'none', summary: 'No result', followUp: null } as const;
   if (way.noneReason === 'no_positions') {
     const explanation =
       plan.leftOut.length > 0 ? 'Every position is left out.' : 'Add a position first.';
@@ -156,6 +162,7 @@ function none(plan: PlanReport, name: WayName, way: NoneWay): Body<NoneWayWordin
   ];
   return {
     status: 'none',
+    summary: suggested === null ? base.summary : `Needs a limit of ${formatPercent(suggested)}`,
     heading,
     explanation: explanation.filter(Boolean).join(' '),
     followUp:

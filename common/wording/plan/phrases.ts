@@ -39,6 +39,9 @@ export function symbolList(symbols: string[]): string {
   return named.length > 0 ? `${named.join(', ')} and ${last}` : `${last}`;
 }
 
+export const symbolsOf = (positions: { symbol: string }[]): string =>
+  symbolList(positions.map(({ symbol }) => symbol));
+
 export interface WorstCase {
   worstLoss: number;
   worstLossPct: number;

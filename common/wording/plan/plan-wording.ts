@@ -38,6 +38,8 @@ export interface FoundWayWording extends WayHeading {
   /** The two figures that stand side by side with the other way's. */
   cost: Fact;
   worstLoss: Fact;
+  /** How the worst loss stands to the plan's limit. */
+  verdict: { isWithinLimit: boolean; text: string };
   outcome: string;
   /** What this way does not do. */
   cautions: string[];
@@ -49,6 +51,8 @@ export interface FoundWayWording extends WayHeading {
 
 export interface NoneWayWording extends WayHeading {
   status: 'none';
+  /** Stands in place of the figures. */
+  summary: string;
   heading: string;
   explanation: string;
   /** A plan that would have a result. */
@@ -77,11 +81,15 @@ export interface ProblemList {
 export interface PlanWording {
   /** "$412,300 in shares, for 6 months" */
   subject: string;
+  /** "$412,300 in shares" */
+  scope: string;
   stamp: PriceStamp;
   /** To be read first: that the prices are old or missing, or that positions have changed. */
   alerts: string[];
   /** The main action is to plan again, and no order is offered. */
   isOutOfDate: boolean;
+  /** Some prices were missing, and may be there at another try. */
+  mayImprove: boolean;
   /** Says so, once every order of one way has been recorded. */
   completion: string | null;
   rerun: PlanTerms;

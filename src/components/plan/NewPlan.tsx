@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { DEFAULT_PLAN_MONTHS, type PlanTerms } from '@/common/api/plans';
+import { formatInstant } from '@/common/format';
 import { THRESHOLD_PCT } from '@/common/limits';
 import { typedThreshold } from '@/common/typed-number';
-import { describeMaking, describeTerms } from '@/common/wording/plan/around-plan';
+import { describeTerms } from '@/common/wording/plan/around-plan';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
 import { PercentSlider } from '@/components/PercentSlider';
@@ -41,22 +42,22 @@ export function NewPlan({ isStarting, onStart, onOpen }: NewPlanProps): ReactEle
   }
 
   return (
-    <Screen footer={<Button label="Find the cheapest plan" busy={isStarting} onPress={submit} />}>
+    <Screen footer={<Button label="Find cheapest plan" busy={isStarting} onPress={submit} />}>
       {latest?.status === 'done' && (
         <Group>
           <Row
             icon="shield"
             label="Your last plan"
-            detail={`${describeTerms(latest)}. ${describeMaking(latest)}`}
+            detail={describeTerms(latest)}
+            valueDetail={formatInstant(latest.createdAt)}
             onPress={() => onOpen(latest.id)}
           />
         </Group>
       )}
       <Text color="textMuted">
-        Puts are insurance for shares. See what they cost for all your positions at once, in two
-        ways. It is free, and nothing is bought.
+        Puts are insurance for shares. See what it costs to protect all your positions at once.
       </Text>
-      <Group padded>
+      <Group padded note="A plan is free, and buys nothing.">
         <PeriodPicker months={months} onChange={setMonths} />
         <PercentSlider
           label="Most you accept losing"

@@ -36,7 +36,6 @@ export function PeriodPicker({ months, onChange }: PeriodPickerProps): ReactElem
                 styles.choice,
                 isChosen
                   ? {
-                      borderWidth: 2,
                       borderColor: colors.accent,
                       backgroundColor: colors.accentSoft,
                     }
@@ -59,7 +58,7 @@ const styles = StyleSheet.create({
   choices: { rowGap: spacing.sm },
   choice: {
     flexGrow: 1,
-    minWidth: '40%',
+    minWidth: '45%',
     minHeight: size.control,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,

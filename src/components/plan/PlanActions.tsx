@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PlanTerms } from '@/common/api/plans';
@@ -51,12 +51,15 @@ export function PlanActions(props: PlanActionsProps): ReactElement {
     });
     if (wording.isOutOfDate) return planAt('Plan again', wording.rerun);
     if (wording.completion !== null)
-      return { label: 'See your positions', onPress: navigation.goBack };
+      return {
+        label: 'See your positions',
+        onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Positions' })),
+      };
     if (way.status === 'none' && way.followUp)
       return planAt(way.followUp.label, way.followUp.terms);
     const orders = way.status === 'found' ? way.brokerOrders : null;
     return orders === null
-      ? { label: 'Change the plan', onPress: onNew }
+      ? { label: 'New plan', onPress: onNew }
       : { label: 'Copy orders', onPress: () => void copyOrder(orders, 'Orders') };
   }
 

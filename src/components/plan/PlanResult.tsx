@@ -1,10 +1,12 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { DonePlan, PlanTerms, WayName } from '@/common/api/plans';
+import { describeTerms } from '@/common/wording/plan/around-plan';
 import { describePlan } from '@/common/wording/plan/describe-plan';
 import { Button } from '@/components/Button';
 import { type GroupList, GroupListScreen } from '@/components/GroupListScreen';
 import { Notice } from '@/components/Notice';
-import { Stack } from '@/components/Stack';
+import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useNow } from '@/src/hooks/clock';
 import { useTicks } from '@/src/hooks/plan-ticks';
@@ -25,7 +27,7 @@ interface PlanResultProps {
 export function PlanResult({ plan, ...actions }: PlanResultProps): ReactElement {
   const nowMs = useNow();
   const wording = useMemo(() => describePlan(plan, nowMs), [plan, nowMs]);
-  const { subject, stamp, alerts, completion, ways, comparison, problems, smallPrint } = wording;
+  const { scope, stamp, alerts, completion, ways, comparison, problems, smallPrint } = wording;
   const [chosen, setChosen] = useState<WayName>();
   const way = ways.find(({ name }) => name === (chosen ?? wording.firstChoice))!;
   const ticks = useTicks(way);
@@ -34,24 +36,39 @@ export function PlanResult({ plan, ...actions }: PlanResultProps): ReactElement 
   const above = (
     <>
       <Stack>
-        <Stack gap="xs">
-          <Text variant="headline" heading={2}>
-            {subject}
-          </Text>
+        <Stack gap="sm">
+          <Inline spread gap="xs">
+            <View style={styles.terms}>
+              <Text variant="headline" heading={2}>
+                {describeTerms(plan)}
+              </Text>
+              <Text variant="detail" color="textMuted">
+                {scope}
+              </Text>
+            </View>
+            <Button
+              variant="plain"
+              label="Change"
+              accessibilityLabel="Change the period or limit"
+              onPress={actions.onNew}
+            />
+          </Inline>
           <PriceLabel stamp={stamp} />
         </Stack>
         {alerts.map((alert) => (
           <Notice key={alert} tone="caution" message={alert} />
         ))}
+        {wording.mayImprove && !wording.isOutOfDate && (
+          <Button
+            variant="soft"
+            label="Plan again"
+            busy={actions.isStarting}
+            onPress={() => actions.onStart(wording.rerun)}
+          />
+        )}
         {completion !== null && <Notice tone="accent" icon="check" message={completion} />}
         <WayPicker ways={ways} chosen={way.name} onChoose={setChosen} />
         {comparison !== null && <Text strong>{comparison}</Text>}
-        <Button
-          variant="plain"
-          icon="sliders"
-          label="Change period or limit"
-          onPress={actions.onNew}
-        />
       </Stack>
       <WayOutcome way={way} problems={problems} />
     </>
@@ -92,3 +109,5 @@ export function PlanResult({ plan, ...actions }: PlanResultProps): ReactElement 
     />
   );
 }
+
+const styles = StyleSheet.create({ terms: { flexShrink: 1 } });

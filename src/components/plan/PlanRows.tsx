@@ -25,7 +25,7 @@ export const OrderRow = memo(function OrderRow({
   const { positionId, title, cost, instruction, worstCase, notes, order } = position;
   const lines = (
     <>
-      <TitleLine title={title} amount={cost} />
+      <TitleLine title={title} amount={cost && `Costs ${cost}`} />
       {order === 'recorded' && <Badge tone="accent" label="Recorded" />}
       <Text variant="detail">{instruction}</Text>
       <Text variant="detail" strong>

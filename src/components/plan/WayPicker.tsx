@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { WayName } from '@/common/api/plans';
 import type { WayWording } from '@/common/wording/plan/plan-wording';
 import type { Fact } from '@/common/wording/scan/scan-wording';
+import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -101,10 +102,11 @@ function WayCard({ way, isChosen, onPress }: WayCardProps): ReactElement {
         <>
           <WayFigure {...way.cost} {...inks} />
           <WayFigure {...way.worstLoss} {...inks} />
+          <Badge tone={way.verdict.isWithinLimit ? 'accent' : 'caution'} label={way.verdict.text} />
         </>
       ) : (
         <Text variant="title" color={inks.ink}>
-          No result
+          {way.summary}
         </Text>
       )}
     </Pressable>

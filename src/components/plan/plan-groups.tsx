@@ -7,7 +7,7 @@ import type {
 } from '@/common/wording/plan/plan-wording';
 import { Button } from '@/components/Button';
 import type { ListGroup } from '@/components/GroupListScreen';
-import { Inline } from '@/components/Stack';
+import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Ticks } from '@/src/hooks/plan-ticks';
 
@@ -26,14 +26,14 @@ export function groupsOf(
           key: `account ${index}`,
           data: positions,
           heading: (
-            <>
+            <Stack>
               {index === 0 && <OrdersHeading title={way.ordersHeading} ticks={ticks} />}
               {heading !== null && (
                 <Text variant="detail" color="textMuted" strong heading={2}>
                   {heading}
                 </Text>
               )}
-            </>
+            </Stack>
           ),
         }));
   const others = problems.map(({ heading, explanation, positions }) => ({
@@ -57,7 +57,7 @@ function OrdersHeading({ title, ticks }: { title: string; ticks: Ticks }): React
   const { openIds, tickedIds, set } = ticks;
   const areAllTicked = tickedIds.size === openIds.length;
   return (
-    <>
+    <Stack gap="xs">
       <Inline spread>
         <Text variant="headline" heading={2}>
           {title}
@@ -76,6 +76,6 @@ function OrdersHeading({ title, ticks }: { title: string; ticks: Ticks }): React
           can correct on each position.
         </Text>
       )}
-    </>
+    </Stack>
   );
 }
