@@ -215,7 +215,11 @@ describe('a share check', () => {
     [check('split', { ratio: 1.2371 }), 'XYZ seems to have split.', null],
     [check('price_jump'), 'Do you still hold 200 shares?', 200],
     [check('exercised', { expiredOn: '2026-12-18' }), 'when it expired on Dec 18, 2026.', 200],
-    [check('renamed', { formerName: 'Old Co' }), 'XYZ now stands for New Co, not Old Co.', 200],
+    [
+      check('renamed', { formerName: 'Old Co' }),
+      'another company (New Co) than the one that you added (Old Co).',
+      200,
+    ],
   ])('asks its question', (fields, question, suggestedShares) => {
     expect(describeShareCheck(held([], fields))).toMatchObject({
       question: expect.stringContaining(question),

@@ -40,42 +40,41 @@ const UPDATE_THE_APP: ProtectionWording = {
 type HeldStanding = Exclude<Standing, 'none' | 'check_shares' | 'unknown'>;
 
 function wordState(standing: HeldStanding, held: HeldPosition): StateWording {
-  const terms = (): (string | null)[] => [
-    say.floor(held),
-    say.callsInTheMoney(held) ?? say.ceiling(held),
-    say.bareShares(held),
-    say.cost(held),
-  ];
+  const floor = say.floor(held);
+  const calls = say.callsInTheMoney(held) ?? say.ceiling(held);
+  const rest = [say.bareShares(held), say.cost(held)];
   switch (standing) {
     case 'protected':
-      return { title: 'Protected', paragraphs: terms(), scan: EXTEND };
+      return { title: 'Protected', paragraphs: [floor, calls, ...rest], scan: EXTEND };
     case 'partial':
-      return { title: 'Partly protected', paragraphs: terms(), scan: 'Protect the rest' };
+      return {
+        title: 'Partly protected',
+        paragraphs: [floor, calls, ...rest],
+        scan: 'Protect the rest',
+      };
     case 'slipped':
       return {
         title: 'Your floor has slipped',
-        paragraphs: [say.slip(held), ...terms()],
+        paragraphs: [say.slip(held), floor, calls, ...rest],
         scan: 'Raise the floor',
       };
     case 'below_floor':
       return {
         title: 'Below your floor',
-        paragraphs: [say.putsInTheMoney(held), ...terms().slice(1)],
+        paragraphs: [...say.putsInTheMoney(held), calls, ...rest],
         scan: 'Replace',
       };
-    case 'above_ceiling': {
-      const [floor = null, calledAway = null, ...rest] = terms();
+    case 'above_ceiling':
       return {
         title: 'Your shares may be called away',
-        paragraphs: [calledAway, floor, ...rest],
+        paragraphs: [calls, floor, ...rest],
         scan: 'Replace',
       };
-    }
     case 'ending': {
-      const [floor = null, ...rest] = terms();
+      const worth = say.putsInTheMoney(held);
       return {
         title: 'Ending soon',
-        paragraphs: [say.lastDay(held), say.putsInTheMoney(held) ?? floor, ...rest],
+        paragraphs: [say.lastDay(held), ...(worth.length > 0 ? worth : [floor]), calls, ...rest],
         scan: EXTEND,
       };
     }

@@ -25,6 +25,8 @@ function splitName(ratio: number): string | null {
   return null;
 }
 
+const aside = (name?: string | null): string => (name ? ` (${name})` : '');
+
 function splitQuestion(
   { symbol, shares }: Position,
   { ratio, suggestedShares }: ShareCheck,
@@ -75,7 +77,7 @@ export function describeShareCheck(position: Position): ShareQuestion | null {
       return {
         ...stillHeld,
         title: 'Check the company',
-        question: `${symbol} now stands for ${quote?.name ?? 'another company'}, not ${shareCheck.formerName ?? 'the one that you added'}. Do you hold ${held} of this company?`,
+        question: `${symbol} stands for another company${aside(quote?.name)} than the one that you added${aside(shareCheck.formerName)}. Do you hold ${held} of the new one?`,
         note: 'If your shares trade under another symbol, change it.',
         offersEdit: true,
       };

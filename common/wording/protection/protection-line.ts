@@ -12,7 +12,7 @@ export function protectionLineOf(
   calendar: HedgeCalendar,
 ): string {
   if (standing === 'unknown') return 'Update the app to see its protection';
-  if (standing === 'check_shares') return 'Check your shares: they may have changed';
+  if (standing === 'check_shares') return 'Your shares may have changed';
   if (standing === 'none' || !protection) return 'Not protected';
 
   const { coveredShares, lossToFloorPct } = protection;
@@ -31,9 +31,9 @@ export function protectionLineOf(
     case 'ending':
       return `Protection ends ${timeUntil(endsOn, calendar)}`;
     case 'below_floor':
-      return 'Below your floor: the puts have value';
+      return 'Price is below your floor';
     case 'above_ceiling':
-      return 'Above your ceiling: may be called away';
+      return 'Shares may be called away';
     case 'slipped':
       return `Floor has slipped to ${formatPercent(lossToFloorPct ?? 0)} below`;
     case 'partial':

@@ -58,20 +58,21 @@ export const cost: Sentence = ({ protection: { paid } }) =>
 export const slip: Sentence = ({ symbol, thresholdPct, protection }) =>
   `${symbol} has risen. Your floor is now ${formatPercent(protection.lossToFloorPct ?? 0)} below the price, more than your ${formatPercent(thresholdPct)}.`;
 
-export const putsInTheMoney: Sentence = (held) => {
+/** What they are worth, and then the two choices. Empty if no put is above the price. */
+export function putsInTheMoney(held: HeldPosition): string[] {
   const { symbol, shares, quote, calendar } = held;
   const puts = held.puts.filter(({ strike }) => quote && strike > quote.price);
-  if (!quote || puts.length === 0) return null;
+  if (!quote || puts.length === 0) return [];
   const all = saleUnder(puts, Infinity);
   const worthCents = Math.round((all.proceeds - valueOfShares(all.shares, quote.price)) * 100);
   const sale = saleUnder(puts, shares);
   const lastExpiry = lastExpiryOf(puts);
   const when = `${puts.every(({ expiry }) => expiry === lastExpiry) ? 'on' : 'by'} ${dayOf(lastExpiry, calendar)}`;
-  return (
-    `With ${symbol} at ${formatPrice(quote.price)}, your puts are worth at least ${gainInDollars(worthCents / 100)}. ` +
-    `You can sell the puts and keep the shares, unprotected. Or keep the puts: at this price they sell ${saleOf(sale)} ${when}.${realised(held, sale)}`
-  );
-};
+  return [
+    `With ${symbol} at ${formatPrice(quote.price)}, your puts are worth at least ${gainInDollars(worthCents / 100)}.`,
+    `You can sell the puts and keep the shares, unprotected. Or keep the puts: at this price they sell ${saleOf(sale)} ${when}.${realised(held, sale)}`,
+  ];
+}
 
 export const callsInTheMoney: Sentence = (held) => {
   const { symbol, shares, quote } = held;

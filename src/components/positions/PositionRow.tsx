@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Position } from '@/common/api/positions';
 import { countOf, formatPercent, formatPrice } from '@/common/format';
 import type { HedgeCalendar } from '@/common/hedge-calendar';
@@ -11,6 +12,7 @@ import { Badge } from '@/components/Badge';
 import { Inline } from '@/components/Stack';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
 import { Text } from '@/components/Text';
+import { size } from '@/components/theme';
 import { ProtectionLine } from '../protection/ProtectionLine';
 
 interface PositionRowProps {
@@ -30,7 +32,7 @@ export const PositionRow = memo(function PositionRow({
   const quote = shareCheck ? null : position.quote;
   const noValue = shareCheck ? 'Value not known' : 'No price';
   const value = quote ? formatPrice(valueOfShares(shares, quote.price)) : noValue;
-  const size = countOf(shares, 'share') + (quote ? ` at ${formatPrice(quote.price)}` : '');
+  const holding = countOf(shares, 'share') + (quote ? ` at ${formatPrice(quote.price)}` : '');
   const mark = quote?.noLongerQuoted ? `${NO_LONGER_QUOTED}: last known price` : null;
   const threshold = `${formatPercent(thresholdPct)} threshold`;
   const standing = standingOf(position, calendar);
@@ -38,7 +40,7 @@ export const PositionRow = memo(function PositionRow({
 
   return (
     <SwipeToDelete
-      rowLabel={[symbol, account, value, size, threshold, protection, mark]
+      rowLabel={[symbol, account, value, holding, threshold, protection, mark]
         .filter(Boolean)
         .join(', ')}
       deleteLabel={`Delete ${symbol}`}
@@ -47,18 +49,18 @@ export const PositionRow = memo(function PositionRow({
     >
       <Inline spread>
         <Text variant="headline">{symbol}</Text>
+        {account !== null && (
+          <Text variant="detail" color="textMuted" numberOfLines={1} style={styles.account}>
+            {account}
+          </Text>
+        )}
         <Text strong={quote !== null} color={quote ? 'text' : 'textMuted'}>
           {value}
         </Text>
       </Inline>
-      {account !== null && (
-        <Text variant="detail" color="textMuted" numberOfLines={1}>
-          {account}
-        </Text>
-      )}
       <Inline spread>
         <Text variant="detail" color="textMuted">
-          {size}
+          {holding}
         </Text>
         <Text variant="detail" color="textMuted">
           {threshold}
@@ -72,4 +74,9 @@ export const PositionRow = memo(function PositionRow({
       )}
     </SwipeToDelete>
   );
+});
+
+const styles = StyleSheet.create({
+  // Takes the room that the symbol and the value leave.
+  account: { flex: 1, minWidth: size.target },
 });

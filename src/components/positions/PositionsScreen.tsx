@@ -43,6 +43,7 @@ export function PositionsScreen(): ReactElement {
           message="Start with a stock or ETF that you own."
         >
           <Button label="Add" accessibilityLabel="Add position" icon="plus" onPress={add} />
+          <ImportButton label="Import positions" />
         </EmptyState>
       ) : error ? (
         <ErrorState
@@ -54,6 +55,18 @@ export function PositionsScreen(): ReactElement {
         <LoadingState label="Loading your positions" />
       )}
     </Screen>
+  );
+}
+
+function ImportButton({ label }: { label: string }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="plain"
+      label={label}
+      accessibilityLabel="Import positions"
+      onPress={() => navigation.navigate('Import')}
+    />
   );
 }
 
@@ -86,13 +99,16 @@ function PositionList({ positions, onAdd, onRefresh }: PositionListProps): React
         <Text variant="largeTitle" heading={1}>
           {TITLE}
         </Text>
-        <Button
-          variant="soft"
-          label="Add"
-          accessibilityLabel="Add position"
-          icon="plus"
-          onPress={onAdd}
-        />
+        <Inline gap="xs">
+          <ImportButton label="Import" />
+          <Button
+            variant="soft"
+            label="Add"
+            accessibilityLabel="Add position"
+            icon="plus"
+            onPress={onAdd}
+          />
+        </Inline>
       </Inline>
       {valuation ? (
         <ValueSummary label="Total value" valuation={valuation} />
