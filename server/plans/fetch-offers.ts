@@ -18,7 +18,7 @@ import {
 import type { Pace } from './pace';
 import { type Ask, patientAsker } from './patience';
 
-/** Users take turns at the quota, so more would only put the user's own scans further back. */
+/** Unless the quota is ample, more would only put the user's own scans further back in line. */
 const SYMBOLS_AT_ONCE = 4;
 
 export interface PlanPosition {
@@ -52,7 +52,7 @@ export type PlannedPosition = CountedPosition | LeftOutPosition;
 type Price = Pick<MarketQuote, 'price' | 'asOfMs'>;
 
 export interface PriceContext {
-  market: Pick<MarketData, 'source' | 'getChain' | 'getQuotes'>;
+  market: Pick<MarketData, 'source' | 'vendor' | 'getChain' | 'getQuotes'>;
   now: () => number;
   userId?: string;
   /** For when the source gives no quotes at all. */
@@ -93,7 +93,8 @@ export async function fetchOffers(
     bySymbol.set(position.symbol, [...(bySymbol.get(position.symbol) ?? []), position]);
   }
   const needed = [...bySymbol].filter(([, holders]) => holders.some((it) => canBuy(it, until)));
-  await pLimit(SYMBOLS_AT_ONCE).map(needed, (entry) => priceByChain(...entry));
+  const atOnce = Math.max(SYMBOLS_AT_ONCE, market.vendor?.chainsAtOnce ?? 0);
+  await pLimit(atOnce).map(needed, (entry) => priceByChain(...entry));
 
   const others = positions.filter((position) => !priced.has(position));
   const { prices, areCurrent } = await pricesOf(others, context, ask);
