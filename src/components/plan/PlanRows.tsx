@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { PositionWording, ProblemPosition } from '@/common/wording/plan/plan-wording';
 import { Badge } from '@/components/Badge';
 import { Cell } from '@/components/Cell';
-import { IconText } from '@/components/IconText';
 import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useTheme } from '@/components/theme';
+import { TickCell } from '@/components/TickCell';
 
 interface OrderRowProps {
   position: PositionWording;
@@ -21,7 +20,6 @@ export const OrderRow = memo(function OrderRow({
   isTicked,
   onToggle,
 }: OrderRowProps): ReactElement {
-  const { colors } = useTheme();
   const { positionId, title, cost, instruction, worstCase, notes, order } = position;
   const lines = (
     <>
@@ -41,21 +39,9 @@ export const OrderRow = memo(function OrderRow({
   if (order !== 'open') return <Cell>{lines}</Cell>;
 
   return (
-    <Pressable
-      role="checkbox"
-      aria-checked={isTicked}
-      onPress={() => onToggle(positionId)}
-      style={({ pressed }) => pressed && { backgroundColor: colors.pressed }}
-    >
-      <Cell>
-        <IconText
-          icon={isTicked ? 'check-square' : 'square'}
-          color={isTicked ? 'accent' : 'outline'}
-        >
-          {lines}
-        </IconText>
-      </Cell>
-    </Pressable>
+    <TickCell isTicked={isTicked} onToggle={() => onToggle(positionId)}>
+      {lines}
+    </TickCell>
   );
 });
 
