@@ -5,6 +5,52 @@ const UNFINISHED = { status: 'running', value: null, each: null, together: null 
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
+test("from an empty account through a broker's file to recorded hedges", async ({
+  app,
+  page,
+  user,
+}) => {
+  await app.open(user);
+  await app.press('Import positions');
+  const chooser = page.waitForEvent('filechooser');
+  await app.press('Choose a file');
+  await (await chooser).setFiles('docs/examples/holdings.csv');
+  await app.press('Save');
+  await app.openPosition('WIDGET');
+  await app.press('Find cheapest puts');
+  await app.waitUntilStored('"isSuperseded":false');
+  await page.goto(new URL('/', page.url()).href);
+
+  await app.press('Protect everything');
+  await app.press('Find cheapest plan');
+  const chosen = page.getByRole('radio', { name: /One limit for all/, checked: true });
+  await expect(chosen).toContainText('Within 20%');
+  await expect(app.text(/of BLIMPS cannot be protected/)).toBeVisible();
+  await app.expectAccessible();
+
+  await app.press('Copy orders');
+  const copied = await page.evaluate(() => navigator.clipboard.readText());
+  expect(copied).toMatch(
+    /^Individual.*:\n(Buy to open .*\n)+\nRoth IRA.*:\n(Buy to open .*\n)+\nPrices as of .*Sample prices, not real$/,
+  );
+
+  await app.press('Tick all');
+  await app.press('I bought these');
+  await app.press('See your positions');
+  await expect(app.positionRow('WIDGET')).toContainText(/protected until/i);
+  await app.waitUntilStored('"isSuperseded":true');
+
+  const { items } = (await user.get('/plans/latest')).body.together;
+  expect(items).toHaveLength(8);
+  for (const { positionId, legs } of items) {
+    const hedges = (await user.get(`/positions/${positionId}/hedges`)).body;
+    expect(hedges.flatMap((hedge) => hedge.legs)).toMatchObject(
+      legs.map(({ optionSymbol, contracts, price }) => ({ optionSymbol, contracts, price })),
+    );
+    for (const { optionSymbol } of legs) expect(copied).toContain(optionSymbol);
+  }
+});
+
 test('a plan is picked up on return, reads offline, and stops offering old prices', async ({
   app,
   page,
