@@ -10,19 +10,28 @@ import { describePrices } from './prices';
 export const formatDayFrom = (today: CalendarDate, date: CalendarDate): string =>
   date.slice(0, 4) === today.slice(0, 4) ? formatDay(date) : formatDate(date);
 
+/** One sentence, in parts so that its figure can stand out. */
+export type ProtectionWords = [before: string, cost?: string, after?: string];
+
 /** What protecting a name cost when it was posted, or why there is no figure. */
-export function describeProtection(protection: Protection, today: CalendarDate): string {
+export function describeProtection(protection: Protection, today: CalendarDate): ProtectionWords {
   switch (protection.status) {
     case 'found':
-      return `Costs ${formatPercent(protection.costPct)} to protect until ${formatDayFrom(today, protection.expiry)}`;
+      return [
+        'Costs ',
+        formatPercent(protection.costPct),
+        ` to protect until ${formatDayFrom(today, protection.expiry)}`,
+      ];
     case 'none':
-      return `No ${TOP_NAMES_THRESHOLD_PCT}% protection until ${formatDayFrom(today, protection.expiry)}`;
+      return [
+        `No ${TOP_NAMES_THRESHOLD_PCT}% protection until ${formatDayFrom(today, protection.expiry)}`,
+      ];
     case 'no_chain':
-      return 'No options to protect it with';
+      return ['No options to protect it with'];
     case 'no_prices':
-      return 'No option prices when posted';
+      return ['No option prices when posted'];
     case 'unavailable':
-      return 'Cost of protection could not be checked';
+      return ['Cost of protection could not be checked'];
   }
 }
 

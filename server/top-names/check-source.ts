@@ -6,7 +6,7 @@ import { storedQuoteSources } from '../quotes/stored-quotes';
 const SOURCE_NAMES: Record<PriceSource, string> = {
   sample: 'sample prices (no source is set)',
   saved: 'saved chains (CHAINS_DIR)',
-  market: 'Tradier (TRADIER_TOKEN)',
+  market: "a vendor's prices (ALPACA_KEY_ID or TRADIER_TOKEN)",
 };
 
 const USE_SAME_SETTINGS = "Run it with the server's settings (the same folder and .env).";

@@ -18,7 +18,7 @@ export function listText(
     item.symbol,
     describeMove(item) ?? '',
     formatPrice(item.posted.price),
-    describeProtection(item.posted.protection, today),
+    describeProtection(item.posted.protection, today).join(''),
     item.name,
   ]);
   const lines = textTable(rows, { alignRight: [0, 3] });

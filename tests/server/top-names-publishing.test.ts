@@ -73,7 +73,7 @@ describe('refusals', () => {
 describe("the server's source of prices", () => {
   test.each([
     ['saved', 'saved chains (CHAINS_DIR)'],
-    ['market', 'Tradier (TRADIER_TOKEN)'],
+    ['market', "a vendor's prices (ALPACA_KEY_ID or TRADIER_TOKEN)"],
   ] as const)('when %s, refuses made-up prices, naming both', async (source, name) => {
     const { refusal, stored } = await publisherForTest({}, source);
     const both = `would use sample prices (no source is set), but the server uses ${name}.`;

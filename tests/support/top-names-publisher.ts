@@ -18,7 +18,15 @@ import { csvOf, EXAMPLE_ROWS, type ListRow } from './top-names';
 type ServerOptions = Parameters<typeof serverForTest>[0];
 type PublishOptions = Partial<Parameters<typeof publishTopNames>[1]> & { fileName?: string };
 
-const SETTINGS = ['DATA_DIR', 'DATABASE_URL', 'USE_DATABASE', 'CHAINS_DIR', 'TRADIER_TOKEN'];
+const SETTINGS = [
+  'DATA_DIR',
+  'DATABASE_URL',
+  'USE_DATABASE',
+  'CHAINS_DIR',
+  'TRADIER_TOKEN',
+  'ALPACA_KEY_ID',
+  'ALPACA_SECRET_KEY',
+];
 
 /** A server, a subscriber, and the publisher's commands in this process on the server's clock. */
 export async function publisherForTest(

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { TopName } from '@/common/api/top-names';
 import type { CalendarDate } from '@/common/dates';
 import { formatChange, formatPrice } from '@/common/format';
-import { describeMove, describeProtection } from '@/common/wording/top-names';
+import { describeMove, describeProtection, type ProtectionWords } from '@/common/wording/top-names';
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { colorOfChange } from './change-color';
@@ -29,6 +29,7 @@ export function NameRow({
 }: NameRowProps): ReactElement {
   const { price, prevClose } = item.quote ?? item.posted;
   const change = isPriceOlder ? 'when posted' : prevClose && formatChange(prevClose, price);
+  const changePct = prevClose && !isPriceOlder ? 100 * (price / prevClose - 1) : null;
   const protection = describeProtection(item.posted.protection, today);
   return (
     <NameCell
@@ -38,7 +39,7 @@ export function NameRow({
         companyOf(item),
         formatPrice(price),
         change,
-        protection,
+        protection.join(''),
         isHeld && HELD,
       ]}
       besideSymbol={<RankMove item={item} />}
@@ -46,7 +47,7 @@ export function NameRow({
         <>
           <Text strong>{formatPrice(price)}</Text>
           {change ? (
-            <Text variant="detail" color={colorOfChange(change)}>
+            <Text variant="detail" color={colorOfChange(changePct)}>
               {change}
             </Text>
           ) : null}
@@ -54,15 +55,18 @@ export function NameRow({
       }
       onPress={onPress}
     >
-      <ProtectionLine text={protection} />
+      <ProtectionLine words={protection} />
       {isHeld && <Badge label={HELD} tone="accent" />}
     </NameCell>
   );
 }
 
 /** The cost, where there is one, stands out from the words that repeat on every row. */
-function ProtectionLine({ text }: { text: string }): ReactElement {
-  const [before, cost, after] = text.split(/(\S+(?= to protect until))/);
+function ProtectionLine({
+  words: [before, cost, after],
+}: {
+  words: ProtectionWords;
+}): ReactElement {
   return (
     <Text variant="caption" color="textMuted">
       {before}

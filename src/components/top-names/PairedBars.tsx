@@ -62,7 +62,7 @@ function Bar({ label, percent, color, range: { low, high } }: BarProps): ReactEl
         {!isStacked && track}
         <Text
           variant="detail"
-          color={colorOfChange(figure)}
+          color={colorOfChange(percent)}
           strong={percent !== null}
           style={[styles.figure, !isStacked && { minWidth: FIGURE_WIDTH * scale }]}
         >

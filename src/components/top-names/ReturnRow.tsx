@@ -19,7 +19,7 @@ export function ReturnRow({
       item={item}
       words={[companyOf(item), change, closes, note]}
       figures={
-        <Text strong color={colorOfChange(change)}>
+        <Text strong color={colorOfChange(item.returnPct)}>
           {change}
         </Text>
       }

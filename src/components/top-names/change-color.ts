@@ -1,5 +1,7 @@
 import type { ColorName } from '@/components/theme';
 
-/** By the sign that is written, so that a change too small to show has no colour. */
-export const colorOfChange = (change: string): ColorName =>
-  change.startsWith('+') ? 'gain' : change.startsWith('−') ? 'loss' : 'textMuted';
+/** A change too small to show has no colour. */
+export function colorOfChange(percent: number | null): ColorName {
+  const shown = Number(percent?.toFixed(2));
+  return shown > 0 ? 'gain' : shown < 0 ? 'loss' : 'textMuted';
+}
