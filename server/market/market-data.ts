@@ -79,12 +79,6 @@ export interface MarketData {
   getQuotes(symbols: readonly string[], request?: MarketRequest): Promise<Map<string, MarketQuote>>;
   /** Every expiry that could count, or that was asked for; else an error. */
   getChain(symbol: string, request?: ChainRequest): Promise<IndexedChain>;
-  /** The priced expiry nearest to `days` away, in a chain that need hold no other. */
-  getExpiryNear(
-    symbol: string,
-    days: number,
-    request?: MarketRequest,
-  ): Promise<{ chain: IndexedChain; expiry: CalendarDate }>;
   /** The closes of sessions that have ended. Empty for an unknown symbol. */
   getCloses(symbol: string, range: DateRange, request?: MarketRequest): Promise<CloseHistory>;
   /** Ends the fetches that wait or run. Call it before closing the database. */

@@ -1,8 +1,6 @@
 import type { PriceSource } from '@/common/api/quotes';
-import { addDays, newYorkDate } from '@/common/dates';
+import { newYorkDate } from '@/common/dates';
 import { lastMarketClose } from '@/common/market-calendar';
-import { standardContractsOf } from '../hedge/contract';
-import { nearestFirst } from './expiries';
 import {
   type ChainRequest,
   type CloseHistory,
@@ -12,15 +10,12 @@ import {
   MarketError,
   type MarketQuote,
   type MarketRequest,
-  scanDateOf,
   type Vendor,
 } from './market-data';
 import type { QuoteAnswer } from './source';
 
 /** A chain, or why there is none: null for an unknown symbol. */
 export type ChainAnswer = IndexedChain | Exclude<QuoteAnswer, MarketQuote> | null;
-
-export type PricesChainRequest = ChainRequest & { nearestToDays?: number };
 
 /** A source with its cache, shared work and deadlines. */
 export interface Prices {
@@ -32,7 +27,7 @@ export interface Prices {
     purpose: 'lookup' | 'refresh',
     request: MarketRequest,
   ): Promise<Map<string, QuoteAnswer>>;
-  chain(symbol: string, request: PricesChainRequest): Promise<ChainAnswer>;
+  chain(symbol: string, request: ChainRequest): Promise<ChainAnswer>;
   closes(symbol: string, range: Required<DateRange>, request: MarketRequest): Promise<CloseHistory>;
   close(): Promise<void>;
 }
@@ -57,9 +52,6 @@ function refusal(symbol: string, reason: Exclude<QuoteAnswer, MarketQuote>): Mar
   return new MarketError('unsupported_symbol', message);
 }
 
-const noChain = (symbol: string): MarketError =>
-  new MarketError('no_chain', `No options are listed for ${symbol}.`);
-
 /** The market as the rest of the server sees it, whatever the source. */
 export function marketOf(prices: Prices, { now, onWait }: MarketOptions): MarketData {
   function inTurn<Result>(ask: () => Promise<Result>): Promise<Result> {
@@ -73,17 +65,9 @@ export function marketOf(prices: Prices, { now, onWait }: MarketOptions): Market
     });
   }
 
-  async function getChain(symbol: string, request: PricesChainRequest = {}): Promise<IndexedChain> {
-    const chain = await inTurn(() => prices.chain(symbol, request));
-    if (typeof chain === 'string') throw refusal(symbol, chain);
-    if (!chain?.contracts.length && !chain?.expiriesWithoutPrices?.length) throw noChain(symbol);
-    return chain;
-  }
-
   return {
     source: prices.kind,
     vendor: prices.vendor,
-    getChain,
     close: () => prices.close(),
 
     async getQuote(symbol, request = {}) {
@@ -99,12 +83,11 @@ export function marketOf(prices: Prices, { now, onWait }: MarketOptions): Market
       );
     },
 
-    async getExpiryNear(symbol, days, request) {
-      const chain = await getChain(symbol, { ...request, nearestToDays: days });
-      const priced = chain.contracts.filter(standardContractsOf(symbol)).map((row) => row.expiry);
-      const [expiry] = nearestFirst(new Set(priced), addDays(scanDateOf(chain, now()), days));
-      if (expiry) return { chain, expiry };
-      throw chain.expiriesWithoutPrices?.length ? refusal(symbol, 'no_price') : noChain(symbol);
+    async getChain(symbol, request = {}) {
+      const chain = await inTurn(() => prices.chain(symbol, request));
+      if (typeof chain === 'string') throw refusal(symbol, chain);
+      if (chain?.contracts.length || chain?.expiriesWithoutPrices?.length) return chain;
+      throw new MarketError('no_chain', `No options are listed for ${symbol}.`);
     },
 
     async getCloses(symbol, { from, to }, request = {}) {

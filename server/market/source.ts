@@ -50,11 +50,9 @@ export type Source = LocalSource | VendorSource;
 /** The least that a fetched chain must hold. More does no harm. */
 export interface WantedExpiries {
   /** Every expiry in this range. */
-  range?: DateRange | undefined;
+  range: DateRange;
   /** The first expiry with prices on or after this date; failing that, the last before it. */
   firstFrom: CalendarDate;
-  /** The expiry with prices that is nearest to this date; of two, the later. */
-  nearestTo?: CalendarDate | undefined;
 }
 
 export interface VendorChain {

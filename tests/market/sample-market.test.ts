@@ -19,9 +19,8 @@ describe.each(instants.map((nowMs) => [newYorkDate(nowMs), nowMs] as const))(
 
     test('the ordinary companies have a hedge, also about six months out', async () => {
       for (const { symbol } of SAMPLE_COMPANIES.slice(0, 10)) {
-        const { expiry } = await market.getExpiryNear(symbol, 182);
-        expect(Math.abs(daysBetween(today, expiry) - 182)).toBeLessThan(35);
-        expect(await scan(symbol, { expiry }), symbol).toMatchObject({ status: 'found' });
+        expect(await scan(symbol), symbol).toMatchObject({ status: 'found' });
+        expect(await scan(symbol, { months: 6 }), symbol).toMatchObject({ status: 'found' });
       }
     });
 

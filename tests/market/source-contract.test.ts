@@ -85,12 +85,6 @@ describe.each(Object.entries(SOURCES))('the %s source', (source, open) => {
     expect(await market.getChain('XYZ')).toBe(chain);
   });
 
-  test('gives the expiry nearest to a number of days, whole', async () => {
-    const { chain, expiry } = await (await open()).getExpiryNear('NOODLE', 182);
-    expect(expiry).toBe('2027-07-16');
-    expect(scanOf(chain, { expiry }).legs).toEqual(scanOf(noodle, { expiry }).legs);
-  });
-
   test('gives a range of expiries whole, with the nearest that counts', async () => {
     const expiries = { from: '2027-06-01', to: '2027-07-16' };
     const chain = await (await open()).getChain('NOODLE', { expiries });
@@ -124,7 +118,6 @@ describe.each(Object.entries(SOURCES))('the %s source', (source, open) => {
     const market = await open();
     await expect(market.getChain(symbol)).rejects.toBeInstanceOf(MarketError);
     await expect(market.getChain(symbol)).rejects.toMatchObject({ code: 'no_chain' });
-    await expect(market.getExpiryNear(symbol, 182)).rejects.toMatchObject({ code: 'no_chain' });
   });
 });
 

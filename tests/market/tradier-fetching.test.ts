@@ -45,7 +45,7 @@ describe('freshness', () => {
 
   test('one expiry is fetched with the nearest, and is not mistaken for the chain', async () => {
     const { market, tradier } = await tradierForTest({ listings: [smallChain('ABC', 30)] });
-    await market.getExpiryNear('ABC', 182);
+    await market.getChain('ABC', { expiries: { from: '2027-07-09', to: '2027-07-09' } });
     expect(tradier.requests).toHaveLength(4);
     expect((await market.getChain('ABC')).contracts).toHaveLength(30);
   });
@@ -144,7 +144,7 @@ describe('faults', () => {
       market.getQuote('ABC'),
       market.getQuotes(['ABC']),
       market.getChain('ABC'),
-      market.getExpiryNear('ABC', 30),
+      market.getCloses('ABC', { from: '2027-01-04' }),
     ];
     const codes = await Promise.all(calls.map((call) => call.catch((error) => error.code)));
     expect(codes).toEqual(['timeout', 'timeout', 'timeout', 'timeout']);

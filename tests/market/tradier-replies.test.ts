@@ -110,14 +110,15 @@ describe('chains', () => {
     expect((await market.getChain('ABC')).contracts).toHaveLength(3);
   });
 
-  test('a wanted expiry with no prices yields to the next nearest', async () => {
+  test('a first expiry with no prices yields to the next', async () => {
     const listing = {
       ...smallChain('ABC', 9),
-      expiriesAsOfMs: { '2027-02-26': OPEN_NOW - DAY_MS },
+      expiriesAsOfMs: { '2027-01-22': OPEN_NOW - DAY_MS },
     };
     const { market, tradier } = await tradierForTest({ listings: [listing] });
-    tradier.fail({ expiration: '2027-02-19' }, { body: '{"options":null}' });
-    expect((await market.getExpiryNear('ABC', 44)).expiry).toBe('2027-02-12');
+    tradier.fail({ expiration: '2027-01-15' }, { body: '{"options":null}' });
+    const { contracts } = await market.getChain('ABC', { expiries: { from: '2027-03-12' } });
+    expect(contracts.map(({ expiry }) => expiry)).toEqual(['2027-01-29', '2027-03-12']);
   });
 
   test('expiries that only an adjusted root has do no harm', async () => {
@@ -131,8 +132,8 @@ describe('chains', () => {
     const expiriesAsOfMs = { '2027-01-14': OPEN_NOW, '2027-06-17': 1 };
     const listings = [{ quote, contracts: [...contracts, ...adjusted], expiriesAsOfMs }];
     const { market } = await tradierForTest({ listings });
-    const near = await market.getExpiryNear('ABC', 182);
-    expect(near).toMatchObject({ expiry: '2027-01-22', chain: { contracts } });
+    const part = await market.getChain('ABC', { expiries: { from: '2027-06-01' } });
+    expect(part).toMatchObject({ contracts: [contracts[0]], expiriesWithoutPrices: [] });
     expect(await market.getChain('ABC')).toMatchObject({ contracts, expiriesWithoutPrices: [] });
   });
 
@@ -225,33 +226,24 @@ describe.skipIf(!hasReferenceData)(withReferenceData('real data'), () => {
   });
 
   test.each([
-    ['SPY', '2018-03-28', 7, 'expirations-SPY-2018.json', 'chain-SPY-exp-2018-04-04.json', false],
-    [
-      'AAPL',
-      '2013-06-10',
-      600,
-      'expirations-AAPL-2013.json',
-      'chain-AAPL-with-minis-2013.json',
-      true,
-    ],
-  ])(
-    'every standard row recorded of %s is read',
-    async (symbol, today, days, dates, rows, hasMinis) => {
-      const nowMs = Date.parse(`${today}T16:00:00Z`);
-      const { market, tradier } = await tradierForTest({ listings: [smallChain(symbol)], nowMs });
-      const expiration = JSON.parse(recorded(rows).body).options.option[0].symbol.replace(
-        /^.*(\d\d)(\d\d)(\d\d)[CP]\d+$/,
-        '20$1-$2-$3',
-      );
-      tradier.fail({ route: 'options/expirations' }, recorded(dates));
-      tradier.fail({ expiration }, recorded(rows));
-      const { contracts } = (await market.getExpiryNear(symbol, days)).chain;
-      const all = JSON.parse(recorded(rows).body).options.option;
-      const standard = all.filter((row: any) => /^[A-Z]+\d{6}[CP]/.test(row.symbol));
-      expect(contracts).toHaveLength(standard.length);
-      expect(standard.length < all.length).toBe(hasMinis);
-    },
-  );
+    ['SPY', '2018-03-28', 'expirations-SPY-2018.json', 'chain-SPY-exp-2018-04-04.json', false],
+    ['AAPL', '2013-06-10', 'expirations-AAPL-2013.json', 'chain-AAPL-with-minis-2013.json', true],
+  ])('every standard row recorded of %s is read', async (symbol, today, dates, rows, hasMinis) => {
+    const nowMs = Date.parse(`${today}T16:00:00Z`);
+    const { market, tradier } = await tradierForTest({ listings: [smallChain(symbol)], nowMs });
+    const expiration = JSON.parse(recorded(rows).body).options.option[0].symbol.replace(
+      /^.*(\d\d)(\d\d)(\d\d)[CP]\d+$/,
+      '20$1-$2-$3',
+    );
+    tradier.fail({ route: 'options/expirations' }, recorded(dates));
+    tradier.fail({ expiration }, recorded(rows));
+    const expiries = { from: expiration, to: expiration };
+    const { contracts } = await market.getChain(symbol, { expiries });
+    const all = JSON.parse(recorded(rows).body).options.option;
+    const standard = all.filter((row: any) => /^[A-Z]+\d{6}[CP]/.test(row.symbol));
+    expect(contracts).toHaveLength(standard.length);
+    expect(standard.length < all.length).toBe(hasMinis);
+  });
 
   test('recorded closes are read', async () => {
     const { market, tradier } = await tradierForTest();

@@ -30,7 +30,6 @@ export function scriptedMarket() {
         getQuote: scripted('getQuote'),
         getQuotes: scripted('getQuotes'),
         getChain: scripted('getChain'),
-        getExpiryNear: scripted('getExpiryNear'),
         getCloses: scripted('getCloses'),
         close: sample.close,
       };

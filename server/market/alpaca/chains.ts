@@ -79,7 +79,7 @@ function expiriesIn(
 export async function fetchChain(
   apis: AlpacaApis,
   symbol: string,
-  { range, firstFrom, nearestTo }: WantedExpiries,
+  { range, firstFrom }: WantedExpiries,
   call: ChainCall,
 ): Promise<VendorChain> {
   const today = newYorkDate(call.now());
@@ -112,8 +112,7 @@ export async function fetchChain(
   const near = { from: today, to: addDays(firstFrom, -1) };
   const far = rangesFrom(firstFrom);
   const first = far[0]!;
-  const asked = range ?? { from: nearestTo && nearestTo < firstFrom ? today : firstFrom };
-  const needed = [near, ...far].filter((dates) => dates === first || overlap(dates, asked));
+  const needed = [near, ...far].filter((dates) => dates === first || overlap(dates, range));
 
   await call.reserve(1 + needed.length);
   const quoting = fetchQuotes(apis, [symbol], call);

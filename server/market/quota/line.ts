@@ -51,7 +51,7 @@ const PLACE_KEPT_MS = 2 * MINUTE_MS;
 /** How long the others wait for a process that has died. */
 const CLAIM_MS = 10_000;
 /** Where the quota is ample, a process that began every chain at once would finish none in time. */
-const MAX_STARTED_PER_PROCESS = 32;
+const MAX_STARTED_PER_PROCESS = 16;
 
 export const newLine = (allowed: number, nowMs: number): Line => ({
   window: newWindow(allowed, nowMs),

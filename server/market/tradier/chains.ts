@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import type { CalendarDate } from '@/common/dates';
-import { isWithin, nearestFirst } from '../expiries';
+import { isWithin } from '../expiries';
 import type { ChainCall, FetchedExpiry, VendorChain, WantedExpiries } from '../source';
 import { withoutPricesAmong } from '../vendor/assemble-chain';
 import type { VendorGet } from '../vendor/vendor-client';
@@ -14,7 +14,7 @@ const FAILURES_TOLERATED = 2;
 /** The listed dates that are still needed. One that turns out to have no prices yields to the next. */
 function missingDates(
   listed: CalendarDate[],
-  { range, firstFrom, nearestTo }: WantedExpiries,
+  { range, firstFrom }: WantedExpiries,
   arrived: Map<CalendarDate, FetchedExpiry>,
 ): CalendarDate[] {
   const hasNoPrices = withoutPricesAmong([...arrived.values()]);
@@ -25,12 +25,7 @@ function missingDates(
   const hopeful = listed.filter(mayHavePrices);
   const hasFarExpiry = listed.some((date) => date >= firstFrom);
   const first = hasFarExpiry ? hopeful.find((date) => date >= firstFrom) : hopeful.at(-1);
-  const nearest = nearestTo && nearestFirst(hopeful, nearestTo)[0];
-  return listed.filter(
-    (date) =>
-      !arrived.has(date) &&
-      (date === first || date === nearest || (range && isWithin(range, date))),
-  );
+  return listed.filter((date) => !arrived.has(date) && (date === first || isWithin(range, date)));
 }
 
 /** One request for the quote and one for each expiry, after the day's list of them. */

@@ -1,8 +1,8 @@
 import { addDays, type CalendarDate, MINUTE_MS, newYorkDate } from '@/common/dates';
 import { MAX_CHAIN_ROWS, MIN_DAYS_TO_EXPIRY } from '@/common/limits';
 import { indexedChain } from '../indexed-chain';
-import type { ChainAnswer, PricesChainRequest } from '../market';
-import { MarketError } from '../market-data';
+import type { ChainAnswer } from '../market';
+import { type ChainRequest, MarketError } from '../market-data';
 import type { Asker, FetchQueue, QueuedCall } from '../quota/fetch-queue';
 import type {
   ChainCall,
@@ -24,15 +24,12 @@ const MAX_UNFINISHED_CHAINS = 40;
 const rowsIn = (expiries: FetchedExpiry[]): number =>
   expiries.reduce((rows, { contracts }) => rows + (contracts?.length ?? 0), 0);
 
-const keyOf = (symbol: string, { range, firstFrom, nearestTo }: WantedExpiries): string =>
-  ['chain', symbol, firstFrom, range?.from, range?.to, nearestTo].join(' ');
+const keyOf = (symbol: string, { range, firstFrom }: WantedExpiries): string =>
+  ['chain', symbol, firstFrom, range.from, range.to].join(' ');
 
-function wantedFor(request: PricesChainRequest, today: CalendarDate): WantedExpiries {
-  const { expiries, nearestToDays } = request;
+function wantedFor({ expiries }: ChainRequest, today: CalendarDate): WantedExpiries {
   const firstFrom = addDays(today, MIN_DAYS_TO_EXPIRY);
-  return nearestToDays === undefined
-    ? { firstFrom, range: expiries ?? { from: firstFrom } }
-    : { firstFrom, nearestTo: addDays(today, nearestToDays) };
+  return { firstFrom, range: expiries ?? { from: firstFrom } };
 }
 
 /** A vendor's chains: from memory, else from the database, else fetched in turn. */
@@ -56,16 +53,15 @@ export class VendorChains {
   }
 
   /** A whole chain also serves any request for a part of it. */
-  inMemory(symbol: string, request: PricesChainRequest): ChainAnswer | undefined {
+  inMemory(symbol: string, request: ChainRequest): ChainAnswer | undefined {
     const today = newYorkDate(this.now());
     const wanted = wantedFor(request, today);
     const kept = this.kept.get(keyOf(symbol, wanted));
-    const earliest = wanted.range?.from ?? wanted.nearestTo;
-    if (kept || (earliest && earliest < wanted.firstFrom)) return kept;
+    if (kept || wanted.range.from < wanted.firstFrom) return kept;
     return this.kept.get(keyOf(symbol, wantedFor({}, today)));
   }
 
-  async get(symbol: string, request: PricesChainRequest, asker: Asker): Promise<ChainAnswer> {
+  async get(symbol: string, request: ChainRequest, asker: Asker): Promise<ChainAnswer> {
     const wanted = wantedFor(request, newYorkDate(this.now()));
     const key = keyOf(symbol, wanted);
     const quote = this.quotes.peek(symbol);
