@@ -73,7 +73,7 @@ export async function planHoldings(holdings: Holding[], options: PlanOptions): P
 
 const HINTS = {
   sample:
-    ' Only sample companies such as XYZ are known: for real prices, set TRADIER_TOKEN or use --chain.',
+    " Only sample companies such as XYZ are known: for real prices, set TRADIER_TOKEN or Alpaca's keys, or use --chain.",
   saved: ' Give a saved chain for each symbol.',
   market: '',
 };

@@ -83,7 +83,7 @@ async function scanSource(symbol: string | undefined, termsFor: TermsFor): Promi
   if (report.noLongerQuoted) {
     const hint =
       report.source === 'sample'
-        ? ' Only sample companies such as XYZ are known: for real prices, set TRADIER_TOKEN or use --chain.'
+        ? " Only sample companies such as XYZ are known: for real prices, set TRADIER_TOKEN or Alpaca's keys, or use --chain."
         : '';
     throw new Error(`${SYMBOL_NOT_FOUND}: ${symbol}.${hint}`);
   }
