@@ -100,7 +100,8 @@ export async function saveImport(
     const added = changes.filter(({ isNew }) => isNew).length;
     const count = held.length + added - removedIds.length;
     if (count > MAX_POSITIONS_PER_USER) throw tooManyPositions(count);
-    await writeChanges({ trx, userId, nowMs, calendar, quotes }, changes, removedIds);
+    const { market } = services;
+    await writeChanges({ trx, userId, nowMs, calendar, quotes, market }, changes, removedIds);
     return { added, changed: changes.length - added, removedIds };
   });
   await erasePositions(services, removedIds);

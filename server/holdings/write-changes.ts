@@ -13,7 +13,7 @@ import { toHeldLeg } from '../hedge/owned-legs';
 import { applyReplacement } from '../hedge/trades';
 import { legsIn, listHedgeRows, markHedgesChanged } from '../protection/queries';
 import { insertHedges, type RecordingTime } from '../protection/record-hedge';
-import { watchFrom } from '../share-checks/price-watch';
+import { type Origin, watchFrom } from '../share-checks/price-watch';
 import { groupBy } from './group-by';
 import type { Difference } from './held-positions';
 
@@ -29,6 +29,7 @@ interface Writing {
   nowMs: number;
   calendar: HedgeCalendar;
   quotes: ReadonlyMap<string, Quote | undefined>;
+  market: Origin;
 }
 
 const ROWS_PER_STATEMENT = 250;
@@ -39,7 +40,7 @@ const chunksOf = <Item>(items: Item[], size = ROWS_PER_STATEMENT): Item[][] =>
   );
 
 async function addPositions(
-  { trx, userId, nowMs, quotes }: Writing,
+  { trx, userId, nowMs, quotes, market }: Writing,
   changes: Change[],
 ): Promise<void> {
   const rows = changes.map(({ id, account, symbol, shares, costBasis }) => ({
@@ -50,7 +51,7 @@ async function addPositions(
     shares,
     cost_basis: costBasis,
     threshold_bp: toBasisPoints(THRESHOLD_PCT.default),
-    price_watch: watchFrom(quotes.get(symbol)),
+    price_watch: watchFrom(quotes.get(symbol), market),
     created_at: nowMs,
     updated_at: nowMs,
   }));

@@ -64,7 +64,7 @@ export async function addPosition(
     id,
     user_id: userId,
     ...terms,
-    price_watch: watchFrom(quote),
+    price_watch: watchFrom(quote, services.market),
     created_at: nowMs,
     updated_at: nowMs,
   });
@@ -99,7 +99,7 @@ export async function changePosition(
       months,
       account,
       updated_at: now(),
-      ...(isOtherStock && { price_watch: watchFrom(quote), share_check: null }),
+      ...(isOtherStock && { price_watch: watchFrom(quote, services.market), share_check: null }),
     });
   });
   return pricePosition(services, row, quote, 'list');

@@ -61,7 +61,7 @@ export async function pricePositions(
   const calendar = hedgeCalendarAt(services.now());
   const priced = rows.map((row): PricedPosition => {
     const quote = quotes.get(row.symbol);
-    return { row, hedges: openHedgesOf(row), seen: quote && seenIn(quote) };
+    return { row, hedges: openHedgesOf(row), seen: quote && seenIn(quote, services.market) };
   });
   await reviewShares(services, userId, priced, calendar, purpose);
   return priced.map((position) => toPosition(position, quotes.get(position.row.symbol), calendar));

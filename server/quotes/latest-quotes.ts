@@ -33,7 +33,7 @@ async function remember(
   quotes: MarketQuote[],
   stored: Map<string, QuoteRow>,
 ): Promise<QuoteRow[]> {
-  const rows = quotes.map((quote) => toQuoteRow(quote, market.source));
+  const rows = quotes.map((quote) => toQuoteRow(quote, market.source, market.vendor?.name));
   const changed = rows.filter((row) => isWorthStoring(row, stored.get(row.symbol)));
   if (changed.length === 0) return rows;
   // Prices can still be shown on a full disk.
@@ -53,7 +53,7 @@ export async function latestQuotes(
   const distinct = [...new Set(symbols)];
   if (distinct.length === 0) return new Map();
 
-  const stored = await readQuotes(services.db, services.market.source, distinct);
+  const stored = await readQuotes(services.db, services.market, distinct);
   const answer = services.market
     .getQuotes(distinct, { userId })
     .then((quotes) => remember(services, [...quotes.values()], stored));
@@ -73,7 +73,7 @@ export async function requireQuote(
   userId: string,
   symbol: string,
 ): Promise<Quote> {
-  const stored = await readQuotes(services.db, services.market.source, [symbol]);
+  const stored = await readQuotes(services.db, services.market, [symbol]);
   const answer = services.market
     .getQuote(symbol, { userId })
     .then((quote) => remember(services, quote ? [quote] : [], stored));

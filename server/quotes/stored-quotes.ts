@@ -3,18 +3,19 @@ import { MINUTE_MS } from '@/common/dates';
 import { toDollars, toUnits } from '@/common/money';
 import type { Db } from '../db/tables';
 import type { QuoteTables } from '../db/tables/quotes';
-import type { MarketQuote } from '../market/market-data';
+import type { MarketData, MarketQuote } from '../market/market-data';
 import { priceStamp } from '../market/price-stamp';
 
 export type QuoteRow = QuoteTables['quotes'];
 
-export const toQuoteRow = (quote: MarketQuote, source: PriceSource): QuoteRow => ({
+export const toQuoteRow = (quote: MarketQuote, source: PriceSource, vendor?: string): QuoteRow => ({
   symbol: quote.symbol,
   name: quote.name,
   price: toUnits(quote.price),
   prev_close: quote.prevClose === null ? null : toUnits(quote.prevClose),
   source,
   as_of: quote.asOfMs,
+  vendor: vendor ?? null,
 });
 
 export const toQuote = (row: QuoteRow, nowMs: number, noLongerQuoted = false): Quote => ({
@@ -26,10 +27,13 @@ export const toQuote = (row: QuoteRow, nowMs: number, noLongerQuoted = false): Q
   noLongerQuoted,
 });
 
-/** Only those of `source`: a made-up price must never stand in for a real one, nor the reverse. */
+/**
+ * Only those of `source`: a made-up price must never stand in for a real one, nor the reverse.
+ * Another vendor's price may, but its name for the company would look like a renaming.
+ */
 export async function readQuotes(
   db: Db,
-  source: PriceSource,
+  { source, vendor }: Pick<MarketData, 'source' | 'vendor'>,
   symbols: string[],
 ): Promise<Map<string, QuoteRow>> {
   const rows = await db
@@ -38,7 +42,8 @@ export async function readQuotes(
     .where('symbol', 'in', symbols)
     .where('source', '=', source)
     .execute();
-  return new Map(rows.map((row) => [row.symbol, row]));
+  const isOurs = (row: QuoteRow): boolean => row.vendor === (vendor?.name ?? null);
+  return new Map(rows.map((row) => [row.symbol, isOurs(row) ? row : { ...row, name: null }]));
 }
 
 export async function storedQuoteSources(db: Db): Promise<PriceSource[]> {
@@ -67,6 +72,7 @@ export async function storeQuotes(db: Db, rows: QuoteRow[]): Promise<void> {
         prev_close: ref('excluded.prev_close'),
         source: ref('excluded.source'),
         as_of: ref('excluded.as_of'),
+        vendor: ref('excluded.vendor'),
       })),
     )
     .execute();

@@ -25,7 +25,7 @@ export function holderOf(services: Services, row: PositionRow, kind: ScanKind): 
     userId: row.user_id,
     liveLegs,
     async vetQuote(quote) {
-      const position = { row, hedges, seen: seenInMarket(quote, services.market.source) };
+      const position = { row, hedges, seen: seenInMarket(quote, services.market) };
       await reviewShares(services, row.user_id, [position], calendar, 'action');
       requireCheckedShares(position.row);
     },

@@ -87,7 +87,7 @@ export async function answerShareCheck(
       share_check: null,
       updated_at: now(),
       // An expiry says nothing about a split, which may be noticed next.
-      ...(check.reason !== 'exercised' && { price_watch: watchFrom(quote) }),
+      ...(check.reason !== 'exercised' && { price_watch: watchFrom(quote, services.market) }),
       ...adjusted,
     });
   });

@@ -6,7 +6,7 @@ import { addDays, type CalendarDate, DAY_MS, HOUR_MS, newYorkDate } from '@/comm
 import { tradingDayFrom } from '@/common/market-calendar';
 import { toUnits, type Units } from '@/common/money';
 import { isWholeSplit, splitSince } from '../hedge/stock-splits';
-import type { MarketQuote } from '../market/market-data';
+import type { MarketData, MarketQuote } from '../market/market-data';
 import type { PositionRow } from '../positions/queries';
 
 /** New price over old. The smallest split that counts moves a price by more than this. */
@@ -22,6 +22,8 @@ const RENEW_AFTER_MS = 12 * HOUR_MS;
 export interface SeenPrice {
   source: PriceSource;
   name: string | null;
+  /** The vendor that gave the name. Another may word it wholly differently. */
+  vendor?: string | undefined;
   price: Units;
   prevClose: Units | null;
   asOfMs: number;
@@ -49,20 +51,23 @@ export interface Closes {
   isSplitAdjusted: boolean;
 }
 
-export const seenInMarket = (quote: MarketQuote, source: PriceSource): SeenPrice => ({
+export type Origin = Pick<MarketData, 'source' | 'vendor'>;
+
+export const seenInMarket = (quote: MarketQuote, { source, vendor }: Origin): SeenPrice => ({
   source,
   name: quote.name,
+  vendor: vendor?.name,
   price: toUnits(quote.price),
   prevClose: quote.prevClose && toUnits(quote.prevClose),
   asOfMs: quote.asOfMs,
 });
 
-export const seenIn = ({ name, symbol, price, prevClose, asOf, source }: Quote): SeenPrice =>
-  seenInMarket({ symbol, name, price, prevClose, asOfMs: Date.parse(asOf) }, source);
+export const seenIn = (quote: Quote, market: Origin): SeenPrice =>
+  seenInMarket({ ...quote, asOfMs: Date.parse(quote.asOf) }, market);
 
 /** The `price_watch` of a position whose shares are right at this quote. */
-export const watchFrom = (quote: Quote | undefined): string | null =>
-  quote ? JSON.stringify(seenIn(quote)) : null;
+export const watchFrom = (quote: Quote | undefined, market: Origin): string | null =>
+  quote ? JSON.stringify(seenIn(quote, market)) : null;
 
 export const pendingCheckOf = ({ share_check }: PositionRow): PendingCheck | null =>
   share_check === null ? null : JSON.parse(share_check);
@@ -101,7 +106,7 @@ export const needsRenewing = (watch: PriceWatch, seen: SeenPrice): boolean =>
 
 export const renewed = (watch: PriceWatch, seen: SeenPrice): PriceWatch => ({
   ...seen,
-  name: seen.name ?? watch.name,
+  ...(seen.name === null && { name: watch.name, vendor: watch.vendor }),
 });
 
 /** What a look at the history shows. Without `closes`, the source did not answer. */

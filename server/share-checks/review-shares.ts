@@ -67,11 +67,12 @@ function glanceAtPrice(
   const watch: PriceWatch | null = JSON.parse(row.price_watch ?? 'null');
   // Another kind of source has other prices and names, which say nothing about the shares.
   if (watch?.source !== seen.source) return { finding: { watch: seen } };
-  if (areDifferentCompanies(row.symbol, watch.name, seen.name)) {
+  const isSameVendor = watch.vendor === seen.vendor;
+  if (isSameVendor && areDifferentCompanies(row.symbol, watch.name, seen.name)) {
     return { finding: { check: { reason: 'renamed', formerName: watch.name } } };
   }
   if (needsHistory(watch, seen, nowMs)) return { finding: {}, doubted: { watch, seen } };
-  const hasGainedName = !watch.name && seen.name && !watch.jump;
+  const hasGainedName = !(watch.name && isSameVendor) && seen.name && !watch.jump;
   return hasGainedName || needsRenewing(watch, seen)
     ? { finding: { watch: renewed(watch, seen) } }
     : null;

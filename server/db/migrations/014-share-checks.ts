@@ -1,6 +1,8 @@
 import { type Kysely, sql } from 'kysely';
 
 const POSITIONS_PER_BATCH = 1_000;
+/** In release 1.0.0. */
+const ONLY_VENDOR = 'Tradier';
 
 interface StoredPrice {
   id: string;
@@ -26,7 +28,9 @@ async function watchFromStoredPrices(db: Kysely<unknown>, afterId: string): Prom
     where p.id > ${afterId} and coalesce(s.spot, q.price) is not null
     order by p.id limit ${POSITIONS_PER_BATCH}`.execute(db);
   for (const { id, source, name, price, prev_close, as_of } of rows) {
-    const watch = JSON.stringify({ source, name, price, prevClose: prev_close, asOfMs: as_of });
+    const vendor = source === 'market' ? ONLY_VENDOR : undefined;
+    const seen = { source, name, vendor, price, prevClose: prev_close, asOfMs: as_of };
+    const watch = JSON.stringify(seen);
     await sql`update positions set price_watch = ${watch} where id = ${id}`.execute(db);
   }
   if (rows.length > 0) await watchFromStoredPrices(db, rows.at(-1)!.id);
@@ -37,5 +41,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`alter table positions add share_check text`.execute(db);
   await sql`alter table positions add split_count integer not null default 0`.execute(db);
   await sql`alter table scans add split_count integer not null default 0`.execute(db);
+  await sql`alter table quotes add vendor text`.execute(db);
+  await sql`update quotes set vendor = ${ONLY_VENDOR} where source = 'market'`.execute(db);
   await watchFromStoredPrices(db, '');
 }

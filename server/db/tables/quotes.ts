@@ -10,5 +10,7 @@ export interface QuoteTables {
     prev_close: Units | null;
     source: PriceSource;
     as_of: number;
+    /** The vendor that gave the name. */
+    vendor: string | null;
   };
 }
