@@ -27,7 +27,7 @@ export interface Floor {
   lots: { put: OwnedLeg; shares: number }[];
 }
 
-export interface Holding {
+export interface HedgedPosition {
   shares: number;
   threshold: BasisPoints;
   hedges: readonly OpenHedge[];
@@ -41,7 +41,7 @@ export function liveLegsOf(hedges: readonly OpenHedge[], calendar: HedgeCalendar
 }
 
 const isCall = (leg: OwnedLeg): boolean => leg.type === 'call';
-const isCountingPut = (leg: OwnedLeg): boolean => leg.type === 'put' && isStandard(leg);
+export const isCountingPut = (leg: OwnedLeg): boolean => leg.type === 'put' && isStandard(leg);
 
 const bestPutFirst = (a: OwnedLeg, b: OwnedLeg): number =>
   b.strike - a.strike || b.expiry.localeCompare(a.expiry);
@@ -81,7 +81,9 @@ export function floorOf(shares: number, live: readonly OwnedLeg[]): Floor {
     floor.value += times(covered, put.strike);
     if (floor.endsOn === null || put.expiry < floor.endsOn) floor.endsOn = put.expiry;
   }
-  floor.value -= lostToCalls(floor.lots, live);
+  const highestPut = floor.lots[0]?.put.strike ?? 0;
+  if (live.some((leg) => isCall(leg) && strikePerShare(leg) < highestPut))
+    floor.value -= lostToCalls(floor.lots, live);
   return floor;
 }
 
@@ -94,7 +96,11 @@ export const lossToFloor = (
     : null;
 
 /** A floor that the user knowingly set far down has not slipped. */
-function hasSlipped({ hedges, threshold }: Holding, { lots }: Floor, loss: BasisPoints): boolean {
+function hasSlipped(
+  { hedges, threshold }: HedgedPosition,
+  { lots }: Floor,
+  loss: BasisPoints,
+): boolean {
   const isBeyond = (limit: BasisPoints | null): boolean => loss > (limit ?? 0) + SLIPPED_BEYOND;
   return (
     isBeyond(threshold) &&
@@ -107,11 +113,11 @@ function hasSlipped({ hedges, threshold }: Holding, { lots }: Floor, loss: Basis
 
 /** Null with no open hedge. `spot` is null where the share has no quote. */
 export function protectionOf(
-  holding: Holding,
+  position: HedgedPosition,
   spot: Units | null,
   calendar: HedgeCalendar,
 ): Protection | null {
-  const { shares, hedges, hasShareCheck } = holding;
+  const { shares, hedges, hasShareCheck } = position;
   if (hedges.length === 0) return null;
   const live = liveLegsOf(hedges, calendar);
   const floor = floorOf(shares, live);
@@ -126,7 +132,7 @@ export function protectionOf(
     if (spot !== null && loss !== null) {
       if (spot < floor.lots[0]!.put.strike) return 'below_floor';
       if (live.some((leg) => isCall(leg) && spot > strikePerShare(leg))) return 'above_ceiling';
-      if (hasSlipped(holding, floor, loss)) return 'slipped';
+      if (hasSlipped(position, floor, loss)) return 'slipped';
     }
     return shares - floor.coveredShares >= SHARES_PER_CONTRACT ? 'partial' : 'protected';
   }

@@ -6,6 +6,7 @@ import { protectionOf } from '../hedge/protection';
 import { openHedgesOf } from '../protection/queries';
 import { latestQuotes } from '../quotes/latest-quotes';
 import type { Services } from '../services';
+import { newlyExpiredLegs } from '../share-checks/expired-legs';
 import { pendingCheckOf, seenIn, toShareCheck } from '../share-checks/price-watch';
 import {
   type PricedPosition,
@@ -20,7 +21,7 @@ function toPosition(
   calendar: HedgeCalendar,
 ): Position {
   const check = pendingCheckOf(row);
-  const holding = {
+  const hedged = {
     shares: row.shares,
     threshold: row.threshold_bp,
     hedges,
@@ -38,8 +39,9 @@ function toPosition(
     createdAt: new Date(row.created_at).toISOString(),
     updatedAt: new Date(row.updated_at).toISOString(),
     quote: quote ?? null,
-    protection: protectionOf(holding, seen?.price ?? null, calendar),
-    shareCheck: check && toShareCheck(check),
+    protection: protectionOf(hedged, seen?.price ?? null, calendar),
+    shareCheck:
+      check && toShareCheck(check, row.shares, newlyExpiredLegs(hedges, calendar).length > 0),
   };
 }
 

@@ -12,9 +12,11 @@ export type NewPositionRow = Insertable<PositionTables['positions']>;
 /** Also the answer for another user's position. */
 export const positionNotFound = (): ApiError => new ApiError('not_found', 'Position not found.');
 
+export const sharesInDoubt = (symbol: string): ApiError =>
+  new ApiError('check_shares', `Your ${symbol} shares may have changed. Confirm them first.`);
+
 export function requireCheckedShares({ symbol, share_check }: PositionRow): void {
-  if (share_check === null) return;
-  throw new ApiError('check_shares', `Your ${symbol} shares may have changed. Confirm them first.`);
+  if (share_check !== null) throw sharesInDoubt(symbol);
 }
 
 export const listPositions = (db: Db, userId: string): Promise<PositionRow[]> =>

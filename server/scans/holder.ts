@@ -3,11 +3,11 @@ import { hedgeCalendarAt } from '@/common/hedge-calendar';
 import { isStandard } from '../hedge/owned-legs';
 import { liveLegsOf } from '../hedge/protection';
 import { ApiError } from '../http/api-error';
-import { type PositionRow, requireCheckedShares } from '../positions/queries';
+import { type PositionRow, requireCheckedShares, sharesInDoubt } from '../positions/queries';
 import { openHedgesOf } from '../protection/queries';
 import type { Services } from '../services';
-import { seenInMarket } from '../share-checks/price-watch';
-import { reviewShares } from '../share-checks/review-shares';
+import { possibleReverseSplit, seenInMarket, watchOf } from '../share-checks/price-watch';
+import { raiseShareCheck, reviewShares } from '../share-checks/review-shares';
 import type { Holder } from './scan-record';
 
 /** It costs no query or request: the row holds the legs, and the review uses the chain's quote. */
@@ -28,6 +28,12 @@ export function holderOf(services: Services, row: PositionRow, kind: ScanKind): 
       const position = { row, hedges, seen: seenInMarket(quote, services.market) };
       await reviewShares(services, row.user_id, [position], calendar, 'action');
       requireCheckedShares(position.row);
+
+      // After a reverse split, a collar's calls would be sold on shares that are gone.
+      const check = kind === 'collar' && possibleReverseSplit(watchOf(position.row), position.seen);
+      if (!check) return;
+      await raiseShareCheck(services.db, position.row, check, calendar);
+      throw sharesInDoubt(row.symbol);
     },
   };
 }

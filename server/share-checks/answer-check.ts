@@ -14,9 +14,15 @@ import {
   updateHedge,
 } from '../protection/queries';
 import type { Services } from '../services';
-import { type PendingCheck, pendingCheckOf, watchFrom } from './price-watch';
-
-type PriceCheck = Extract<PendingCheck, { ratio: number }>;
+import {
+  pendingCheckOf,
+  type PriceCheck,
+  seenIn,
+  type SeenPrice,
+  watchFrom,
+  watchOf,
+  withJump,
+} from './price-watch';
 
 /** History's ratio stands, unless it was rough and the answer shows the whole number near it. */
 function confirmedRatio({ reason, ratio, before }: PriceCheck, shares: number): number | null {
@@ -52,6 +58,16 @@ async function applySplit(
   };
 }
 
+/** An expiry says nothing about a split, which may be noticed next. The answer is in its new shares. */
+function watchAfterExpiry(
+  row: PositionRow,
+  seen: SeenPrice | undefined,
+  nowMs: number,
+): string | null {
+  const watch = watchOf(row);
+  return watch && seen ? JSON.stringify(withJump(row, watch, seen, nowMs)) : row.price_watch;
+}
+
 /** Settles a share check, changing shares, cost and legs together. A repeat changes nothing. */
 export async function answerShareCheck(
   services: Services,
@@ -59,7 +75,7 @@ export async function answerShareCheck(
   id: string,
   shares: number,
 ): Promise<Position> {
-  const { db, now } = services;
+  const { db, market, now } = services;
   const [reviewed] = await pricePositions(
     services,
     userId,
@@ -86,8 +102,10 @@ export async function answerShareCheck(
       shares,
       share_check: null,
       updated_at: now(),
-      // An expiry says nothing about a split, which may be noticed next.
-      ...(check.reason !== 'exercised' && { price_watch: watchFrom(quote, services.market) }),
+      price_watch:
+        check.reason === 'exercised'
+          ? watchAfterExpiry(row, quote && seenIn(quote, market), now())
+          : watchFrom(quote, market),
       ...adjusted,
     });
   });

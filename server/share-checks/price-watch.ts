@@ -36,13 +36,29 @@ export interface BeforeJump {
   hedgeVersion: number;
 }
 
+interface Jump {
+  to: Units;
+  /** Of the largest jump so far, which is the one that a split would have made. */
+  size: number;
+  before: BeforeJump;
+  /** Null until the source has answered. */
+  lookedOn: CalendarDate | null;
+  until: CalendarDate;
+}
+
 export interface PriceWatch extends SeenPrice {
   /** While a source may yet adjust its history for a jump, the price from before it is kept. */
-  jump?: { to: Units; before: BeforeJump; lookedOn: CalendarDate | null; until: CalendarDate };
+  jump?: Jump;
+}
+
+export interface PriceCheck {
+  reason: 'split' | 'price_jump';
+  ratio: number;
+  before: BeforeJump;
 }
 
 export type PendingCheck =
-  | { reason: 'split' | 'price_jump'; ratio: number; before: BeforeJump }
+  | PriceCheck
   | { reason: 'exercised'; expiredOn: CalendarDate }
   | { reason: 'renamed'; formerName: string | null };
 
@@ -72,12 +88,31 @@ export const watchFrom = (quote: Quote | undefined, market: Origin): string | nu
 export const pendingCheckOf = ({ share_check }: PositionRow): PendingCheck | null =>
   share_check === null ? null : JSON.parse(share_check);
 
-export function toShareCheck(check: PendingCheck): ShareCheck {
-  const split = check.reason === 'split' ? check : undefined;
+export const watchOf = ({ price_watch }: PositionRow): PriceWatch | null =>
+  price_watch === null ? null : JSON.parse(price_watch);
+
+/** A wrong number that takes one tap is worse than none, so it is given only where it is sure. */
+function sharesAfterSplit(
+  { ratio, before }: PriceCheck,
+  shares: number,
+  hasExpiredLegs: boolean,
+): number | null {
+  const after = before.shares * ratio;
+  const isSure = !hasExpiredLegs && (shares === before.shares || shares === after);
+  return isSure && isWholeSplit(ratio) ? after : null;
+}
+
+/** `hasExpiredLegs`: some that are not accounted for, and so may have sold shares. */
+export function toShareCheck(
+  check: PendingCheck,
+  shares: number,
+  hasExpiredLegs: boolean,
+): ShareCheck {
+  const split = check.reason === 'split' ? check : null;
   return {
     reason: check.reason,
-    ratio: split?.ratio ?? null,
-    suggestedShares: split && isWholeSplit(split.ratio) ? split.before.shares * split.ratio : null,
+    ratio: split && split.ratio,
+    suggestedShares: split && sharesAfterSplit(split, shares, hasExpiredLegs),
     formerName: check.reason === 'renamed' ? check.formerName : null,
     expiredOn: check.reason === 'exercised' ? check.expiredOn : null,
   };
@@ -92,8 +127,11 @@ const sessionsAfter = (date: CalendarDate, count: number): CalendarDate =>
 const isOutside = (move: number, { min, max }: typeof ORDINARY_MOVE): boolean =>
   move < min || move > max;
 
+const latestMove = (watch: PriceWatch, seen: SeenPrice): number =>
+  seen.price / (watch.jump?.to ?? watch.price);
+
 const hasJumped = (watch: PriceWatch, seen: SeenPrice): boolean =>
-  isOutside(seen.price / (watch.jump?.to ?? watch.price), ORDINARY_MOVE);
+  isOutside(latestMove(watch, seen), ORDINARY_MOVE);
 
 export function needsHistory(watch: PriceWatch, seen: SeenPrice, nowMs: number): boolean {
   if (hasJumped(watch, seen)) return true;
@@ -109,34 +147,64 @@ export const renewed = (watch: PriceWatch, seen: SeenPrice): PriceWatch => ({
   ...(seen.name === null && { name: watch.name, vendor: watch.vendor }),
 });
 
+const asItStands = (row: PositionRow): BeforeJump => ({
+  shares: row.shares,
+  costBasis: row.cost_basis,
+  hedgeVersion: row.hedge_version,
+});
+
+/** The watch, with any new jump noted as not yet looked into. */
+export function withJump(
+  row: PositionRow,
+  watch: PriceWatch,
+  seen: SeenPrice,
+  nowMs: number,
+): PriceWatch {
+  if (!hasJumped(watch, seen)) return watch;
+  const size = Math.abs(Math.log(latestMove(watch, seen)));
+  const largest =
+    watch.jump && watch.jump.size > size ? watch.jump : { size, before: asItStands(row) };
+  const until = sessionsAfter(sessionOn(nowMs), SESSIONS_WATCHED);
+  return { ...watch, jump: { ...largest, to: seen.price, lookedOn: null, until } };
+}
+
+const priceJump = (watch: PriceWatch, seen: SeenPrice, before: BeforeJump): PriceCheck => ({
+  reason: 'price_jump',
+  ratio: watch.price / seen.price,
+  before,
+});
+
 /** What a look at the history shows. Without `closes`, the source did not answer. */
 export function judgeHistory(
   row: PositionRow,
-  watch: PriceWatch,
+  recorded: PriceWatch,
   seen: SeenPrice,
   closes: Closes | undefined,
   nowMs: number,
 ): { watch: PriceWatch } | { check: PendingCheck } {
-  const session = sessionOn(nowMs);
-  const asItStands = {
-    shares: row.shares,
-    costBasis: row.cost_basis,
-    hedgeVersion: row.hedge_version,
-  };
-  const jump = hasJumped(watch, seen)
-    ? { to: seen.price, before: asItStands, until: sessionsAfter(session, SESSIONS_WATCHED) }
-    : watch.jump;
-  if (!closes) return { watch: { ...watch, ...(jump && { jump: { ...jump, lookedOn: null } }) } };
+  const watch = withJump(row, recorded, seen, nowMs);
+  if (!closes) return { watch };
 
-  const before = jump?.before ?? asItStands;
+  const { jump } = watch;
+  const before = jump?.before ?? asItStands(row);
   if (!closes.isSplitAdjusted || closes.byDate.size === 0) {
     return isOutside(seen.price / watch.price, BELIEVABLE_MOVE)
-      ? { check: { reason: 'price_jump', ratio: watch.price / seen.price, before } }
+      ? { check: priceJump(watch, seen, before) }
       : { watch: renewed(watch, seen) };
   }
   const ratio = splitSince({ ...watch, date: sessionOn(watch.asOfMs) }, closes.byDate);
   if (ratio) return { check: { reason: 'split', ratio, before } };
+  const session = sessionOn(nowMs);
   return jump && session < jump.until
     ? { watch: { ...watch, jump: { ...jump, lookedOn: session } } }
     : { watch: renewed(watch, seen) };
 }
+
+/** A steep rise for which the source's history is down, or may yet be adjusted. */
+export const possibleReverseSplit = (
+  watch: PriceWatch | null,
+  seen: SeenPrice,
+): PriceCheck | null =>
+  watch?.jump && seen.price / watch.price > BELIEVABLE_MOVE.max
+    ? priceJump(watch, seen, watch.jump.before)
+    : null;

@@ -23,6 +23,7 @@ import {
   renewed,
   type SeenPrice,
   sessionOn,
+  watchOf,
 } from './price-watch';
 
 /** The rest wait for the next request, so that one list cannot use up a user's share of the quota. */
@@ -64,7 +65,7 @@ function glanceAtPrice(
   nowMs: number,
 ): Pick<Case, 'finding' | 'doubted'> | null {
   if (!seen) return null;
-  const watch: PriceWatch | null = JSON.parse(row.price_watch ?? 'null');
+  const watch = watchOf(row);
   // Another kind of source has other prices and names, which say nothing about the shares.
   if (watch?.source !== seen.source) return { finding: { watch: seen } };
   const isSameVendor = watch.vendor === seen.vendor;
@@ -160,6 +161,14 @@ const store = (db: Db, userId: string, changes: Change[], calendar: HedgeCalenda
       if (numAffectedRows && isSettled) await settleExpiredLegs(trx, from.id, calendar);
     }
   });
+
+export const raiseShareCheck = (
+  db: Db,
+  row: PositionRow,
+  check: PendingCheck,
+  calendar: HedgeCalendar,
+): Promise<void> =>
+  store(db, row.user_id, [{ from: row, to: rowWith(row, { check }), isSettled: false }], calendar);
 
 /**
  * Raises a share check wherever the shares may have changed, and brings each `row` up to date.

@@ -120,13 +120,13 @@ test('a split of a huge position costs what the best pair of strikes does', () =
         const contracts = BigInt(terms.shares) / 100n;
         const allowed = (contracts * spot * BigInt(Math.round(terms.thresholdPct * 100))) / 10_000n;
         const lossOf = (put: (typeof puts)[0]) => spot - put.strike + put.ask;
-        const costs = puts.flatMap((dear) =>
+        const costs = puts.flatMap((costlier) =>
           puts.flatMap((cheap) => {
-            const room = allowed - contracts * lossOf(dear);
+            const room = allowed - contracts * lossOf(costlier);
             if (room < 0n) return [];
-            const extra = lossOf(cheap) - lossOf(dear);
+            const extra = lossOf(cheap) - lossOf(costlier);
             const count = extra * contracts <= room ? contracts : room / extra;
-            return Number((contracts - count) * dear.ask + count * cheap.ask) / 100;
+            return Number((contracts - count) * costlier.ask + count * cheap.ask) / 100;
           }),
         );
         expect(scan.totalCost).toBe(Math.min(...costs));

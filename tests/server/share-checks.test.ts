@@ -77,6 +77,60 @@ describe('a split', () => {
     expect([costBasis, protection.floorValue]).toEqual([40, 200 * 40 + 300 * 42.5]);
   });
 
+  it('multiplies nothing twice when the price jumps again before history is adjusted', async () => {
+    const { stock, user, route, goTo, record, position, confirm } = await investorForTest();
+    await goTo('2027-01-07');
+    const adjustHistory = stock.split(2, { isLate: true });
+    await user().patch(route, { shares: 500 });
+    await record([put(42.5, JUN, 5)]);
+    await goTo('2027-01-08');
+    stock.price = 56;
+    await position();
+
+    await goTo('2027-01-11');
+    adjustHistory();
+    expect((await position()).shareCheck.suggestedShares).toBe(500);
+    expect(await confirm(500)).toMatchObject({
+      costBasis: 40,
+      protection: { legs: [put(42.5, JUN, 5)] },
+    });
+  });
+
+  it('suggests no shares where a call may have taken some', async () => {
+    const { stock, goTo, record, position } = await investorForTest();
+    await record([call(95, JAN)]);
+    await goTo('2027-01-25');
+    stock.split(4);
+    expect((await position()).shareCheck).toMatchObject({ ratio: 4, suggestedShares: null });
+  });
+
+  it('does not multiply the shares that were given for an expiry after it', async () => {
+    const { stock, goTo, record, position, confirm } = await investorForTest();
+    await record([call(95, JAN)]);
+    await goTo('2027-01-19');
+    expect((await position()).shareCheck.reason).toBe('exercised');
+    await goTo('2027-01-25');
+    stock.split(4);
+    expect((await confirm(200)).shareCheck).toMatchObject({ ratio: 4, suggestedShares: null });
+    expect(await confirm(200)).toMatchObject({ costBasis: 20, shareCheck: null });
+  });
+
+  it.each(['down', 'late'])('in reverse sells no calls while history is %s', async (history) => {
+    const { stock, goTo, scan, position, confirm, subscribe } = await investorForTest();
+    await subscribe();
+    await goTo('2027-01-07');
+    stock.split(0.5, { isLate: true });
+    if (history === 'down') stock.history = 'down';
+    expect((await scan()).status).toBe(201);
+    expect((await scan({ kind: 'collar' })).body.code).toBe('check_shares');
+    expect((await position()).shareCheck.reason).toBe('price_jump');
+    expect((await confirm(125)).costBasis).toBe(160);
+    expect((await scan({ kind: 'collar' })).body.legs).toMatchObject([
+      { contracts: 1 },
+      { contracts: 1 },
+    ]);
+  });
+
   it.each([
     [1.5, 375],
     [0.1, 25],
