@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate, newYorkDate } from './dates';
+import { SHARES_PER_CONTRACT } from './limits';
 import { lastMarketClose } from './market-calendar';
 
 const ENDING_WITHIN_DAYS = 7;
@@ -30,3 +31,16 @@ export function hedgeCalendarAt(nowMs: number): HedgeCalendar {
 
 export const isLive = (leg: { expiry: CalendarDate }, calendar: HedgeCalendar): boolean =>
   leg.expiry > calendar.expiredThrough;
+
+/**
+ * The day until which these puts keep as many round lots covered. It is later than `endsOn` where
+ * spare puts end first, as after an extension that left the old ones to run out.
+ */
+export function coverLastsUntil(
+  puts: readonly { expiry: CalendarDate; contracts: number }[],
+  coveredShares: number,
+): CalendarDate | null {
+  let missing = Math.floor(coveredShares / SHARES_PER_CONTRACT);
+  const latestFirst = [...puts].sort((a, b) => b.expiry.localeCompare(a.expiry));
+  return latestFirst.find(({ contracts }) => (missing -= contracts) <= 0)?.expiry ?? null;
+}

@@ -1,10 +1,11 @@
 import type { Trade } from '@/common/api/hedges';
 import type { ScanReport } from '@/common/api/scans';
+import { coverLastsUntil } from '@/common/hedge-calendar';
 import { fromHundredths, toDollars, toUnits, type Units } from '@/common/money';
 import { type OptionContract, standardContractsOf } from './contract';
 import { centsUp } from './figures';
 import { isSameContract, isStandard, mergeLegs, netPremium, type OwnedLeg } from './owned-legs';
-import { floorOf } from './protection';
+import { floorOf, isCountingPut } from './protection';
 
 /** It is only ever shown, so it is in the API's form. */
 export type Replacement = Pick<ScanReport, 'netCost' | 'heldEndsOn'> & { trades: Trade[] };
@@ -71,7 +72,7 @@ export function replacementOf(
       ...tradesOf('sell_to_open', 'call', opened),
     ],
     netCost: received === null ? null : fromHundredths(centsUp(netPremium(opened)! - received)),
-    heldEndsOn: floorOf(shares, live).endsOn,
+    heldEndsOn: coverLastsUntil(live.filter(isCountingPut), floorOf(shares, live).coveredShares),
   };
 }
 

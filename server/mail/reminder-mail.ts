@@ -8,6 +8,8 @@ export interface Ending {
   symbol: string;
   endsOn: CalendarDate;
   stage: 'week_before' | 'day_before';
+  /** Other puts last longer, as after an extension that left the old ones to run out. */
+  isPart: boolean;
 }
 
 /** All that one user is due to be reminded of. */
@@ -25,8 +27,8 @@ interface Mail {
   headers: Record<string, string>;
 }
 
-const sentenceFor = ({ symbol, endsOn }: Ending): string =>
-  `Your ${symbol} protection ends ${formatDate(endsOn)}`;
+const sentenceFor = ({ symbol, endsOn, isPart }: Ending): string =>
+  `${isPart ? 'Part of your' : 'Your'} ${symbol} protection ends ${formatDate(endsOn)}`;
 
 /** It names symbols and dates but no amounts, since others may see a mail. */
 export function reminderMail({ endings, siteUrl, stopUrl }: Reminder): Mail {
@@ -42,7 +44,7 @@ export function reminderMail({ endings, siteUrl, stopUrl }: Reminder): Mail {
         : `The protection of ${endings.length} of your positions ends soon`,
     text: [
       ...paragraphs,
-      'After that day, the puts no longer limit your loss. A put that ends above the share price normally sells your shares. Open the position to see where you stand, or to extend the protection.',
+      'After that day, the puts that end no longer limit your loss. A put that ends above the share price normally sells your shares. Open the position to see where you stand, or to extend the protection.',
       `To stop these reminders: ${stopUrl}`,
     ].join('\n\n'),
     // A mail that is repeated after a crash has the same id, so that a mailbox keeps one.

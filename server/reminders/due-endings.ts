@@ -2,10 +2,10 @@ import { addDays, type CalendarDate } from '@/common/dates';
 import type { HedgeCalendar } from '@/common/hedge-calendar';
 import { tradingDayFrom } from '@/common/market-calendar';
 import type { Db } from '../db/tables';
-import { floorOf, liveLegsOf } from '../hedge/protection';
+import { floorOf, isCountingPut, liveLegsOf } from '../hedge/protection';
 import type { Ending } from '../mail/reminder-mail';
 import { listPositions } from '../positions/queries';
-import { readOpenHedges } from '../protection/queries';
+import { openHedgesOf } from '../protection/queries';
 
 /** Of two reminders that are due, only the later. */
 function stageOn(calendar: HedgeCalendar, endsOn: CalendarDate): Ending['stage'] | null {
@@ -20,11 +20,13 @@ export async function dueEndings(
   calendar: HedgeCalendar,
 ): Promise<Ending[]> {
   const positions = await listPositions(db, userId);
-  const hedges = await readOpenHedges(db, positions);
-  const endings = positions.flatMap(({ id: positionId, symbol, shares }) => {
-    const { endsOn } = floorOf(shares, liveLegsOf(hedges.get(positionId) ?? [], calendar));
+  const endings = positions.flatMap((row) => {
+    const live = liveLegsOf(openHedgesOf(row), calendar);
+    const { endsOn } = floorOf(row.shares, live);
     const stage = endsOn && stageOn(calendar, endsOn);
-    return endsOn && stage ? { positionId, symbol, endsOn, stage } : [];
+    if (!endsOn || !stage) return [];
+    const isPart = live.some((leg) => isCountingPut(leg) && leg.expiry > endsOn);
+    return { positionId: row.id, symbol: row.symbol, endsOn, stage, isPart };
   });
   if (endings.length === 0) return [];
 

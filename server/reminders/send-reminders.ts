@@ -21,10 +21,9 @@ async function* usersWithOpenHedges(db: Db): AsyncGenerator<string> {
       .where(({ exists, selectFrom }) =>
         exists(
           selectFrom('positions')
-            .innerJoin('hedges', 'hedges.position_id', 'positions.id')
-            .select('hedges.id')
+            .select('positions.id')
             .whereRef('positions.user_id', '=', 'users.id')
-            .where('hedges.closed_on', 'is', null),
+            .where('open_hedges', 'is not', null),
         ),
       )
       .orderBy('id')

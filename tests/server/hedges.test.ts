@@ -242,7 +242,7 @@ describe('a scan of a hedged position', () => {
     expect((await hedges()).filter(({ closedOn }) => closedOn)).toMatchObject([
       { legs: [call(140, JAN)], closingAmount: -10 },
     ]);
-    expect((await scan()).body).toMatchObject({ trades: [], netCost: 0 });
+    expect((await scan()).body).toMatchObject({ trades: [], netCost: 0, heldEndsOn: JUN });
   });
 
   it('has no net cost where a held call has no ask', async () => {

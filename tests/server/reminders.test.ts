@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { openMailer } from '@/server/mail/mailer';
+import { reminderMail } from '@/server/mail/reminder-mail';
 import { readSettings } from '@/server/settings';
 import { expectStatus } from '../support/api-user';
 import { startSmtpServer } from '../support/smtp-stand-in';
@@ -78,6 +79,16 @@ test('says nothing of a closed hedge, of an extended one, or while switched off'
   expect(await mailedOn('2027-01-13')).toEqual([]);
   expectStatus(await user.put('/account/reminders', { enabled: true }), 200);
   expect(await mailedOn('2027-01-14')).toEqual(['XYZ week_before']);
+});
+
+test('says that only a part ends where later puts go on', async () => {
+  const { server, user, hedge } = await hedged();
+  await user.post(`/positions/${hedge.positionId}/hedges`, { legs: [put('2027-06-17')] });
+  server.clock.set('2027-01-12T17:00:00Z');
+  await server.runJobs();
+  expect(reminderMail(server.reminders[0]).subject).toBe(
+    'Part of your XYZ protection ends Jan 19, 2027',
+  );
 });
 
 test('a refused mail holds up no other, and is tried again', async () => {
