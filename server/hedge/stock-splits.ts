@@ -60,6 +60,13 @@ export function splitImpliedBy(
   return isPlausible ? snapped(ratio) : null;
 }
 
+/** Whether these legs can have hedged so few shares. Puts may round odd shares up, and calls never. */
+export const canHaveHedged = (legs: readonly OwnedLeg[], shares: number): boolean =>
+  legs.every(
+    ({ type, contracts }) =>
+      contracts <= (type === 'put' ? Math.ceil : Math.floor)(shares / SHARES_PER_CONTRACT),
+  );
+
 /** As the OCC does: more contracts at a lower strike after a whole split, else other deliveries. */
 export function legAfterSplit(leg: OwnedLeg, ratio: number): OwnedLeg {
   if (!isWholeSplit(ratio) || !isStandard(leg)) {

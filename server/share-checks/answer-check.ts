@@ -2,7 +2,7 @@ import type { Position } from '@/common/api/positions';
 import { type HedgeCalendar, hedgeCalendarAt, isLive } from '@/common/hedge-calendar';
 import { lockUser } from '../auth/users';
 import type { Db } from '../db/tables';
-import { isWholeSplit, legAfterSplit, splitImpliedBy } from '../hedge/stock-splits';
+import { canHaveHedged, isWholeSplit, legAfterSplit, splitImpliedBy } from '../hedge/stock-splits';
 import { ApiError } from '../http/api-error';
 import { pricePosition, pricePositions } from '../positions/priced-positions';
 import { getPosition, type PositionRow, updatePosition } from '../positions/queries';
@@ -42,15 +42,18 @@ async function applySplit(
   const ratio = confirmedRatio(check, shares);
   if (!ratio) return {};
   const { before } = check;
+  // Shares that stay as they were had been entered after the split, as a broker shows it before
+  // the open. So had their cost, and any hedge that is too large for the old shares.
+  const wereSharesNew = shares === before.shares;
   for (const hedge of await listHedgeRows(trx, [row.id])) {
     if (hedge.closed_on !== null || hedge.entered_version >= before.hedgeVersion) continue;
+    if (wereSharesNew && !canHaveHedged(legsIn(hedge), shares / ratio)) continue;
     const legs = legsIn(hedge).map((leg) =>
       isLive(leg, calendar) ? legAfterSplit(leg, ratio) : leg,
     );
     await updateHedge(trx, hedge.id, { legs: JSON.stringify(legs) });
   }
-  // Shares that stay as they were had been entered after the split, and so had their cost.
-  const isCostFromBefore = shares !== before.shares && row.cost_basis === before.costBasis;
+  const isCostFromBefore = !wereSharesNew && row.cost_basis === before.costBasis;
   return {
     ...(isCostFromBefore && { cost_basis: row.cost_basis && Math.round(row.cost_basis / ratio) }),
     // A split that history showed was counted when it was noticed.

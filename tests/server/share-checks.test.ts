@@ -96,6 +96,20 @@ describe('a split', () => {
     });
   });
 
+  it.each([
+    ['the old hedge', [put(85, JUN), call(120, JUN)]],
+    ['the new hedge', [put(21.25, JUN, 8, 0.5), call(30, JUN, 8, 0.25)]],
+  ])('is applied once to %s, with shares entered before the price moved', async (_name, legs) => {
+    const { stock, goTo, record, confirm } = await investorForTest({ shares: 1000, costBasis: 20 });
+    await record(legs);
+    await goTo('2027-01-07');
+    stock.split(4);
+    expect(await confirm(1000)).toMatchObject({
+      costBasis: 20,
+      protection: { legs: [put(21.25, JUN, 8, 0.5), call(30, JUN, 8, 0.25)] },
+    });
+  });
+
   it('suggests no shares where a call may have taken some', async () => {
     const { stock, goTo, record, position } = await investorForTest();
     await record([call(95, JAN)]);
