@@ -61,3 +61,12 @@ export async function redeemCode(
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0n;
 }
+
+/** Stops a used code from being repeated with its `attemptId`. */
+export async function deleteUsedCode(db: Db, email: string): Promise<void> {
+  await db
+    .deleteFrom('sign_in_codes')
+    .where('email', '=', email)
+    .where('used_by', 'is not', null)
+    .execute();
+}

@@ -1,5 +1,6 @@
 import type { PasswordChange } from '@/common/api/auth';
 import { WRONG_CODE } from '@/common/api/errors';
+import { deleteUsedCode } from '../auth/codes';
 import { proveByCode, proveByPassword } from '../auth/proofs';
 import { hashSecret } from '../auth/secrets';
 import { endOtherSessions, findSessionUserId } from '../auth/sessions';
@@ -39,6 +40,7 @@ export async function setPassword(
     if (!(await findSessionUserId(trx, tokenHash, now()))) throw signInRequired();
     await trx.updateTable('users').set({ password_hash }).where('id', '=', userId).execute();
     await endOtherSessions(trx, userId, tokenHash);
+    await deleteUsedCode(trx, email);
   });
 }
 

@@ -83,6 +83,18 @@ it('is changed with the old one, which ends the other sign-ins only', async () =
   expect((await signInWith(NEXT_PASSWORD)).status).toBe(200);
 });
 
+it('cannot be outlived by repeating the code of a sign-in that it ended', async () => {
+  const { server, user } = await withPassword();
+  const { email } = user;
+  await server.request('POST', '/auth/code', { body: { email } });
+  const body = { email, code: server.lastCode(email), attemptId: crypto.randomUUID() };
+  const signIn = async () => (await server.request('POST', '/auth/verify', { body })).status;
+  expect(await signIn()).toBe(200);
+
+  await user.put('/account/password', { password: NEXT_PASSWORD, currentPassword: PASSWORD });
+  expect(await signIn()).toBe(401);
+});
+
 it('leaves no session from the old password, even one that began during the change', async () => {
   const { server, user, signInWith } = await withPassword();
   let isChanging = true;
