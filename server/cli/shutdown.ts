@@ -15,23 +15,27 @@ function whenNpmEnds(stop: () => void): void {
 export function closeOnExit(log: Log, close: () => Promise<void>): void {
   // Under npm these arrive twice, and the library takes a second signal as an order to exit at once.
   const repeatedSignals = ['SIGINT', 'SIGTERM'] as const;
+  let isClosing = false;
   const graceful = closeWithGrace(
     {
       delay: REQUEST_TIMEOUT_MS,
       skip: [...repeatedSignals],
       onTimeout() {
         log.warn('The server stopped before every request had finished.');
-        process.exit(0);
+        process.exit();
       },
     },
     async ({ err }) => {
-      if (err) log.error(`The server is stopping after a fault: ${err.stack ?? err}`);
+      isClosing = true;
+      if (err) {
+        log.error(`The server is stopping after a fault: ${err.stack ?? err}`);
+        process.exitCode = 1;
+      }
       await close();
     },
   );
 
-  let closing: unknown;
-  const stop = (): void => void (closing ??= graceful.close());
+  const stop = (): void => void (isClosing || graceful.close());
   for (const signal of repeatedSignals) process.on(signal, stop);
   whenNpmEnds(stop);
 }
