@@ -53,8 +53,6 @@ test.each([
 
 test.each([
   '01/05/2027 15:00 EST',
-  'January 5, 2027 at 3:00 PM',
-  'January 5, 2027 at 3:00 PM IST',
   'January 5, 2027 at 15:00 AM EST',
   'January 5, 2027 at 3:00 evening EST',
   'January 5, 2027 at 3:60 PM EST',
@@ -63,4 +61,13 @@ test.each([
   '',
 ])('"%s" is refused by name', (text) => {
   expect(() => read(text)).toThrow(`Line 3: the date is "${text}"`);
+  expect(() => read(text)).toThrow('written like');
 });
+
+// India and Ireland both write IST.
+test.each(['January 5, 2027 at 3:00 PM', '5 January 2027 at 10:37 pm IST'])(
+  '"%s" is refused for its zone',
+  (text) => {
+    expect(() => read(text)).toThrow(/^Line 3: the date is .* zone .* GMT\+5:30/);
+  },
+);

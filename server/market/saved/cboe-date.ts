@@ -164,6 +164,12 @@ function parseInstant(written: string): number | undefined {
 }
 
 /** The instant in a date line: "August 20, 2023 at 10:35 PM EDT" or "Aug 25 2019 @ 10:55 ET". */
-export const readCboeDate = (line: number, text: string): number =>
-  parseInstant(text) ??
-  refuse(`Line ${line}: the date`, text, 'written like "August 20, 2023 at 10:35 PM EDT"');
+export function readCboeDate(line: number, text: string): number {
+  const instant = parseInstant(text);
+  if (instant !== undefined) return instant;
+  const lacksOnlyOffset = parseInstant(`${text} +0`) !== undefined;
+  const expected = lacksOnlyOffset
+    ? 'in a zone that can be read only one way, such as EDT or GMT+5:30'
+    : 'written like "August 20, 2023 at 10:35 PM EDT"';
+  return refuse(`Line ${line}: the date`, text, expected);
+}
