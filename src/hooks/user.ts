@@ -6,7 +6,7 @@ import { confirm } from '@/src/utils/confirm';
 import { requireOnline } from '@/src/utils/require-online';
 import { showToast } from '@/src/utils/toast';
 
-export function useDeleteAccount(): { askToDelete: () => Promise<void>; isDeleting: boolean } {
+export function useDeleteUser(): { askToDelete: () => Promise<void>; isDeleting: boolean } {
   const api = useApi();
   const { mutate, isPending } = useMutation({
     mutationFn: () => api.request('DELETE', '/account'),

@@ -10,7 +10,7 @@ import { signOut, useSession } from '@/src/context/session-store';
 import { useManageSubscriptions } from '@/src/hooks/manage-subscriptions';
 import { usePurchases } from '@/src/hooks/purchases';
 import { useSubscriptions } from '@/src/hooks/subscriptions';
-import { useDeleteAccount } from '@/src/hooks/user';
+import { useDeleteUser } from '@/src/hooks/user';
 import { ReminderSetting } from './ReminderSetting';
 import { SubscriptionRow } from './SubscriptionRow';
 
@@ -20,7 +20,7 @@ export function AccountScreen(): ReactElement {
   const { subscriptionTo, problem, refresh } = useSubscriptions();
   const { restore, busyWith } = usePurchases();
   const manageSubscriptions = useManageSubscriptions();
-  const { askToDelete, isDeleting } = useDeleteAccount();
+  const { askToDelete, isDeleting } = useDeleteUser();
 
   return (
     <Screen frame="tab" title="Account" onRefresh={refresh}>
