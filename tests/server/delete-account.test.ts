@@ -51,6 +51,8 @@ it('leaves every table as it was before the account existed', async () => {
     'quotes',
     'top_name_items',
     'top_name_lists',
+    'top_name_results',
+    'top_name_revision',
   ]);
 
   expect((await user.delete('/account')).status).toBe(204);
