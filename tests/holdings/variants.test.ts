@@ -1,0 +1,160 @@
+import { describe, expect, it } from 'vitest';
+import { accountLabel } from '@/common/account-label';
+import { readHoldings } from '@/server/holdings/read-holdings';
+import { briefly, readLines, skippedLines } from './support';
+
+type Case = [name: string, text: string, positions: string[]];
+
+/** A case's lines are parted by " | ". */
+const reads = (cases: Case[]) =>
+  it.each(cases)('%s', async (_, text, positions) => {
+    expect(briefly(await readLines(...text.split(' | ')))).toEqual(positions);
+  });
+
+const YAHOO =
+  'Symbol,Current Price,Date,Time,Change,Open,High,Low,Volume,Trade Date,Purchase Price,Quantity,Commission,High Limit,Low Limit,Comment,Transaction Type';
+const yahoo = (symbol: string, lot: string, type = '') =>
+  `${symbol},250,2027/01/05,16:00 EST,1,1,1,1,9,${lot},,,,,${type}`;
+
+// prettier-ignore
+describe('layouts', () => reads([
+  ['a bare list', 'msft 250 | BRK B 100 | $aapl, 1,200 shares', ['250 MSFT', '100 BRK.B', '1200 AAPL']],
+  ['a bare list under two words', 'Symbol Shares | MSFT 250', ['250 MSFT']],
+  ['cells copied from a sheet', 'Ticker\t# of shares\tAvg. cost | MSFT\t1,200\t$1,150.20', ['1200 MSFT at 1150.2']],
+  ['plain words for columns', 'Stock,Held,Bought at | NASDAQ:MSFT,250,10 | AAPL US Equity,100,20', ['250 MSFT at 10', '100 AAPL at 20']],
+  ['a column for each year', 'Symbol,Shares,2025,2026 | MSFT,250,1,2', ['250 MSFT']],
+  ['decimal commas', 'Symbol;Shares;Cost per share | MSFT;1.200;1.150,20 | AAPL;100,457;3', ['1200 MSFT at 1150.2', '100 AAPL at 3']],
+  ['fractions that add up to a share', 'Symbol,Shares | F,0.7 | F,0.2 | F,0.1', ['1 F']],
+  ['older names', 'Account Name/Number,Symbol,Quantity,Last Price,Cost Basis,Cost Basis Per Share,Type | Z12345678,VTI,200,$229.50,"$45,900.35",$229.50,Cash,', ['...5678: 200 VTI at 229.5']],
+  ['one account, named in the title', '"Positions for account Individual ...001 as of 04:30 PM ET, 2027/01/05" | Symbol,Qty (Quantity),Cost/Share | MSFT,250,$3', ['Individual ...001: 250 MSFT at 3']],
+  ['an account on lines of its own', 'Account number,12345678 | Account name,Joint | Symbol,Shares | MSFT,250', ['...5678 Joint: 250 MSFT']],
+  ['accounts as titles among the rows', 'Symbol,Shares | Roth IRA | MSFT,250 | Taxable | MSFT,100', ['Roth IRA: 250 MSFT', 'Taxable: 100 MSFT']],
+  ['names as titles', 'Ann | Symbol,Shares | MSFT,250 | Bob | Symbol,Shares | MSFT,100', ['Ann: 250 MSFT', 'Bob: 100 MSFT']],
+  ['titles that are no accounts', 'My portfolio | Symbol,Shares | Tech | MSFT,250 | Energy | XOM,100', ['250 MSFT', '100 XOM']],
+  ['a remark between rows of one stock', 'Symbol,Shares | MSFT,250 | bought after the dip | MSFT,100', ['350 MSFT']],
+  ['a bond ETF among fixed income', 'Asset Class,Ticker,Quantity,Base CCY,Cost,Unit Cost,Acct Type | Fixed Income & Cash,VGIT,100,USD,5840,58.4,Cash', ['100 VGIT at 58.4']],
+  ['stocks named like other things', 'Symbol,Description,Shares,Price | CASH,PATHWARD,100,70 | CASH,Cash,500,1 | VTI,Total Stock Market,100,300 | QYLD,Nasdaq 100 Covered Call,100,17 | C,Citigroup,100,70', ['100 CASH', '100 VTI', '100 QYLD', '100 C']],
+  ['a portfolio saved from Yahoo', [YAHOO, yahoo('AAPL', '20250102,100,150'), yahoo('AAPL', '20260102,200,50', 'BUY'), yahoo('BRK-B', '20250102,300,100'), yahoo('TSLA', ',,'), yahoo('SHOP.TO', '20250102,9,100')].join(' | '), ['200 AAPL at 125', '100 BRK.B at 300']],
+  ['the same with sales', [YAHOO, yahoo('AAPL', '20250102,100,150', 'BUY'), yahoo('AAPL', '20260102,200,50', 'SELL'), yahoo('F', '20250102,9,100', 'BUY'), yahoo('F', '20260102,9,100', 'SELL')].join(' | '), ['100 AAPL']],
+]));
+
+// prettier-ignore
+describe('costs', () => reads([
+  ['a total, by the price', 'Symbol,Shares,Price,Cost Basis | MSFT,250,480,"37,550"', ['250 MSFT at 150.2']],
+  ['one share, by the price', 'Symbol,Shares,Price,Cost Basis | MSFT,250,480,150.20 | F,2,10,9', ['250 MSFT at 150.2', '2 F at 9']],
+  ['a total after a great rise, by the gain', 'Symbol,Shares,Value,Gain,Cost | NVDA,100,18000,17600,400', ['100 NVDA at 4']],
+  ['either, with nothing to tell', 'Symbol,Shares,Cost | MSFT,250,150.20', ['250 MSFT']],
+  ['named in brackets', 'Symbol,Shares,Cost (total) | MSFT,250,500', ['250 MSFT at 2']],
+  ['unknown for one row of two', 'Symbol,Shares,Avg Price | MSFT,250,10 | MSFT,50,0.00', ['300 MSFT']],
+  ["never from the day's gain", "Symbol,Shares,Value,Day's Gain,Gain | MSFT,100,48000,10,10", ['100 MSFT']],
+]));
+
+// prettier-ignore
+describe('what is never a position', () => reads([
+  ['lots under dates', 'Symbol,Qty #,Price Paid $ | AAPL,250,150 |      01/05/2023,200,127.5 |      12/14/2026,50,240', ['250 AAPL at 150']],
+  ['indented lots', 'Symbol,Quantity | AAPL,250 |   AAPL,200 |   AAPL,50 | MSFT,100 | "  MSFT",100', ['250 AAPL', '100 MSFT']],
+  ['dated lots under their sum', 'Symbol,Quantity,Date Acquired | AAPL,250,Various | AAPL,200,1/5/2023 | AAPL,50,2/5/2023', ['250 AAPL']],
+  ['lots in a table of their own', 'Symbol,Quantity | AAPL,250 | Tax lots | Symbol,Quantity,Unit Cost | AAPL,200,1 | AAPL,50,1', ['250 AAPL']],
+  ['but lots with no sum are one', 'Symbol,Quantity,Acquired date | AAPL,200,1/5/2023 | AAPL,50,2/5/2023', ['250 AAPL']],
+  ['totals', 'Account,Symbol,Shares | IRA,AAPL,100 | IRA,AAPL Total,100 | Total,AAPL,100 | ,TOTAL,100', ['IRA: 100 AAPL']],
+  ['a total named in another column', 'Note,Symbol,Shares | ,AAPL,100 | ,AAPL,50 | Subtotal,AAPL,150', ['150 AAPL']],
+  ['shorts', 'Symbol,Shares,Side | A,100,Long | B,100,Short | C,(100), | D,−100, | Short positions | E,100,', ['100 A']],
+  ['foreign listings', 'Symbol,Shares,Currency,Exchange | RY.TO,100 | TSE:SHOP,100 | BP.L,100 | SAP,100,EUR | TD,100,,TSX | 7203.T,100 | BF.B,100,USD,NYSE', ['100 BF.B']],
+  ['funds and other assets', 'Symbol,Shares,Type | VTSAX,100 | ABCD,100,Mutual Fund | BTC,100,Crypto | BTC-USD,100 | BAC-PL,100 | ^GSPC,100 | SPY,100,ETF', ['100 SPY']],
+  ['funds under their title', 'Symbol,Shares | SPY,100 | Mutual Funds | ABCD,100', ['100 SPY']],
+  ['tables of trades and wishes', 'Holdings | Symbol,Shares | AAPL,100 | Transactions | From 1 Jan | Symbol,Shares,Price | AAPL,50,1 | Watchlist | Symbol,Shares | TSLA,100', ['100 AAPL']],
+  ['past sales', 'Symbol,Shares | AAPL,100 | Symbol,Shares,Date Sold,Proceeds | MSFT,50,1/1/2026,9', ['100 AAPL']],
+  ['rows under a header with no symbol', 'Account,Name,Symbol,Shares | 1,Apple,AAPL,100 | Plan Number,Plan Name,Fund Name,Shares | 3,Plan,BOND,150', ['1: 100 AAPL']],
+  ["a long statement's other sections", ['Statement,Header,Field Name,Field Value', ...Array(300).fill('Notes,Data,A long line of small print,x'), 'Open Dividend Accruals,Header,Symbol,Ex Date,Quantity', 'Open Dividend Accruals,Data,MSFT,2027-01-01,100', 'Long Open Positions,Header,Symbol,Quantity', 'Long Open Positions,Data,AAPL,100'].join(' | '), ['100 AAPL']],
+]));
+
+describe('options', () => {
+  const withOptions = (...rows: string[]) =>
+    readLines('Symbol,Quantity,Description,Type,Strike,Expiration', 'AAPL,300', ...rows);
+
+  it.each([
+    'AAPL270319P00222500,2',
+    'AAPL  270319P00222500,2',
+    '.AAPL270319P222.5,2',
+    'AAPL 3/19/2027 Put $222.50,2',
+    "AAPL Mar19'27 222.5 PUT,2",
+    '"AAPL March 19, 2027 222.5 P",2',
+    'AAPL 2027-03-19 222.5P,2',
+    'AAPL,2,PUT APPLE INC $222.5 EXP 03/19/27',
+    ',2,PUT (AAPL) APPLE INC MAR 19 27 $222.5 (100 SHS)',
+    'AAPL,2,,Put,222.5,2027-03-19',
+    'AAPL270319P222.5,1\nAAPL270319P222.5,1',
+  ])('reads %s', async (row) => {
+    expect(briefly(await withOptions(row))).toEqual(['300 AAPL, +2 put 222.5 2027-03-19']);
+  });
+
+  it('finds the stock of a class share, or of one letter', async () => {
+    const rows = ['BRK/B,100', 'BRK B 19MAR27 450 P,1', '-BRKB270319C550,-1', 'C,100', 'C 03/19/2027 60.00 P,1'];
+    expect(briefly(await readLines('Symbol,Quantity', ...rows))).toEqual([
+      '100 BRK.B, +1 put 450 2027-03-19, -1 call 550 2027-03-19',
+      '100 C, +1 put 60 2027-03-19',
+    ]);
+  });
+
+  it.each([
+    ['AAPL270319P200,-2', 'soldPut', false],
+    ['AAPL1270319P200,2', 'adjusted', true],
+    ['AAPL1 03/19/2027 200.00 C,-2', 'adjusted', true],
+    ['AAPL,-1,,Call', 'unreadOption', true],
+  ])('imports the call but no put beside %s', async (row, reason, keepsHeldLegs) => {
+    const holdings = await withOptions('AAPL270319P220,2', 'AAPL270319C280,-1', row);
+    expect(briefly(holdings)).toEqual(['300 AAPL, -1 call 280 2027-03-19']);
+    expect(skippedLines(holdings)).toEqual({ header: [1], doubtfulPut: [3], [reason]: [5] });
+    expect(holdings.positions[0]).toMatchObject({
+      keepsHeldLegs,
+      notes: [expect.stringContaining('no put is imported')],
+    });
+  });
+
+  it("skips bought calls, and options on another account's stock", async () => {
+    const holdings = await readLines(
+      ...['Account,Symbol,Quantity', 'A,AAPL,100', 'A,AAPL270319C280,1', 'B,AAPL270319P220,1'],
+    );
+    expect(briefly(holdings)).toEqual(['A: 100 AAPL']);
+    expect(skippedLines(holdings)).toEqual({ header: [1], boughtCall: [3], optionAlone: [4] });
+  });
+});
+
+describe('accounts', () => {
+  it('keeps two that end alike apart, in any order', async () => {
+    const rows = ['11110001,AAPL,100', '22220001,AAPL,200'];
+    const expected = ['...0001 (A): 100 AAPL', '...0001 (B): 200 AAPL'];
+    expect(briefly(await readLines('Account,Symbol,Shares', ...rows))).toEqual(expected);
+    expect(briefly(await readLines('Account,Symbol,Shares', ...rows.reverse())).sort()).toEqual(expected);
+  });
+
+  it('gives a label that is short, plain and saved as it is', async () => {
+    const name = `\x1b[31m\u202e${'Long name '.repeat(20)}`;
+    const { positions } = await readHoldings(`Account,Symbol,Shares\n${name} 1234-5678,F,1`, 'Mine');
+    const account = positions[0].account!;
+    expect(account).toMatch(/^Mine Long name[\w …]{0,50}\.\.\.5678$/);
+    expect(accountLabel(account)).toBe(account);
+  });
+});
+
+it('says why a cost is left out', async () => {
+  const { notes } = await readLines('Symbol,Shares,Cost', 'MSFT,250,150.20');
+  expect(notes).toEqual([expect.stringMatching(/"Cost" could be the cost of one share or of all/)]);
+});
+
+it.each([
+  ['', /empty/],
+  ['PK\x03\x04', /not a CSV file/],
+  ['MSFT,250,150.20', /No row names the columns/],
+  ['Symbol,Amount,Price\nMSFT,5000,1', /column of shares/],
+  ['Date,Action,Symbol,Quantity,Price\n1/5/2027,Journal,MSFT,100,1', /list of transactions/],
+  ['Date,Symbol,Quantity,Type\n1/5/2027,MSFT,100,Buy\n1/6/2027,F,9,Journal', /list of transactions/],
+  ['Symbol;Shares\nMSFT;1.200', /Line 2: "1.200" can be read as 1.2 or as 1200/],
+  ['Symbol,Shares\nMSFT,1,200', /Line 2 has more cells/],
+  ['Symbol,Shares,Quantity\nMSFT,100,50', /Line 2 has two different numbers/],
+  ['Account,Symbol,Shares\n1.23457E+11,MSFT,100', /rounded the account number/],
+  ['Symbol,Shares\n"MSFT,100\nAAPL,100', /Line 2 has a quote mark/],
+  [`Symbol,Shares\n${'F,1\n'.repeat(10_001)}`, /limit of 10,000 rows/],
+].map(([text, message]) => ({ text: text as string, message })))('refuses with $message', async ({ text, message }) => {
+  await expect(readHoldings(text)).rejects.toThrow(message);
+});

@@ -1,0 +1,182 @@
+import { readFileSync } from 'node:fs';
+import { expect, it } from 'vitest';
+import { SAMPLE_COMPANIES } from '@/server/market/sample/sample-companies';
+import { importOf } from '@/src/utils/import-choices';
+import { largeFile } from '../holdings/support';
+import { type ApiUser, expectStatus } from '../support/api-user';
+import { planned } from '../support/plans';
+import { scriptedMarket } from '../support/scripted-market';
+import { dumpTables } from '../support/test-database';
+import { serverForTest } from '../support/test-server';
+
+const SYMBOLS = SAMPLE_COMPANIES.slice(0, 10).map(({ symbol }) => symbol);
+const PUT = { side: 'buy', type: 'put', strike: 85, expiry: '2027-06-17', price: 2, contracts: 2 };
+
+const sheet = (...rows: string[]) => ['Account,Symbol,Shares,Cost per share', ...rows].join('\n');
+const preview = async (user: ApiUser, text: string) =>
+  expectStatus(await user.post('/imports/preview', { text }), 200);
+const save = (user: ApiUser, previewed, ...toggled: string[]) =>
+  user.post('/imports', importOf(previewed, new Set(toggled)));
+const imported = async (user: ApiUser, text: string) =>
+  expectStatus(await save(user, await preview(user, text)), 200);
+const positionsOf = async (user: ApiUser) =>
+  (await user.get('/positions')).body.sort((a, b) => a.shares - b.shares);
+
+async function start(options?: Parameters<typeof serverForTest>[0]) {
+  const server = await serverForTest(options);
+  return { server, user: await server.signIn() };
+}
+
+it("imports the demo's file in any encoding, and plans it", async () => {
+  const { server, user } = await start();
+  const text = readFileSync('docs/examples/holdings.csv', 'utf8');
+  const base64 = Buffer.from(`\ufeff${text}`, 'utf16le').toString('base64');
+  const previewed = expectStatus(await user.post('/imports/preview', { base64 }), 200);
+  expect(await positionsOf(user)).toEqual([]);
+
+  expect((await save(user, previewed)).body).toEqual({ added: 8, changed: 0, removed: 0 });
+  expect((await planned(user)).together).toMatchObject({ status: 'found' });
+  expect(JSON.stringify([await dumpTables(server.db), server.logs])).not.toMatch(/X00001234|FAKEX/);
+});
+
+it('previews each kind of change from one batch of quotes', async () => {
+  const script = scriptedMarket();
+  const { user } = await start({ market: script.market });
+  await imported(user, sheet('IRA,XYZ,100,50', 'IRA,WIDGET,100,50', 'IRA,ROCKET,100'));
+  await user.addPosition({ symbol: 'NOODLE' });
+  script.calls.length = 0;
+
+  const { positions, missing, skipped } = await preview(
+    user,
+    sheet('ira,XYZ,100', 'IRA,WIDGET,200,50', 'IRA,NOODLE,300', 'Joint,XYZ,100', 'IRA,NOPE,100'),
+  );
+  expect(positions.map(({ status }) => status)).toEqual(['unchanged', 'changed', 'match', 'new']);
+  expect(missing).toMatchObject([{ symbol: 'ROCKET' }]);
+  expect(skipped.at(-1)).toMatchObject({ line: 6, symbol: 'NOPE', reason: /does not know/ });
+  // The second only tells an unknown symbol from a source that is down, out of the source's cache.
+  expect(script.calls.map(({ args }) => (args[0] as string[]).length)).toEqual([4, 1]);
+
+  script.isDown = true;
+  expect((await user.post('/imports/preview', { text: 'TEACUP 100' })).status).toBe(503);
+  expect(await imported(user, sheet('IRA,XYZ,150'))).toMatchObject({ changed: 1 });
+});
+
+it('keeps thresholds, scans and a cost that the file lacks, and removes only what is ticked', async () => {
+  const { user } = await start();
+  const xyz = await user.addPosition({ thresholdPct: 15, costBasis: 70 });
+  const widget = await user.addPosition({ symbol: 'WIDGET', shares: 100 });
+  const rocket = await user.addPosition({ symbol: 'ROCKET' });
+  await user.addPosition({ symbol: 'NOODLE', shares: 200 });
+  const scan = expectStatus(await user.post('/scans', { positionId: xyz.id, kind: 'put' }), 201);
+
+  const previewed = await preview(user, sheet('IRA,XYZ,300', 'IRA,WIDGET,400'));
+  const first = await save(user, previewed, widget.id, rocket.id);
+  expect(first.body).toEqual({ added: 1, changed: 1, removed: 1 });
+  expect(await positionsOf(user)).toMatchObject([
+    { id: widget.id, account: null },
+    { symbol: 'NOODLE' },
+    { id: xyz.id, account: 'IRA', shares: 300, thresholdPct: 15, costBasis: 70 },
+    { symbol: 'WIDGET', account: 'IRA', shares: 400, thresholdPct: 20 },
+  ]);
+  expect((await user.get(`/scans/${scan.id}`)).status).toBe(200);
+});
+
+it('saves once, however often and however many at a time', async () => {
+  const { server, user } = await start();
+  const { id } = await user.addPosition({ symbol: 'ROCKET' });
+  const previewed = await preview(user, sheet('IRA,XYZ,300', 'IRA,XYZ270617P85,2,2'));
+  const replies = await Promise.all([1, 2, 3].map(() => save(user, previewed, id)));
+  expect(replies.map(({ body }) => body.added + body.removed).sort()).toEqual([0, 0, 2]);
+  const before = await dumpTables(server.db);
+  expect((await save(user, previewed, id)).status).toBe(200);
+  expect(await dumpTables(server.db)).toEqual(before);
+});
+
+it('brings live legs into line, closing and adding only the difference', async () => {
+  const { user } = await start();
+  const { id } = await user.addPosition({ account: 'IRA', shares: 500 });
+  const call = { ...PUT, side: 'sell', type: 'call', strike: 120 };
+  await user.post(`/positions/${id}/hedges`, { legs: [PUT, call], openedOn: '2027-01-04' });
+  const scan = (await user.post('/scans', { positionId: id, kind: 'put' })).body;
+
+  const file = sheet('IRA,XYZ,500', 'IRA,XYZ270617P85,4,3', 'IRA,XYZ270617C120,-1,2', 'IRA,XYZ261218P85,1');
+  expect(await imported(user, file)).toMatchObject({ changed: 1 });
+  const [{ protection }] = await positionsOf(user);
+  expect(protection.legs).toHaveLength(2);
+  expect(protection.legs).toContainEqual({ ...PUT, contracts: 4, price: 3 });
+  expect(protection.legs).toContainEqual({ ...call, contracts: 1 });
+  expect((await user.get(`/positions/${id}/hedges`)).body.filter((it) => it.closedOn)).toMatchObject([
+    { closedOn: '2027-01-06', closingAmount: null, legs: [{ type: 'call', contracts: 1 }] },
+  ]);
+  expect((await user.get(`/scans/${scan.id}`)).body.isSuperseded).toBe(true);
+  expect((await preview(user, file)).positions).toMatchObject([{ status: 'unchanged' }]);
+
+  const unread = await preview(user, sheet('IRA,XYZ,500', 'IRA,XYZ1270617C120,-1'));
+  expect(unread.positions).toMatchObject([{ status: 'unchanged', closes: [] }]);
+  await imported(user, sheet('IRA,XYZ,500'));
+  expect(await positionsOf(user)).toMatchObject([{ protection: null }]);
+});
+
+it('records more legs than one hedge holds', async () => {
+  const { user } = await start();
+  const puts = Array.from({ length: 9 }, (_, at) => `,XYZ270617P${80 + at},1`);
+  await imported(user, sheet(',XYZ,900', ...puts));
+  expect(await positionsOf(user)).toMatchObject([{ protection: { coveredShares: 900 } }]);
+});
+
+it.each([
+  ['edited', 409, (user, id) => user.patch(`/positions/${id}`, { shares: 111 })],
+  ['hedged', 409, (user, id) => user.post(`/positions/${id}/hedges`, { legs: [PUT] })],
+  ['deleted', 404, (user, id) => user.delete(`/positions/${id}`)],
+  ['added', 409, (user) => user.addPosition({ symbol: 'WIDGET', account: 'IRA' })],
+])('saves nothing if a position was %s after the preview', async (_, status, change) => {
+  const { server, user } = await start();
+  const { id } = await user.addPosition({ account: 'IRA' });
+  const previewed = await preview(user, sheet('IRA,WIDGET,100', 'IRA,XYZ,300'));
+  await change(user, id);
+  const before = await dumpTables(server.db);
+  expect((await save(user, previewed)).status).toBe(status);
+  expect(await dumpTables(server.db)).toEqual(before);
+});
+
+it('leaves a position whose shares need confirming', async () => {
+  const { user } = await start();
+  const { id } = await user.addPosition();
+  const earlier = await preview(user, 'XYZ 50');
+  const exercised = { ...PUT, strike: 150, expiry: '2026-12-18' };
+  await user.post(`/positions/${id}/hedges`, { legs: [exercised], openedOn: '2026-12-01' });
+
+  const [position] = (await preview(user, 'XYZ 50')).positions;
+  expect(position.status).toBe('check_shares');
+  const forced = { ...earlier, positions: [{ ...position, status: 'changed' }] };
+  expect((await save(user, forced)).body.code).toBe('check_shares');
+});
+
+it('takes the largest file, and saves nothing that would pass 1,000 positions', async () => {
+  const { user } = await start();
+  const { id } = await user.addPosition({ symbol: 'CORNER' });
+  const previewed = await preview(user, largeFile(SYMBOLS, 1_000, 10_000));
+  expect((await save(user, previewed)).body.code).toBe('too_many_positions');
+  expect(await positionsOf(user)).toHaveLength(1);
+
+  expect((await save(user, previewed, id)).body).toEqual({ added: 1_000, changed: 0, removed: 1 });
+  expect(await imported(user, largeFile(SYMBOLS, 1_000, 5_000, 70))).toMatchObject({ changed: 1_000 });
+  const positions = await positionsOf(user);
+  expect(new Set(positions.map((it) => `${it.shares} ${it.protection.floorValue}`))).toEqual(
+    new Set([`150 ${150 * 70}`]),
+  );
+}, 60_000);
+
+it('refuses a file that is too large or unreadable, and logs none of it', async () => {
+  const { server, user } = await start();
+  const refusal = async (body: object) => (await user.post('/imports/preview', body)).body;
+  expect(await refusal({ text: 'x'.repeat(2 * 2 ** 20 + 1) })).toMatchObject({
+    code: 'request_too_large',
+    message: 'The file is over the limit of 2 MB.',
+  });
+  expect((await refusal({ text: 'x'.repeat(5 * 2 ** 20) })).code).toBe('request_too_large');
+  expect((await refusal({ text: 'Symbol;Shares\nXYZ;1.200' })).code).toBe('unreadable_file');
+  expect((await refusal({ text: largeFile(SYMBOLS, 1_001, 3_003) })).code).toBe('too_many_positions');
+  expect((await refusal({})).code).toBe('invalid_request');
+  expect(server.logs).toEqual([]);
+});
