@@ -8,7 +8,7 @@ const BUNDLED = [
   // Loading these file by file would take longer than a scan does.
   ...['commander', 'zod', 'fastify-type-provider-zod'],
   // These are ES modules only, which Node 21 and early 22 cannot `require`.
-  ...['p-limit', 'p-retry', 'p-timeout'],
+  ...['@exodus/bytes', 'p-limit', 'p-retry', 'p-timeout'],
 ];
 
 rmSync(OUTPUT, { recursive: true, force: true });

@@ -44,7 +44,7 @@ function parseJson(text: string, maxRows: number): unknown {
 export async function readDataFile<Data>(path: string, format: DataFormat<Data>): Promise<Data> {
   const bytes = await readLimited(path, format.maxBytes);
   try {
-    const text = await decodeText(bytes);
+    const text = decodeText(bytes);
     if (!/\S/.test(text)) throw new Error('The file is empty.');
     return isJson(path, text)
       ? format.fromJson(parseJson(text, format.maxRows))

@@ -9,13 +9,10 @@ const TITLES = [
   /^((?:.*(?:\.{3}|…|[x*•]{2}-?|\D -|ending in) ?\d{3,}|account [A-Z]{0,2}\d[\d-]{3,}.*)\)?)$/i,
   /^(?!.*\b(?:as of|export|report|statement|summary|total|fund)s?\b)(?=.{3,40}$)(.*\b(?:ira|roth|401 ?\(?k|403 ?\(?b|hsa|brokerage|individual|joint|taxable)\b.*)/i,
 ];
-const LONGEST_TITLE = 200;
 
 /** The account that a title names for the rows under it. */
 export const accountInTitle = (title: string): string | undefined =>
-  title.length > LONGEST_TITLE
-    ? undefined
-    : TITLES.map((pattern) => pattern.exec(title)?.[1]).find(Boolean);
+  TITLES.map((pattern) => pattern.exec(title)?.[1]).find(Boolean);
 
 /** Leaves room for the letters that tell two alike apart. */
 const LONGEST_LABEL = MAX_ACCOUNT_LENGTH - 6;

@@ -26,9 +26,12 @@ const NAMES = {
   tradeDate: /^tradedate$/,
   acquired:
     /^(date(acquired|purchased|bought)|(acquired|acquisition|purchase|open|lot|buy)date|acquired)$/,
-  /** Only a list of trades, payments or past sales has one of these. */
+  date: /^date$/,
+  /** Only a list of trades or payments has one of these. */
   history:
-    /^(settle|settlement|run|activity|transaction|process|closed|close|sale|sell|sold)date$|^(total|sales?)?proceeds$|^(datesold|datetime|exectime|transcode|netamount|principalamount|saleprice|ordertype)$/,
+    /^(settle|settlement|run|activity|transaction|process)date$|^(datetime|exectime|transcode|netamount|principalamount|ordertype)$/,
+  /** Filled in for shares that are gone. */
+  sale: /^(closed|sale|sell|sold)date$|^date(sold|closed)$|^(total|sales?)?proceeds$/,
   strike: /^strike(price)?$/,
   expiry: /^(exp|expiry|expiration|expires)(date)?$/,
   multiplier: /^mult(iplier)?$/,
@@ -44,6 +47,7 @@ const SECOND_CHOICES: [Meaning, RegExp][] = [
 
 const MEANINGS = Object.keys(NAMES) as Meaning[];
 const LONGEST_NAME = 60;
+const COLUMNS_PER_MEANING = 6;
 
 export interface Columns {
   names: string[];
@@ -81,7 +85,7 @@ export function columnsOf(names: string[]): Columns | null {
   const places: Columns['places'] = {};
   names.forEach((name, at) => {
     const meaning = meaningOf(name);
-    if (meaning) (places[meaning] ??= []).push(at);
+    if (meaning) places[meaning] = [...(places[meaning] ?? []), at].slice(0, COLUMNS_PER_MEANING);
   });
   for (const [meaning, pattern] of SECOND_CHOICES) {
     const at = names.findIndex(
@@ -111,6 +115,10 @@ export function listsTransactions(columns: Columns): boolean {
   );
   return !isValuedToday && Boolean(action ?? (tradeDate && !(cost ?? totalCost ?? costPerShare)));
 }
+
+/** In a table without dates, "Buy" or "Sell" under Action is a wish, or a web page's button. */
+export const hasDates = ({ places }: Columns): boolean =>
+  Boolean(places.date ?? places.tradeDate ?? places.acquired);
 
 const NOTHING = /^(-*|[–—]|n\/?a|none|null)$/i;
 

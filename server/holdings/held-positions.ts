@@ -11,7 +11,7 @@ import { liveLegsOf } from '../hedge/protection';
 import { ApiError } from '../http/api-error';
 import { pricePositions } from '../positions/priced-positions';
 import { listPositions, type PositionRow } from '../positions/queries';
-import { readOpenHedges } from '../protection/queries';
+import { openHedgesOf } from '../protection/queries';
 import { latestQuotes } from '../quotes/latest-quotes';
 import type { Services } from '../services';
 import { accountKey } from './accounts';
@@ -33,10 +33,9 @@ export const tooManyPositions = (count: number): ApiError =>
 
 export async function readHeld(db: Db, userId: string, calendar: HedgeCalendar): Promise<Held[]> {
   const rows = await listPositions(db, userId);
-  const hedges = await readOpenHedges(db, rows);
   return rows.map((row) => ({
     row,
-    legs: mergeLegs(liveLegsOf(hedges.get(row.id) ?? [], calendar)),
+    legs: mergeLegs(liveLegsOf(openHedgesOf(row), calendar)),
   }));
 }
 

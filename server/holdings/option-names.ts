@@ -69,6 +69,6 @@ export function partOptionName(written: string): { root: string; rest: string } 
 /** True also for a name whose terms cannot be read. A covered-call fund's name is none. */
 export const looksLikeOption = (name: string): boolean =>
   name.length <= LONGEST_NAME &&
-  /\d{6} ?[CP] ?\d|^(put|call) .*\d|\d.* (put|call)s?$|\d ?[CP]$|\d (put|call|[CP]) \$?\d/i.test(
+  /\d{6} ?[CP] ?\d|^(put|call) .*\d|\d (put|call)s?$|\d\/\d.* (put|call)s?$|\d ?[CP]$|\d (put|call|[CP]) \$?\d/i.test(
     name,
   );

@@ -3,15 +3,16 @@ import type { FilePosition, SkippedRow } from '@/common/api/holdings';
 import { formatCount } from '@/common/format';
 import { MAX_HOLDINGS_ROWS } from '@/common/limits';
 import { optionRoot } from '@/common/symbol';
+import { skippedGroups } from '@/common/wording/import';
 import { readRows, type Rows } from '../files/read-table';
 import { plainText } from '../top-names/plain-text';
 import { accountKey, labelAccounts } from './accounts';
-import { cellOf, cellsOf } from './columns';
+import { cellOf, cellsOf, type Columns } from './columns';
 import { CostReader } from './costs';
 import { groupBy } from './group-by';
 import { type MergeContext, mergeEntries, skipAll } from './merge-entries';
 import { NumberReader } from './numbers';
-import { type HoldingEntry, NUMERIC, readRow } from './read-row';
+import { type HoldingEntry, isLoggedTrade, NUMERIC, readRow } from './read-row';
 import { type HoldingRow, isAnyHeader, Sections } from './sections';
 import { byLine, type Reason, REASONS, skip } from './skipped';
 
@@ -24,13 +25,18 @@ export interface Holdings {
 }
 
 const ROWS_PER_TURN = 100;
+/** No cell of use is longer, and a title is looked at again for every row under it. */
+const LONGEST_CELL = 200;
 const LONGEST_SYMBOL_SHOWN = 30;
 const WITHOUT_SYMBOL: Reason[] = ['total', 'note', 'lot', 'cash', 'noSymbol'];
+/** Of three words at most. A longer one is a remark. */
+const SHORT_TITLE = /^\S+( \S+){0,2}$/;
 const LINE_END = /\r\n?|\n/;
 /** A workbook, old or new, and a PDF. */
 const NOT_TEXT = /^(PK\x03\x04|ÐÏ\x11|%PDF)/;
+/** After a comma, another comma may begin a third cell. */
 const SYMBOL_AND_SHARES =
-  /^ *(\$?[A-Z]{1,6}(?:[./ -][A-Z])?)[,;:\t ]+(\d[\d,.]*)(?: shares)?[ \t]*$/gim;
+  /^ *(\$?[A-Z]{1,6}(?:[./ -][A-Z])?)(?:[;:\t ]+|, *(?!.*,))(\d[\d,.]*)(?: shares)?[ \t]*$/gim;
 
 const NO_COLUMNS =
   'No row names the columns. Put one above the holdings, such as "Symbol, Shares, Cost per share".';
@@ -38,6 +44,11 @@ const NO_HOLDINGS =
   'No table has both a column of symbols and a column of shares. Name them "Symbol" and "Shares".';
 const ONLY_TRANSACTIONS =
   'This is a list of transactions, which does not say what you hold today. Download your positions instead.';
+
+function plainCell(cell: string): string {
+  const start = cell.slice(0, LONGEST_CELL);
+  return /[^ -~]/.test(start) ? plainText(start.normalize('NFKC')) : start;
+}
 
 /** Lets a server's other requests in between. */
 async function inTurns<Item>(items: Iterable<Item>, work: (item: Item) => void): Promise<void> {
@@ -68,6 +79,7 @@ async function findHoldingRows(
   const sections = new Sections();
   const numbers = new NumberReader(table.delimiter);
   const rows: HoldingRow[] = [];
+  const logs = new Set<Columns>();
   let count = 0;
   for await (const { line: lineInTable, cells } of table.rows) {
     // The first header is not counted.
@@ -75,13 +87,18 @@ async function findHoldingRows(
       throw new Error(`The file is over the limit of ${formatCount(MAX_HOLDINGS_ROWS)} rows.`);
     }
     const line = lineInTable - table.headerLines;
-    const row = sections.read({ line, cells });
+    const row = sections.read({ line, cells: cells.map(plainCell) });
     if (typeof row !== 'string') {
       rows.push(row);
+      if (isLoggedTrade(row)) logs.add(row.columns);
       for (const meaning of NUMERIC) cellsOf(row, meaning).forEach((it) => numbers.learnFrom(it));
     } else if (line > 0) skipped.push(skip(line, row));
   }
-  if (sections.hasHoldingsTable) return { rows, numbers };
+  for (const { line, columns } of rows)
+    if (logs.has(columns)) skipped.push(skip(line, 'transaction'));
+  const held = rows.filter(({ columns }) => !logs.has(columns));
+  if (held.length > 0 || (sections.hasHoldingsTable && logs.size === 0))
+    return { rows: held, numbers };
   const hasTransactions = skipped.some(({ reason }) => reason === REASONS.transaction);
   throw new Error(hasTransactions ? ONLY_TRANSACTIONS : NO_HOLDINGS);
 }
@@ -91,7 +108,7 @@ const rootOf = (entry: HoldingEntry): string =>
 
 /** Titles such as "Ann" and "Bob" are accounts if one stock stands under both. */
 function nameAccountsByTitle(entries: HoldingEntry[]): void {
-  const unnamed = entries.filter(({ row }) => !row.account);
+  const unnamed = entries.filter(({ row }) => !row.account && SHORT_TITLE.test(row.title));
   const stocks = unnamed.filter((entry) => 'symbol' in entry && !entry.isLot);
   const hasStockUnderTwo = [...groupBy(stocks, rootOf).values()].some((alike) =>
     alike.some(({ row }) => row.title !== alike[0]!.row.title),
@@ -112,7 +129,7 @@ export async function readHoldings(text: string, accountPrefix?: string): Promis
   await inTurns(rows, (row) => {
     const entry = readRow(row, numbers);
     if (typeof entry === 'string') {
-      const symbol = plainText(cellOf(row, 'symbol').slice(0, LONGEST_SYMBOL_SHOWN));
+      const symbol = cellOf(row, 'symbol').slice(0, LONGEST_SYMBOL_SHOWN);
       skipped.push(skip(row.line, entry, (!WITHOUT_SYMBOL.includes(entry) && symbol) || null));
     } else {
       entries.push(entry);
@@ -141,5 +158,10 @@ export async function readHoldings(text: string, accountPrefix?: string): Promis
       if (position) positions.push(position);
     }
   });
-  return { positions, skipped: skipped.sort(byLine), notes: [...costs.notes] };
+  skipped.sort(byLine);
+  const unread = skipped.filter(({ reason }) => reason === REASONS.badShares);
+  const warnings = skippedGroups(unread).map(
+    ({ reason, rows }) => `${reason}, so these are left out: ${rows}.`,
+  );
+  return { positions, skipped, notes: [...warnings, ...costs.notes] };
 }

@@ -1,5 +1,5 @@
 import { SHARES_PER_CONTRACT } from '@/common/limits';
-import { cellOf, cellsOf, isLedger, type Meaning } from './columns';
+import { cellOf, cellsOf, hasDates, isLedger, type Meaning } from './columns';
 import type { NumberReader } from './numbers';
 import { looksLikeOption, type OptionTerms, partOptionName, readOptionTerms } from './option-names';
 import type { HoldingRow } from './sections';
@@ -25,17 +25,20 @@ export interface OptionEntry extends Entry {
 
 export type HoldingEntry = StockEntry | OptionEntry;
 
-const TOTAL = /^(sub-? ?|grand )?totals?\b|\b(sub-?)?totals?:?$|^(sum|all accounts)$/i;
+const TOTAL = /^(sub-? ?|grand )?totals?:?$/i;
+const TOTAL_LABEL =
+  /^totals?\b(?! (stock|market|return))|\b(sub-?)?totals?:?$|^(sum|all accounts)$/i;
 const CASH = /\*\*$|^\$?cash\b.|^pending\b|\bsweep\b|\bdeposit\b/i;
 const BUY = /^(buy|bought|purchase)d?$/i;
 const SELL = /^(sell|sold|sale)$/i;
 const TRADE =
-  /^(you )?(buy|bought|sell|sold|reinvest\w*|transfer\w*)\b|^(purchase|sale|dividend|split|closed|order|trade)$/i;
+  /^(you )?(buy|bought|sell|sold|reinvest\w*|transfer\w*)\b|^(purchase|sale|dividend|split|order|trade)$/i;
+const CLOSED = /^closed$/i;
 const SHORT = /^(sold |sell )?short( (open )?(positions?|stocks?|sales?|options?))?:?$|^written$/i;
 const LOT = /^(tax |open )?lots?( details?| \d+)?:?$/i;
 const OPTION = /^(.* )?options?$|^(opt|puts?|calls?)$/i;
-const FUND = /^(mutual|open.end) funds?\b|money.market( funds?)?$/i;
-const OTHER_ASSET = /^(futures?|fut|forex|crypto\w*|cfds?|warrants?|index)$|\bon futures$/i;
+const FUND = /^(mutual|open.end) funds?:?$|^(cash (and|&) )?money.market( funds?)?$/i;
+const OTHER_ASSET = /^(futures?|fut|forex|crypto\w*|cfds?|warrants?)$|\bon futures$/i;
 const FOREIGN_MARKET =
   /^(tsx|tsxv|tse|lse|lon|asx|xetra|fra|fwb|etr|ibis|hkex|sehk|nse|bse|six|aeb|euronext|london|toronto|frankfurt|tokyo)\b/i;
 const FOREIGN_MONEY = /[€£¥]|\b(CA?|AU?|HK)\$|\b(CAD|EUR|GBP|GBX|AUD|CHF|JPY|HKD)\b/;
@@ -50,6 +53,14 @@ function isForeign(row: HoldingRow): boolean {
     cellsOf(row, 'currency').some((currency) => !/^(usd|us ?\$|\$|us dollars?)$/i.test(currency)) ||
     FOREIGN_MARKET.test(cellOf(row, 'exchange')) ||
     MONEY.some((meaning) => FOREIGN_MONEY.test(cellOf(row, meaning)))
+  );
+}
+
+function isTotal(row: HoldingRow, name: string): boolean {
+  const label = name || (row.cells.find(Boolean) ?? '');
+  return (
+    [label, cellOf(row, 'accountName')].some((cell) => TOTAL_LABEL.test(cell)) ||
+    row.cells.some((cell) => TOTAL.test(cell))
   );
 }
 
@@ -114,18 +125,22 @@ function readOption(
   };
 }
 
+/** One dated purchase, outside a ledger, shows that its whole table is a list of trades. */
+export const isLoggedTrade = (row: HoldingRow): boolean =>
+  Boolean(row.columns.places.date) &&
+  !isLedger(row.columns) &&
+  [...cellsOf(row, 'tag'), ...cellsOf(row, 'action')].some((tag) => BUY.test(tag));
+
 /** What one row of a table of holdings holds, or why it holds nothing of use. */
 export function readRow(row: HoldingRow, numbers: NumberReader): HoldingEntry | Reason {
   const name = cellOf(row, 'symbol');
   const description = cellOf(row, 'description');
-  const ownTags = [...cellsOf(row, 'tag'), ...cellsOf(row, 'action')];
+  const actions = hasDates(row.columns) ? cellsOf(row, 'action') : [];
+  const ownTags = [...cellsOf(row, 'tag'), ...actions];
   const isTagged = (pattern: RegExp): boolean =>
     pattern.test(row.title) || ownTags.some((tag) => pattern.test(tag));
 
-  const labels = [name || (row.cells.find(Boolean) ?? ''), cellOf(row, 'accountName'), ...ownTags];
-  const isTotal = (label: string): boolean =>
-    TOTAL.test(label) && !/total (market|return)/i.test(label);
-  if (labels.some(isTotal) || /^sub-?total$|^total$/i.test(description)) return 'total';
+  if (isTotal(row, name)) return 'total';
   if (isCash(row, name, numbers)) return 'cash';
   if (DATE.test(name) || LOT.test(name)) return 'lot';
   if (!name && !looksLikeOption(description)) {
@@ -135,15 +150,21 @@ export function readRow(row: HoldingRow, numbers: NumberReader): HoldingEntry | 
   const inLedger = isLedger(row.columns);
   const trade = ownTags.find((tag) => TRADE.test(tag)) ?? '';
   if (trade && !(inLedger && (BUY.test(trade) || SELL.test(trade)))) return 'transaction';
+  if (/[1-9]/.test(cellOf(row, 'sale')) || ownTags.some((tag) => CLOSED.test(tag)))
+    return 'transaction';
   if (isForeign(row)) return 'foreign';
-  if (ownTags.some((tag) => FUND.test(tag))) return 'fund';
-  if (ownTags.some((tag) => OTHER_ASSET.test(tag))) return 'otherAsset';
+  if (isTagged(FUND)) return 'fund';
+  if (isTagged(OTHER_ASSET)) return 'otherAsset';
 
   const security = readOption(row, name, ownTags) ?? readStockSymbol(name);
-  if (!cellOf(row, 'shares')) return 'reason' in security ? 'note' : 'noShares';
-  if ('reason' in security) return security.reason;
+  const isHeld = cellOf(row, 'shares') || /[1-9]/.test(cellOf(row, 'value'));
+  if ('reason' in security) return isHeld ? security.reason : 'note';
+  if (!isHeld) return 'noShares';
   checkWidth(row);
   const written = readQuantity(row, numbers);
+  if (written === null && 'root' in security) {
+    return { row, quantity: 0, isLot: false, root: security.root, terms: 'unreadOption' };
+  }
   if (written === null) return 'badShares';
   if (written === 0) return 'noShares';
 

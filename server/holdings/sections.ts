@@ -65,8 +65,9 @@ export class Sections {
 
     const pair = inStatement ? filled.slice(2) : filled;
     if (pair.length === 2 && namesAccount(pair[0])) return this.nameAccount(pair[1]!);
-    if (filled.length === 1 || !this.columns) this.readTitle(filled[0] ?? '');
-    if (filled.length === 1 && !this.isLoneSymbol(row)) return 'note';
+    const isTitle = filled.length === 1 ? !this.isLoneSymbol(row) : this.isAccountHeading(row);
+    if (isTitle || (!this.columns && !inStatement)) this.readTitle(filled[0] ?? '');
+    if (isTitle) return 'note';
 
     this.hasRowsSinceTitle = true;
     this.rowsInTable += 1;
@@ -88,6 +89,18 @@ export class Sections {
   private isLoneSymbol(row: Row): boolean {
     const symbol = this.columns ? cellOf({ ...row, columns: this.columns }, 'symbol') : '';
     return /^[A-Z.]{1,5}$/.test(symbol) && !accountInTitle(symbol) && !HISTORY_TITLE.test(symbol);
+  }
+
+  /** An account's number with a remark or a balance beside it, in a table that has no column for it. */
+  private isAccountHeading({ cells }: Row): boolean {
+    const { columns } = this;
+    if (!columns || (columns.places.accountName ?? columns.places.accountNumber)) return false;
+    const [first = ''] = cells;
+    return (
+      /\d{3}$/.test(first) &&
+      !cellOf({ cells, columns }, 'shares') &&
+      Boolean(accountInTitle(first))
+    );
   }
 
   private beginTable(cells: string[], columns: Columns | null): Reason {
@@ -120,8 +133,6 @@ export class Sections {
     if (HISTORY_TITLE.test(title)) this.titleReason = 'transaction';
     else if (OTHER_TITLE.test(title)) this.titleReason = 'otherTable';
     else if (HOLDINGS_TITLE.test(title)) this.titleReason = null;
-    // A symbol with no shares, or a remark, between two rows begins nothing.
-    if (!this.tableReason && /^[A-Z.]{1,5}$/.test(title) && !account) return;
     this.title = title;
     this.hasRowsSinceTitle = false;
   }

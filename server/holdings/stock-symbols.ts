@@ -9,8 +9,8 @@ const CLASS_SHARES = new Map(
 );
 
 const US_MARKET = '(?:nyse ?(?:arca|american)?|nasdaq|amex|arca|bats|xnas|xnys|arcx|us)';
-/** NASDAQ:AAPL, AAPL.US and AAPL US Equity; and a footnote's star. */
-const DECORATION = new RegExp(`^${US_MARKET}: ?|[.: ]${US_MARKET}(?: equity)?$|\\*$`, 'gi');
+/** NASDAQ:AAPL, AAPL.US and AAPL US Equity; and a footnote's star or a full stop. */
+const DECORATION = new RegExp(`^${US_MARKET}: ?|[.: ]${US_MARKET}(?: equity)?$|[*.]$`, 'gi');
 const OTHER_MARKET = /^\w+: ?[\w.]+$|^[\w.-]+\.[A-Z]{1,3}$|^\w+ [A-Z]{2}( equity)?$/i;
 /** Preferred shares, units, rights, warrants and coins. */
 const OTHER_SECURITY = /\.(PR?\.?[A-Z]?|UN?|RT?|WS?|WT|USD)$/;

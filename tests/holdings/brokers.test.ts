@@ -15,7 +15,14 @@ const READINGS = {
       'ROTH IRA ...0002: 300 SPY at 410.25',
       'ROTH IRA ...0002: 100 QQQ at 350',
     ],
-    skipped: { header: [1], cash: [2, 12, 13], short: [8], otherAsset: [11], fund: [17], note: [19, 21, 23] },
+    skipped: {
+      header: [1],
+      cash: [2, 12, 13],
+      short: [8],
+      otherAsset: [11],
+      fund: [17],
+      note: [19, 21, 23],
+    },
   },
   schwab: {
     positions: [
@@ -27,7 +34,14 @@ const READINGS = {
       'Roth_IRA ...002: 75 AAPL at 180',
       'Roth_IRA ...002: 300 QQQ at 350',
     ],
-    skipped: { note: [1, 4, 19], header: [5, 20], short: [10], fund: [14, 23], cash: [15, 24], total: [16, 25] },
+    skipped: {
+      note: [1, 4, 19],
+      header: [5, 20],
+      short: [10],
+      fund: [14, 23],
+      cash: [15, 24],
+      total: [16, 25],
+    },
   },
   vanguard: {
     positions: [
@@ -38,7 +52,13 @@ const READINGS = {
       '...0002: 300 SPY',
       '...0002: 100 QQQ',
     ],
-    skipped: { header: [1, 16, 21], short: [5], fund: [7, 12], transaction: [17, 18], otherTable: [22] },
+    skipped: {
+      header: [1, 16, 21],
+      short: [5],
+      fund: [7, 12],
+      transaction: [17, 18],
+      otherTable: [22],
+    },
   },
   etrade: {
     positions: [
@@ -49,7 +69,15 @@ const READINGS = {
       '100 QQQ at 350',
       '300 SPY at 410.25',
     ].map((position) => `Individual Brokerage -0001: ${position}`),
-    skipped: { note: [1, 6, 7, 27], header: [2, 8, 11], otherTable: [3, 9], short: [20], fund: [21], cash: [22], total: [23] },
+    skipped: {
+      note: [1, 6, 7, 27],
+      header: [2, 8, 11],
+      otherTable: [3, 9],
+      short: [20],
+      fund: [21],
+      cash: [22],
+      total: [23],
+    },
   },
   'interactive-brokers': {
     positions: [

@@ -4,8 +4,8 @@ import { type Holdings, readHoldings } from '@/server/holdings/read-holdings';
 import { REASONS } from '@/server/holdings/skipped';
 
 export const brokerFile = (name: string) => `tests/fixtures/brokers/${name}.csv`;
-export const readBroker = async (name: string) =>
-  readHoldings(await decodeText(readFileSync(brokerFile(name))));
+export const readBroker = (name: string) =>
+  readHoldings(decodeText(readFileSync(brokerFile(name))));
 
 export const readLines = (...lines: string[]) => readHoldings(lines.join('\n'));
 

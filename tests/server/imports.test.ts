@@ -99,13 +99,20 @@ it('brings live legs into line, closing and adding only the difference', async (
   await user.post(`/positions/${id}/hedges`, { legs: [PUT, call], openedOn: '2027-01-04' });
   const scan = (await user.post('/scans', { positionId: id, kind: 'put' })).body;
 
-  const file = sheet('IRA,XYZ,500', 'IRA,XYZ270617P85,4,3', 'IRA,XYZ270617C120,-1,2', 'IRA,XYZ261218P85,1');
+  const file = sheet(
+    'IRA,XYZ,500',
+    'IRA,XYZ270617P85,4,3',
+    'IRA,XYZ270617C120,-1,2',
+    'IRA,XYZ261218P85,1',
+  );
   expect(await imported(user, file)).toMatchObject({ changed: 1 });
   const [{ protection }] = await positionsOf(user);
   expect(protection.legs).toHaveLength(2);
   expect(protection.legs).toContainEqual({ ...PUT, contracts: 4, price: 3 });
   expect(protection.legs).toContainEqual({ ...call, contracts: 1 });
-  expect((await user.get(`/positions/${id}/hedges`)).body.filter((it) => it.closedOn)).toMatchObject([
+  expect(
+    (await user.get(`/positions/${id}/hedges`)).body.filter((it) => it.closedOn),
+  ).toMatchObject([
     { closedOn: '2027-01-06', closingAmount: null, legs: [{ type: 'call', contracts: 1 }] },
   ]);
   expect((await user.get(`/scans/${scan.id}`)).body.isSuperseded).toBe(true);
@@ -160,7 +167,9 @@ it('takes the largest file, and saves nothing that would pass 1,000 positions', 
   expect(await positionsOf(user)).toHaveLength(1);
 
   expect((await save(user, previewed, id)).body).toEqual({ added: 1_000, changed: 0, removed: 1 });
-  expect(await imported(user, largeFile(SYMBOLS, 1_000, 5_000, 70))).toMatchObject({ changed: 1_000 });
+  expect(await imported(user, largeFile(SYMBOLS, 1_000, 5_000, 70))).toMatchObject({
+    changed: 1_000,
+  });
   const positions = await positionsOf(user);
   expect(new Set(positions.map((it) => `${it.shares} ${it.protection.floorValue}`))).toEqual(
     new Set([`150 ${150 * 70}`]),
@@ -176,7 +185,9 @@ it('refuses a file that is too large or unreadable, and logs none of it', async 
   });
   expect((await refusal({ text: 'x'.repeat(5 * 2 ** 20) })).code).toBe('request_too_large');
   expect((await refusal({ text: 'Symbol;Shares\nXYZ;1.200' })).code).toBe('unreadable_file');
-  expect((await refusal({ text: largeFile(SYMBOLS, 1_001, 3_003) })).code).toBe('too_many_positions');
+  expect((await refusal({ text: largeFile(SYMBOLS, 1_001, 3_003) })).code).toBe(
+    'too_many_positions',
+  );
   expect((await refusal({})).code).toBe('invalid_request');
   expect(server.logs).toEqual([]);
 });

@@ -84,7 +84,7 @@ export function Preview({
 
   const above = (
     <Stack gap="sm">
-      <Text variant="title" heading={2} announced>
+      <Text variant="title" announced>
         {found > 0 ? `${countOf(found, 'position')} found` : 'No positions found'}
       </Text>
       <Text color="textMuted">

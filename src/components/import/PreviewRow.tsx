@@ -1,10 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { Cell } from '@/components/Cell';
-import { IconText } from '@/components/IconText';
 import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useTheme } from '@/components/theme';
+import { TickCell } from '@/components/TickCell';
 import type { PreviewItem } from './preview-groups';
 
 interface PreviewRowProps {
@@ -18,7 +16,6 @@ export const PreviewRow = memo(function PreviewRow({
   isToggled,
   onToggle,
 }: PreviewRowProps): ReactElement {
-  const { colors } = useTheme();
   const content = (
     <>
       <Inline spread>
@@ -38,22 +35,9 @@ export const PreviewRow = memo(function PreviewRow({
   );
   if (!choice) return <Cell>{content}</Cell>;
 
-  const isTicked = choice.beginsTicked !== isToggled;
   return (
-    <Pressable
-      role="checkbox"
-      aria-checked={isTicked}
-      onPress={() => onToggle(choice.heldId)}
-      style={({ pressed }) => pressed && { backgroundColor: colors.pressed }}
-    >
-      <Cell>
-        <IconText
-          icon={isTicked ? 'check-square' : 'square'}
-          color={isTicked ? 'accent' : 'outline'}
-        >
-          {content}
-        </IconText>
-      </Cell>
-    </Pressable>
+    <TickCell isTicked={choice.beginsTicked !== isToggled} onToggle={() => onToggle(choice.heldId)}>
+      {content}
+    </TickCell>
   );
 });
