@@ -1,6 +1,7 @@
 import type { Position } from './api/positions';
 import { addMonths, newYorkDate } from './dates';
 import { MONTHS } from './limits';
+import { protectedUntil } from './wording/protection/held-legs';
 
 /**
  * The `months` that a scan of this position asks for: its own, or more if it takes more to reach
@@ -13,7 +14,7 @@ export function monthsForScan(
 ): number | null {
   // A saved chain is scanned as on its own day.
   const today = newYorkDate(quote?.source === 'saved' ? Date.parse(quote.asOf) : nowMs);
-  const endsOn = protection?.endsOn;
+  const endsOn = protection && protectedUntil(protection);
   if (!endsOn || endsOn < today) return months;
 
   const isEnough = (count: number): boolean =>

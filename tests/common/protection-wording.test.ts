@@ -261,6 +261,17 @@ test.each([
   expect(monthsForScan(position, Date.parse(NOW), { extend: true })).toBe(passing);
 });
 
+test('a put that was left to run out does not cut short the ones that replaced it', () => {
+  const position = held([put(2, 90, '2027-01-08'), put(2, 85), call(2, 110)]);
+  expect(monthsForScan(position, Date.parse(NOW), { extend: true })).toBe(4);
+  expect(read(position)).toMatchObject({
+    line: 'Floor drops in 3 days',
+    text: expect.stringContaining('The others protect you until Apr 16, at a lower floor.'),
+    warnings: [expect.stringContaining('owing shares')],
+    overview: { nextEnd: 'Next to end: XYZ, on Apr 16' },
+  });
+});
+
 test('a closed collar says what it cost and what it made', () => {
   const legs = held([put(2, 85), call(2, 110)]).protection!.legs;
   const hedge: any = {

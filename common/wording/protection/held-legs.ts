@@ -1,5 +1,6 @@
-import type { HeldLeg } from '@/common/api/hedges';
+import type { HeldLeg, Protection } from '@/common/api/hedges';
 import type { CalendarDate } from '@/common/dates';
+import { coverLastsUntil } from '@/common/hedge-calendar';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
 import { valueOfShares } from '@/common/money';
 
@@ -17,6 +18,10 @@ export const countingPuts = (legs: HeldLeg[]): HeldLeg[] =>
   legs
     .filter(({ type, deliverable }) => type === 'put' && deliverable === undefined)
     .sort((a, b) => b.strike - a.strike);
+
+/** Later than `endsOn` where other puts take over then, at a lower floor. */
+export const protectedUntil = ({ legs, coveredShares }: Protection): CalendarDate | null =>
+  coverLastsUntil(countingPuts(legs), coveredShares);
 
 /** Lowest strike first. */
 export const soldCalls = (legs: HeldLeg[]): HeldLeg[] =>

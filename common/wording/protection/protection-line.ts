@@ -1,7 +1,7 @@
 import type { Position } from '@/common/api/positions';
 import { formatCount, formatPercent } from '@/common/format';
 import type { HedgeCalendar } from '@/common/hedge-calendar';
-import { soldCalls } from './held-legs';
+import { protectedUntil, soldCalls } from './held-legs';
 import { dayOf, endedDayOf, timeUntil } from './phrases';
 import type { Standing } from './standing';
 
@@ -17,6 +17,7 @@ export function protectionLineOf(
 
   const { coveredShares, lossToFloorPct } = protection;
   const endsOn = protection.endsOn ?? calendar.today;
+  const until = protectedUntil(protection) ?? endsOn;
   switch (standing) {
     case 'uncovered_call':
       return 'Calls sold on more shares than you hold';
@@ -29,7 +30,7 @@ export function protectionLineOf(
         ? 'Not protected: only sold calls'
         : 'Not protected';
     case 'ending':
-      return `Protection ends ${timeUntil(endsOn, calendar)}`;
+      return `${until > endsOn ? 'Floor drops' : 'Protection ends'} ${timeUntil(endsOn, calendar)}`;
     case 'below_floor':
       return 'Price is below your floor';
     case 'above_ceiling':
@@ -39,7 +40,7 @@ export function protectionLineOf(
     case 'partial':
     case 'protected': {
       const some = `${formatCount(coveredShares)} of ${formatCount(shares)} protected`;
-      return `${coveredShares < shares ? some : 'Protected'} until ${dayOf(endsOn, calendar)}`;
+      return `${coveredShares < shares ? some : 'Protected'} until ${dayOf(until, calendar)}`;
     }
   }
 }

@@ -3,7 +3,14 @@ import { countOf, formatMoney, formatPercent, formatPrice, formatStrike } from '
 import { valueOfShares } from '@/common/money';
 import { gainInDollars, lossInDollars } from '../scan/phrases';
 import { paidOrReceived } from './contracts';
-import { lastExpiryOf, pricePerShare, type Sale, saleUnder, sharesUnder } from './held-legs';
+import {
+  lastExpiryOf,
+  pricePerShare,
+  protectedUntil,
+  type Sale,
+  saleUnder,
+  sharesUnder,
+} from './held-legs';
 import type { HeldPosition } from './held-position';
 import { dayOf, saleOf, timeUntil } from './phrases';
 
@@ -85,7 +92,12 @@ export const callsInTheMoney: Sentence = (held) => {
 export const lastDay: Sentence = (held) => {
   const { protection, quote, calendar } = held;
   const endsOn = protection.endsOn ?? calendar.today;
-  const end = `Your protection ends ${timeUntil(endsOn, calendar)}, at the close on ${endDay(held)}.`;
+  const when = `${timeUntil(endsOn, calendar)}, at the close on ${endDay(held)}`;
+  const lastsUntil = protectedUntil(protection) ?? endsOn;
+  const end =
+    lastsUntil > endsOn
+      ? `Some of your puts end ${when}. The others protect you until ${dayOf(lastsUntil, calendar)}, at a lower floor.`
+      : `Your protection ends ${when}.`;
   const isUnused = quote && held.puts.every(({ strike }) => strike <= quote.price);
   if (!isUnused) return end;
   const puts = held.puts.some(({ expiry }) => expiry > endsOn) ? 'the first puts' : 'the puts';
@@ -102,10 +114,10 @@ export const sparePuts: Sentence = ({ symbol, shares, puts }) => {
 };
 
 export const callOutlastingPut: Sentence = (held) => {
-  const { endsOn } = held.protection;
+  const endsOn = protectedUntil(held.protection);
   const callsEnd = lastExpiryOf(held.calls);
   return endsOn && endsOn < callsEnd
-    ? `A put ends on ${endDay(held)}, but a call that you sold runs until ${dayOf(callsEnd, held.calendar)}. In between, your gain is capped and your loss is not.`
+    ? `A put ends on ${dayOf(endsOn, held.calendar)}, but a call that you sold runs until ${dayOf(callsEnd, held.calendar)}. In between, your gain is capped and your loss is not.`
     : null;
 };
 
