@@ -95,20 +95,44 @@ export const lossToFloor = (
     ? basisPointsUp(times(coveredShares, spot) - value, coveredShares, spot)
     : null;
 
+const isWellBeyond = (loss: BasisPoints, limit: BasisPoints | null): boolean =>
+  loss > (limit ?? 0) + SLIPPED_BEYOND;
+
 /** A floor that the user knowingly set far down has not slipped. */
-function hasSlipped(
+const hasSlipped = (
   { hedges, threshold }: HedgedPosition,
   { lots }: Floor,
   loss: BasisPoints,
-): boolean {
-  const isBeyond = (limit: BasisPoints | null): boolean => loss > (limit ?? 0) + SLIPPED_BEYOND;
-  return (
-    isBeyond(threshold) &&
-    hedges.every(
-      ({ legs, recordedLoss }) =>
-        isBeyond(recordedLoss) || !lots.some(({ put }) => legs.includes(put)),
-    )
+): boolean =>
+  isWellBeyond(loss, threshold) &&
+  hedges.every(
+    ({ legs, recordedLoss }) =>
+      isWellBeyond(loss, recordedLoss) || !lots.some(({ put }) => legs.includes(put)),
   );
+
+interface Cover {
+  live: readonly OwnedLeg[];
+  floor: Floor;
+  spot: Units | null;
+  loss: BasisPoints | null;
+}
+
+function stateOf(
+  position: HedgedPosition,
+  { live, floor, spot, loss }: Cover,
+  calendar: HedgeCalendar,
+): ProtectionState {
+  if (position.hasShareCheck) return 'check_shares';
+  if (hasUncoveredCall(position.shares, live)) return 'uncovered_call';
+  if (live.length === 0) return 'ended';
+  if (floor.endsOn === null) return 'no_put';
+  if (floor.endsOn <= calendar.endingThrough) return 'ending';
+  if (spot !== null && loss !== null) {
+    if (spot < floor.lots[0]!.put.strike) return 'below_floor';
+    if (live.some((leg) => isCall(leg) && spot > strikePerShare(leg))) return 'above_ceiling';
+    if (hasSlipped(position, floor, loss)) return 'slipped';
+  }
+  return position.shares - floor.coveredShares >= SHARES_PER_CONTRACT ? 'partial' : 'protected';
 }
 
 /** Null with no open hedge. `spot` is null where the share has no quote. */
@@ -122,24 +146,9 @@ export function protectionOf(
   const live = liveLegsOf(hedges, calendar);
   const floor = floorOf(shares, live);
   const loss = hasShareCheck ? null : lossToFloor(floor, spot);
-
-  function state(): ProtectionState {
-    if (hasShareCheck) return 'check_shares';
-    if (hasUncoveredCall(shares, live)) return 'uncovered_call';
-    if (live.length === 0) return 'ended';
-    if (floor.endsOn === null) return 'no_put';
-    if (floor.endsOn <= calendar.endingThrough) return 'ending';
-    if (spot !== null && loss !== null) {
-      if (spot < floor.lots[0]!.put.strike) return 'below_floor';
-      if (live.some((leg) => isCall(leg) && spot > strikePerShare(leg))) return 'above_ceiling';
-      if (hasSlipped(position, floor, loss)) return 'slipped';
-    }
-    return shares - floor.coveredShares >= SHARES_PER_CONTRACT ? 'partial' : 'protected';
-  }
-
   const paid = netPremium(live);
   return {
-    state: state(),
+    state: stateOf(position, { live, floor, spot, loss }, calendar),
     coveredShares: floor.coveredShares,
     floorValue: fromHundredths(centsDown(floor.value)),
     lossToFloorPct: loss && toPercent(loss),
