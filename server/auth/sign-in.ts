@@ -7,7 +7,7 @@ import { issueCode, type TypedCode } from './codes';
 import { proveByCode, proveByPassword } from './proofs';
 import { startSession } from './sessions';
 import { type Attempt, countAttempt, forgiveAttempt } from './sign-in-limits';
-import { findOrCreateUser, lockUser, toUser } from './users';
+import { findOrCreateUser, withUserLocked, toUser } from './users';
 
 /** Never looks at the accounts, so no reply can tell whether one exists. */
 export async function sendCode(services: Services, attempt: Attempt): Promise<void> {
@@ -51,8 +51,7 @@ export async function signInByPassword(
 ): Promise<Session> {
   const proven = await proveByPassword(services, attempt, password);
   if (!proven) throw wrongPassword();
-  return services.db.transaction().execute(async (trx) => {
-    const user = await lockUser(trx, proven.id);
+  return withUserLocked(services.db, proven.id, async (trx, user) => {
     // A password that was changed during the check must not start a session that outlives it.
     if (user.password_hash !== proven.password_hash) throw wrongPassword();
     return { token: await startSession(trx, user.id, services.now()), user: toUser(user) };

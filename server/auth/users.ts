@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { type Selectable, sql } from 'kysely';
 import type { User } from '@/common/api/auth';
 import { ACCOUNT_DELETED } from '@/common/api/errors';
+import { REQUEST_TIMEOUT_MS } from '@/common/limits';
+import { DatabaseError } from '../db/database-error';
 import type { Db } from '../db/tables';
 import type { AuthTables } from '../db/tables/auth';
 import { ApiError } from '../http/api-error';
@@ -32,14 +34,36 @@ export const findOrCreateUser = (db: Db, email: string, nowMs: number): Promise<
     .returningAll()
     .executeTakeFirstOrThrow();
 
-/**
- * Makes a user's other locking transactions wait for this one, on every server. The lock is an
- * update that changes nothing, as SQLite has no `for update`.
- */
-export const lockUser = (trx: Db, userId: string): Promise<UserRow> =>
+/** The lock is an update that changes nothing, as SQLite has no `for update`. */
+const lockUser = (trx: Db, userId: string): Promise<UserRow> =>
   trx
     .updateTable('users')
     .set({ created_at: sql.ref('created_at') })
     .where('id', '=', userId)
     .returningAll()
     .executeTakeFirstOrThrow(userDeleted);
+
+/** By user, the last transaction that this process has begun or queued. */
+const lastInLine = new Map<string, Promise<unknown>>();
+
+/**
+ * A transaction that a user's other ones wait for, on every server. Within a process they wait
+ * without a connection, or one user's burst of writes would take the whole pool.
+ */
+export function withUserLocked<Result>(
+  db: Db,
+  userId: string,
+  work: (trx: Db, user: UserRow) => Promise<Result>,
+): Promise<Result> {
+  const giveUpAtMs = Date.now() + REQUEST_TIMEOUT_MS;
+  const result: Promise<Result> = Promise.allSettled([lastInLine.get(userId)])
+    .then(() => {
+      if (Date.now() > giveUpAtMs) {
+        throw new DatabaseError('unavailable', new Error("A user's earlier writes took too long."));
+      }
+      return db.transaction().execute(async (trx) => work(trx, await lockUser(trx, userId)));
+    })
+    .finally(() => lastInLine.get(userId) === result && lastInLine.delete(userId));
+  lastInLine.set(userId, result);
+  return result;
+}

@@ -4,7 +4,7 @@ import type { Import, ImportedPosition, ImportResult } from '@/common/api/holdin
 import { type HedgeCalendar, hedgeCalendarAt } from '@/common/hedge-calendar';
 import { MAX_POSITIONS_PER_USER } from '@/common/limits';
 import { positionName } from '@/common/wording/import';
-import { lockUser } from '../auth/users';
+import { withUserLocked } from '../auth/users';
 import { ApiError } from '../http/api-error';
 import { erasePositions } from '../positions/deletion';
 import { requireCheckedShares } from '../positions/queries';
@@ -92,8 +92,7 @@ export async function saveImport(
 
   const nowMs = services.now();
   const calendar = hedgeCalendarAt(nowMs);
-  const { removedIds, ...counts } = await services.db.transaction().execute(async (trx) => {
-    await lockUser(trx, userId);
+  const { removedIds, ...counts } = await withUserLocked(services.db, userId, async (trx) => {
     const held = await readHeld(trx, userId, calendar);
     const changes = changesFor(request.positions, held, calendar);
     const removedIds = idsToRemove(request.remove ?? [], held);

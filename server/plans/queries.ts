@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { lockUser } from '../auth/users';
+import { withUserLocked } from '../auth/users';
 import type { Db } from '../db/tables';
 import type { PlanRow } from '../db/tables/plans';
 import { ApiError } from '../http/api-error';
@@ -41,9 +41,8 @@ export const insertPlan = (
   db: Db,
   plan: Omit<PlanRow, 'number' | 'status' | 'done' | 'total' | 'result'>,
 ): Promise<PlanRow> =>
-  db.transaction().execute(async (trx) => {
+  withUserLocked(db, plan.user_id, async (trx) => {
     const userId = plan.user_id;
-    await lockUser(trx, userId);
     const earlier = await findPlanRow(trx, userId, plan.id);
     if (earlier) return earlier;
 

@@ -5,7 +5,7 @@ import type { newPositionSchema, Position, PositionChange } from '@/common/api/p
 import type { Quote } from '@/common/api/quotes';
 import { hedgeCalendarAt } from '@/common/hedge-calendar';
 import { toBasisPoints, toUnits } from '@/common/money';
-import { lockUser } from '../auth/users';
+import { withUserLocked } from '../auth/users';
 import { ApiError } from '../http/api-error';
 import { leaveHedgesBehind } from '../protection/hedges';
 import { latestQuotes, requireQuote } from '../quotes/latest-quotes';
@@ -86,8 +86,7 @@ export async function changePosition(
   const quote = await quoteFor(services, userId, symbol ?? current.symbol, current);
   // A split is noticed first, or shares that the user has corrected would be multiplied again.
   if (quote?.symbol === current.symbol) await pricePosition(services, current, quote, 'list');
-  const row = await db.transaction().execute(async (trx) => {
-    await lockUser(trx, userId);
+  const row = await withUserLocked(db, userId, async (trx) => {
     const locked = await getPosition(trx, userId, id);
     const isOtherStock = symbol !== undefined && symbol !== locked.symbol;
     if (isOtherStock) await leaveHedgesBehind(trx, locked, hedgeCalendarAt(now()));

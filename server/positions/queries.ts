@@ -1,7 +1,7 @@
 import type { Insertable, Selectable } from 'kysely';
 import { formatCount } from '@/common/format';
 import { MAX_POSITIONS_PER_USER } from '@/common/limits';
-import { lockUser } from '../auth/users';
+import { withUserLocked } from '../auth/users';
 import type { Db } from '../db/tables';
 import type { PositionTables } from '../db/tables/positions';
 import { ApiError } from '../http/api-error';
@@ -57,8 +57,7 @@ export async function getPositions(db: Db, userId: string, ids: string[]): Promi
 
 /** Stores the row, or returns the one that the user already has under its id. */
 export const insertPosition = (db: Db, row: NewPositionRow): Promise<PositionRow> =>
-  db.transaction().execute(async (trx) => {
-    await lockUser(trx, row.user_id);
+  withUserLocked(db, row.user_id, async (trx) => {
     const earlier = await findPosition(trx, row.user_id, row.id);
     if (earlier) return earlier;
 

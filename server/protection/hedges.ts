@@ -3,7 +3,7 @@ import type { Hedge, HedgeChange, NewHedges } from '@/common/api/hedges';
 import type { Position } from '@/common/api/positions';
 import { type HedgeCalendar, hedgeCalendarAt } from '@/common/hedge-calendar';
 import { toUnits } from '@/common/money';
-import { lockUser } from '../auth/users';
+import { withUserLocked } from '../auth/users';
 import type { Db } from '../db/tables';
 import type { HedgeRow } from '../db/tables/hedges';
 import { lastExpiryOf, type OwnedLeg } from '../hedge/owned-legs';
@@ -61,8 +61,7 @@ export async function recordHedges(
     userId,
     requests.map(({ positionId }) => positionId),
   );
-  return services.db.transaction().execute(async (trx) => {
-    await lockUser(trx, userId);
+  return withUserLocked(services.db, userId, async (trx) => {
     return insertHedges(trx, userId, requests, timeFor);
   });
 }
@@ -121,8 +120,7 @@ export async function changeHedge(
 ): Promise<Hedge> {
   const { position_id: positionId } = await getHedgeRow(services.db, userId, id);
   const time = (await prepareToRecord(services, userId, [positionId]))(positionId);
-  return services.db.transaction().execute(async (trx) => {
-    await lockUser(trx, userId);
+  return withUserLocked(services.db, userId, async (trx) => {
     const row = await getHedgeRow(trx, userId, id);
     const position = await getPosition(trx, userId, positionId);
     if (change.closedOn === null && row.symbol !== position.symbol) {
@@ -142,8 +140,7 @@ export async function changeHedge(
 }
 
 export const deleteHedge = (db: Db, userId: string, id: string): Promise<void> =>
-  db.transaction().execute(async (trx) => {
-    await lockUser(trx, userId);
+  withUserLocked(db, userId, async (trx) => {
     const row = await getHedgeRow(trx, userId, id);
     await trx.deleteFrom('hedges').where('id', '=', id).execute();
     await markHedgesChanged(trx, [row.position_id]);

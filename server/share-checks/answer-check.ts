@@ -1,6 +1,6 @@
 import type { Position } from '@/common/api/positions';
 import { type HedgeCalendar, hedgeCalendarAt, isLive } from '@/common/hedge-calendar';
-import { lockUser } from '../auth/users';
+import { withUserLocked } from '../auth/users';
 import type { Db } from '../db/tables';
 import { canHaveHedged, isWholeSplit, legAfterSplit, splitImpliedBy } from '../hedge/stock-splits';
 import { ApiError } from '../http/api-error';
@@ -87,8 +87,7 @@ export async function answerShareCheck(
   );
   const quote = reviewed?.quote ?? undefined;
   const calendar = hedgeCalendarAt(now());
-  const settled = await db.transaction().execute(async (trx) => {
-    await lockUser(trx, userId);
+  const settled = await withUserLocked(db, userId, async (trx) => {
     const row = await getPosition(trx, userId, id);
     const check = pendingCheckOf(row);
     if (!check && row.shares === shares) return row;

@@ -3,7 +3,7 @@ import pTimeout from 'p-timeout';
 import { addDays, type CalendarDate } from '@/common/dates';
 import type { HedgeCalendar } from '@/common/hedge-calendar';
 import { toUnits } from '@/common/money';
-import { lockUser } from '../auth/users';
+import { withUserLocked } from '../auth/users';
 import type { Db } from '../db/tables';
 import { areDifferentCompanies } from '../hedge/company-names';
 import type { OwnedLeg } from '../hedge/owned-legs';
@@ -149,8 +149,7 @@ interface Change {
 
 /** Leaves alone a position that another request has reviewed or changed in the meantime. */
 const store = (db: Db, userId: string, changes: Change[], calendar: HedgeCalendar): Promise<void> =>
-  db.transaction().execute(async (trx) => {
-    await lockUser(trx, userId);
+  withUserLocked(db, userId, async (trx) => {
     for (const { from, to, isSettled } of changes) {
       const { numAffectedRows } = await sql`update positions
         set price_watch = ${to.price_watch}, share_check = ${to.share_check},

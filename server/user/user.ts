@@ -4,7 +4,7 @@ import { deleteUsedCode } from '../auth/codes';
 import { proveByCode, proveByPassword } from '../auth/proofs';
 import { hashSecret } from '../auth/secrets';
 import { endOtherSessions, findSessionUserId } from '../auth/sessions';
-import { getSignedInUser, lockUser } from '../auth/users';
+import { getSignedInUser, withUserLocked } from '../auth/users';
 import { ApiError, signInRequired } from '../http/api-error';
 import { erasePositions } from '../positions/deletion';
 import { listPositions } from '../positions/queries';
@@ -34,8 +34,7 @@ export async function setPassword(
   }
 
   const password_hash = await hashSecret(password);
-  await db.transaction().execute(async (trx) => {
-    await lockUser(trx, userId);
+  await withUserLocked(db, userId, async (trx) => {
     // Of two changes at once, the first has ended the session of the second.
     if (!(await findSessionUserId(trx, tokenHash, now()))) throw signInRequired();
     await trx.updateTable('users').set({ password_hash }).where('id', '=', userId).execute();
@@ -49,8 +48,7 @@ export async function setPassword(
  * positions, which may hold too many scans for one transaction.
  */
 export async function deleteUser(services: Services, userId: string): Promise<void> {
-  const positionIds = await services.db.transaction().execute(async (trx) => {
-    const { email } = await lockUser(trx, userId);
+  const positionIds = await withUserLocked(services.db, userId, async (trx, { email }) => {
     const positions = await listPositions(trx, userId);
     await trx.deleteFrom('users').where('id', '=', userId).execute();
     await trx.deleteFrom('sign_in_codes').where('email', '=', email).execute();
