@@ -15,8 +15,8 @@ import {
   MarketError,
   type MarketQuote,
 } from '../market/market-data';
+import { type Ask, patientAsker } from '../market/patient-asker';
 import type { Pace } from './pace';
-import { type Ask, patientAsker } from './patience';
 
 /** Unless the quota is ample, more would only put the user's own scans further back in line. */
 const SYMBOLS_AT_ONCE = 4;

@@ -1,8 +1,8 @@
 import { BENCHMARK_SYMBOL } from '@/common/api/top-names-record';
 import { addDays, type CalendarDate, newYorkDate } from '@/common/dates';
 import { type CloseHistory, type MarketData, MarketError } from '@/server/market/market-data';
+import type { Ask } from '@/server/market/patient-asker';
 import { sampleCloses } from '@/server/market/sample/sample-closes';
-import type { Ask } from '@/server/plans/patience';
 import type { Evidence } from './measure';
 
 /** Reaches the last close of a name that stopped trading just before its list began. */

@@ -3,7 +3,7 @@ import { BENCHMARK_SYMBOL } from '@/common/api/top-names-record';
 import type { CalendarDate } from '@/common/dates';
 import type { Db } from '@/server/db/tables';
 import type { MarketData } from '@/server/market/market-data';
-import { patientAsker } from '@/server/plans/patience';
+import { patientAsker } from '@/server/market/patient-asker';
 import { fetchEvidence } from './fetch-evidence';
 import { countsBy, type Entry, type ListedName, type Result, resultThrough } from './figures';
 import { type Measure, measure, recordCalendarAt } from './measure';

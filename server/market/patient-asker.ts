@@ -1,14 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pTimeout from 'p-timeout';
 import { MINUTE_MS } from '@/common/dates';
-import { MarketError } from '../market/market-data';
+import { MarketError } from './market-data';
 
-/** A plan stops waiting for the quota once the source has answered nothing for this long. */
+/** Long work stops waiting for the quota once the source has answered nothing for this long. */
 const GIVE_UP_AFTER_MS = 10 * MINUTE_MS;
 
 export type Ask = <Answer>(request: () => Promise<Answer>) => Promise<Answer | MarketError>;
 
-/** Makes one plan's requests, each in its turn at the quota. A source's failure is returned. */
+/** Makes the requests of one plan or job, each in its turn at the quota. A source's failure is returned. */
 export function patientAsker(now: () => number, signal: AbortSignal): Ask {
   let lastAnswerMs = now();
   return async (request) => {
