@@ -40,13 +40,6 @@ export const toHedge = (row: HedgeRow): Hedge => ({
 export const openHedgesOf = (position: Pick<PositionRow, 'open_hedges'>): StoredOpenHedge[] =>
   position.open_hedges === null ? [] : JSON.parse(position.open_hedges);
 
-/** `openHedgesOf` each, by position id. */
-export const readOpenHedges = async (
-  _db: Db,
-  positions: readonly PositionRow[],
-): Promise<Map<string, StoredOpenHedge[]>> =>
-  new Map(positions.filter((row) => row.open_hedges).map((row) => [row.id, openHedgesOf(row)]));
-
 /** Open and closed, oldest first. */
 export const listHedgeRows = (db: Db, positionIds: string[]): Promise<HedgeRow[]> =>
   db
