@@ -265,10 +265,23 @@ test('a put that was left to run out does not cut short the ones that replaced i
   const position = held([put(2, 90, '2027-01-08'), put(2, 85), call(2, 110)]);
   expect(monthsForScan(position, Date.parse(NOW), { extend: true })).toBe(4);
   expect(read(position)).toMatchObject({
-    line: 'Floor drops in 3 days',
-    text: expect.stringContaining('The others protect you until Apr 16, at a lower floor.'),
+    line: 'Some puts end in 3 days',
+    text: expect.stringContaining(
+      'After Jan 8, your other puts cover 200 shares at $85 until Apr 16.',
+    ),
     warnings: [expect.stringContaining('owing shares')],
     overview: { nextEnd: 'Next to end: XYZ, on Apr 16' },
+  });
+});
+
+test('odd shares under a put that is left to run out are not promised for longer', () => {
+  expect(read(held([put(2, 85, '2027-01-15'), put(2, 85)], { shares: 250 }))).toMatchObject({
+    line: '200 of 250 protected until Apr 16',
+    text: expect.stringMatching(
+      /250 shares at \$85 until Jan 15.* 200 shares at \$85 until Apr 16/,
+    ),
+    offer: { choice: { months: 4, coverAll: false } },
+    overview: { headline: '$20,000 protected, 80% of the total' },
   });
 });
 

@@ -3,7 +3,7 @@ import type { HedgeCalendar } from '@/common/hedge-calendar';
 import { valueOfShares } from '@/common/money';
 import { symbolList } from '../plan/phrases';
 import { gainInDollars } from '../scan/phrases';
-import { protectedUntil } from './held-legs';
+import { lastingSale, protectedUntil } from './held-legs';
 import { dayOf } from './phrases';
 import { hasFloor, needsAttention, type Standing, standingOf } from './standing';
 
@@ -33,7 +33,7 @@ export function describeOverview(
   const standings = positions.map((position) => standingOf(position, calendar));
   const floors = positions.flatMap(({ symbol, quote, protection }, index) => {
     const endsOn = protection && hasFloor(standings[index]!) && protectedUntil(protection);
-    return endsOn ? { symbol, quote, shares: protection.coveredShares, endsOn } : [];
+    return endsOn ? { symbol, quote, shares: lastingSale(protection).shares, endsOn } : [];
   });
   const protectedValue = floors.reduce(
     (sum, { shares, quote }) => sum + valueOfShares(shares, quote?.price ?? 0),

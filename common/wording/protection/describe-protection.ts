@@ -4,7 +4,7 @@ import { canBeHedged, SHARES_PER_CONTRACT } from '@/common/limits';
 import { monthsForScan } from '@/common/scan-months';
 import { REASONS } from '../plan/phrases';
 import type { FollowUp } from '../scan/scan-wording';
-import { countingPuts, soldCalls } from './held-legs';
+import { countingPuts, lastingSale, soldCalls } from './held-legs';
 import type { HeldPosition } from './held-position';
 import { endedDayOf } from './phrases';
 import * as say from './sentences';
@@ -41,40 +41,47 @@ type HeldStanding = Exclude<Standing, 'none' | 'check_shares' | 'unknown'>;
 
 function wordState(standing: HeldStanding, held: HeldPosition): StateWording {
   const floor = say.floor(held);
+  const laterFloor = say.laterFloor(held);
   const calls = say.callsInTheMoney(held) ?? say.ceiling(held);
   const rest = [say.bareShares(held), say.cost(held)];
   switch (standing) {
     case 'protected':
-      return { title: 'Protected', paragraphs: [floor, calls, ...rest], scan: EXTEND };
+      return { title: 'Protected', paragraphs: [floor, laterFloor, calls, ...rest], scan: EXTEND };
     case 'partial':
       return {
         title: 'Partly protected',
-        paragraphs: [floor, calls, ...rest],
+        paragraphs: [floor, laterFloor, calls, ...rest],
         scan: 'Protect the rest',
       };
     case 'slipped':
       return {
         title: 'Your floor has slipped',
-        paragraphs: [say.slip(held), floor, calls, ...rest],
+        paragraphs: [say.slip(held), floor, laterFloor, calls, ...rest],
         scan: 'Raise the floor',
       };
     case 'below_floor':
       return {
         title: 'Below your floor',
-        paragraphs: [...say.putsInTheMoney(held), calls, ...rest],
+        paragraphs: [...say.putsInTheMoney(held), laterFloor, calls, ...rest],
         scan: 'Replace',
       };
     case 'above_ceiling':
       return {
         title: 'Your shares may be called away',
-        paragraphs: [calls, floor, ...rest],
+        paragraphs: [calls, floor, laterFloor, ...rest],
         scan: 'Replace',
       };
     case 'ending': {
       const worth = say.putsInTheMoney(held);
       return {
         title: 'Ending soon',
-        paragraphs: [say.lastDay(held), ...(worth.length > 0 ? worth : [floor]), calls, ...rest],
+        paragraphs: [
+          say.lastDay(held),
+          ...(worth.length > 0 ? worth : [floor]),
+          laterFloor,
+          calls,
+          ...rest,
+        ],
         scan: EXTEND,
       };
     }
@@ -118,8 +125,9 @@ function offerOf(held: HeldPosition, label: string, nowMs: number): FollowUp {
   const months = monthsForScan(held, nowMs, { extend: label === EXTEND });
   // Odd shares that are covered today stay covered.
   const coverAll =
-    protection.coveredShares > shares - (shares % SHARES_PER_CONTRACT) &&
-    isLive({ expiry: protection.endsOn ?? '' }, calendar);
+    protection.endsOn !== null &&
+    isLive({ expiry: protection.endsOn }, calendar) &&
+    lastingSale(protection).shares > shares - (shares % SHARES_PER_CONTRACT);
   return { label, choice: { kind: 'put', months, coverAll } };
 }
 

@@ -19,7 +19,7 @@ export const countingPuts = (legs: HeldLeg[]): HeldLeg[] =>
     .filter(({ type, deliverable }) => type === 'put' && deliverable === undefined)
     .sort((a, b) => b.strike - a.strike);
 
-/** Later than `endsOn` where other puts take over then, at a lower floor. */
+/** Later than `endsOn` where other puts take over then, as after an extension. */
 export const protectedUntil = ({ legs, coveredShares }: Protection): CalendarDate | null =>
   coverLastsUntil(countingPuts(legs), coveredShares);
 
@@ -51,4 +51,11 @@ export function saleUnder(legs: HeldLeg[], heldShares: number): Sale {
   }
   const [price = null] = prices.size === 1 ? prices : [];
   return { shares, proceeds: Math.round(proceeds * 100) / 100, price };
+}
+
+/** What the puts that last until `protectedUntil` can sell. */
+export function lastingSale(protection: Protection): Sale {
+  const until = protectedUntil(protection) ?? '';
+  const puts = countingPuts(protection.legs).filter(({ expiry }) => expiry >= until);
+  return saleUnder(puts, protection.coveredShares);
 }

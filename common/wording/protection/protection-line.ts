@@ -1,7 +1,7 @@
 import type { Position } from '@/common/api/positions';
 import { formatCount, formatPercent } from '@/common/format';
 import type { HedgeCalendar } from '@/common/hedge-calendar';
-import { protectedUntil, soldCalls } from './held-legs';
+import { lastingSale, protectedUntil, soldCalls } from './held-legs';
 import { dayOf, endedDayOf, timeUntil } from './phrases';
 import type { Standing } from './standing';
 
@@ -15,7 +15,7 @@ export function protectionLineOf(
   if (standing === 'check_shares') return 'Your shares may have changed';
   if (standing === 'none' || !protection) return 'Not protected';
 
-  const { coveredShares, lossToFloorPct } = protection;
+  const { lossToFloorPct } = protection;
   const endsOn = protection.endsOn ?? calendar.today;
   const until = protectedUntil(protection) ?? endsOn;
   switch (standing) {
@@ -30,7 +30,7 @@ export function protectionLineOf(
         ? 'Not protected: only sold calls'
         : 'Not protected';
     case 'ending':
-      return `${until > endsOn ? 'Floor drops' : 'Protection ends'} ${timeUntil(endsOn, calendar)}`;
+      return `${until > endsOn ? 'Some puts end' : 'Protection ends'} ${timeUntil(endsOn, calendar)}`;
     case 'below_floor':
       return 'Price is below your floor';
     case 'above_ceiling':
@@ -39,6 +39,7 @@ export function protectionLineOf(
       return `Floor has slipped to ${formatPercent(lossToFloorPct ?? 0)} below`;
     case 'partial':
     case 'protected': {
+      const coveredShares = lastingSale(protection).shares;
       const some = `${formatCount(coveredShares)} of ${formatCount(shares)} protected`;
       return `${coveredShares < shares ? some : 'Protected'} until ${dayOf(until, calendar)}`;
     }

@@ -5,6 +5,7 @@ import { gainInDollars, lossInDollars } from '../scan/phrases';
 import { paidOrReceived } from './contracts';
 import {
   lastExpiryOf,
+  lastingSale,
   pricePerShare,
   protectedUntil,
   type Sale,
@@ -43,6 +44,14 @@ export const floor: Sentence = (held) => {
   if (!held.quote || lossToFloorPct === null || lossToFloorPct <= 0) return right;
   const lossCents = Math.round((valueOfShares(coveredShares, held.quote.price) - floorValue) * 100);
   return `${right} From ${thePrice(held)}, the most they can lose is ${lossInDollars(lossCents / 100)} (${formatPercent(lossToFloorPct)}).`;
+};
+
+export const laterFloor: Sentence = (held) => {
+  const { protection, calendar } = held;
+  const until = protectedUntil(protection);
+  return until && until !== protection.endsOn
+    ? `After ${endDay(held)}, your other puts cover ${saleOf(lastingSale(protection))} until ${dayOf(until, calendar)}.`
+    : null;
 };
 
 export const ceiling: Sentence = ({ calls, shares }) =>
@@ -92,12 +101,8 @@ export const callsInTheMoney: Sentence = (held) => {
 export const lastDay: Sentence = (held) => {
   const { protection, quote, calendar } = held;
   const endsOn = protection.endsOn ?? calendar.today;
-  const when = `${timeUntil(endsOn, calendar)}, at the close on ${endDay(held)}`;
-  const lastsUntil = protectedUntil(protection) ?? endsOn;
-  const end =
-    lastsUntil > endsOn
-      ? `Some of your puts end ${when}. The others protect you until ${dayOf(lastsUntil, calendar)}, at a lower floor.`
-      : `Your protection ends ${when}.`;
+  const what = laterFloor(held) ? 'Some of your puts end' : 'Your protection ends';
+  const end = `${what} ${timeUntil(endsOn, calendar)}, at the close on ${endDay(held)}.`;
   const isUnused = quote && held.puts.every(({ strike }) => strike <= quote.price);
   if (!isUnused) return end;
   const puts = held.puts.some(({ expiry }) => expiry > endsOn) ? 'the first puts' : 'the puts';
