@@ -52,8 +52,9 @@ export class Sections {
   private title = '';
   private titleReason: Reason | null = null;
   private account = '';
-  private hasRowsSinceTitle = false;
-  private hasRowsSinceAccount = false;
+  /** Once a header or row has followed them, a further title replaces what they said. */
+  private isTitleReasonUsed = false;
+  private isAccountUsed = false;
   private rowsInTable = 0;
 
   read(row: Row): HoldingRow | Reason {
@@ -69,9 +70,9 @@ export class Sections {
     if (isTitle || (!this.columns && !inStatement)) this.readTitle(filled[0] ?? '');
     if (isTitle) return 'note';
 
-    this.hasRowsSinceTitle = true;
-    this.rowsInTable += 1;
     if (!this.columns) return inStatement ? 'otherTable' : 'note';
+    this.isTitleReasonUsed = true;
+    this.rowsInTable += 1;
     if (inStatement && cells[0] !== this.statementSection) return 'otherTable';
     const account = accountIn(row, this.columns);
     if (this.tableReason === 'otherTable' && account && !inStatement) {
@@ -81,7 +82,7 @@ export class Sections {
     const reason = this.tableReason ?? this.titleReason;
     if (reason) return reason;
     if (inStatement && /total/i.test(cells[1] ?? '')) return 'total';
-    this.hasRowsSinceAccount = true;
+    this.isAccountUsed = true;
     const title = this.statementSection ?? this.title;
     return { ...row, columns: this.columns, account: account || this.account, title };
   }
@@ -105,7 +106,9 @@ export class Sections {
 
   private beginTable(cells: string[], columns: Columns | null): Reason {
     const isRepeat = this.columns?.names.join() === cells.join();
-    if (this.hasRowsSinceTitle && !isRepeat) this.titleReason = null;
+    if (this.isTitleReasonUsed && !isRepeat) this.titleReason = null;
+    this.isTitleReasonUsed = true;
+    this.isAccountUsed = true;
     this.statementSection = isStatementHeader(cells) ? cells[0]! : null;
     this.rowsInTable = 0;
     // Rows under one header, repeated for each account or page, are judged together.
@@ -121,19 +124,20 @@ export class Sections {
 
   /** A name and a number may stand on a line each. */
   private nameAccount(name: string): Reason {
-    const isMore = !this.hasRowsSinceAccount && !this.account.includes(name);
+    const isMore = !this.isAccountUsed && !this.account.includes(name);
     this.account = isMore ? `${this.account} ${name}`.trim().slice(-400) : name;
-    this.hasRowsSinceAccount = false;
+    this.isAccountUsed = false;
     return 'note';
   }
 
   private readTitle(title: string): void {
     const account = accountInTitle(title);
     if (account) this.nameAccount(account);
+    this.title = title;
     if (HISTORY_TITLE.test(title)) this.titleReason = 'transaction';
     else if (OTHER_TITLE.test(title)) this.titleReason = 'otherTable';
     else if (HOLDINGS_TITLE.test(title)) this.titleReason = null;
-    this.title = title;
-    this.hasRowsSinceTitle = false;
+    else return;
+    this.isTitleReasonUsed = false;
   }
 }

@@ -33,6 +33,7 @@ describe('layouts', () => reads([
   ['accounts as titles among the rows', 'Symbol,Shares | Roth IRA | MSFT,250 | Taxable | MSFT,100', ['Roth IRA: 250 MSFT', 'Taxable: 100 MSFT']],
   ['a balance beside each account', 'Symbol,Shares,Value | Joint ...001,,9 | MSFT,250 | Joint ...002,,9 | MSFT,100', ['Joint ...001: 250 MSFT', 'Joint ...002: 100 MSFT']],
   ['stray characters', 'Symbol,Shares | ＭＳＦＴ,２５０ | AAPL\0,100 | F.,100', ['250 MSFT', '100 AAPL', '100 F']],
+  ['accounts after an empty one, and after trades', 'Joint ...001 | Symbol,Shares | Joint ...002 | Symbol,Shares | F,100 | Transactions | Symbol,Shares,Price | F,9,1 | Joint ...003 | Symbol,Shares | F,200', ['Joint ...002: 100 F', 'Joint ...003: 200 F']],
   ['names as titles', 'Ann | Symbol,Shares | MSFT,250 | Bob | Symbol,Shares | MSFT,100', ['Ann: 250 MSFT', 'Bob: 100 MSFT']],
   ['titles that are no accounts', 'My portfolio | Symbol,Shares | Tech | MSFT,250 | Energy | XOM,100', ['250 MSFT', '100 XOM']],
   ['a remark between rows of one stock', 'Symbol,Shares | MSFT,250 | bought after the dip | MSFT,100', ['350 MSFT']],
