@@ -64,24 +64,29 @@ function stockSnapshot(
   };
 }
 
-function optionSnapshot(row: OptionContract, listing: Listing, factor: number) {
-  if (row.bid === null && row.ask === null) return {};
-  const t = timeOf(quotedAtOf(row, listing));
-  const [bp, ap] = [row.bid, row.ask].map((dollars) => (dollars ?? 0) * factor);
-  return {
-    greeks: { delta: -0.2521, gamma: 0.0624, rho: -0.0099, theta: -0.2847, vega: 0.0475 },
-    impliedVolatility: 0.3372,
-    latestQuote: { ap, as: 91, ax: 'B', bp, bs: 16, bx: 'C', c: 'A', t },
-    latestTrade: { c: 'I', p: ap, s: 1, t, x: 'A' },
-  };
+// Chains are written as text from rows sorted once, or the benchmark would time the stand-in.
+
+const GREEKS = '{"delta":-0.2521,"gamma":0.0624,"rho":-0.0099,"theta":-0.2847,"vega":0.0475}';
+
+function optionSnapshot({ bid, ask }: OptionContract, time: string, factor: number) {
+  if (bid === null && ask === null) return '{}';
+  const [bp, ap] = [(bid ?? 0) * factor, (ask ?? 0) * factor];
+  const quote = `{"ap":${ap},"as":91,"ax":"B","bp":${bp},"bs":16,"bx":"C","c":"A","t":"${time}"}`;
+  const trade = `{"c":"I","p":${ap},"s":1,"t":"${time}","x":"A"}`;
+  return `{"greeks":${GREEKS},"impliedVolatility":0.3372,"latestQuote":${quote},"latestTrade":${trade}}`;
 }
 
-/** A listing's contracts in a range of dates, in the order of their option symbols. */
-function contractsOf(listing: Listing | undefined, from: string, to: string) {
-  return (listing?.contracts ?? [])
-    .filter(({ expiry }) => expiry >= from && expiry <= to)
-    .map((row) => ({ row, symbol: formatOptionSymbol({ ...row, root: rootOf(row, listing!) }) }))
-    .sort((a, b) => (a.symbol < b.symbol ? -1 : 1));
+const sortedRows = new WeakMap<object, { row: OptionContract; ending: string }[]>();
+
+/** A listing's contracts in a range of dates, in order, each with its option symbol less the root. */
+function contractsOf({ contracts = [] }: Partial<Listing> = {}, from: string, to: string) {
+  const rows =
+    sortedRows.get(contracts) ??
+    contracts
+      .map((row) => ({ row, ending: formatOptionSymbol({ ...row, root: '' }) }))
+      .sort((a, b) => (a.ending < b.ending ? -1 : 1));
+  sortedRows.set(contracts, rows);
+  return rows.filter(({ row }) => row.expiry >= from && row.expiry <= to);
 }
 
 const rateLimitHeaders = (quota: number, used: number, endsAtMs: number) => ({
@@ -131,14 +136,15 @@ export async function startAlpacaStandIn(options: AlpacaStandInOptions = {}) {
     rows: Row[],
     query: URLSearchParams,
     limits: { usual: number; most: number },
-    wrap: (page: Row[]) => object,
+    /** The reply's one other field, as text. */
+    fieldOf: (page: Row[]) => string,
   ): Reply {
     const limit = Number(query.get('limit') ?? limits.usual);
     if (!(limit >= 1 && limit <= limits.most)) return refusal(400, 'invalid limit');
     const start = Number(atob(query.get('page_token') ?? ''));
     const end = start + Math.min(limit, longestPage);
-    const next_page_token = end < rows.length ? btoa(String(end)) : null;
-    return { json: { ...wrap(rows.slice(start, end)), next_page_token } };
+    const next = JSON.stringify(end < rows.length ? btoa(String(end)) : null);
+    return { body: `{${fieldOf(rows.slice(start, end))},"next_page_token":${next}}` };
   }
 
   function dataReply({ route, symbol, from }: AlpacaRequest, query: URLSearchParams): Reply {
@@ -162,11 +168,14 @@ export async function startAlpacaStandIn(options: AlpacaStandInOptions = {}) {
     if (route === 'options/snapshots') {
       const rows = contractsOf(listing, from ?? '', query.get('expiration_date_lte') ?? '9');
       const factor = feed === 'opra' ? 1 : ALTERED;
-      return paged(rows, query, { usual: 100, most: 1000 }, (page) => ({
-        snapshots: Object.fromEntries(
-          page.map((it) => [it.symbol, optionSnapshot(it.row, listing!, factor)]),
-        ),
-      }));
+      return paged(rows, query, { usual: 100, most: 1000 }, (page) => {
+        const times: Record<string, string> = {};
+        const entries = page.map(({ row, ending }) => {
+          const time = (times[row.expiry] ??= timeOf(quotedAtOf(row, listing!)));
+          return `"${rootOf(row, listing!)}${ending}":${optionSnapshot(row, time, factor)}`;
+        });
+        return `"snapshots":{${entries.join()}}`;
+      });
     }
     if (route !== 'stocks/bars' || query.get('timeframe') !== '1Day') {
       return refusal(404, 'Not Found');
@@ -176,9 +185,12 @@ export async function startAlpacaStandIn(options: AlpacaStandInOptions = {}) {
     const bars = (listing?.closes ?? [])
       .flatMap(({ date, close }) => (close === 'NaN' ? [] : bar(date, close * factor)))
       .filter(({ t }) => Date.parse(t) >= startMs! && Date.parse(t) <= endMs!);
-    return paged(bars, query, { usual: 1000, most: 10_000 }, (page) => ({
-      bars: page.length > 0 ? { [symbol]: page } : {},
-    }));
+    return paged(
+      bars,
+      query,
+      { usual: 1000, most: 10_000 },
+      (page) => `"bars":${JSON.stringify(page.length > 0 ? { [symbol]: page } : {})}`,
+    );
   }
 
   function tradingReply({ route, symbol }: AlpacaRequest, query: URLSearchParams): Reply {
@@ -196,14 +208,15 @@ export async function startAlpacaStandIn(options: AlpacaStandInOptions = {}) {
     if (!listing) return refusal(422, `invalid underlying symbols: ${symbol}`);
     const comingWeek = addDays(newYorkDate(listing.quote.asOfMs), 6);
     const rows = contractsOf(listing, '', query.get('expiration_date_lte') ?? comingWeek);
-    return paged(rows, query, { usual: 100, most: 10_000 }, (page) => ({
-      option_contracts: page.map(({ row, symbol: optionSymbol }) => ({
-        symbol: optionSymbol,
-        root_symbol: rootOf(row, listing),
-        size: String(row.contractSize ?? 100),
-        open_interest: row.openInterest?.toString() ?? null,
-      })),
-    }));
+    return paged(rows, query, { usual: 100, most: 10_000 }, (page) => {
+      const contracts = page.map(({ row, ending }) => {
+        const root = rootOf(row, listing);
+        const size = String(row.contractSize ?? 100);
+        const open_interest = row.openInterest?.toString() ?? null;
+        return { symbol: root + ending, root_symbol: root, size, open_interest };
+      });
+      return `"option_contracts":${JSON.stringify(contracts)}`;
+    });
   }
 
   const data = await startStandIn(apiWith(isSubscribed ? 10_000 : 200, dataReply), options);

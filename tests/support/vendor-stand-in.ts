@@ -114,9 +114,11 @@ export async function startStandIn<Request extends object>(
     if (fault === 'drop') return void response.destroy();
     if (fault && 'body' in fault) return send(fault);
     const reply = api.reply(request, url.searchParams, incoming.headers);
-    if ('body' in reply) return send(reply);
-    fault?.edit(reply.json);
-    send({ body: JSON.stringify(reply.json) });
+    const usual = 'body' in reply ? reply : { body: JSON.stringify(reply.json) };
+    if (!fault) return send(usual);
+    const edited = JSON.parse(usual.body);
+    fault.edit(edited);
+    send({ ...usual, body: JSON.stringify(edited) });
   }
 
   const server = createServer(answer).listen(0, '127.0.0.1');

@@ -18,7 +18,8 @@ export const REQUESTS_PER_CHAIN = RANGE_STARTS.length + 1;
 /** No option is listed further out. */
 const LONGEST_MONTHS = 72;
 
-type OpenInterest = Record<string, number>;
+/** By option symbol. As an object, it would cost more to build than a chain does to scan. */
+type OpenInterest = [string, number][];
 
 const rangesFrom = (first: CalendarDate): DateRange[] =>
   RANGE_STARTS.map((start, at) => {
@@ -28,7 +29,7 @@ const rangesFrom = (first: CalendarDate): DateRange[] =>
 
 const overlap = (a: DateRange, b: DateRange): boolean => isWithin(a, b.from) || isWithin(b, a.from);
 
-async function fetchOpenInterest(
+function fetchOpenInterest(
   { trading }: AlpacaApis,
   symbol: string,
   today: CalendarDate,
@@ -40,8 +41,7 @@ async function fetchOpenInterest(
     expiration_date_lte: addMonths(today, LONGEST_MONTHS),
     limit: '10000',
   };
-  const get = vendorClient(trading, call);
-  return Object.fromEntries(await getPages(get, 'v2/options/contracts', query, contractsReply));
+  return getPages(vendorClient(trading, call), 'v2/options/contracts', query, contractsReply);
 }
 
 /** The rows of one range, with the time of its first request. */
@@ -53,7 +53,7 @@ interface FetchedRange {
 function expiriesIn(
   ranges: FetchedRange[],
   symbol: string,
-  openInterest: OpenInterest = {},
+  openInterest?: ReadonlyMap<string, number>,
 ): FetchedExpiry[] {
   const expiries = new Map<CalendarDate, FetchedExpiry>();
   for (const { rows, fetchedAtMs } of ranges) {
@@ -68,7 +68,7 @@ function expiriesIn(
         expiry: date,
         bid: latestQuote?.bp ?? null,
         ask: latestQuote?.ap ?? null,
-        openInterest: openInterest[optionSymbol] ?? null,
+        openInterest: openInterest?.get(optionSymbol) ?? null,
       });
     }
   }
@@ -127,6 +127,6 @@ export async function fetchChain(
   // The first expiry with prices tests the share's price, wherever it lies.
   if (far.some((dates) => !fetched.has(dates)) && !hasPricesIn(first)) await fetchRanges(far);
   if ([...fetched.values()].every(({ rows }) => rows.length === 0)) await fetchRanges([near]);
-  const openInterest = await arrivedOpenInterest();
+  const openInterest = new Map(await arrivedOpenInterest());
   return { quote, expiries: expiriesIn([...fetched.values()], symbol, openInterest) };
 }

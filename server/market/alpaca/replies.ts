@@ -6,6 +6,7 @@ import type { Page } from './api';
 
 const time = z.iso.datetime({ offset: true }).transform(Date.parse);
 const price = z.number().refine(isPrice, 'Not a price');
+const isObject = (value: unknown): boolean => typeof value === 'object' && value !== null;
 const paged = { next_page_token: z.string().nullable() };
 
 const dailyBar = z
@@ -50,9 +51,11 @@ export const optionSnapshotsReply = (root: string): z.ZodType<Page<OptionSnapsho
     .object({
       ...paged,
       snapshots: z
-        .record(z.string(), z.object({ latestQuote: z.unknown().optional() }))
+        // Unlike a record's schema, this does not copy a thousand keys.
+        .custom<Record<string, { latestQuote?: unknown } | null>>(isObject)
         .transform((snapshots): unknown[] =>
-          Object.entries(snapshots).flatMap(([optionSymbol, { latestQuote }]) => {
+          Object.entries(snapshots).flatMap(([optionSymbol, snapshot]) => {
+            const latestQuote = snapshot?.latestQuote;
             const parts = parseOptionSymbol(optionSymbol);
             return parts && parts.root !== root ? [] : { optionSymbol, latestQuote, ...parts };
           }),

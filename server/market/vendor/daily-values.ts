@@ -10,7 +10,10 @@ export class DailyValues {
     private readonly store: SharedStore,
     private readonly now: () => number,
   ) {
-    this.inMemory = new ExpiringCache(now, (value) => Object.keys(value).length);
+    this.inMemory = new ExpiringCache(
+      now,
+      (value) => (Array.isArray(value) ? value : Object.keys(value)).length,
+    );
   }
 
   /** Null is not kept. */
