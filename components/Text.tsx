@@ -19,7 +19,7 @@ export function fontOf(variant: TextVariant): TextStyle {
 }
 
 /** A phone's screen reader, unlike a browser's, does not speak a new alert by itself. */
-function useAnnouncement(message: string | null): void {
+export function useAnnouncement(message: string | null): void {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);

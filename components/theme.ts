@@ -65,6 +65,7 @@ export const typeScale = {
   figure: { size: 40, line: 46, weight: '700', maxScale: 1.3 },
   largeTitle: { size: 32, line: 38, weight: '700', maxScale: 1.4 },
   title: { size: 22, line: 28, weight: '600', maxScale: 1.6 },
+  keyFigure: { size: 19, line: 24, weight: '700', maxScale: 1.5 },
   headline: { size: 17, line: 23, weight: '600', maxScale: 2 },
   body: { size: 17, line: 23, weight: '400', maxScale: 2 },
   detail: { size: 15, line: 20, weight: '400', maxScale: 2 },

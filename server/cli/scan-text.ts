@@ -1,10 +1,12 @@
 import { describePrices } from '@/common/wording/prices';
+import { factText } from '@/common/wording/scan/phrases';
 import type {
-  EndDates,
   FollowUp,
   FoundWording,
   NoneWording,
+  Periods,
   ScanChoice,
+  Ticket,
 } from '@/common/wording/scan/scan-wording';
 
 type Line = string | null | undefined | false;
@@ -14,6 +16,8 @@ export function scanText(wording: FoundWording | NoneWording): string {
   const prices = describePrices(wording.stamp);
   const sections: Line[][] = [
     [wording.subject, prices.time, prices.warning],
+    wording.notices,
+    periodLines(wording.periods),
     ...(wording.status === 'found' ? foundSections(wording) : noneSections(wording)),
   ];
   return sections
@@ -22,44 +26,46 @@ export function scanText(wording: FoundWording | NoneWording): string {
     .join('\n\n');
 }
 
-const foundSections = (found: FoundWording): Line[][] => [
-  [found.alert],
-  [found.outcome, found.givenUp],
+function periodLines(periods: Periods | null): Line[] {
+  if (!periods) return [];
+  const widthOf = (column: 'name' | 'cost'): number =>
+    Math.max(...periods.choices.map((period) => period[column].length));
+  return [
+    'How long:',
+    ...periods.choices.map(({ name, cost, months, isCurrent }) => {
+      const option = months === null ? 'no --months' : `--months ${months}`;
+      return `  ${name.padEnd(widthOf('name'))}  ${cost.padStart(widthOf('cost'))}  ${isCurrent ? '(this result)' : option}`;
+    }),
+  ];
+}
+
+const foundSections = ({ outcome, alternative, ...found }: FoundWording): Line[][] => [
+  [
+    ...[outcome.headline, ...outcome.figures].map(factText),
+    outcome.shortness,
+    [outcome.cover.protectedLabel, outcome.cover.unprotectedLabel].filter(Boolean).join(', '),
+  ],
   found.orders.flatMap((order) => [order.instruction, order.explanation]),
-  found.facts.map(
-    ({ label, value, detail }) => `${label}: ${value}${detail ? ` (${detail})` : ''}`,
-  ),
+  found.ticket ? ticketLines(found.ticket) : [],
   found.cautions.flatMap(({ text, remedy }) => [
     `- ${text}`,
     remedy && `  ${followUpText(remedy)}`,
   ]),
-  endDateLines(found.endDates),
-  [
-    found.alternative?.text,
-    found.alternative?.followUp && followUpText(found.alternative.followUp),
-  ],
-  [found.brokerOrder && `For your broker:\n${found.brokerOrder.replace(/^/gm, '  ')}`],
-  found.smallPrint,
+  alternative ? [followUpText(alternative), `  ${alternative.detail}.`] : [],
+  [found.lossBasis, ...found.smallPrint],
+];
+
+const ticketLines = ({ lines, limits, brokerText }: Ticket): Line[] => [
+  'For your broker:',
+  brokerText.replace(/^/gm, '  '),
+  ...lines.map(({ optionSymbol, prices }) => `${optionSymbol}  ${prices.map(factText).join('  ')}`),
+  ...limits.map(factText),
 ];
 
 const noneSections = (none: NoneWording): Line[][] => [
-  [none.heading, none.explanation, none.advice],
-  [none.needsLowerCap && 'Try a lower cap with --cap.', ...none.followUps.map(followUpText)],
-  endDateLines(none.endDates),
+  [none.heading, none.explanation, ...none.advice],
+  [none.lowerCap && 'Try a lower cap with --cap.', ...none.followUps.map(followUpText)],
 ];
-
-function endDateLines(endDates: EndDates | null): Line[] {
-  if (!endDates) return [];
-  const rows = endDates.dates.filter((date) => date.isHighlight);
-  return [
-    `${endDates.heading}:`,
-    ...rows.map(
-      ({ date, cost, costPerMonth, choice }) =>
-        `  ${date.padEnd(12)}  ${cost}${costPerMonth ? ` (${costPerMonth})` : ''}`.padEnd(48) +
-        `  --expiry ${choice.expiry}`,
-    ),
-  ];
-}
 
 const followUpText = ({ label, choice }: FollowUp): string => `${label}: ${optionsFor(choice)}`;
 

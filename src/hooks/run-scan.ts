@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { Position } from '@/common/api/positions';
@@ -15,8 +15,8 @@ import type { ScreenProps } from '@/src/utils/routes';
 import { cacheScan } from '@/src/utils/scan-cache';
 import { fetchScan } from './scans';
 
-/** With `replace`, going back skips the screen that asked. */
-export type OpenScan = (request: ScanChoice, how?: 'push' | 'replace') => void;
+/** `replace` is for a Hedge Result: it shows the new scan in place, with no transition. */
+type OpenScan = (request: ScanChoice, how?: 'push' | 'replace') => void;
 
 /** Opens Hedge Result on a new scan, unless the device is offline. */
 export function useOpenScan(positionId: string): OpenScan {
@@ -24,7 +24,10 @@ export function useOpenScan(positionId: string): OpenScan {
   return (request, how = 'push') => {
     // The first of two quick taps has already taken the focus away.
     if (!navigation.isFocused() || !requireOnline()) return;
-    navigation.dispatch(StackActions[how]('HedgeResult', { positionId, scanId: newId(), request }));
+    const params = { positionId, scanId: newId(), request };
+    navigation.dispatch(
+      how === 'push' ? StackActions.push('HedgeResult', params) : CommonActions.setParams(params),
+    );
   };
 }
 
@@ -40,8 +43,13 @@ interface ScanRun {
 /** Only the cause is reported: a symbol or a share count would tell what the user holds. */
 const reportFailure = (cause: string): void => reportError(new Error(`Scan failed: ${cause}`));
 
+/** Each shows that the position is no longer as this device knows it. */
+const POSITION_REFUSALS = ['check_shares', 'too_few_shares'] as const;
+
 const isByDesign = (problem: Error): boolean =>
-  isRefusal(problem, 'subscription_required') || isRefusal(problem, 'rate_limited');
+  [...POSITION_REFUSALS, 'subscription_required' as const, 'rate_limited' as const].some((code) =>
+    isRefusal(problem, code),
+  );
 
 /** Runs a scan as soon as the screen opens, and until it is left. Key the screen by `id`. */
 export function useRunScan(id: string, position: Position, choice: ScanChoice): ScanRun {
@@ -77,6 +85,9 @@ export function useRunScan(id: string, position: Position, choice: ScanChoice): 
       // The server may have stored it all the same.
       if (gotNoReply(problem)) {
         void queryClient.invalidateQueries({ queryKey: queryKeys.scans(position.id) });
+      }
+      if (POSITION_REFUSALS.some((code) => isRefusal(problem, code))) {
+        void queryClient.invalidateQueries({ queryKey: queryKeys.positions });
       }
       if (!isByDesign(problem)) {
         reportFailure(problem instanceof ApiProblem ? (problem.code ?? problem.kind) : 'unknown');

@@ -91,6 +91,15 @@ export function useScanList(positionId: string, { saved }: { saved: boolean }): 
   };
 }
 
+/** The cap of the position's latest collar scan, among those loaded. */
+export function useLastCap(positionId: string): number | null | undefined {
+  const saved = useScanList(positionId, { saved: true });
+  const others = useScanList(positionId, { saved: false });
+  return [...saved.scans, ...others.scans]
+    .filter(({ kind }) => kind === 'collar')
+    .sort((a, b) => b.createdAt.localeCompare(a.createdAt))[0]?.capPct;
+}
+
 /** Null if the server holds no such scan. */
 export const fetchScan = (api: ApiClient, scanId: string): Promise<Scan | null> =>
   api.request('GET', `/scans/${scanId}`, { schema: scanSchema }).catch((error) => {

@@ -68,8 +68,9 @@ test('Acceptance check 4: Put scan found', async () => {
   await findPuts('ONE');
 
   await screen.findByText('Buy 2 contracts of the put expiring Mar 19, 2027 with strike $85.');
-  screen.getByText(/^Pay \$400, .* on 200 shares is \$3,400/);
-  screen.getByText('50 not protected');
+  screen.getByLabelText('You pay: $400 (1.6% of your position)');
+  screen.getByLabelText('Most you can lose: $3,400 (17% on 200 shares)');
+  screen.getByText('50 left unhedged');
   expect(await storedScans()).toMatchObject([
     { status: 'found', totalCost: 400, unhedgedShares: 50, legs: [{ strike: 85, contracts: 2 }] },
   ]);
@@ -97,7 +98,7 @@ test('Acceptance check 7: Collar scan', async () => {
 
   await screen.findByText('Sell 2 contracts of the call expiring Mar 19, 2027 with strike $110.');
   screen.getByText('Buy 2 contracts of the put expiring Mar 19, 2027 with strike $80.');
-  screen.getByText(/You receive \$220 now/);
+  screen.getByLabelText(/^You receive: \$220 /);
   expect(await storedScans()).toMatchObject([{ capPct: 10, spot: 100, totalCost: -220 }]);
 });
 
@@ -118,7 +119,7 @@ test('two quick taps run one scan', async () => {
   fireEvent.press(button);
   fireEvent.press(button);
 
-  await screen.findByText(/^Pay \$400,/);
+  await screen.findByLabelText(/^You pay: \$400 /);
   expect(await storedScans()).toHaveLength(1);
 });
 
@@ -143,7 +144,7 @@ test("an id is used again only after no reply, and a report holds nothing of the
     await screen.findByText(failure);
     await press('Try again');
   }
-  await screen.findByText(/^Pay \$400,/);
+  await screen.findByLabelText(/^You pay: \$400 /);
 
   expect(ids.map((id) => ids.indexOf(id))).toEqual([0, 0, 2, 3]);
   expect(jest.mocked(reportError).mock.calls.map(([error]) => String(error))).toEqual([
@@ -160,7 +161,7 @@ test('a scan waits as often as it is told to, and no wait is reported as a failu
       ? Response.json(asFailure(await (await send()).json(), 'unavailable', 0), { status: 201 })
       : send();
   await findPuts('ONE');
-  await screen.findByText(/^Pay \$400,/);
+  await screen.findByLabelText(/^You pay: \$400 /);
   expect(await storedScans()).toHaveLength(1);
   expect(reportError).not.toHaveBeenCalled();
 });
@@ -179,7 +180,7 @@ test('Try again after a lost failure runs a new scan', async () => {
   await findPuts('ONE');
   await screen.findByText('No connection');
   await press('Try again');
-  await screen.findByText(/^Pay \$400,/);
+  await screen.findByLabelText(/^You pay: \$400 /);
   expect(new Set(ids).size).toBe(2);
 });
 

@@ -12,13 +12,17 @@ test('Acceptance check 7: Collar scan', async ({ app, page, hedging }) => {
   for (const words of [
     'Buy 2 contracts of the put expiring Mar 19, 2027 with strike $80.',
     'Sell 2 contracts of the call expiring Mar 19, 2027 with strike $110.',
-    'You receive $220 now. Counting that money, you could still lose $3,780, or gain at most $2,220.',
-    'On 200 shares you give up any rise past $110 a share (10% above today).',
-    'Leaving early can cost more.',
-    'A put alone for this date costs $400.',
+    'After a rise of 10%, your shares can be called away',
+    'Leaving a collar early can cost more.',
   ]) {
     await expect(app.text(words)).toBeVisible();
   }
+  await hedging.expectOutcome(
+    'Each protected share is held between: $80 and $110',
+    'You receive: $220',
+    'Most you can lose: $3,780',
+    'Most you can gain: $2,220',
+  );
   await expect(app.button(/^Protect all/)).toBeHidden();
   await app.expectAccessible();
 
@@ -31,8 +35,8 @@ test('Acceptance check 7: Collar scan', async ({ app, page, hedging }) => {
     'Prices as of Jan 5, 2027, 3:00 PM ET. Saved prices from Jan 5, 2027',
   ]);
 
-  await app.press('See the put alone');
-  await expect(app.text('Pay $400, and until Mar 19, 2027')).toBeVisible();
+  await app.press('See the put alone, $400, with no cap');
+  await hedging.expectOutcome('You pay: $400', 'Until: Mar 19, 2027');
 });
 
 test('the cap follows the slider and the field, and a bad one runs no scan', async ({
@@ -65,7 +69,11 @@ test('the cap follows the slider and the field, and a bad one runs no scan', asy
   await expect(app.text('at least $112.50 a share')).toBeVisible();
   await page.keyboard.press('Enter');
   await expect(app.text('with strike $115.')).toBeVisible();
-  await expect(app.text('You pay $200 now.')).toBeVisible();
+  await hedging.expectOutcome('You pay: $200');
+
+  await app.press('Back');
+  await app.press('Find optimal collar');
+  await expect(app.field('Upside cap')).toHaveValue('12.5');
 });
 
 test('the sheet works in the height that a keyboard leaves on a small phone', async ({
@@ -94,7 +102,7 @@ test('with no call to sell, a lower cap or a put is one step away', async ({ app
   await expect(app.text('250 PAIR, 20% threshold, 20% cap')).toBeVisible();
 
   await app.press('Find cheapest puts');
-  await expect(app.text('Pay $400, and until Mar 19, 2027')).toBeVisible();
+  await hedging.expectOutcome('You pay: $400', 'Until: Mar 19, 2027');
 });
 
 test('after a lapse a collar stays readable, and carries on once subscribed again', async ({
@@ -112,7 +120,7 @@ test('after a lapse a collar stays readable, and carries on once subscribed agai
   await app.open(user);
   await app.openPosition('PAIR');
   await app.press(/^Collar until Mar 19, 2027, \$220 credit/);
-  await expect(app.text('You receive $220 now.')).toBeVisible();
+  await hedging.expectOutcome('You receive: $220');
 
   await app.press(/^Run again/);
   await expect(app.button('Subscribe to Collars')).toBeVisible();
@@ -122,6 +130,6 @@ test('after a lapse a collar stays readable, and carries on once subscribed agai
 
   await app.press('See plans');
   await app.press('Subscribe to Collars');
-  await expect(app.text('You receive $220 now.')).toBeVisible();
+  await hedging.expectOutcome('You receive: $220');
   expect(await hedging.storedScans()).toHaveLength(2);
 });

@@ -99,7 +99,7 @@ test('an earlier scan opens offline, where Save and Run again are blocked', asyn
   await page.reload();
   await app.press('Back');
   await scanRows(page).click();
-  await expect(app.text('Pay $400, and until Mar 19, 2027')).toBeVisible();
+  await hedging.expectOutcome('You pay: $400', 'Until: Mar 19, 2027');
   await expect(app.text(/^Scanned .* ET$/)).toBeVisible();
 
   await app.press('Save');
@@ -121,7 +121,7 @@ test('a result that expires, even while open, says so and loses Copy order', asy
     await route.fulfill({ response, body });
   });
   await hedging.findPuts('DATES');
-  await expect(app.text(/^in 10 days$/)).toBeVisible();
+  await expect(app.text('Only 10 days.')).toBeVisible();
 
   await page.clock.setSystemTime('2027-01-15T21:00:00Z');
   await page.clock.fastForward(60_000);
@@ -179,15 +179,17 @@ test('the shared image is a PNG of the whole card, with its price label', async 
   for (const words of [
     '250 DATES',
     'Saved prices from Jan 5, 2027',
-    'Pay $20,',
+    'You pay$20',
     'Buy 2 contracts',
-    'Worst-case loss',
-    'are not protected',
+    'Most you can lose',
+    'left unhedged',
+    'Losses are counted from $100.00 a share',
     'Hedge Finder',
   ]) {
     expect(text).toContain(words);
   }
-  for (const words of [user.email, '61.23', 'Protect all']) expect(text).not.toContain(words);
+  for (const words of [user.email, '61.23', 'realise', 'Protect all'])
+    expect(text).not.toContain(words);
 
   expect((await download).suggestedFilename()).toBe('DATES-put-hedge.png');
   const image = PNG.sync.read(readFileSync(await (await download).path()));

@@ -10,12 +10,9 @@ test('Acceptance check 4: Put scan found', async ({ app, page, hedging }) => {
   await expect(
     app.text('Buy 2 contracts of the put expiring Mar 19, 2027 with strike $85.'),
   ).toBeVisible();
-  await expect(
-    app.text(
-      'Pay $400, and until Mar 19, 2027 the most you can lose on 200 shares is $3,400, including this cost.',
-    ),
-  ).toBeVisible();
-  await expect(app.text(/^Shares left unhedged50$/).first()).toBeVisible();
+  await hedging.expectOutcome('You pay: $400', 'Most you can lose: $3,400');
+  await expect(app.text('17% on 200 shares')).toBeVisible();
+  await expect(app.text('50 left unhedged')).toBeVisible();
   await expect(app.text('1.6% of your position')).toBeVisible();
   await expect(app.text('Saved prices from Jan 5, 2027')).toBeVisible();
   await app.expectAccessible();
@@ -34,7 +31,7 @@ test('Acceptance check 5: Put scan none', async ({ app, user, hedging }) => {
 
   await expect(app.text(NO_PROTECTION)).toBeVisible();
   await expect(app.text('No put keeps your loss within 20% today.')).toBeVisible();
-  await expect(app.text('The lowest threshold that works is 22%.')).toBeVisible();
+  await expect(app.text('The lowest whole threshold that works is 22%.')).toBeVisible();
   await expect(app.button('Copy order')).toBeHidden();
   expect(await hedging.storedScans()).toMatchObject([{ status: 'none' }]);
   await app.expectAccessible();
@@ -66,7 +63,7 @@ test('a put that costs more than it protects leads to the threshold that works',
 test('with no prices there is no advice to raise the threshold', async ({ app, hedging }) => {
   await hedging.findPuts('NIGHT');
   await expect(app.text('There are no usable option prices right now.')).toBeVisible();
-  await expect(app.text(/lowest threshold|Scan at|Not even/)).toBeHidden();
+  await expect(app.text(/lowest whole|Scan at|Not even/)).toBeHidden();
   await app.press('Back to the position');
   await expect(app.button('Find cheapest puts')).toBeVisible();
 });
@@ -76,11 +73,11 @@ test('Protect all covers the odd shares, and warns of the extra contract', async
   hedging,
 }) => {
   await hedging.findPuts('DATES');
-  await expect(app.text(/^50 not protected$/)).toBeVisible();
-  await expect(app.text('the whole position would lose 34.48%.')).toBeVisible();
-  await expect(app.text('After Jan 15 your shares are unprotected again.')).toBeVisible();
+  await expect(app.text('50 left unhedged')).toBeVisible();
+  await expect(app.text('you would lose 34.48% in all.')).toBeVisible();
+  await expect(app.text('Only 10 days. Then you are unprotected again.')).toBeVisible();
 
-  await app.press('Protect all 250 shares');
+  await app.press('Protect all 250 shares for $30');
   await expect(app.text('Buy 3 contracts of the put')).toBeVisible();
   await expect(app.text('All 250 shares protected')).toBeVisible();
   await expect(app.text('These puts cover 50 more shares than you own.')).toBeVisible();
@@ -95,26 +92,24 @@ test('end dates and Pay less each scan, and Back returns to the first result', a
   hedging,
 }) => {
   await hedging.findPuts('DATES');
-  await expect(app.text('Protect for longer')).toBeVisible();
-  await expect(app.button('Feb 5, 2027, $160, 31 days, $155 a month')).toBeVisible();
-  await expect(app.button(/^Feb 19, 2027/)).toBeHidden();
   await app.press('All end dates');
+  await expect(app.button('Feb 5, 2027, $160, 31 days, $155 a month')).toBeVisible();
   await app.press(/^Feb 19, 2027, \$240/);
-  await expect(app.text('Pay $240, and until Feb 19, 2027')).toBeVisible();
+  await hedging.expectOutcome('You pay: $240', 'Until: Feb 19, 2027');
 
+  await app.press('All end dates');
   await app.press('Jul 16, 2027, 6 months, No hedge at 20%');
   await app.press('Scan at 24%');
-  await expect(app.text('Pay $800, and until Jul 16, 2027')).toBeVisible();
+  await hedging.expectOutcome('You pay: $800', 'Until: Jul 16, 2027');
 
   await app.press('Back');
-  await expect(app.text('Pay $20, and until Jan 15, 2027')).toBeVisible();
+  await hedging.expectOutcome('You pay: $20', 'Until: Jan 15, 2027');
 
   await app.press(/^Apr 16, 2027, \$600/);
-  await expect(app.text(/save \$150\..* goes from \$3,600 to \$3,950/)).toBeVisible();
-  await app.press('Pay $150 less');
-  await expect(app.text('the right to sell 100 shares at $85 each')).toBeVisible();
-  await expect(app.text('the right to sell 100 shares at $80 each')).toBeVisible();
-  await expect(app.text(/^Pay \$450, .* is \$3,950/)).toBeVisible();
+  await app.press('Pay $150 less, With two strikes you could lose $3,950, still within 20%');
+  await expect(app.text('sell 100 shares at $85')).toBeVisible();
+  await expect(app.text('sell 100 shares at $80')).toBeVisible();
+  await hedging.expectOutcome('You pay: $450', 'Most you can lose: $3,950');
   await app.expectAccessible();
 });
 
@@ -162,7 +157,11 @@ test('after 15 seconds a scan times out, and trying again stores no second one',
   expect(await hedging.storedScans()).toHaveLength(1);
 });
 
-test('each failure is named in plain words, with Try again', async ({ app, page, hedging }) => {
+test('each failure is named in plain words, with what can mend it', async ({
+  app,
+  page,
+  hedging,
+}) => {
   const answerOnce = (answer: Parameters<typeof page.route>[1]) =>
     page.route('**/scans', answer, { times: 1 });
   const failWith = (errorCode: string) =>
@@ -184,7 +183,6 @@ test('each failure is named in plain words, with Try again', async ({ app, page,
   for (const [errorCode, heading] of [
     ['unavailable', 'Prices are unavailable'],
     ['timeout', 'The scan took too long'],
-    ['no_chain', 'No options found'],
   ]) {
     await failWith(errorCode!);
     await app.press('Try again');
@@ -194,7 +192,42 @@ test('each failure is named in plain words, with Try again', async ({ app, page,
   await app.press('Try again');
   await expect(app.button('Copy order')).toBeVisible();
   await app.press('Back');
+
+  await failWith('no_chain');
+  await app.press('Find cheapest puts');
+  await expect(app.text('No options found')).toBeVisible();
+  await expect(app.button('Edit position')).toBeVisible();
+  await expect(app.button('Try again')).toBeHidden();
+  await app.press('Back to the position');
+
+  await answerOnce((route) =>
+    route.fulfill({ status: 409, json: { code: 'check_shares', message: 'Confirm them first.' } }),
+  );
+  await app.press('Find cheapest puts');
+  await expect(app.text('Confirm them first.')).toBeVisible();
+  await app.press('Back to the position');
   await expect(app.button('Find cheapest puts')).toBeVisible();
+});
+
+test('a period is scanned in place, remembered, and changed on Position Detail', async ({
+  app,
+  user,
+  hedging,
+}) => {
+  const remembered = async () => (await user.get('/positions')).body[0].months;
+  await hedging.findPuts('DATES');
+  await expect(hedging.period('Cheapest, 10 days, $20')).toBeChecked();
+  await hedging.period('3 months, $600').click();
+  await hedging.expectOutcome('You pay: $600', 'Until: Apr 16, 2027');
+  await expect.poll(remembered).toBe(3);
+
+  await app.press('Back');
+  await expect(hedging.period('3 months')).toBeChecked();
+  await hedging.period('6 months').click();
+  await app.press('Find cheapest puts');
+  await expect(app.text('No put keeps your loss within 20% for 6 months.')).toBeVisible();
+  await expect(hedging.period('6 months, no hedge')).toBeChecked();
+  await expect.poll(remembered).toBe(6);
 });
 
 test('a scan that must wait asks again under its id, until it is answered or left', async ({

@@ -11,12 +11,12 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
       await hedging.findPuts('DATES');
       await expect(app.text('expiring Jan 15, 2027')).toBeVisible();
       await expect(app.text('Prices as of Jan 5, 2027, 3:00 PM ET')).toBeVisible();
-      await expect(app.text(/^in 9 days$/)).toBeVisible();
+      await expect(app.text('Only 9 days.')).toBeVisible();
 
       // Still Jan 6 in New York and Honolulu, and already Jan 7 in Auckland.
       await page.clock.setSystemTime('2027-01-06T20:00:00Z');
-      await app.press(/^Feb 5, 2027/);
-      await expect(app.text(/^in 30 days$/)).toBeVisible();
+      await hedging.period(/^1 month/).click();
+      await expect(app.text(/^30 days$/)).toBeVisible();
     });
   });
 }
@@ -28,7 +28,7 @@ test.describe('dark, at 320 points with text at 200%', () => {
     await app.useLargeText();
     await hedging.findPuts('HUGE', { shares: 9_999_900 });
     await expect(app.button('Copy order')).toBeInViewport({ ratio: 1 });
-    await expect(app.text(/^Pay \$41,323,586\.76,/)).toHaveCSS('font-size', '30px');
+    await expect(app.text(/^It lets you sell/)).toHaveCSS('font-size', '30px');
 
     const headline = app.text(/^\$41,323,586\.76$/).first();
     const lineCount = () =>

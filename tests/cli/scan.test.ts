@@ -14,7 +14,9 @@ describe.concurrent('hedge-finder scan', () => {
     expect(code).toBe(0);
     expect(stdout).toContain('Buy 2 contracts of the put expiring Mar 19, 2027 with strike $85.');
     expect(stdout).toContain('Saved prices from Jan 5, 2027');
-    expect(stdout).toContain('50 shares, worth $5,000, are not protected.');
+    expect(stdout).toContain('200 shares protected, 50 left unhedged');
+    expect(stdout).toMatch(/1 month +\$400 +--months 1/);
+    expect(stdout).toContain('Highest price within 20%: $5.00');
   });
 
   test('takes values as people type them, and prints JSON', async () => {

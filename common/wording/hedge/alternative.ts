@@ -8,24 +8,17 @@ const MIN_SAVING = { dollars: 10, percent: 2 };
 export const alternativeTo = (scan: FoundScan): Alternative | null =>
   scan.kind === 'collar' ? putAlone(scan) : twoStrikes(scan);
 
-function putAlone(scan: FoundScan): Alternative {
-  const heading = 'Without a cap';
-  if (scan.putAloneCost === null) {
-    const threshold = formatPercent(scan.thresholdPct);
-    return { heading, text: `There is no optimal put alone for this date at ${threshold}.` };
-  }
-  return {
-    heading,
-    text: `A put alone for this date costs ${formatMoney(scan.putAloneCost)}.`,
-    followUp: {
-      label: 'See the put alone',
-      choice: choiceOf(scan, { kind: 'put', capPct: null, expiry: scan.legs[0].expiry }),
-    },
-  };
-}
+const putAlone = (scan: FoundScan): Alternative | null =>
+  scan.putAloneCost === null
+    ? null
+    : {
+        label: 'See the put alone',
+        detail: `${formatMoney(scan.putAloneCost)}, with no cap`,
+        choice: choiceOf(scan, { kind: 'put', capPct: null, expiry: scan.legs[0].expiry }),
+      };
 
 function twoStrikes(scan: FoundScan): Alternative | null {
-  const { totalCost, splitCost, worstLoss, splitWorstLoss } = scan;
+  const { totalCost, splitCost, splitWorstLoss } = scan;
   if (splitCost === null || splitWorstLoss === null) return null;
   const costCents = Math.round(totalCost * 100);
   const savedCents = costCents - Math.round(splitCost * 100);
@@ -33,15 +26,9 @@ function twoStrikes(scan: FoundScan): Alternative | null {
     savedCents >= MIN_SAVING.dollars * 100 && savedCents * 100 >= costCents * MIN_SAVING.percent;
   if (!isWorthOffering) return null;
 
-  const saving = formatMoney(savedCents / 100);
   return {
-    heading: 'Pay less',
-    text:
-      `Two strikes instead of one save ${saving}. In return, the most you can lose goes from ` +
-      `${lossInDollars(worstLoss)} to ${lossInDollars(splitWorstLoss)}, still within ${formatPercent(scan.thresholdPct)}.`,
-    followUp: {
-      label: `Pay ${saving} less`,
-      choice: choiceOf(scan, { split: true, expiry: scan.legs[0].expiry }),
-    },
+    label: `Pay ${formatMoney(savedCents / 100)} less`,
+    detail: `With two strikes you could lose ${lossInDollars(splitWorstLoss)}, still within ${formatPercent(scan.thresholdPct)}`,
+    choice: choiceOf(scan, { split: true, expiry: scan.legs[0].expiry }),
   };
 }

@@ -1,4 +1,4 @@
-import type { FoundScan } from '@/common/api/scans';
+import type { FoundScan, HedgeLeg } from '@/common/api/scans';
 import {
   countOf,
   formatCount,
@@ -9,38 +9,42 @@ import {
 } from '@/common/format';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
 import { valueOfShares } from '@/common/money';
+import { callOf } from '../scan/found-scan';
 import { choiceOf } from '../scan/phrases';
 import type { Caution } from '../scan/scan-wording';
-
-const SHORT_COVER_DAYS = 30;
+import type { Standing } from '../scan/standing';
+import { narrowCollar, taxableGain } from './tax';
 
 /** What the hedge does not do. Each appears only where it applies. */
-export const cautionsOf = (scan: FoundScan, daysToExpiry: number): Caution[] =>
+export const cautionsOf = (scan: FoundScan, { position, isRecord }: Standing): Caution[] =>
   [
-    unhedgedShares(scan),
+    unhedgedShares(scan, isRecord),
     spareCover(scan),
-    shortCover(scan, daysToExpiry),
     strikeAboveToday(scan),
     thinMarket(scan),
+    calledAway(scan),
     leavingEarly(scan),
+    taxableGain(scan, position?.costBasis ?? null),
+    narrowCollar(scan),
   ].filter((caution) => caution !== null);
 
-function unhedgedShares(scan: FoundScan): Caution | null {
-  const count = scan.unhedgedShares;
+function unhedgedShares(scan: FoundScan, isRecord: boolean): Caution | null {
+  const { unhedgedShares: count, wholePositionLossPct: lossPct, coverAllCost } = scan;
   if (count === 0) return null;
   const worth = formatMoney(Math.round(valueOfShares(count, scan.spot)));
-  const lossPct = scan.wholePositionLossPct;
   const result =
     lossPct < 0 ? `still gain ${formatPercent(-lossPct)}` : `lose ${formatPercent(lossPct)}`;
-  const text =
-    `${countOf(count, 'share')}, worth ${worth}, ${count === 1 ? 'is' : 'are'} not protected. ` +
-    `If ${scan.symbol} fell to zero, the whole position would ${result}.`;
-  if (scan.kind === 'collar') return { topic: 'unhedged', text };
+  const text = `${worth} is unhedged. If ${scan.symbol} fell to zero, you would ${result} in all.`;
+  if (scan.kind === 'collar' || isRecord) return { topic: 'unhedged', text };
+
+  const all = `all ${countOf(scan.shares, 'share')}`;
+  // A replacement's order costs something other than its new hedge.
+  const price = coverAllCost === null || scan.trades ? '' : ` for ${formatMoney(coverAllCost)}`;
   return {
     topic: 'unhedged',
     text,
     remedy: {
-      label: `Protect all ${countOf(scan.shares, 'share')}`,
+      label: coverAllCost === null ? `See what protects ${all}` : `Protect ${all}${price}`,
       choice: choiceOf(scan, { coverAll: true, split: false }),
     },
   };
@@ -57,36 +61,50 @@ function spareCover({ symbol, shares, legs: [put] }: FoundScan): Caution | null 
   };
 }
 
-const shortCover = ({ legs: [put] }: FoundScan, days: number): Caution | null =>
-  days < SHORT_COVER_DAYS
-    ? { topic: 'short', text: `After ${formatDay(put.expiry)} your shares are unprotected again.` }
-    : null;
-
-function strikeAboveToday({ legs, spot }: FoundScan): Caution | null {
-  const puts = legs.filter((leg) => leg.type === 'put');
+function strikeAboveToday({ legs, spot, worstLoss, totalCost, kind }: FoundScan): Caution | null {
   if (legs[0].strike <= spot) return null;
+  const puts = legs.filter((leg) => leg.type === 'put');
+  const sale = puts.every((put) => put.strike > spot)
+    ? `${puts.length > 1 ? 'these puts' : 'this put'} would sell your shares`
+    : `the ${formatStrike(legs[0].strike)} put would sell its shares`;
+  const isBelowCost = kind === 'put' && Math.ceil(worstLoss) < totalCost;
   return {
     topic: 'strike',
-    text: puts.every((put) => put.strike > spot)
-      ? `At today's price, ${puts.length > 1 ? 'these puts' : 'this put'} would sell your shares on that date.`
-      : `At today's price, the ${formatStrike(legs[0].strike)} put would sell its shares on that date.`,
+    text:
+      `At today's price, ${sale} on that date.` +
+      (isBelowCost ? ' It sells above that price, so you can lose less than you pay.' : ''),
   };
 }
 
 function thinMarket({ legs }: FoundScan): Caution | null {
+  const nameOf = (leg: HedgeLeg): string =>
+    legs.length === 1 ? `this ${leg.type}` : `the ${formatStrike(leg.strike)} ${leg.type}`;
   const thin = legs.filter((leg) => leg.thinMarket);
   if (thin.length === 0) return null;
-  const names = thin.map((leg) => `the ${formatStrike(leg.strike)} ${leg.type}`).join(' or ');
+
+  const outsized = thin.filter((leg) => leg.contracts > (leg.openInterest ?? Infinity));
+  const others = thin.filter((leg) => !outsized.includes(leg));
+  const reasons = outsized.map((leg) =>
+    leg.openInterest
+      ? `Your order is larger than the ${countOf(leg.openInterest, 'contract')} of ${nameOf(leg)} that everyone together holds.`
+      : `Nobody holds ${nameOf(leg)} yet.`,
+  );
+  if (others.length > 0) reasons.push(`Few people trade ${others.map(nameOf).join(' or ')}.`);
   return {
     topic: 'thin',
-    text: `Few people trade ${legs.length === 1 ? 'this contract' : names}. Use a limit order.`,
+    text: `${reasons.join(' ')} You may not get this price, so use a limit order.`,
+  };
+}
+
+function calledAway(scan: FoundScan): Caution | null {
+  const call = callOf(scan);
+  if (!call) return null;
+  const risePct = Math.round((call.strike / scan.spot - 1) * 1000) / 10;
+  return {
+    topic: 'called',
+    text: `After a rise of ${formatPercent(risePct)}, your shares can be called away, even early, most likely before a dividend.`,
   };
 }
 
 const leavingEarly = ({ kind }: FoundScan): Caution | null =>
-  kind === 'collar'
-    ? {
-        topic: 'early',
-        text: 'These figures hold if you keep the collar to the end. Leaving early can cost more.',
-      }
-    : null;
+  kind === 'collar' ? { topic: 'early', text: 'Leaving a collar early can cost more.' } : null;

@@ -1,64 +1,72 @@
-import type { PriceStamp } from '@/common/api/quotes';
 import type { FoundScan } from '@/common/api/scans';
-import { formatDate, formatPrice } from '@/common/format';
+import { formatDate, formatPercent, formatPrice } from '@/common/format';
 import { describePrices } from '../prices';
-import { endDatesOf } from '../scan/end-dates';
-import { daysLeftUntil, type Reading } from '../scan/expiry';
-import { termOf } from '../scan/phrases';
-import { priceNotesOf } from '../scan/price-notes';
-import type { Answer, FoundWording } from '../scan/scan-wording';
+import { daysLeftUntil } from '../scan/expiry';
+import type { FoundWording, PricedAnswer } from '../scan/scan-wording';
+import type { Standing } from '../scan/standing';
 import { alternativeTo } from './alternative';
 import { cautionsOf } from './cautions';
-import { coverOf, factsOf } from './facts';
-import { brokerOrderOf, orderOf, ticketOf } from './orders';
-import { givenUpBy, headlineOf, keyFiguresOf, outcomeOf } from './outcome';
+import { sentenceOf, tradesOf } from './orders';
+import { outcomeOf } from './outcome';
+import { ticketOf } from './ticket';
 
-const LONG_COLLAR_DAYS = 365;
+const SMALL_PRINT = [
+  'Option prices are per share, and a contract covers 100 shares. Buyers offer the bid, and sellers want the ask.',
+  "No order has been placed. Costs exclude your broker's fees.",
+  'A put that ends below its strike is normally exercised, which sells your shares.',
+  'Hedging can affect your tax. This is information, not advice.',
+];
 
 export function describeFound(
   scan: FoundScan,
-  stamp: PriceStamp,
-  reading: Reading,
-): Omit<FoundWording, keyof Answer | 'stamp'> {
-  const { nowMs } = reading;
-  const { expiry } = scan.legs[0];
-  const daysLeft = daysLeftUntil(expiry, nowMs);
-  // An expired result is read as it was made, so its length of cover is that of its own day.
-  const daysOfCover =
-    daysLeft ?? scan.byExpiry.find((result) => result.expiry === expiry)?.days ?? 0;
+  standing: Standing,
+  priced: PricedAnswer,
+): FoundWording {
+  const { isRecord, prices, position } = standing;
+  const daysLeft = daysLeftUntil(scan.legs[0].expiry, standing.nowMs);
+  const isUnpriced = scan.trades !== null && scan.netCost === null;
+  const trades = isUnpriced ? [] : tradesOf(scan);
+  const notices = [
+    daysLeft === null && expiryNotice(scan),
+    !isRecord && shorteningNotice(scan),
+    isUnpriced &&
+      'A call that you sold has no price, so it cannot be bought back now. There is no order until it has one.',
+    (scan.bestGain ?? 0) < 0 && 'This collar loses money even in the best case.',
+    position && overThresholdNotice(scan, position.thresholdPct),
+  ].filter((notice) => typeof notice === 'string');
+
+  const replacementHeading =
+    trades.length > 1 && scan.trades ? 'One order, in this sequence' : null;
   return {
+    ...priced,
     status: 'found',
-    alert:
-      [...priceNotesOf(scan, reading), alertOf(scan, daysLeft)].filter(Boolean).join(' ') || null,
-    headline: headlineOf(scan),
-    keyFigures: keyFiguresOf(scan, daysLeft),
-    outcome: outcomeOf(scan),
-    givenUp: givenUpBy(scan),
-    ordersHeading: scan.kind === 'collar' ? 'What to buy and sell' : 'What to buy',
-    orders: scan.legs.map(orderOf),
-    ticket: ticketOf(scan),
-    facts: factsOf(scan, daysLeft),
-    cover: coverOf(scan),
-    cautions: cautionsOf(scan, daysOfCover),
-    endDates: endDatesOf(scan, nowMs),
-    alternative: alternativeTo(scan),
-    brokerOrder: reading.prices === 'current' ? brokerOrderOf(scan, describePrices(stamp)) : null,
-    smallPrint: [
-      `Losses are counted from the price when scanned, ${formatPrice(scan.spot)} a share.`,
-      'Option prices are per share, and a contract covers 100 shares.',
-      "No order has been placed. Costs exclude your broker's fees.",
-      'A put that ends below its strike is normally exercised, which sells your shares.',
-      'Hedging can affect your tax. This is information, not advice.',
-    ],
+    notices: [...priced.notices, ...notices],
+    needsRerun: isRecord || isUnpriced,
+    outcome: outcomeOf(scan, daysLeft),
+    ordersHeading: isRecord ? 'What it found then' : replacementHeading,
+    orders: trades.map(sentenceOf),
+    ticket: isRecord || prices === 'replay' ? null : ticketOf(scan, describePrices(priced.stamp)),
+    cautions: cautionsOf(scan, standing),
+    alternative: isRecord ? null : alternativeTo(scan),
+    lossBasis: lossBasisOf(scan),
+    smallPrint: SMALL_PRINT,
   };
 }
 
-function alertOf({ kind, legs }: FoundScan, daysLeft: number | null): string | null {
-  const date = formatDate(legs[0].expiry);
-  if (daysLeft === null) {
-    return `${legs.length > 1 ? 'These contracts' : 'This put'} expired on ${date} and can no longer be traded.`;
-  }
-  return kind === 'collar' && daysLeft > LONG_COLLAR_DAYS
-    ? `This collar lasts ${termOf(daysLeft)}. It limits your gains until ${date}.`
+const expiryNotice = ({ legs }: FoundScan): string =>
+  `${legs.length > 1 ? 'These contracts' : 'This put'} expired on ${formatDate(legs[0].expiry)}.`;
+
+const shorteningNotice = ({ heldEndsOn, legs }: FoundScan): string | null =>
+  heldEndsOn !== null && legs[0].expiry < heldEndsOn
+    ? `This shortens your protection, which now lasts until ${formatDate(heldEndsOn)}.`
     : null;
+
+const overThresholdNotice = ({ worstLossPct }: FoundScan, thresholdPct: number): string | null =>
+  worstLossPct > thresholdPct
+    ? `This can lose more than your position's ${formatPercent(thresholdPct)} threshold.`
+    : null;
+
+function lossBasisOf({ spot, totalCost, trades }: FoundScan): string {
+  const included = `${trades ? "the new hedge's" : 'the'} ${totalCost < 0 ? 'credit' : 'cost'}`;
+  return `Losses are counted from ${formatPrice(spot)} a share, the price when scanned, and include ${included}${trades ? ', but not closing the old one' : ''}.`;
 }

@@ -1,63 +1,62 @@
+import type { Trade } from '@/common/api/hedges';
 import type { FoundScan, HedgeLeg } from '@/common/api/scans';
-import { countOf, formatCount, formatDate, formatExactPrice, formatStrike } from '@/common/format';
+import { countOf, formatDate, formatExactPrice, formatStrike } from '@/common/format';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
-import { toDollars, toUnits } from '@/common/money';
+import { formatOptionSymbol, optionRoot } from '@/common/symbol';
 import type { PriceLabel } from '../prices';
-import { callOf } from '../scan/found-scan';
-import type { Fact, Order } from '../scan/scan-wording';
+import type { Order } from '../scan/scan-wording';
 
-const verbOf = (leg: HedgeLeg): string => (leg.side === 'buy' ? 'Buy' : 'Sell');
+export const ACTION_NAMES: Record<Trade['action'], string> = {
+  buy_to_close: 'Buy to close',
+  buy_to_open: 'Buy to open',
+  sell_to_close: 'Sell to close',
+  sell_to_open: 'Sell to open',
+};
 
-export function orderOf(leg: HedgeLeg): Order {
-  const strike = formatStrike(leg.strike);
-  const shares = countOf(leg.contracts * SHARES_PER_CONTRACT, 'share');
+const openingOf = ({ side, type, strike, expiry, price, contracts }: HedgeLeg): Trade => ({
+  action: side === 'buy' ? 'buy_to_open' : 'sell_to_open',
+  type,
+  strike,
+  expiry,
+  price,
+  contracts,
+});
+
+/** All that must be traded, in its order. A replacement's new legs alone could sell a second call. */
+export const tradesOf = (scan: FoundScan): Trade[] => scan.trades ?? scan.legs.map(openingOf);
+
+export function sentenceOf({ action, type, strike, expiry, contracts }: Trade): Order {
+  const price = formatStrike(strike);
+  const shares = countOf(contracts * SHARES_PER_CONTRACT, 'share');
+  const [verb, explanation] = (
+    {
+      buy_to_open: ['Buy', `It lets you sell ${shares} at ${price} until then.`],
+      sell_to_open: ['Sell', `It pays you, but you may have to sell at ${price}.`],
+      buy_to_close: ['Buy back', 'It ends your promise to sell at that price.'],
+      sell_to_close: ['Sell your', 'The new hedge takes its place.'],
+    } as const
+  )[action];
   return {
-    instruction: `${verbOf(leg)} ${countOf(leg.contracts, 'contract')} of the ${leg.type} expiring ${formatDate(leg.expiry)} with strike ${strike}.`,
-    explanation:
-      leg.type === 'put'
-        ? `This gives you the right to sell ${shares} at ${strike} each until then.`
-        : `You are paid now for a promise to sell ${shares} at ${strike} each, if asked, until then.`,
+    instruction: `${verb} ${countOf(contracts, 'contract')} of the ${type} expiring ${formatDate(expiry)} with strike ${price}.`,
+    explanation,
   };
 }
 
-export function ticketOf(scan: FoundScan): Fact[][] {
-  const call = callOf(scan);
-  const contracts = scan.legs.map((leg) => [
-    { label: 'Action', value: `${verbOf(leg)} to open` },
-    { label: 'Contracts', value: formatCount(leg.contracts) },
-    { label: call ? 'Price' : 'Limit price', value: formatExactPrice(leg.price) },
-    { label: 'Option symbol', value: leg.optionSymbol },
-  ]);
-  if (!call) return contracts;
-  return [
-    ...contracts,
-    [{ label: 'Limit price, as one order', value: netLimit(scan.legs[0], call) }],
-  ];
+export const orderOf = (leg: HedgeLeg): Order => sentenceOf(openingOf(leg));
+
+export const optionSymbolOf = (symbol: string, trade: Trade): string =>
+  formatOptionSymbol({ ...trade, root: optionRoot(symbol) });
+
+/** A trade as a broker reads it. One with no price has no limit of its own. */
+export function brokerLineOf(symbol: string, trade: Trade): string {
+  const { action, contracts, expiry, strike, type, price } = trade;
+  const limit = price === null ? '' : `, limit ${formatExactPrice(price)}`;
+  return `${ACTION_NAMES[action]} ${contracts} ${symbol} ${formatDate(expiry)} ${formatStrike(strike)} ${type}${limit} (${optionSymbolOf(symbol, trade)})`;
 }
 
-const contractOf = (symbol: string, leg: HedgeLeg): string =>
-  `${verbOf(leg)} to open ${leg.contracts} ${symbol} ${formatDate(leg.expiry)} ${formatStrike(leg.strike)} ${leg.type}`;
-
 export const limitOrderOf = (symbol: string, leg: HedgeLeg): string =>
-  `${contractOf(symbol, leg)}, limit ${formatExactPrice(leg.price)} (${leg.optionSymbol})`;
+  brokerLineOf(symbol, openingOf(leg));
 
 /** It ends with the price label, because the text will be read far from the screen that warned. */
 export const brokerTextOf = (lines: string[], prices: PriceLabel): string =>
   [...lines, [prices.time, prices.warning].filter(Boolean).join('. ')].join('\n');
-
-export function brokerOrderOf(scan: FoundScan, prices: PriceLabel): string {
-  const call = callOf(scan);
-  const lines = call
-    ? [
-        `One order of two legs, limit ${netLimit(scan.legs[0], call)}:`,
-        ...scan.legs.map((leg) => `${contractOf(scan.symbol, leg)} (${leg.optionSymbol})`),
-      ]
-    : scan.legs.map((leg) => limitOrderOf(scan.symbol, leg));
-  return brokerTextOf(lines, prices);
-}
-
-function netLimit(put: HedgeLeg, call: HedgeLeg): string {
-  const net = toUnits(put.price) - toUnits(call.price);
-  if (net === 0) return '$0.00 (even)';
-  return `${formatExactPrice(toDollars(Math.abs(net)))} net ${net < 0 ? 'credit' : 'debit'}`;
-}

@@ -1,4 +1,4 @@
-import type { FoundScan, HedgeLeg } from '@/common/api/scans';
+import type { FoundScan } from '@/common/api/scans';
 import {
   countOf,
   formatCount,
@@ -8,100 +8,86 @@ import {
   formatStrike,
 } from '@/common/format';
 import { callOf, coveredSharesOf } from '../scan/found-scan';
-import { gainInDollars, lossInDollars, termOf } from '../scan/phrases';
-import type { Fact } from '../scan/scan-wording';
+import { costOrCredit, gainInDollars, lossInDollars, termOf } from '../scan/phrases';
+import type { Cover, Fact, Outcome } from '../scan/scan-wording';
 
-const paymentOf = ({ totalCost }: FoundScan): Fact => ({
-  label: totalCost < 0 ? 'You receive' : 'You pay',
-  value: formatMoney(Math.abs(totalCost)),
-});
+const SHORT_COVER_DAYS = 30;
 
-/** A credit never stands alone, where it would read as profit. */
-export function headlineOf(scan: FoundScan): Fact {
-  const call = callOf(scan);
-  if (!call) return paymentOf(scan);
-  const link = scan.totalCost < 0 ? 'for giving up' : 'and give up';
+/** `daysLeft` is null once the contracts have expired. */
+export function outcomeOf(scan: FoundScan, daysLeft: number | null): Outcome {
+  const isShort = daysLeft !== null && daysLeft < SHORT_COVER_DAYS;
+  // The first leads. A collar's credit never does, where it would read as profit.
+  const price: [Fact, ...Fact[]] = callOf(scan)
+    ? [bandOf(scan), paymentOf(scan)]
+    : [paymentOf(scan)];
+  const [headline, ...others] = scan.trades ? [wholeOrderOf(scan), ...price] : price;
   return {
-    ...paymentOf(scan),
-    detail: `${link} any rise past ${formatStrike(call.strike)} a share`,
+    headline,
+    figures: [...others, endOf(scan, daysLeft, isShort), worstCaseOf(scan), ...bestCaseOf(scan)],
+    shortness: isShort
+      ? `${daysLeft === 0 ? 'It ends today' : `Only ${termOf(daysLeft)}`}. Then you are unprotected again.`
+      : null,
+    cover: coverOf(scan),
   };
 }
 
-/** `daysLeft` is null once the contracts have expired. */
-export function keyFiguresOf(scan: FoundScan, daysLeft: number | null): Fact[] {
-  const { worstLoss, bestGain } = scan;
-  const detail = `on ${countOf(coveredSharesOf(scan), 'share')}`;
-  const worst =
-    worstLoss < 0
-      ? { label: 'Worst case: a gain of', value: gainInDollars(-worstLoss), detail }
-      : { label: 'Most you can lose', value: lossInDollars(worstLoss), detail };
-  const date = formatDate(scan.legs[0].expiry);
-  const until =
-    daysLeft === null
-      ? { label: 'Ended', value: date }
-      : {
-          label: 'Until',
-          value: date,
-          detail: daysLeft === 0 ? 'today' : `${termOf(daysLeft)} from now`,
-        };
-  if (bestGain === null) return [worst, until];
-  const best =
+function paymentOf({ totalCost, costPct, trades }: FoundScan): Fact {
+  const detail = `${formatPercent(Math.abs(costPct))} of your position`;
+  if (trades) return { label: 'New hedge alone', value: costOrCredit(totalCost), detail };
+  const label = totalCost < 0 ? 'You receive' : 'You pay';
+  return { label, value: formatMoney(Math.abs(totalCost)), detail };
+}
+
+function bandOf(scan: FoundScan): Fact {
+  const [floor, ceiling] = scan.legs.map(({ strike }) => formatStrike(strike));
+  const label = scan.trades ? 'Held' : 'Each protected share is held';
+  return floor === ceiling
+    ? { label: `${label} at`, value: `${floor}` }
+    : { label: `${label} between`, value: `${floor} and ${ceiling}` };
+}
+
+function wholeOrderOf({ trades, netCost }: FoundScan): Fact {
+  if (trades?.length === 0) return { label: 'You already hold this hedge', value: 'No trade' };
+  const label = 'Replacing your hedge';
+  if (netCost === null) return { label, value: 'No price' };
+  return {
+    label: `${label} ${netCost < 0 ? 'pays you' : 'costs'}, in all`,
+    value: formatMoney(Math.abs(netCost)),
+  };
+}
+
+function endOf({ kind, legs }: FoundScan, daysLeft: number | null, isShort: boolean): Fact {
+  const value = formatDate(legs[0].expiry);
+  if (daysLeft === null) return { label: 'Ended', value };
+  if (isShort) return { label: 'Until', value };
+  const term = termOf(daysLeft);
+  return { label: 'Until', value, detail: kind === 'collar' ? `Capped for ${term}` : term };
+}
+
+function worstCaseOf(scan: FoundScan): Fact {
+  const { worstLoss, worstLossPct } = scan;
+  const detail = `${formatPercent(Math.abs(worstLossPct))} on ${countOf(coveredSharesOf(scan), 'share')}`;
+  return worstLoss < 0
+    ? { label: 'At worst, you gain', value: gainInDollars(-worstLoss), detail }
+    : { label: 'Most you can lose', value: lossInDollars(worstLoss), detail };
+}
+
+function bestCaseOf({ bestGain, totalCost }: FoundScan): Fact[] {
+  if (bestGain === null) return [];
+  const detail = `${totalCost < 0 ? 'Credit' : 'Cost'} included`;
+  return [
     bestGain < 0
-      ? { label: 'Best case: a loss of', value: lossInDollars(-bestGain), detail }
-      : { label: 'Most you can gain', value: gainInDollars(bestGain), detail };
-  return [worst, best, until];
+      ? { label: 'At best, you lose', value: lossInDollars(-bestGain), detail }
+      : { label: 'Most you can gain', value: gainInDollars(bestGain), detail },
+  ];
 }
 
-export function outcomeOf(scan: FoundScan): string {
-  const call = callOf(scan);
-  if (call) return collarOutcome(scan, call);
-  const whyBelowCost =
-    Math.ceil(scan.worstLoss) < scan.totalCost
-      ? " That is less than you pay, because you can sell at more than today's price."
-      : '';
-  return (
-    `Pay ${formatMoney(scan.totalCost)}, and until ${formatDate(scan.legs[0].expiry)} the most you can lose on ` +
-    `${countOf(coveredSharesOf(scan), 'share')} is ${lossInDollars(scan.worstLoss)}, including this cost.` +
-    whyBelowCost
-  );
-}
-
-function collarOutcome(scan: FoundScan, call: HedgeLeg): string {
-  const [put] = scan.legs;
-  const shares =
-    scan.unhedgedShares > 0
-      ? `${formatCount(coveredSharesOf(scan))} of your ${countOf(scan.shares, 'share')}`
-      : `these ${countOf(scan.shares, 'share')}`;
-  const band =
-    put.strike === call.strike
-      ? `at ${formatStrike(put.strike)}`
-      : `between ${formatStrike(put.strike)} and ${formatStrike(call.strike)}`;
-  const { label, value } = paymentOf(scan);
-  const payment =
-    scan.totalCost === 0
-      ? 'It costs nothing now. From there,'
-      : `${label} ${value} now. Counting that ${scan.totalCost < 0 ? 'money' : 'cost'},`;
-  return `Until ${formatDate(put.expiry)}, ${shares} are held ${band} each. ${payment} ${rangeOf(scan)}.`;
-}
-
-function rangeOf({ worstLoss, bestGain }: FoundScan): string {
-  const best = bestGain ?? 0;
-  if (worstLoss < 0) {
-    return `even the worst case is a gain of ${gainInDollars(-worstLoss)}, and you can gain at most ${gainInDollars(best)}`;
-  }
-  if (best < 0) {
-    return `even the best case is a loss of ${lossInDollars(-best)}, and you could lose ${lossInDollars(worstLoss)}`;
-  }
-  return `you could still lose ${lossInDollars(worstLoss)}, or gain at most ${gainInDollars(best)}`;
-}
-
-export function givenUpBy(scan: FoundScan): string | null {
-  const call = callOf(scan);
-  if (!call) return null;
-  const risePct = Math.round((call.strike / scan.spot - 1) * 1000) / 10;
-  return (
-    `On ${countOf(coveredSharesOf(scan), 'share')} you give up any rise past ${formatStrike(call.strike)} a share ` +
-    `(${formatPercent(risePct)} above today). They can be called away at that price, even early, most likely ` +
-    'just before a dividend, and that may be taxed as a sale.'
-  );
+function coverOf(scan: FoundScan): Cover {
+  const covered = coveredSharesOf(scan);
+  const isWhole = scan.unhedgedShares === 0;
+  return {
+    protectedFraction: covered / scan.shares,
+    protectedLabel: `${isWhole ? 'All ' : ''}${countOf(covered, 'share')} protected`,
+    unprotectedLabel: isWhole ? null : `${formatCount(scan.unhedgedShares)} left unhedged`,
+  };
 }

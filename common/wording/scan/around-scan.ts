@@ -1,9 +1,20 @@
-import type { Position } from '@/common/api/positions';
-import type { ScanKind, ScanReport } from '@/common/api/scans';
-import { countOf, formatCount, formatPercent, formatPrice } from '@/common/format';
+import type { ScanKind } from '@/common/api/scans';
+import { countOf, formatCount, formatDate, formatPercent, formatPrice } from '@/common/format';
+import { SHARES_PER_CONTRACT } from '@/common/limits';
 import { priceAtCap, toBasisPoints, toDollars, toUnits } from '@/common/money';
 
-// What the app says before a scan has an answer, and about an answer beside the position of today.
+// What the app says before a scan has an answer, and about keeping its threshold.
+
+export const WHAT_IT_IS: Record<ScanKind, string> = {
+  put: 'A put lets you sell at a set price, however far it falls.',
+  collar: 'A collar pays for a put by capping your gain.',
+};
+
+export const whyTooFewShares = (shares: number): string =>
+  `One contract covers ${SHARES_PER_CONTRACT} shares, and you hold ${formatCount(shares)}.`;
+
+export const describeLengthening = (endsOn: string): string =>
+  `A scan looks further, so that it lasts at least as long as the protection you hold: until ${formatDate(endsOn)}.`;
 
 export function describeCap(capPct: number, spot: number | null): string {
   if (spot === null) return `You keep any rise up to at least ${formatPercent(capPct)}`;
@@ -22,21 +33,9 @@ export const describeWait = (
   detail: `Prices are in demand, so your scan is in line. Stay here, and it carries on by itself. Checking again within ${countOf(seconds, 'second')}.`,
 });
 
-/** Null while the position is still the one that was scanned. */
-export function describeChangeSince(scan: ScanReport, position: Position): string | null {
-  // The scan is the newer of the two when the position was edited on another device.
-  if (position.updatedAt < scan.createdAt) return null;
-  if (scan.symbol === position.symbol && scan.shares === position.shares) return null;
-  return `Your position is now ${formatCount(position.shares)} ${position.symbol}, so this result no longer fits it.`;
-}
-
-export function describeNewThreshold(
-  scanPct: number,
-  positionPct: number,
-): { text: string; label: string; confirmation: string } {
+export function describeNewThreshold(scanPct: number): { label: string; confirmation: string } {
   const threshold = formatPercent(scanPct);
   return {
-    text: `This scan used ${threshold}. Your position's threshold is still ${formatPercent(positionPct)}.`,
     label: `Keep ${threshold} for this position`,
     confirmation: `The threshold is now ${threshold}.`,
   };

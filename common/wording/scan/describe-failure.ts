@@ -13,6 +13,7 @@ export function describeFailure(code: ScanErrorCode, symbol: string): Failure {
       return {
         heading: 'No options found',
         explanation: `The price source lists no standard options on ${symbol}. Not every stock or ETF has them.`,
+        remedy: 'edit',
       };
     case 'offline':
       return {
@@ -30,7 +31,8 @@ export function describeFailure(code: ScanErrorCode, symbol: string): Failure {
 }
 
 /** For a scan that the server turned down, with the reason that it gave. */
-export const describeRefusal = (reason: string): Failure => ({
+export const describeRefusal = (reason: string, remedy?: Failure['remedy']): Failure => ({
   heading: 'The scan did not run',
   explanation: reason,
+  remedy,
 });

@@ -1,71 +1,96 @@
 import type { NoneScan } from '@/common/api/scans';
-import { formatDate, formatPercent } from '@/common/format';
-import { CAP_PCT, THRESHOLD_PCT } from '@/common/limits';
-import { endDatesOf } from './end-dates';
-import type { Reading } from './expiry';
-import { choiceOf } from './phrases';
-import { describePriceProblem, priceNotesOf } from './price-notes';
-import type { Answer, FollowUp, NoneWording } from './scan-wording';
+import { countOf, formatDate, formatPercent } from '@/common/format';
+import { CAP_PCT, SHARES_PER_CONTRACT, THRESHOLD_PCT } from '@/common/limits';
+import { choiceOf, extentOf } from './phrases';
+import { describePriceProblem } from './price-notes';
+import type { FollowUp, NoneWording, PricedAnswer, ScanChoice } from './scan-wording';
+import type { Standing } from './standing';
+
+const NO_PROTECTION = 'No optimal protection available at this threshold';
 
 export function describeNone(
   scan: NoneScan,
-  reading: Reading,
-): Omit<NoneWording, keyof Answer | 'stamp'> {
-  const words = scan.priceProblem
-    ? describePriceProblem(scan, scan.priceProblem, reading)
-    : {
-        heading: 'No optimal protection available at this threshold',
-        explanation: explanationOf(scan),
-        advice: adviceOf(scan),
-      };
+  standing: Standing,
+  priced: PricedAnswer,
+): NoneWording {
+  const answer = { ...priced, status: 'none' as const, lowerCap: null, followUps: [] };
+  if (scan.priceProblem) {
+    const words = describePriceProblem(scan, scan.priceProblem, standing);
+    return { ...answer, ...words, needsRerun: true };
+  }
   return {
-    status: 'none',
-    ...words,
-    explanation: [...priceNotesOf(scan, reading), words.explanation].join(' '),
-    needsLowerCap: scan.noneReason === 'no_call_to_sell' && (scan.capPct ?? 0) > CAP_PCT.min,
-    followUps: scan.priceProblem ? [] : followUpsOf(scan),
-    endDates: endDatesOf(scan, reading.nowMs),
+    ...answer,
+    ...reasonOf(scan),
+    advice: [thresholdAdvice(scan), collarAdvice(scan)].filter((line) => line !== null),
+    ...(!standing.isRecord && { lowerCap: lowerCapFor(scan), followUps: followUpsOf(scan) }),
   };
 }
 
-function explanationOf(scan: NoneScan): string {
+function reasonOf(scan: NoneScan): Pick<NoneWording, 'heading' | 'explanation'> {
   const threshold = formatPercent(scan.thresholdPct);
-  const until = scan.expiry ? ` until ${formatDate(scan.expiry)}` : '';
-  const forDate = scan.expiry ? ` for ${formatDate(scan.expiry)}` : '';
+  const extent = extentOf(scan);
   switch (scan.noneReason) {
     case 'no_expiry_that_far':
-      return `No put on ${scan.symbol} lasts that long.`;
+      return {
+        heading: 'No protection lasts that long',
+        explanation: `No put on ${scan.symbol} lasts${extentOf({ ...scan, coverAll: false })}${scan.until ? `, until ${formatDate(scan.until)}` : ''}.`,
+      };
     case 'no_call_to_sell':
-      return `Nobody is bidding for calls that far above today's price${forDate}.`;
+      return {
+        heading: 'No optimal collar at this cap',
+        explanation: `Nobody is bidding for calls that far above today's price${extent}.`,
+      };
     case 'costs_more_than_it_protects':
-      return `Protection${until} would cost more than the ${threshold} you are willing to lose.`;
+      return {
+        heading: NO_PROTECTION,
+        explanation: `Protection${extent} would cost more than the ${threshold} you are willing to lose.`,
+      };
     default:
-      return `No ${scan.kind} keeps your loss${scan.coverAll ? ' on all your shares' : ''} within ${threshold}${until || ' today'}.`;
+      return {
+        heading: NO_PROTECTION,
+        explanation: `No ${scan.kind} keeps your loss within ${threshold}${extent || ' today'}.`,
+      };
   }
 }
 
-function adviceOf(scan: NoneScan): string | null {
-  if (scan.noneReason === 'no_call_to_sell' || scan.noneReason === 'no_expiry_that_far')
-    return null;
-  return scan.suggestedThresholdPct === null
-    ? `Not even a ${THRESHOLD_PCT.max}% threshold works ${scan.expiry ? 'for this date' : 'today'}.`
-    : `The lowest threshold that works is ${formatPercent(scan.suggestedThresholdPct)}.`;
+function thresholdAdvice({ noneReason, suggestedThresholdPct }: NoneScan): string | null {
+  if (noneReason === 'no_call_to_sell' || noneReason === 'no_expiry_that_far') return null;
+  return suggestedThresholdPct === null
+    ? `Not even a ${THRESHOLD_PCT.max}% threshold works.`
+    : `The lowest whole threshold that works is ${formatPercent(suggestedThresholdPct)}.`;
+}
+
+function collarAdvice({ collarWouldWork, shares, thresholdPct }: NoneScan): string | null {
+  if (!collarWouldWork) return null;
+  const odd = shares % SHARES_PER_CONTRACT;
+  const onShares = odd > 0 ? ` on ${countOf(shares - odd, 'share')}` : '';
+  return `A collar would hold ${formatPercent(thresholdPct)}${onShares}, if you cap your gain at ${CAP_PCT.default}%.`;
+}
+
+function lowerCapFor(scan: NoneScan): ScanChoice | null {
+  const capPct = scan.capPct ?? 0;
+  return scan.noneReason === 'no_call_to_sell' && capPct > CAP_PCT.min
+    ? choiceOf(scan, { capPct: Math.max(CAP_PCT.min, Math.floor(capPct / 2)) })
+    : null;
 }
 
 function followUpsOf(scan: NoneScan): FollowUp[] {
   const followUps: FollowUp[] = [];
+  const offer = (label: string, changes: Partial<ScanChoice>): void =>
+    void followUps.push({ label, choice: choiceOf(scan, changes) });
+
   const thresholdPct = scan.suggestedThresholdPct;
-  if (thresholdPct !== null) {
-    followUps.push({
-      label: `Scan at ${formatPercent(thresholdPct)}`,
-      choice: choiceOf(scan, { thresholdPct }),
+  if (thresholdPct !== null) offer(`Scan at ${formatPercent(thresholdPct)}`, { thresholdPct });
+  if (scan.collarWouldWork) {
+    offer('See the collar', {
+      kind: 'collar',
+      capPct: CAP_PCT.default,
+      coverAll: false,
+      split: false,
     });
   }
-  if (scan.kind === 'collar') {
-    followUps.push({
-      label: 'Find cheapest puts',
-      choice: choiceOf(scan, { kind: 'put', capPct: null }),
-    });
+  if (scan.kind === 'collar' && scan.noneReason !== 'no_expiry_that_far') {
+    offer('Find cheapest puts', { kind: 'put', capPct: null });
   }
   return followUps;
 }

@@ -1,19 +1,24 @@
+import type { Position } from '@/common/api/positions';
 import type { ScanReport } from '@/common/api/scans';
 import { formatInstant } from '@/common/format';
 import { describeFound } from '../hedge/describe-found';
 import { describeFailure } from './describe-failure';
 import { describeNone } from './describe-none';
-import { isOpenToScan, readingOf } from './expiry';
-import { choiceOf, subjectOf } from './phrases';
-import type { Answer, Failure, ScanWording } from './scan-wording';
+import { endDatesOf } from './end-dates';
+import { periodsOf } from './periods';
+import { subjectOf } from './phrases';
+import { priceNotesOf, stampOf } from './price-notes';
+import type { Answer, Failure, PricedAnswer, ScanWording } from './scan-wording';
+import { standingOf } from './standing';
 
-/** Puts a scan into words, for the app and the command line alike. `nowMs` is when it is read. */
-export function describeScan(scan: ScanReport, nowMs: number): ScanWording {
-  const isDateOpen = scan.expiry !== null && isOpenToScan(scan, nowMs)(scan.expiry);
+/**
+ * Puts a scan into words, for the app and the command line alike. `nowMs` is when it is read, and
+ * `position` is as it is then.
+ */
+export function describeScan(scan: ScanReport, nowMs: number, position?: Position): ScanWording {
   const answer: Answer = {
     subject: subjectOf(scan),
     scannedAt: `Scanned ${formatInstant(scan.createdAt)}`,
-    rerun: choiceOf(scan, isDateOpen ? {} : { expiry: null }),
   };
   if (scan.status === 'error') {
     const failure = scan.noLongerQuoted
@@ -21,16 +26,25 @@ export function describeScan(scan: ScanReport, nowMs: number): ScanWording {
       : describeFailure(scan.errorCode, scan.symbol);
     return { status: 'error', ...answer, ...failure };
   }
-  const reading = readingOf(scan, nowMs);
-  const { source, asOf, delayed, marketOpensAt } = scan;
-  const priced = { ...answer, stamp: { source, asOf, delayed, marketOpensAt } };
+
+  const standing = standingOf(scan, nowMs, position);
+  const { isRecord, misfit } = standing;
+  const priced: PricedAnswer = {
+    ...answer,
+    stamp: stampOf(scan, standing),
+    notices: [...(misfit ? [misfit] : []), ...priceNotesOf(scan, standing)],
+    needsRerun: isRecord,
+    periods: isRecord ? null : periodsOf(scan, standing.nowMs),
+    endDates: isRecord ? [] : endDatesOf(scan, standing.nowMs),
+  };
   return scan.status === 'found'
-    ? { ...priced, ...describeFound(scan, priced.stamp, reading) }
-    : { ...priced, ...describeNone(scan, reading) };
+    ? describeFound(scan, standing, priced)
+    : describeNone(scan, standing, priced);
 }
 
 const noLongerQuoted = (symbol: string): Failure => ({
   heading: `${symbol} is no longer quoted`,
   explanation:
     'The price source does not know this symbol any more. The company may have changed its symbol, been bought or left the exchange.',
+  remedy: 'edit',
 });

@@ -1,8 +1,8 @@
 import type { ScanTerms } from '@/common/api/scans';
-import { countOf, formatCount, formatMoney, formatPercent } from '@/common/format';
-import type { ScanChoice } from './scan-wording';
+import { countOf, formatCount, formatDate, formatMoney, formatPercent } from '@/common/format';
+import type { Fact, ScanChoice } from './scan-wording';
 
-export const DAYS_PER_MONTH = 365.25 / 12;
+const DAYS_PER_MONTH = 365.25 / 12;
 
 // Whole dollars read more easily, and each is rounded against the user so that none is a promise broken.
 export const lossInDollars = (loss: number): string => formatMoney(Math.ceil(loss));
@@ -14,6 +14,20 @@ export function termOf(days: number): string {
   const months = Math.round(days / DAYS_PER_MONTH);
   return months < 24 ? `${months} months` : `${Number((months / 12).toFixed(1))} years`;
 }
+
+/** "3 months", "1 year" */
+export const periodOf = (months: number): string =>
+  months % 12 === 0 ? countOf(months / 12, 'year') : countOf(months, 'month');
+
+/** What a scan asked beyond its subject, to end a phrase: " on all 250 shares for 6 months". */
+export const extentOf = ({ coverAll, shares, months, expiry }: ScanTerms): string =>
+  (coverAll ? ` on all ${countOf(shares, 'share')}` : '') +
+  (months ? ` for ${periodOf(months)}` : '') +
+  (expiry ? ` until ${formatDate(expiry)}` : '');
+
+/** "You pay: $16 (0.02% of your position)" */
+export const factText = ({ label, value, detail }: Fact): string =>
+  `${label}: ${value}${detail ? ` (${detail})` : ''}`;
 
 /** "250 MSFT, 20% threshold, 10% cap" */
 export function subjectOf({ shares, symbol, thresholdPct, capPct }: ScanTerms): string {

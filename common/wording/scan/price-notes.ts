@@ -1,6 +1,8 @@
+import type { PriceStamp } from '@/common/api/quotes';
 import type { FoundScan, NoneScan, PriceProblem } from '@/common/api/scans';
 import { newYorkDate } from '@/common/dates';
 import { formatDate, formatInstant, formatPrice } from '@/common/format';
+import { priceStamp } from '@/common/price-stamp';
 import type { Reading } from './expiry';
 import type { NoneWording } from './scan-wording';
 
@@ -12,13 +14,22 @@ type Dated = Pick<PricedScan, 'asOf'> & Partial<Pick<PricedScan, 'priceProblem'>
 
 const dayOfPrices = ({ asOf }: Dated): string => formatDate(newYorkDate(Date.parse(asOf)));
 
+/** The label's facts as they stand when read. The market's hours say nothing of prices that are gone. */
+export const stampOf = (
+  { source, asOf }: Pick<PriceStamp, 'source' | 'asOf'>,
+  { nowMs, prices }: Reading,
+): PriceStamp =>
+  prices === 'current'
+    ? priceStamp(source, Date.parse(asOf), nowMs)
+    : { source, asOf, delayed: false, marketOpensAt: null };
+
 /** What must be read before an answer: that its prices are gone, or that some were missing. */
 export const priceNotesOf = (scan: PricedScan, reading: Reading): string[] =>
   [ageNote(scan, reading), missingDatesNote(scan)].filter((note) => note !== null);
 
 export function ageNote(scan: Dated, { prices }: Reading): string | null {
   if (prices === 'replay') {
-    return `This is a replay of ${dayOfPrices(scan)}. It reads as on that day, and its prices can no longer be traded.`;
+    return `This is a replay of ${dayOfPrices(scan)}. It reads as on that day, and cannot be traded.`;
   }
   return prices === 'too_old' && scan.priceProblem !== 'too_old'
     ? `These prices, from ${dayOfPrices(scan)}, are too old to trade on.`
@@ -53,23 +64,24 @@ export function describePriceProblem(
       return {
         heading: 'No option prices',
         explanation: `There are no usable option prices${forDate} right now.`,
-        advice: opening,
+        advice: opening ? [opening] : [],
       };
     }
     case 'disagree':
       return {
         heading: 'The prices do not agree',
         explanation: `${scan.symbol} is quoted at ${formatPrice(scan.spot)}, but its options are priced for a higher share price. Nobody would trade at those prices now.`,
-        advice: opening ?? 'Try again once both have been updated.',
+        advice: [opening ?? 'Try again once both have been updated.'],
       };
     case 'too_old':
       return {
         heading: 'The prices are too old',
         explanation: `The latest prices for ${scan.symbol} are from ${dayOfPrices(scan)}. Nobody can trade at them now.`,
-        advice:
+        advice: [
           scan.source === 'saved'
             ? 'A newer chain must be saved before it can be scanned.'
             : 'Trading in it may have stopped. Check with your broker.',
+        ],
       };
   }
 }

@@ -15,9 +15,26 @@ export interface Fact {
   detail?: string;
 }
 
-export interface Order {
-  instruction: string;
-  explanation: string;
+/** How long a hedge may last, and what that costs. */
+export interface Period {
+  /** Null for the cheapest hedge of any length. */
+  months: number | null;
+  /** "Cheapest, 10 days", "3 months" */
+  name: string;
+  /** The name, for a narrow column. */
+  nameLines: string[];
+  /** "$1,100". Null where there is no hedge. */
+  amount: string | null;
+  isCredit: boolean;
+  /** "$1,100", "$300 credit" or "no hedge" */
+  cost: string;
+  isCurrent: boolean;
+  choice: ScanChoice;
+}
+
+export interface Periods {
+  choices: Period[];
+  note: string | null;
 }
 
 /** How the position's shares divide, with a caption for each part that has any. */
@@ -27,16 +44,43 @@ export interface Cover {
   unprotectedLabel: string | null;
 }
 
-/** Another hedge worth a look, and the scan that shows it, if there is one. */
-export interface Alternative {
-  heading: string;
-  text: string;
-  followUp?: FollowUp;
+export interface Outcome {
+  /** A put's cost, a collar's floor and ceiling, or the cost of a replacement's whole order. */
+  headline: Fact;
+  figures: Fact[];
+  /** That the protection ends within a month. */
+  shortness: string | null;
+  cover: Cover;
+}
+
+export interface Order {
+  instruction: string;
+  explanation: string;
+}
+
+export interface TicketLine {
+  /** "Buy to open 2" */
+  action: string;
+  optionSymbol: string;
+  prices: Fact[];
+}
+
+/** What a broker's order form asks for. */
+export interface Ticket {
+  lines: TicketLine[];
+  /** For the order as a whole. */
+  limits: Fact[];
+  brokerText: string;
+}
+
+/** Another hedge worth a look. */
+export interface Alternative extends FollowUp {
+  detail: string;
 }
 
 /** Something that the hedge does not do, with the scan that would mend it, if there is one. */
 export interface Caution {
-  topic: 'unhedged' | 'spare' | 'short' | 'strike' | 'thin' | 'early';
+  topic: 'unhedged' | 'spare' | 'strike' | 'thin' | 'called' | 'early' | 'gain' | 'narrow';
   text: string;
   remedy?: FollowUp;
 }
@@ -49,17 +93,10 @@ export interface EndDate {
   cost: string;
   costPerMonth: string | null;
   hasHedge: boolean;
-  /** One of the dates nearest to 1, 3, 6 and 12 months. */
-  isHighlight: boolean;
   isCurrent: boolean;
   /** False once the date is too near to scan for. */
   isOpen: boolean;
   choice: ScanChoice;
-}
-
-export interface EndDates {
-  heading: string;
-  dates: EndDate[];
 }
 
 export interface Answer {
@@ -67,52 +104,51 @@ export interface Answer {
   subject: string;
   /** "Scanned Jul 14, 2026, 3:56 PM ET" */
   scannedAt: string;
-  /** The same scan on the prices of now. */
-  rerun: ScanChoice;
 }
 
-export interface FoundWording extends Answer {
-  status: 'found';
+/** What every answer that had prices begins with. */
+export interface PricedAnswer extends Answer {
   stamp: PriceStamp;
-  /** To be read before the outcome: that it has expired, or ties the shares up for years. */
-  alert: string | null;
-  /** "You pay", "$16" */
-  headline: Fact;
-  /** The outcome's other figures, for reading at a glance. */
-  keyFigures: Fact[];
-  outcome: string;
-  /** Collar: the rise that is sold. It stands at the same size as the outcome. */
-  givenUp: string | null;
-  ordersHeading: string;
+  /** To be read before anything else. */
+  notices: string[];
+  /** The way on is the same scan, on the prices and the position of now. */
+  needsRerun: boolean;
+  periods: Periods | null;
+  /** Empty if there is no other to offer. */
+  endDates: EndDate[];
+}
+
+export interface FoundWording extends PricedAnswer {
+  status: 'found';
+  outcome: Outcome;
+  /** Set where the sentences are not plainly the ones to act on. */
+  ordersHeading: string | null;
   orders: Order[];
-  /** What a broker's order form asks for: a set of fields for each contract, then any for the whole. */
-  ticket: Fact[][];
-  facts: Fact[];
-  cover: Cover;
+  /** Null where nothing may be ordered. */
+  ticket: Ticket | null;
   cautions: Caution[];
-  endDates: EndDates | null;
   /** Two strikes for a put; the put alone for a collar. */
   alternative: Alternative | null;
-  /** The text to give a broker; null once the contracts have expired. */
-  brokerOrder: string | null;
+  /** The price from which losses are counted. */
+  lossBasis: string;
   smallPrint: string[];
 }
 
-export interface NoneWording extends Answer {
+export interface NoneWording extends PricedAnswer {
   status: 'none';
-  stamp: PriceStamp;
   heading: string;
   explanation: string;
-  advice: string | null;
-  /** Whether the way on is a lower cap, which the user has to choose. */
-  needsLowerCap: boolean;
+  advice: string[];
+  /** Where the way on is a lower cap: the one to propose, which the user may change. */
+  lowerCap: ScanChoice | null;
   followUps: FollowUp[];
-  endDates: EndDates | null;
 }
 
 export interface Failure {
   heading: string;
   explanation: string;
+  /** Set where a retry cannot mend it: the position needs editing, or another look. */
+  remedy?: 'edit' | 'back';
 }
 
 interface ErrorWording extends Answer, Failure {

@@ -1,7 +1,7 @@
 import type { ScanReport } from '@/common/api/scans';
 import { formatDate, formatInstant } from '@/common/format';
 import { daysLeftUntil, readingOf } from './expiry';
-import { costOrCredit, subjectOf } from './phrases';
+import { costOrCredit, extentOf, subjectOf } from './phrases';
 
 interface ScanSummary {
   /** "Put until Jul 24, 2026" */
@@ -12,7 +12,13 @@ interface ScanSummary {
   isExpired: boolean;
 }
 
-function nameOf({ kind, coverAll, legs }: ScanReport): string {
+function titleWithoutHedge(scan: ScanReport): string {
+  if (scan.status === 'error') return 'Scan failed';
+  return scan.priceProblem ? 'No usable prices' : `No optimal ${scan.kind}${extentOf(scan)}`;
+}
+
+function nameOf({ kind, coverAll, legs, trades }: ScanReport): string {
+  if (trades) return `Replacement ${kind}`;
   if (kind === 'collar') return 'Collar';
   if (legs.length > 1) return 'Two puts';
   return coverAll ? 'Full cover' : 'Put';
@@ -22,14 +28,14 @@ function nameOf({ kind, coverAll, legs }: ScanReport): string {
 export function summarizeScan(scan: ScanReport, nowMs: number): ScanSummary {
   const made = { subject: subjectOf(scan), time: formatInstant(scan.createdAt) };
   if (scan.status !== 'found') {
-    const title = scan.status === 'none' ? `No optimal ${scan.kind}` : 'Scan failed';
-    return { ...made, title, cost: null, isExpired: false };
+    return { ...made, title: titleWithoutHedge(scan), cost: null, isExpired: false };
   }
   const { expiry } = scan.legs[0];
+  const cost = scan.trades ? scan.netCost : scan.totalCost;
   return {
     ...made,
     title: `${nameOf(scan)} until ${formatDate(expiry)}`,
-    cost: costOrCredit(scan.totalCost),
+    cost: cost === null ? null : costOrCredit(cost),
     isExpired: daysLeftUntil(expiry, readingOf(scan, nowMs).nowMs) === null,
   };
 }

@@ -11,10 +11,12 @@ import { Text } from '@/components/Text';
 const ICONS: Record<Caution['topic'], IconName> = {
   unhedged: 'shield-off',
   spare: 'alert-triangle',
-  short: 'calendar',
   strike: 'repeat',
   thin: 'users',
+  called: 'trending-up',
   early: 'log-out',
+  gain: 'dollar-sign',
+  narrow: 'dollar-sign',
 };
 
 interface CautionsProps {

@@ -14,7 +14,7 @@ import { PriceLabel } from '../positions/PriceLabel';
 interface CollarSheetProps {
   /** The share's price, which turns the cap into dollars. */
   quote: (PriceStamp & { price: number }) | null;
-  startingCapPct: number;
+  startingCapPct: number | null | undefined;
   onSubmit: (capPct: number) => void;
   onClose: () => void;
 }
@@ -26,7 +26,7 @@ export function CollarSheet({
   onSubmit,
   onClose,
 }: CollarSheetProps): ReactElement {
-  const [typed, setTyped] = useState(String(startingCapPct));
+  const [typed, setTyped] = useState(String(startingCapPct ?? CAP_PCT.default));
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { data: capPct, error } = typedCap.safeParse(typed);
   // An empty field is on its way to another number, until the user says that it is final.

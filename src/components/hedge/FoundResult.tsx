@@ -1,28 +1,27 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Position } from '@/common/api/positions';
 import type { Scan } from '@/common/api/scans';
-import type { FoundWording } from '@/common/wording/scan/scan-wording';
+import type { FoundWording, ScanChoice } from '@/common/wording/scan/scan-wording';
 import { Button } from '@/components/Button';
-import { Group } from '@/components/Group';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { spacing } from '@/components/theme';
-import type { OpenScan } from '@/src/hooks/run-scan';
+import { useOpenScan } from '@/src/hooks/run-scan';
+import { BoughtSheet } from '../protection/BoughtSheet';
 import { Cautions } from './Cautions';
-import { EndDateList } from './EndDateList';
-import { Facts } from './Facts';
 import { KeepThreshold } from './KeepThreshold';
 import { OrderTicket } from './OrderTicket';
+import { OtherChoices } from './OtherChoices';
 import { OutcomePanel } from './OutcomePanel';
 
 interface FoundResultProps {
   wording: FoundWording;
-  scan: Scan;
+  scan: Extract<Scan, { status: 'found' }>;
   position: Position;
   isEarlier: boolean;
-  /** Absent where the result is only a record. */
-  openScan: OpenScan | undefined;
+  /** Stands close above the outcome. */
+  children: ReactNode;
 }
 
 export function FoundResult({
@@ -30,45 +29,42 @@ export function FoundResult({
   scan,
   position,
   isEarlier,
-  openScan,
+  children,
 }: FoundResultProps): ReactElement {
-  const { alternative, endDates } = wording;
-  const followUp = alternative?.followUp;
+  const openScan = useOpenScan(position.id);
+  const [isRecording, setIsRecording] = useState(false);
   // Trying one date after another is one step, so Back returns to where the first was chosen.
-  const dateStep = scan.expiry === null ? 'push' : 'replace';
+  const chooseOther = (choice: ScanChoice): void =>
+    openScan(choice, scan.expiry !== null && choice.expiry !== scan.expiry ? 'replace' : 'push');
 
   return (
     <>
       <Stack>
-        <OutcomePanel wording={wording} announced={!isEarlier} />
+        {children}
+        <OutcomePanel outcome={wording.outcome} announced={!isEarlier} />
+        <OrderTicket wording={wording} />
+        {wording.ticket && (
+          <Button
+            variant="soft"
+            icon="check"
+            label="I bought this"
+            onPress={() => setIsRecording(true)}
+          />
+        )}
         {!isEarlier && scan.thresholdPct > position.thresholdPct && (
           <KeepThreshold position={position} thresholdPct={scan.thresholdPct} />
         )}
       </Stack>
-      <OrderTicket wording={wording} />
-      <Facts wording={wording} />
       <Cautions cautions={wording.cautions} onChoose={openScan} />
-      {endDates && (
-        <EndDateList
-          endDates={endDates}
-          onChoose={openScan && ((choice) => openScan(choice, dateStep))}
-        />
-      )}
-      {alternative && (
-        <Group title={alternative.heading} padded>
-          <Text>{alternative.text}</Text>
-          {followUp && openScan && (
-            <Button
-              variant="soft"
-              label={followUp.label}
-              onPress={() => openScan(followUp.choice)}
-            />
-          )}
-        </Group>
-      )}
+      <OtherChoices
+        alternative={wording.alternative}
+        endDates={wording.endDates}
+        onChoose={chooseOther}
+      />
       <Text variant="caption" color="textMuted" style={styles.smallPrint}>
-        {wording.smallPrint.join(' ')}
+        {[wording.lossBasis, ...wording.smallPrint].join(' ')}
       </Text>
+      {isRecording && <BoughtSheet scan={scan} onClose={() => setIsRecording(false)} />}
     </>
   );
 }

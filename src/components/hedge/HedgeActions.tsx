@@ -1,14 +1,27 @@
 import { type ReactElement, useState } from 'react';
 import { TOO_FEW_SHARES } from '@/common/api/errors';
 import type { Position } from '@/common/api/positions';
-import { canBeHedged, CAP_PCT } from '@/common/limits';
+import type { ScanKind } from '@/common/api/scans';
+import { canBeHedged } from '@/common/limits';
+import { monthsForScan } from '@/common/scan-months';
+import {
+  describeLengthening,
+  WHAT_IT_IS,
+  whyTooFewShares,
+} from '@/common/wording/scan/around-scan';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useNow } from '@/src/hooks/clock';
+import { usePeriod } from '@/src/hooks/period';
 import { useOpenScan } from '@/src/hooks/run-scan';
+import { useLastCap } from '@/src/hooks/scans';
 import { useCollarPaywall, useEntitlement } from '@/src/hooks/subscriptions';
 import { requireOnline } from '@/src/utils/require-online';
+import { showToast } from '@/src/utils/toast';
 import { CollarSheet } from './CollarSheet';
+import { PeriodPicker } from './PeriodPicker';
 
 interface HedgeActionsProps {
   position: Position;
@@ -16,53 +29,77 @@ interface HedgeActionsProps {
   isSecondary?: boolean;
 }
 
-/** The two scan buttons of Position Detail. */
+/** Position Detail's period and its two scan buttons. */
 export function HedgeActions({ position, isSecondary }: HedgeActionsProps): ReactElement {
   const openScan = useOpenScan(position.id);
   const collars = useEntitlement('collars');
+  const lastCapPct = useLastCap(position.id);
   const [isAskingForCap, setIsAskingForCap] = useState(false);
   const openPaywall = useCollarPaywall(() => setIsAskingForCap(true));
 
-  const [wasRefused, setWasRefused] = useState(false);
-  const hasTooFewShares = !canBeHedged(position.shares);
+  const period = usePeriod(position);
+  const months = monthsForScan({ ...position, months: period.months }, useNow());
+  const endsOn = position.protection?.endsOn;
 
-  const findPuts = (): void => {
-    if (hasTooFewShares) setWasRefused(true);
-    else openScan({ kind: 'put' });
-  };
+  const hasEnoughShares = canBeHedged(position.shares);
+  const refuse = (): void => showToast(whyTooFewShares(position.shares));
 
   const findCollar = (): void => {
-    if (hasTooFewShares) return setWasRefused(true);
     if (!requireOnline()) return;
     if (collars.unlocked) setIsAskingForCap(true);
     else openPaywall();
   };
 
   return (
-    <Stack gap="sm">
-      {wasRefused && hasTooFewShares && (
-        <Notice tone="caution" message={TOO_FEW_SHARES} announced />
+    <Stack>
+      {hasEnoughShares ? (
+        <PeriodPicker
+          months={period.months}
+          note={endsOn && months !== period.months ? describeLengthening(endsOn) : null}
+          onChange={period.remember}
+        />
+      ) : (
+        <Notice tone="caution" message={TOO_FEW_SHARES} />
       )}
-      <Button
-        label="Find cheapest puts"
-        variant={isSecondary ? 'soft' : 'filled'}
-        onPress={findPuts}
-      />
-      <Button
-        label="Find optimal collar"
-        variant="soft"
-        icon={collars.unlocked || collars.isLoading ? undefined : 'lock'}
-        busy={collars.isLoading}
-        onPress={findCollar}
-      />
+      <Explained kind="put">
+        <Button
+          label="Find cheapest puts"
+          variant={isSecondary || !hasEnoughShares ? 'soft' : 'filled'}
+          onPress={hasEnoughShares ? () => openScan({ kind: 'put', months }) : refuse}
+        />
+      </Explained>
+      <Explained kind="collar">
+        <Button
+          label="Find optimal collar"
+          variant="soft"
+          icon={collars.unlocked || collars.isLoading ? undefined : 'lock'}
+          busy={collars.isLoading}
+          onPress={hasEnoughShares ? findCollar : refuse}
+        />
+      </Explained>
       {isAskingForCap && (
         <CollarSheet
           quote={position.quote}
-          startingCapPct={CAP_PCT.default}
-          onSubmit={(capPct) => openScan({ kind: 'collar', capPct })}
+          startingCapPct={lastCapPct}
+          onSubmit={(capPct) => openScan({ kind: 'collar', capPct, months })}
           onClose={() => setIsAskingForCap(false)}
         />
       )}
     </Stack>
   );
 }
+
+const Explained = ({
+  kind,
+  children,
+}: {
+  kind: ScanKind;
+  children: ReactElement;
+}): ReactElement => (
+  <Stack gap="xs">
+    {children}
+    <Text variant="caption" color="textMuted" align="center">
+      {WHAT_IT_IS[kind]}
+    </Text>
+  </Stack>
+);

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import type { Position } from '@/common/api/positions';
 import { describeNewThreshold } from '@/common/wording/scan/around-scan';
 import { Button } from '@/components/Button';
-import { Group } from '@/components/Group';
-import { Text } from '@/components/Text';
 import { useSavePosition } from '@/src/hooks/positions';
 import { messageOf } from '@/src/utils/api-problem';
 import { hapticTap } from '@/src/utils/haptics';
@@ -18,7 +16,7 @@ interface KeepThresholdProps {
 /** Offers to make a scan's wider threshold the position's own. */
 export function KeepThreshold({ position, thresholdPct }: KeepThresholdProps): ReactElement {
   const { mutateAsync, isPending } = useSavePosition(position.id);
-  const { text, label, confirmation } = describeNewThreshold(thresholdPct, position.thresholdPct);
+  const { label, confirmation } = describeNewThreshold(thresholdPct);
 
   const keep = async (): Promise<void> => {
     if (!requireOnline()) return;
@@ -31,10 +29,5 @@ export function KeepThreshold({ position, thresholdPct }: KeepThresholdProps): R
     }
   };
 
-  return (
-    <Group padded>
-      <Text variant="detail">{text}</Text>
-      <Button variant="soft" label={label} busy={isPending} onPress={keep} />
-    </Group>
-  );
+  return <Button variant="soft" label={label} busy={isPending} onPress={keep} />;
 }

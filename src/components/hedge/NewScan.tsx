@@ -8,10 +8,9 @@ import { Screen } from '@/components/Screen';
 import { EmptyState, LoadingState } from '@/components/States';
 import { useRunScan } from '@/src/hooks/run-scan';
 import { useCollarPaywall } from '@/src/hooks/subscriptions';
-import { ApiProblem, isRefusal, messageOf } from '@/src/utils/api-problem';
-import { BackToPosition } from './BackToPosition';
+import { ApiProblem, isOutage, isRefusal, messageOf } from '@/src/utils/api-problem';
 import { ScanFailure } from './ScanFailure';
-import { ScanResult } from './ScanResult';
+import { StoredScan } from './StoredScan';
 
 interface NewScanProps {
   scanId: string;
@@ -20,11 +19,17 @@ interface NewScanProps {
 }
 
 function failureOf(error: Error, symbol: string): Failure {
-  const kind = error instanceof ApiProblem ? error.kind : 'refused';
-  const explanation = messageOf(error);
-  if (kind === 'refused') return describeRefusal(explanation);
-  if (kind === 'unreadable') return { heading: 'The result cannot be shown', explanation };
-  return describeFailure(kind, symbol);
+  if (!(error instanceof ApiProblem)) return describeRefusal(messageOf(error));
+  const { kind, message: explanation } = error;
+  if (kind === 'unreadable') {
+    return { heading: 'The result cannot be shown', explanation, remedy: 'back' };
+  }
+  if (kind !== 'refused') return describeFailure(kind, symbol);
+  if (isRefusal(error, 'rate_limited')) {
+    return { heading: 'No more scans for now', explanation, remedy: 'back' };
+  }
+  if (isRefusal(error, 'too_few_shares')) return describeRefusal(explanation, 'edit');
+  return describeRefusal(explanation, isOutage(error) ? undefined : 'back');
 }
 
 /** Runs a scan, and shows its progress, its answer or why it has none. */
@@ -32,19 +37,11 @@ export function NewScan({ scanId, position, choice }: NewScanProps): ReactElemen
   const { scan, error, waitSeconds, runAgain } = useRunScan(scanId, position, choice);
 
   if (isRefusal(error, 'subscription_required')) return <CollarsLocked onUnlocked={runAgain} />;
-  if (isRefusal(error, 'rate_limited')) {
-    return (
-      <Screen>
-        <EmptyState icon="clock" title="No more scans for now" message={messageOf(error)}>
-          <BackToPosition positionId={position.id} />
-        </EmptyState>
-      </Screen>
-    );
-  }
   if (error) {
-    return <ScanFailure failure={failureOf(error, position.symbol)} onRetry={runAgain} />;
+    const failure = failureOf(error, position.symbol);
+    return <ScanFailure failure={failure} positionId={position.id} onRetry={runAgain} />;
   }
-  if (scan) return <ScanResult scan={scan} position={position} isEarlier={false} />;
+  if (scan) return <StoredScan scanId={scanId} position={position} justRun={scan} />;
   return (
     <Screen>
       {waitSeconds === null ? (

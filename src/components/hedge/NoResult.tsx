@@ -1,63 +1,66 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import type { Position } from '@/common/api/positions';
-import type { Scan } from '@/common/api/scans';
-import { CAP_PCT } from '@/common/limits';
 import type { NoneWording, ScanChoice } from '@/common/wording/scan/scan-wording';
 import { Button } from '@/components/Button';
 import { Stack } from '@/components/Stack';
-import type { OpenScan } from '@/src/hooks/run-scan';
+import { useOpenScan } from '@/src/hooks/run-scan';
+import { useEntitlement } from '@/src/hooks/subscriptions';
 import { BackToPosition } from './BackToPosition';
 import { CollarSheet } from './CollarSheet';
-import { EndDateList } from './EndDateList';
 import { NoResultAnswer } from './NoResultAnswer';
+import { OtherChoices } from './OtherChoices';
 
 interface NoResultProps {
   wording: NoneWording;
-  scan: Scan;
   position: Position;
-  /** Absent where the result is only a record. */
-  openScan: OpenScan | undefined;
+  /** Stands close above the answer. */
+  children: ReactNode;
 }
 
-const halfOf = (capPct: number | null): number =>
-  Math.max(CAP_PCT.min, Math.floor((capPct ?? CAP_PCT.default) / 2));
-
-export function NoResult({ wording, scan, position, openScan }: NoResultProps): ReactElement {
+export function NoResult({ wording, position, children }: NoResultProps): ReactElement {
+  const { lowerCap, followUps, needsRerun, periods } = wording;
+  const openScan = useOpenScan(position.id);
+  const collars = useEntitlement('collars');
   const [isAskingForCap, setIsAskingForCap] = useState(false);
-  // There is nothing here to come back to, so the next scan takes this screen's place.
-  const moveOn = openScan && ((choice: ScanChoice) => openScan(choice, 'replace'));
+
+  const isLocked = ({ kind }: ScanChoice): boolean => kind === 'collar' && !collars.unlocked;
+  // Only one who declines the Paywall has cause to come back here.
+  const moveOn = (choice: ScanChoice): void =>
+    openScan(choice, isLocked(choice) ? 'push' : 'replace');
 
   const steps = [
-    ...(wording.needsLowerCap
-      ? [{ label: 'Try a lower cap', onPress: () => setIsAskingForCap(true) }]
-      : []),
-    ...wording.followUps.map(({ label, choice }) => ({ label, onPress: () => moveOn?.(choice) })),
+    ...(lowerCap ? [{ label: 'Try a lower cap', onPress: () => setIsAskingForCap(true) }] : []),
+    ...followUps.map(({ label, choice }) => ({
+      label,
+      icon: isLocked(choice) ? ('lock' as const) : undefined,
+      onPress: () => moveOn(choice),
+    })),
   ];
-  const isDeadEnd = scan.suggestedThresholdPct === null && !wording.needsLowerCap;
 
   return (
     <>
-      <NoResultAnswer wording={wording}>
-        {moveOn && (
+      <Stack>
+        {children}
+        <NoResultAnswer wording={wording}>
           <Stack gap="sm">
             {steps.map((step, index) => (
               <Button key={step.label} variant={index === 0 ? 'filled' : 'soft'} {...step} />
             ))}
-            {isDeadEnd && (
+            {steps.length === 0 && (
               <BackToPosition
                 positionId={position.id}
-                variant={steps.length === 0 ? 'filled' : 'soft'}
+                variant={needsRerun || periods ? 'soft' : 'filled'}
               />
             )}
           </Stack>
-        )}
-      </NoResultAnswer>
-      {wording.endDates && <EndDateList endDates={wording.endDates} onChoose={moveOn} />}
+        </NoResultAnswer>
+      </Stack>
+      <OtherChoices endDates={wording.endDates} onChoose={moveOn} />
       {isAskingForCap && (
         <CollarSheet
           quote={position.quote}
-          startingCapPct={halfOf(scan.capPct)}
-          onSubmit={(capPct) => moveOn?.({ ...wording.rerun, capPct })}
+          startingCapPct={lowerCap?.capPct}
+          onSubmit={(capPct) => lowerCap && moveOn({ ...lowerCap, capPct })}
           onClose={() => setIsAskingForCap(false)}
         />
       )}

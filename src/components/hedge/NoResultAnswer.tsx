@@ -21,7 +21,11 @@ export const NoResultAnswer = ({ wording, children }: NoResultAnswerProps): Reac
       </Text>
       <Text color="textMuted">{wording.explanation}</Text>
     </Stack>
-    {wording.advice !== null && <Text strong>{wording.advice}</Text>}
+    {wording.advice.map((line) => (
+      <Text key={line} strong>
+        {line}
+      </Text>
+    ))}
     {children}
   </Group>
 );

@@ -1,40 +1,74 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FoundWording } from '@/common/wording/scan/scan-wording';
+import type { FoundWording, Ticket, TicketLine } from '@/common/wording/scan/scan-wording';
 import { Group } from '@/components/Group';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { opacity, spacing, useTheme } from '@/components/theme';
 
 /** The order in words, and on its stub what a broker's form asks for. */
-export const OrderTicket = ({ wording }: { wording: FoundWording }): ReactElement => (
-  <Group title={wording.ordersHeading} padded>
-    {wording.orders.map(({ instruction, explanation }) => (
-      <Stack key={instruction} gap="xs">
-        <Text variant="headline">{instruction}</Text>
-        <Text variant="detail" color="textMuted">
-          {explanation}
-        </Text>
+export function OrderTicket({ wording }: { wording: FoundWording }): ReactElement | null {
+  const { orders, ordersHeading, ticket } = wording;
+  if (orders.length === 0) return null;
+  return (
+    <Group title={ordersHeading ?? undefined} padded>
+      <Stack>
+        {orders.map(({ instruction, explanation }) => (
+          <View key={instruction}>
+            <Text variant="headline">{instruction}</Text>
+            <Text variant="detail" color="textMuted">
+              {explanation}
+            </Text>
+          </View>
+        ))}
       </Stack>
+      {ticket && <TearLine />}
+      {ticket && <Stub ticket={ticket} />}
+    </Group>
+  );
+}
+
+const Stub = ({ ticket }: { ticket: Ticket }): ReactElement => (
+  <Stack>
+    {ticket.lines.map((line) => (
+      <StubLine key={line.optionSymbol} {...line} />
     ))}
-    {wording.ticket.map((fields, line) => (
-      <Fragment key={line}>
-        <TearLine />
-        <Inline gap="md" style={styles.fields}>
-          {fields.map(({ label, value }) => (
-            <View key={label} accessible style={styles.field}>
-              <Text variant="caption" color="textMuted">
-                {label}
-              </Text>
-              <Text variant="detail" strong selectable>
-                {value}
-              </Text>
-            </View>
-          ))}
+    <Stack gap="xs">
+      {ticket.limits.map(({ label, value }) => (
+        <Inline key={label} spread accessible>
+          <Text variant="detail" color="textMuted" style={styles.part}>
+            {label}
+          </Text>
+          <Text variant="detail" strong selectable style={styles.part}>
+            {value}
+          </Text>
         </Inline>
-      </Fragment>
-    ))}
-  </Group>
+      ))}
+    </Stack>
+  </Stack>
+);
+
+const StubLine = ({ action, optionSymbol, prices }: TicketLine): ReactElement => (
+  <Inline spread gap="md">
+    <View accessible style={styles.part}>
+      <Text variant="detail" strong>
+        {action}
+      </Text>
+      <Text variant="caption" color="textMuted" selectable>
+        {optionSymbol}
+      </Text>
+    </View>
+    <Inline gap="md" style={styles.part}>
+      {prices.map(({ label, value }) => (
+        <View key={label} accessible>
+          <Text variant="caption" color="textMuted">
+            {label}
+          </Text>
+          <Text variant="detail">{value}</Text>
+        </View>
+      ))}
+    </Inline>
+  </Inline>
 );
 
 function TearLine(): ReactElement {
@@ -54,8 +88,7 @@ function TearLine(): ReactElement {
 const NOTCH_SIZE = spacing.lg;
 
 const styles = StyleSheet.create({
-  fields: { rowGap: spacing.sm },
-  field: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  part: { flexShrink: 1, maxWidth: '100%' },
   // Reaches past the group's edges, which cut each notch in half.
   tearLine: {
     flexDirection: 'row',

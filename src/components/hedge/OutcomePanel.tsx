@@ -1,75 +1,74 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Fact, FoundWording } from '@/common/wording/scan/scan-wording';
+import { factText } from '@/common/wording/scan/phrases';
+import type { Fact, Outcome } from '@/common/wording/scan/scan-wording';
 import { Figure } from '@/components/Figure';
+import { Notice } from '@/components/Notice';
 import { Inline, Stack } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Text, useAnnouncement } from '@/components/Text';
+import { useTextScale } from '@/components/text-scale';
 import { radius, spacing, useTheme } from '@/components/theme';
 import { CoverBar } from './CoverBar';
 
+/** Of a figure's column at the usual text size: two fit side by side on the smallest phone. */
+const COLUMN_WIDTH = 120;
+
 interface OutcomePanelProps {
-  wording: FoundWording;
+  outcome: Outcome;
   /** Screen readers say the outcome as soon as it appears. */
   announced?: boolean;
 }
 
-/** The whole answer at a glance, and then as a sentence. */
-export function OutcomePanel({ wording, announced }: OutcomePanelProps): ReactElement {
+/** The whole answer at a glance. */
+export function OutcomePanel({ outcome, announced }: OutcomePanelProps): ReactElement {
   const { colors } = useTheme();
-  const { headline, keyFigures, cover, outcome, givenUp } = wording;
+  const { headline, figures, shortness, cover } = outcome;
+  useAnnouncement(announced ? [headline, ...figures].map(factText).join('. ') : null);
   return (
-    <Stack gap="lg" style={[styles.panel, { backgroundColor: colors.panel }]}>
-      <View accessible>
+    <Stack
+      role={announced ? 'status' : undefined}
+      style={[styles.panel, { backgroundColor: colors.panel }]}
+    >
+      <View accessible aria-label={factText(headline)} role="group">
         <Text variant="detail" color="onPanelMuted" strong>
           {headline.label}
         </Text>
         <Figure color="onPanel">{headline.value}</Figure>
-        {headline.detail !== undefined && (
-          <Text color="onPanel" strong>
-            {headline.detail}
-          </Text>
-        )}
+        <Detail text={headline.detail} />
       </View>
-      <Stack gap="sm">
-        {keyFigures.map((figure) => (
-          <KeyFigure key={figure.label} {...figure} />
+      <Inline gap="md" style={styles.figures}>
+        {figures.map((figure) => (
+          <KeyFigure key={figure.label} fact={figure} />
         ))}
-      </Stack>
+      </Inline>
+      {shortness !== null && <Notice tone="caution" icon="clock" message={shortness} />}
       <CoverBar cover={cover} />
-      <Stack gap="sm">
-        <Text variant="detail" color="onPanelMuted" announced={announced}>
-          {outcome}
-        </Text>
-        {givenUp !== null && (
-          <Text variant="detail" color="onPanelMuted">
-            {givenUp}
-          </Text>
-        )}
-      </Stack>
     </Stack>
   );
 }
 
-const KeyFigure = ({ label, value, detail }: Fact): ReactElement => (
-  <View accessible>
-    <Inline spread gap="md" style={styles.keyFigure}>
-      <Text color="onPanel" style={styles.part}>
-        {label}
+function KeyFigure({ fact }: { fact: Fact }): ReactElement {
+  const minWidth = Math.min(COLUMN_WIDTH * useTextScale(), COLUMN_WIDTH * 2);
+  return (
+    <View accessible aria-label={factText(fact)} role="group" style={[styles.figure, { minWidth }]}>
+      <Detail text={fact.label} />
+      <Text variant="keyFigure" color="onPanel">
+        {fact.value}
       </Text>
-      <Text variant="title" color="onPanel" style={styles.part}>
-        {value}
-      </Text>
-    </Inline>
-    {detail !== undefined && (
-      <Text variant="caption" color="onPanelMuted">
-        {detail}
-      </Text>
-    )}
-  </View>
-);
+      <Detail text={fact.detail} />
+    </View>
+  );
+}
+
+const Detail = ({ text }: { text: string | undefined }): ReactElement | null =>
+  text === undefined ? null : (
+    <Text variant="caption" color="onPanelMuted">
+      {text}
+    </Text>
+  );
 
 const styles = StyleSheet.create({
   panel: { padding: spacing.lg, borderRadius: radius.group },
-  keyFigure: { alignItems: 'baseline', rowGap: 0 },
-  part: { flexShrink: 1 },
+  figures: { alignItems: 'flex-start', rowGap: spacing.sm },
+  figure: { flexGrow: 1, flexBasis: '40%' },
 });

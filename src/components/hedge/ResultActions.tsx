@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Scan } from '@/common/api/scans';
@@ -6,25 +5,22 @@ import { Button } from '@/components/Button';
 import { spacing } from '@/components/theme';
 import { ToolButton } from '@/components/ToolButton';
 import { useSaveScan } from '@/src/hooks/scans';
-import { showToast } from '@/src/utils/toast';
+import { copyOrder } from '@/src/utils/copy-order';
 
 interface ResultActionsProps {
   scan: Scan;
   /** The text for a broker, if there is an order that can still be placed. */
   order: string | null;
+  /** The main action where there is no order. */
+  rerun?: { label: string; onPress: () => void };
   isSharing: boolean;
   onShare: () => void;
-}
-
-async function copyOrder(order: string): Promise<void> {
-  const wasCopied = await setStringAsync(order).catch(() => false);
-  if (wasCopied) showToast('Order copied. Nothing has been placed.', 'success');
-  else showToast('The order could not be copied. Try again.');
 }
 
 export function ResultActions({
   scan,
   order,
+  rerun,
   isSharing,
   onShare,
 }: ResultActionsProps): ReactElement {
@@ -35,6 +31,7 @@ export function ResultActions({
   > = isSaved
     ? { icon: 'check', caption: 'Saved', accessibilityLabel: 'Saved. Remove from saved' }
     : { icon: 'bookmark', caption: 'Save', accessibilityLabel: 'Save' };
+  const main = order === null ? rerun : { label: 'Copy order', onPress: () => copyOrder(order) };
 
   return (
     <View style={styles.actions}>
@@ -46,9 +43,9 @@ export function ResultActions({
         busy={isSharing}
         onPress={onShare}
       />
-      {order !== null && (
+      {main && (
         <View style={styles.main}>
-          <Button label="Copy order" onPress={() => copyOrder(order)} />
+          <Button {...main} />
         </View>
       )}
     </View>

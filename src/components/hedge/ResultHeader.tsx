@@ -18,8 +18,8 @@ export const ResultHeader = ({
       </Text>
       <PriceLabel stamp={wording.stamp} />
     </Stack>
-    {wording.status === 'found' && wording.alert !== null && (
-      <Notice tone="caution" icon="calendar" message={wording.alert} />
+    {wording.notices.length > 0 && (
+      <Notice tone="caution" icon="alert-triangle" message={wording.notices.join(' ')} />
     )}
   </Stack>
 );

@@ -1,30 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import type { Failure } from '@/common/wording/scan/scan-wording';
+import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
-import { ErrorState } from '@/components/States';
+import { EmptyState, ErrorState } from '@/components/States';
 import { requireOnline } from '@/src/utils/require-online';
+import { BackToPosition } from './BackToPosition';
 
 interface ScanFailureProps {
   failure: Failure;
+  /** The position to which a failure's remedy leads. Without it, the way on is a retry. */
+  positionId?: string;
   retryLabel?: string;
   onRetry: () => void;
   /** Stands above the failure. */
   children?: ReactNode;
 }
 
-export const ScanFailure = ({
-  failure,
+export function ScanFailure({
+  failure: { heading, explanation, remedy },
+  positionId,
   retryLabel,
   onRetry,
   children,
-}: ScanFailureProps): ReactElement => (
-  <Screen>
-    {children}
-    <ErrorState
-      title={failure.heading}
-      message={failure.explanation}
-      retryLabel={retryLabel}
-      onRetry={() => requireOnline() && onRetry()}
-    />
-  </Screen>
-);
+}: ScanFailureProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      {children}
+      {remedy && positionId ? (
+        <EmptyState icon="alert-circle" title={heading} message={explanation}>
+          <BackToPosition positionId={positionId} />
+          {remedy === 'edit' && (
+            <Button
+              variant="soft"
+              label="Edit position"
+              onPress={() => navigation.navigate('PositionForm', { positionId })}
+            />
+          )}
+        </EmptyState>
+      ) : (
+        <ErrorState
+          title={heading}
+          message={explanation}
+          retryLabel={retryLabel}
+          onRetry={() => requireOnline() && onRetry()}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -2,13 +2,11 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Position } from '@/common/api/positions';
 import type { Scan } from '@/common/api/scans';
-import { describeChangeSince } from '@/common/wording/scan/around-scan';
 import { describeScan } from '@/common/wording/scan/describe-scan';
+import { rerunOf } from '@/common/wording/scan/rerun';
 import { Group } from '@/components/Group';
-import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useNow } from '@/src/hooks/clock';
 import { useOpenScan } from '@/src/hooks/run-scan';
@@ -16,6 +14,7 @@ import { useShareImage } from '@/src/hooks/share-image';
 import { useDeleteScanButton } from './DeleteScanButton';
 import { FoundResult } from './FoundResult';
 import { NoResult } from './NoResult';
+import { PeriodRow } from './PeriodRow';
 import { ResultActions } from './ResultActions';
 import { ResultHeader } from './ResultHeader';
 import { ScanFailure } from './ScanFailure';
@@ -31,19 +30,25 @@ interface ScanResultProps {
 /** A finished scan, whatever its status. */
 export function ScanResult({ scan, position, isEarlier }: ScanResultProps): ReactElement {
   const nowMs = useNow();
-  const wording = useMemo(() => describeScan(scan, nowMs), [scan, nowMs]);
+  const wording = useMemo(() => describeScan(scan, nowMs, position), [scan, nowMs, position]);
   const openScan = useOpenScan(position.id);
   const sharing = useShareImage(`${scan.symbol}-${scan.kind}-hedge`);
-  // A date chosen for another symbol may not be among this one's.
-  const isFormerSymbol = scan.symbol !== position.symbol;
-  const rerun = isFormerSymbol ? { ...wording.rerun, expiry: null } : wording.rerun;
-  const rerunLabel = isFormerSymbol ? `Scan ${position.symbol} instead` : undefined;
-  const runAgain = (): void => openScan(rerun, 'replace');
   useDeleteScanButton(scan);
 
+  // A threshold that was chosen a moment ago still stands.
+  const { thresholdPct } = isEarlier ? position : scan;
+  const { label, choice } = rerunOf(scan, { ...position, thresholdPct }, nowMs);
+  const rerun = { label, onPress: () => openScan(choice, 'replace') };
+
   if (wording.status === 'error') {
+    const isFormerSymbol = scan.symbol !== position.symbol;
     return (
-      <ScanFailure failure={wording} retryLabel={rerunLabel} onRetry={runAgain}>
+      <ScanFailure
+        failure={wording}
+        positionId={isFormerSymbol ? undefined : position.id}
+        retryLabel={isFormerSymbol ? label : undefined}
+        onRetry={rerun.onPress}
+      >
         <Text variant="detail" color="textMuted" align="center">
           {`${wording.subject}\n${wording.scannedAt}`}
         </Text>
@@ -51,11 +56,17 @@ export function ScanResult({ scan, position, isEarlier }: ScanResultProps): Reac
     );
   }
 
-  // A result for other shares must not be traded: its calls might outnumber the shares now held.
-  const change = describeChangeSince(scan, position);
-  const order = wording.status === 'found' && !change ? wording.brokerOrder : null;
-  const isOutdated = change !== null || (isEarlier && wording.status === 'found' && !order);
-  const followUp = isOutdated ? undefined : openScan;
+  const top = (
+    <>
+      <ResultHeader wording={wording} />
+      {isEarlier && !wording.needsRerun && (
+        <Group>
+          <Row {...rerun} detail={wording.scannedAt} icon="refresh-cw" action="accent" />
+        </Group>
+      )}
+      {wording.periods && <PeriodRow periods={wording.periods} position={position} />}
+    </>
+  );
 
   return (
     <View style={styles.fill}>
@@ -64,37 +75,22 @@ export function ScanResult({ scan, position, isEarlier }: ScanResultProps): Reac
         footer={
           <ResultActions
             scan={scan}
-            order={order}
+            order={(wording.status === 'found' && wording.ticket?.brokerText) || null}
+            rerun={wording.needsRerun ? rerun : undefined}
             isSharing={sharing.isPreparing}
             onShare={sharing.start}
           />
         }
       >
-        <Stack>
-          <ResultHeader wording={wording} />
-          {change !== null && <Notice tone="caution" message={change} />}
-          {(isEarlier || change !== null) && (
-            <Group>
-              <Row
-                label={rerunLabel ?? 'Run again'}
-                detail={wording.scannedAt}
-                icon="refresh-cw"
-                action="accent"
-                onPress={runAgain}
-              />
-            </Group>
-          )}
-        </Stack>
-        {wording.status === 'found' ? (
-          <FoundResult
-            wording={wording}
-            scan={scan}
-            position={position}
-            isEarlier={isEarlier}
-            openScan={followUp}
-          />
-        ) : (
-          <NoResult wording={wording} scan={scan} position={position} openScan={followUp} />
+        {wording.status === 'found' && scan.status === 'found' && (
+          <FoundResult wording={wording} scan={scan} position={position} isEarlier={isEarlier}>
+            {top}
+          </FoundResult>
+        )}
+        {wording.status === 'none' && (
+          <NoResult wording={wording} position={position}>
+            {top}
+          </NoResult>
         )}
       </Screen>
     </View>

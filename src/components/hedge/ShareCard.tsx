@@ -5,7 +5,6 @@ import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { spacing, useTheme } from '@/components/theme';
 import { Cautions } from './Cautions';
-import { Facts } from './Facts';
 import { NoResultAnswer } from './NoResultAnswer';
 import { OrderTicket } from './OrderTicket';
 import { OutcomePanel } from './OutcomePanel';
@@ -45,7 +44,7 @@ export function ShareCard({ wording, onDrawn }: ShareCardProps): ReactElement {
         <Stack>
           <ResultHeader wording={wording} />
           {wording.status === 'found' ? (
-            <OutcomePanel wording={wording} />
+            <OutcomePanel outcome={wording.outcome} />
           ) : (
             <NoResultAnswer wording={wording} />
           )}
@@ -53,8 +52,11 @@ export function ShareCard({ wording, onDrawn }: ShareCardProps): ReactElement {
         {wording.status === 'found' && (
           <>
             <OrderTicket wording={wording} />
-            <Facts wording={wording} />
-            <Cautions cautions={wording.cautions} />
+            {/* The gain would give the cost basis away. */}
+            <Cautions cautions={wording.cautions.filter(({ topic }) => topic !== 'gain')} />
+            <Text variant="caption" color="textMuted">
+              {wording.lossBasis}
+            </Text>
           </>
         )}
         <Inline spread>

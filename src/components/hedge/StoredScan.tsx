@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Position } from '@/common/api/positions';
+import type { Scan } from '@/common/api/scans';
 import { Screen } from '@/components/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/States';
 import { useScan } from '@/src/hooks/scans';
@@ -10,12 +11,14 @@ import { ScanResult } from './ScanResult';
 interface StoredScanProps {
   scanId: string;
   position: Position;
+  /** The reply that has just brought it. */
+  justRun?: Scan;
 }
 
-/** Shows an earlier scan, or why it cannot. It never runs one. */
-export function StoredScan({ scanId, position }: StoredScanProps): ReactElement {
-  const { data: scan, error, refetch } = useScan(position.id, scanId);
-  if (scan) return <ScanResult scan={scan} position={position} isEarlier />;
+/** Shows a stored scan, or why it cannot. It never runs one. */
+export function StoredScan({ scanId, position, justRun }: StoredScanProps): ReactElement {
+  const { data: scan, error, refetch } = useScan(position.id, scanId, justRun);
+  if (scan) return <ScanResult scan={scan} position={position} isEarlier={!justRun} />;
 
   return (
     <Screen>

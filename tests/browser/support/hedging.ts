@@ -1,6 +1,7 @@
+import type { Locator } from '@playwright/test';
 import { STUB_TIME, writeStubChains } from '@/tests/support/stub-chains';
 import { removeFolder } from '@/tests/support/temp-folder';
-import { test as base } from './app';
+import { test as base, expect } from './app';
 
 interface Hedging {
   /** Adds a position, 250 shares at 20% unless told otherwise, and opens its Position Detail. */
@@ -8,12 +9,15 @@ interface Hedging {
   findPuts: (symbol: string, fields?: object) => Promise<void>;
   /** As a subscriber, up to the open sheet. */
   openCollarSheet: (symbol: string, fields?: object) => Promise<void>;
+  /** Each names a figure of the outcome panel by its start, as "You pay: $400". */
+  expectOutcome: (...figures: string[]) => Promise<void>;
+  period: (name: string | RegExp) => Locator;
   /** What the server holds for the position, newest first. */
   storedScans: () => Promise<any[]>;
 }
 
-const hedgingTest = base.extend<{ hedging: Hedging }>({
-  hedging: async ({ app, user, server }, provide) => {
+export const hedgingTest = base.extend<{ hedging: Hedging }>({
+  hedging: async ({ app, page, user, server }, provide) => {
     let positionId: string;
     const openPosition: Hedging['openPosition'] = async (symbol, fields) => {
       positionId = (await user.addPosition({ symbol, ...fields })).id;
@@ -31,6 +35,13 @@ const hedgingTest = base.extend<{ hedging: Hedging }>({
         await openPosition(symbol, fields);
         await app.press('Find optimal collar');
       },
+      async expectOutcome(...figures) {
+        for (const figure of figures) {
+          const name = new RegExp(`^${figure.replaceAll('$', '\\$')}( |$)`);
+          await expect(page.getByRole('group', { name })).toBeVisible();
+        }
+      },
+      period: (name) => page.getByRole('radio', { name, exact: true }),
       storedScans: async () => (await user.get(`/positions/${positionId}/scans`)).body,
     });
   },

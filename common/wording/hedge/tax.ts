@@ -1,0 +1,40 @@
+import type { FoundScan } from '@/common/api/scans';
+import { formatMoney, formatStrike } from '@/common/format';
+import { SHARES_PER_CONTRACT } from '@/common/limits';
+import { toUnits, valueOfShares } from '@/common/money';
+import { callOf } from '../scan/found-scan';
+import type { Caution } from '../scan/scan-wording';
+
+/** Of the share's price, between a collar's two strikes. */
+const NARROW_COLLAR_PCT = 15;
+
+/** The gain over the cost basis if the puts sell the shares, or the calls take them. */
+export function taxableGain(scan: FoundScan, costBasis: number | null): Caution | null {
+  if (costBasis === null) return null;
+  const [first, second] = (['put', 'call'] as const).flatMap((type) => {
+    const legs = scan.legs.filter((leg) => leg.type === type);
+    const gain = legs.reduce((sum, { contracts, strike }) => {
+      const shares = Math.min(scan.shares, contracts * SHARES_PER_CONTRACT);
+      return sum + valueOfShares(shares, strike - costBasis);
+    }, 0);
+    const price = legs.map(({ strike }) => formatStrike(strike)).join(' and ');
+    const sale = `${type === 'put' ? 'sold' : 'called away'} at ${price}`;
+    return gain >= 1 ? [{ sale, gain: formatMoney(Math.round(gain)) }] : [];
+  });
+  if (!first) return null;
+  return {
+    topic: 'gain',
+    text:
+      `If these shares are ${first.sale}, you realise a gain of ${first.gain}, which may be taxed.` +
+      (second ? ` If ${second.sale}, ${second.gain}.` : ''),
+  };
+}
+
+export function narrowCollar(scan: FoundScan): Caution | null {
+  const call = callOf(scan);
+  if (!call) return null;
+  const width = toUnits(call.strike) - toUnits(scan.legs[0].strike);
+  return width * 100 <= toUnits(scan.spot) * NARROW_COLLAR_PCT
+    ? { topic: 'narrow', text: 'A collar this narrow may be taxed as if you had sold.' }
+    : null;
+}

@@ -1,0 +1,101 @@
+import type { Trade } from '@/common/api/hedges';
+import type { FoundScan } from '@/common/api/scans';
+import { formatCount, formatExactPrice, formatMoney, formatPercent } from '@/common/format';
+import { SHARES_PER_CONTRACT } from '@/common/limits';
+import { toDollars, toUnits, type Units } from '@/common/money';
+import type { PriceLabel } from '../prices';
+import { callOf } from '../scan/found-scan';
+import type { Fact, Ticket, TicketLine } from '../scan/scan-wording';
+import { ACTION_NAMES, brokerLineOf, brokerTextOf, optionSymbolOf, tradesOf } from './orders';
+
+const UNITS_PER_CENT = toUnits(0.01);
+
+/** Null where there is nothing to trade, or a trade has no price. */
+export function ticketOf(scan: FoundScan, prices: PriceLabel): Ticket | null {
+  const total = scan.trades ? scan.netCost : scan.totalCost;
+  const trades = tradesOf(scan);
+  if (total === null || trades.length === 0) return null;
+
+  const isOneLimit = scan.trades === null && (scan.kind === 'collar' || trades.length === 1);
+  const { limits, brokerLines } = isOneLimit ? withOneLimit(scan) : withLimitEach(scan, total);
+  return {
+    lines: trades.map((trade) => lineOf(scan, trade, !isOneLimit)),
+    limits,
+    brokerText: brokerTextOf(brokerLines, prices),
+  };
+}
+
+function lineOf(scan: FoundScan, trade: Trade, hasOwnLimit: boolean): TicketLine {
+  const optionSymbol = optionSymbolOf(scan.symbol, trade);
+  const leg = scan.legs.find((opened) => opened.optionSymbol === optionSymbol);
+  const prices = { Bid: leg?.bid, Ask: leg?.ask, Limit: hasOwnLimit ? trade.price : null };
+  return {
+    action: `${ACTION_NAMES[trade.action]} ${formatCount(trade.contracts)}`,
+    optionSymbol,
+    prices: Object.entries(prices).flatMap(([label, price]) =>
+      typeof price === 'number' ? [{ label, value: formatExactPrice(price) }] : [],
+    ),
+  };
+}
+
+interface Pricing {
+  limits: Fact[];
+  brokerLines: string[];
+}
+
+const netOf = (dollars: number, format: (dollars: number) => string): string =>
+  dollars === 0
+    ? `${format(0)} (even)`
+    : `${format(Math.abs(dollars))} net ${dollars < 0 ? 'credit' : 'debit'}`;
+
+/** One put, or a collar's two legs as one order: the limit is a price per share. */
+function withOneLimit(scan: FoundScan): Pricing {
+  const { symbol, legs, highestCost } = scan;
+  const call = callOf(scan);
+  const price = toUnits(legs[0].price) - toUnits(call?.price ?? 0);
+  const textOf = (units: Units): string =>
+    call ? netOf(toDollars(units), formatExactPrice) : formatExactPrice(toDollars(units));
+
+  const limits = [{ label: call ? 'Limit, as one order' : 'Limit price', value: textOf(price) }];
+  if (highestCost !== null) {
+    const shares = legs[0].contracts * SHARES_PER_CONTRACT;
+    const highestCents = Math.floor(Math.round(highestCost * 100) / shares);
+    limits.push({
+      label: `${call ? 'Worst' : 'Highest'} price within ${formatPercent(scan.thresholdPct)}`,
+      value: textOf(Math.max(price, highestCents * UNITS_PER_CENT)),
+    });
+  }
+
+  const trades = tradesOf(scan);
+  const brokerLines = call
+    ? [
+        `One order of two legs, limit ${textOf(price)}:`,
+        ...trades.map((trade) => brokerLineOf(symbol, { ...trade, price: null })),
+      ]
+    : trades.map((trade) => brokerLineOf(symbol, trade));
+  return { limits, brokerLines };
+}
+
+/** Two strikes, or a replacement: the numbers of contracts may differ, so the whole is in dollars. */
+function withLimitEach(scan: FoundScan, total: number): Pricing {
+  const { symbol, trades, highestCost, totalCost } = scan;
+  const textOf = (dollars: number): string =>
+    trades ? netOf(dollars, formatMoney) : formatMoney(dollars);
+  const limits: Fact[] = [];
+  if (highestCost !== null) {
+    limits.push({
+      label: `${trades ? 'Worst' : 'Highest'} total within ${formatPercent(scan.thresholdPct)}`,
+      value: textOf(Math.round((total + highestCost - totalCost) * 100) / 100),
+    });
+  }
+
+  const lines = tradesOf(scan).map((trade) => brokerLineOf(symbol, trade));
+  const brokerLines =
+    trades && lines.length > 1
+      ? [
+          `One order of ${lines.length} legs, ${textOf(total)} in all. If you place them one by one, keep this order:`,
+          ...lines.map((line, index) => `${index + 1}. ${line}`),
+        ]
+      : lines;
+  return { limits, brokerLines };
+}

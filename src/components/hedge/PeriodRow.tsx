@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import type { Position } from '@/common/api/positions';
+import type { Periods } from '@/common/wording/scan/scan-wording';
+import { Segments } from '@/components/Segments';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { usePeriod } from '@/src/hooks/period';
+import { useOpenScan } from '@/src/hooks/run-scan';
+
+interface PeriodRowProps {
+  periods: Periods;
+  position: Position;
+}
+
+/** Each period with its price. A pick is scanned, and remembered for the position. */
+export function PeriodRow({ periods, position }: PeriodRowProps): ReactElement {
+  const openScan = useOpenScan(position.id);
+  const { remember } = usePeriod(position);
+  return (
+    <Stack gap="xs">
+      <Segments
+        label="How long"
+        segments={periods.choices.map(({ name, cost, amount, months, choice, ...period }) => ({
+          label: `${name}, ${cost}`,
+          lines: period.nameLines,
+          value: amount ?? undefined,
+          caption: amount === null ? cost : period.isCredit ? 'credit' : undefined,
+          isSelected: period.isCurrent,
+          onSelect: () => remember(months) && openScan(choice, 'replace'),
+        }))}
+      />
+      {periods.note !== null && (
+        <Text variant="caption" color="textMuted" align="center">
+          {periods.note}
+        </Text>
+      )}
+    </Stack>
+  );
+}

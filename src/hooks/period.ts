@@ -1,0 +1,27 @@
+import type { Position } from '@/common/api/positions';
+import { messageOf } from '@/src/utils/api-problem';
+import { requireOnline } from '@/src/utils/require-online';
+import { showToast } from '@/src/utils/toast';
+import { useSavePosition } from './positions';
+
+interface RememberedPeriod {
+  /** A pick counts from the tap, and not only once the server has it. */
+  months: number | null;
+  /** False if the device is offline. */
+  remember: (months: number | null) => boolean;
+}
+
+/** How long the user likes this position's hedges to last. */
+export function usePeriod(position: Position): RememberedPeriod {
+  const { mutateAsync, isPending, variables } = useSavePosition(position.id);
+  return {
+    months: isPending ? (variables.months ?? null) : position.months,
+    remember: (months) => {
+      if (!requireOnline()) return false;
+      mutateAsync({ months }).catch((error) =>
+        showToast(`The period was not saved. ${messageOf(error)}`),
+      );
+      return true;
+    },
+  };
+}
