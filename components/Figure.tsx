@@ -9,7 +9,7 @@ const DIGIT_WIDTH = 0.66;
 const MARK_WIDTH = 0.33;
 
 const widthInEms = (figure: string): number =>
-  [...figure].reduce((sum, glyph) => sum + (/[.,]/.test(glyph) ? MARK_WIDTH : DIGIT_WIDTH), 0);
+  [...figure].reduce((sum, glyph) => sum + (/[., ]/.test(glyph) ? MARK_WIDTH : DIGIT_WIDTH), 0);
 
 interface FigureProps {
   children: string;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { Badge } from './Badge';
 import { singlePress } from './single-press';
 import { Text } from './Text';
 import { opacity, radius, size, spacing, useTheme } from './theme';
@@ -7,8 +8,10 @@ import { opacity, radius, size, spacing, useTheme } from './theme';
 interface Segment {
   /** What a screen reader says. */
   label: string;
-  /** The label as drawn, where it has more lines than one. */
-  lines?: string[];
+  /** What is drawn, if that is not the whole label. */
+  title?: string;
+  /** A badge on its top edge, for the first segment. */
+  tag?: string;
   value?: string;
   /** Small print under the value. */
   caption?: string;
@@ -25,14 +28,20 @@ interface SegmentsProps {
 /** One choice among a few, side by side. They move to a second line when they do not fit. */
 export function Segments({ label, segments }: SegmentsProps): ReactElement {
   const { colors } = useTheme();
+  // An empty line keeps the others level with a segment that has a caption.
+  const blank = segments.some(({ caption }) => caption !== undefined) ? '\u00a0' : undefined;
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.surface }]}
+      style={[
+        styles.track,
+        segments[0]?.tag !== undefined && styles.tagged,
+        { backgroundColor: colors.surface },
+      ]}
     >
       {segments.map((segment) => (
-        <SegmentButton key={segment.label} {...segment} />
+        <SegmentButton key={segment.label} {...segment} caption={segment.caption ?? blank} />
       ))}
     </View>
   );
@@ -40,7 +49,8 @@ export function Segments({ label, segments }: SegmentsProps): ReactElement {
 
 function SegmentButton({
   label,
-  lines = [label],
+  title = label,
+  tag,
   value,
   caption,
   isSelected,
@@ -56,14 +66,19 @@ function SegmentButton({
       onPress={singlePress(() => isSelected || onSelect())}
       style={({ pressed }) => [
         styles.segment,
-        value === undefined && caption === undefined && styles.centred,
+        value === undefined ? styles.plain : styles.priced,
         isSelected && { backgroundColor: colors.accentSoft, borderColor: colors.accent },
         pressed &&
           (isSelected ? { opacity: opacity.pressed } : { backgroundColor: colors.pressed }),
       ]}
     >
-      <Text variant="caption" color={muted} align="center" strong={isSelected}>
-        {lines.join('\n')}
+      {tag !== undefined && (
+        <View style={styles.tag}>
+          <Badge label={tag} tone={isSelected ? 'accent' : 'neutral'} />
+        </View>
+      )}
+      <Text variant="caption" color={muted} align="center">
+        {title}
       </Text>
       {value !== undefined && (
         <Text variant="detail" color={isSelected ? 'accent' : 'text'} align="center" strong>
@@ -94,5 +109,9 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radius.control,
   },
-  centred: { justifyContent: 'center' },
+  plain: { justifyContent: 'center' },
+  // Lines stay level with those of a segment that a tag makes taller.
+  priced: { justifyContent: 'flex-end', paddingBottom: spacing.sm },
+  tagged: { marginTop: spacing.sm },
+  tag: { alignItems: 'center', marginTop: -spacing.lg, marginHorizontal: -spacing.md },
 });

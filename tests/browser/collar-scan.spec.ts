@@ -12,13 +12,13 @@ test('Acceptance check 7: Collar scan', async ({ app, page, hedging }) => {
   for (const words of [
     'Buy 2 contracts of the put expiring Mar 19, 2027 with strike $80.',
     'Sell 2 contracts of the call expiring Mar 19, 2027 with strike $110.',
-    'After a rise of 10%, your shares can be called away',
-    'Leaving a collar early can cost more.',
+    'Past a 10% rise, shares can be called away',
+    'Leaving early can cost more.',
   ]) {
     await expect(app.text(words)).toBeVisible();
   }
   await hedging.expectOutcome(
-    'Each protected share is held between: $80 and $110',
+    'Share price held between: $80 and $110',
     'You receive: $220',
     'Most you can lose: $3,780',
     'Most you can gain: $2,220',

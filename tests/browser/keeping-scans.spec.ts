@@ -121,7 +121,7 @@ test('a result that expires, even while open, says so and loses Copy order', asy
     await route.fulfill({ response, body });
   });
   await hedging.findPuts('DATES');
-  await expect(app.text('Only 10 days.')).toBeVisible();
+  await expect(app.text('Only 10 days,')).toBeVisible();
 
   await page.clock.setSystemTime('2027-01-15T21:00:00Z');
   await page.clock.fastForward(60_000);

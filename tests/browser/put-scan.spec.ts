@@ -75,7 +75,7 @@ test('Protect all covers the odd shares, and warns of the extra contract', async
   await hedging.findPuts('DATES');
   await expect(app.text('50 left unhedged')).toBeVisible();
   await expect(app.text('you would lose 34.48% in all.')).toBeVisible();
-  await expect(app.text('Only 10 days. Then you are unprotected again.')).toBeVisible();
+  await expect(app.text('Only 10 days, then unprotected again.')).toBeVisible();
 
   await app.press('Protect all 250 shares for $30');
   await expect(app.text('Buy 3 contracts of the put')).toBeVisible();

@@ -14,7 +14,7 @@ test('a new user hedges 250 MSFT on a real saved chain', async ({ app, server, p
   await expect(
     app.text('Buy 2 contracts of the put expiring Jul 24, 2026 with strike $310.'),
   ).toBeVisible();
-  await expect(app.text('Only 10 days.')).toBeVisible();
+  await expect(app.text('Only 10 days,')).toBeVisible();
   await expect(app.text('50 left unhedged')).toBeVisible();
   await expect(app.text('Saved prices from Jul 14, 2026')).toBeVisible();
   await expect(app.text(/replay/i).first()).toBeVisible();

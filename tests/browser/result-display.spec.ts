@@ -11,7 +11,7 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
       await hedging.findPuts('DATES');
       await expect(app.text('expiring Jan 15, 2027')).toBeVisible();
       await expect(app.text('Prices as of Jan 5, 2027, 3:00 PM ET')).toBeVisible();
-      await expect(app.text('Only 9 days.')).toBeVisible();
+      await expect(app.text('Only 9 days,')).toBeVisible();
 
       // Still Jan 6 in New York and Honolulu, and already Jan 7 in Auckland.
       await page.clock.setSystemTime('2027-01-06T20:00:00Z');

@@ -18,7 +18,7 @@ const ONLY_A_RECORD = { needsRerun: true, ticket: null, periods: null, endDates:
 describe('one clock', () => {
   test('a put lasts until the close on its last day, an early one too', async () => {
     const scan = await liveScan();
-    expect(read(scan, '2027-03-19T19:59:00Z').outcome.shortness).toMatch(/^It ends today\./);
+    expect(read(scan, '2027-03-19T19:59:00Z').outcome.shortness).toMatch(/^It ends today,/);
     expect(read(scan, '2027-03-19T20:00:00Z').notices).toContain(
       'This put expired on Mar 19, 2027.',
     );
@@ -148,6 +148,7 @@ describe('a replacement', () => {
       'This shortens your protection, which now lasts until Jun 17, 2027.',
     ]);
     expect(factsIn(wording)[0]).toBe('Replacing your hedge costs, in all: $4,880');
+    expect(wording.cautions[0]!.text).toMatch(/^Ending your old hedge costs \$5,100\./);
     expect(summarizeScan(scan, 0).cost).toBe('$4,880');
     expect(wording.orders.map(({ instruction }) => instruction.split(' 2 ')[0])).toEqual([
       'Buy back',
@@ -163,7 +164,7 @@ describe('a replacement', () => {
       '4. Sell to open 2 XYZ Mar 19, 2027 $110 call, limit $2.50 (XYZ270319C00110000)',
     ]);
     expect(wording.ticket!.limits.map(factText)).toEqual([
-      'Worst total within 20%: $5,100 net debit',
+      '20% still holds at a total of: $5,100 net debit',
     ]);
     expect(read(await replacing({ heldEndsOn: '2027-03-19' })).notices).toEqual([]);
   });

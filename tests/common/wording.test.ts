@@ -44,13 +44,13 @@ describe('a put', () => {
   test('the ticket has the bid, the ask and the highest price that holds the threshold', async () => {
     const wording = read(await scanOf(madeUp('one-put-qualifies')));
     expect(wording.ticket!.lines[0]!.prices.map(factText)).toEqual(['Bid: $1.90', 'Ask: $2.00']);
-    expect(limitsIn(wording)).toEqual(['Limit price: $2.00', 'Highest price within 20%: $5.00']);
+    expect(limitsIn(wording)).toEqual(['Limit price: $2.00', '20% still holds up to: $5.00']);
   });
 
   // 250 shares may lose $5,000, of which the strike takes $3,750. $1,250 over 300 is $4.1666.
   test('the highest price is rounded down, over every contract bought', async () => {
     const wording = read(await scanOf(madeUp('one-put-qualifies'), { coverAll: true }));
-    expect(limitsIn(wording)).toContain('Highest price within 20%: $4.16');
+    expect(limitsIn(wording)).toContain('20% still holds up to: $4.16');
   });
 
   test('Protect all shows its price, and promises none where there is none', async () => {
@@ -94,7 +94,7 @@ describe('a collar', () => {
   test('it leads with its floor and ceiling, and its limit is one net price', async () => {
     const wording = read(await scanOf(madeUp('collar-at-cap'), { capPct: 10 }));
     expect(factsIn(wording)).toEqual([
-      'Each protected share is held between: $80 and $110',
+      'Share price held between: $80 and $110',
       'You receive: $220 (0.88% of your position)',
       'Until: Mar 19, 2027 (Capped for 2 months)',
       'Most you can lose: $3,780 (18.9% on 200 shares)',
@@ -102,7 +102,7 @@ describe('a collar', () => {
     ]);
     expect(limitsIn(wording)).toEqual([
       'Limit, as one order: $1.10 net credit',
-      'Worst price within 20%: $0.00 (even)',
+      '20% still holds at: $0.00 (even)',
     ]);
   });
 
@@ -224,10 +224,10 @@ describe.skipIf(!hasReferenceData)(withReferenceData('real chains'), () => {
     ]);
     expect(factsIn(wording)).toEqual([
       'You pay: $16 (0.02% of your position)',
-      'Until: Jul 24, 2026',
       'Most you can lose: $15,023 (19.51% on 200 shares)',
+      'Until: Jul 24, 2026',
     ]);
-    expect(wording.outcome.shortness).toBe('Only 10 days. Then you are unprotected again.');
+    expect(wording.outcome.shortness).toBe('Only 10 days, then unprotected again.');
     expect(cautionsIn(wording)).toEqual([
       '$19,252 is unhedged. If MSFT fell to zero, you would lose 35.61% in all.',
       'If these shares are sold at $310, you realise a gain of $41,000, which may be taxed.',

@@ -18,6 +18,7 @@ import { narrowCollar, taxableGain } from './tax';
 /** What the hedge does not do. Each appears only where it applies. */
 export const cautionsOf = (scan: FoundScan, { position, isRecord }: Standing): Caution[] =>
   [
+    costOfClosing(scan),
     unhedgedShares(scan, isRecord),
     spareCover(scan),
     strikeAboveToday(scan),
@@ -27,6 +28,14 @@ export const cautionsOf = (scan: FoundScan, { position, isRecord }: Standing): C
     taxableGain(scan, position?.costBasis ?? null),
     narrowCollar(scan),
   ].filter((caution) => caution !== null);
+
+function costOfClosing({ netCost, totalCost }: FoundScan): Caution | null {
+  if (netCost === null || netCost <= totalCost) return null;
+  return {
+    topic: 'closing',
+    text: `Ending your old hedge costs ${formatMoney(netCost - totalCost)}. That comes on top of the most you can lose.`,
+  };
+}
 
 function unhedgedShares(scan: FoundScan, isRecord: boolean): Caution | null {
   const { unhedgedShares: count, wholePositionLossPct: lossPct, coverAllCost } = scan;
@@ -102,9 +111,9 @@ function calledAway(scan: FoundScan): Caution | null {
   const risePct = Math.round((call.strike / scan.spot - 1) * 1000) / 10;
   return {
     topic: 'called',
-    text: `After a rise of ${formatPercent(risePct)}, your shares can be called away, even early, most likely before a dividend.`,
+    text: `Past a ${formatPercent(risePct)} rise, shares can be called away early, often before a dividend.`,
   };
 }
 
 const leavingEarly = ({ kind }: FoundScan): Caution | null =>
-  kind === 'collar' ? { topic: 'early', text: 'Leaving a collar early can cost more.' } : null;
+  kind === 'collar' ? { topic: 'early', text: 'Leaving early can cost more.' } : null;

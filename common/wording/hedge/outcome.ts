@@ -21,11 +21,14 @@ export function outcomeOf(scan: FoundScan, daysLeft: number | null): Outcome {
     ? [bandOf(scan), paymentOf(scan)]
     : [paymentOf(scan)];
   const [headline, ...others] = scan.trades ? [wholeOrderOf(scan), ...price] : price;
+  const end = endOf(scan, daysLeft, isShort);
+  const cases = [worstCaseOf(scan), ...bestCaseOf(scan)];
   return {
     headline,
-    figures: [...others, endOf(scan, daysLeft, isShort), worstCaseOf(scan), ...bestCaseOf(scan)],
+    // They are read in pairs, and the worst case belongs with the best.
+    figures: others.length === 1 ? [...others, end, ...cases] : [...others, ...cases, end],
     shortness: isShort
-      ? `${daysLeft === 0 ? 'It ends today' : `Only ${termOf(daysLeft)}`}. Then you are unprotected again.`
+      ? `${daysLeft === 0 ? 'It ends today' : `Only ${termOf(daysLeft)}`}, then unprotected again.`
       : null,
     cover: coverOf(scan),
   };
@@ -40,7 +43,7 @@ function paymentOf({ totalCost, costPct, trades }: FoundScan): Fact {
 
 function bandOf(scan: FoundScan): Fact {
   const [floor, ceiling] = scan.legs.map(({ strike }) => formatStrike(strike));
-  const label = scan.trades ? 'Held' : 'Each protected share is held';
+  const label = scan.trades ? 'Held' : 'Share price held';
   return floor === ceiling
     ? { label: `${label} at`, value: `${floor}` }
     : { label: `${label} between`, value: `${floor} and ${ceiling}` };

@@ -6,7 +6,7 @@ import { priceAtCap, toBasisPoints, toDollars, toUnits } from '@/common/money';
 // What the app says before a scan has an answer, and about keeping its threshold.
 
 export const WHAT_IT_IS: Record<ScanKind, string> = {
-  put: 'A put lets you sell at a set price, however far it falls.',
+  put: 'A put lets you sell your shares at a set price.',
   collar: 'A collar pays for a put by capping your gain.',
 };
 

@@ -26,13 +26,15 @@ export function periodsOf(scan: FoundScan | NoneScan, nowMs: number): Periods | 
 
   function describe({ months, expiry }: PeriodResult): Period {
     const result = scan.byExpiry.find((priced) => priced.expiry === expiry);
-    const name = periodName(months);
-    const term = result && termOf(daysBetween(newYorkDate(nowMs), result.expiry));
-    const cheapest = term ? [name, term] : [name];
+    const isCheapest = months === null && result !== undefined;
+    const term = isCheapest
+      ? termOf(daysBetween(newYorkDate(nowMs), result.expiry))
+      : periodName(months);
     return {
       months,
-      name: months === null ? cheapest.join(', ') : name,
-      nameLines: months === null ? cheapest : name.split(' '),
+      name: isCheapest ? `${CHEAPEST}, ${term}` : term,
+      term,
+      tag: isCheapest ? CHEAPEST : null,
       amount: result ? formatMoney(Math.abs(result.totalCost)) : null,
       isCredit: result !== undefined && result.totalCost < 0,
       cost: result ? costOrCredit(result.totalCost) : 'no hedge',

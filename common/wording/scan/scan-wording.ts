@@ -21,8 +21,9 @@ export interface Period {
   months: number | null;
   /** "Cheapest, 10 days", "3 months" */
   name: string;
-  /** The name, for a narrow column. */
-  nameLines: string[];
+  /** The name's two parts: "10 days", and "Cheapest" if it is. */
+  term: string;
+  tag: string | null;
   /** "$1,100". Null where there is no hedge. */
   amount: string | null;
   isCredit: boolean;
@@ -80,7 +81,8 @@ export interface Alternative extends FollowUp {
 
 /** Something that the hedge does not do, with the scan that would mend it, if there is one. */
 export interface Caution {
-  topic: 'unhedged' | 'spare' | 'strike' | 'thin' | 'called' | 'early' | 'gain' | 'narrow';
+  topic:
+    'closing' | 'unhedged' | 'spare' | 'strike' | 'thin' | 'called' | 'early' | 'gain' | 'narrow';
   text: string;
   remedy?: FollowUp;
 }

@@ -9,6 +9,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 
 const ICONS: Record<Caution['topic'], IconName> = {
+  closing: 'rotate-ccw',
   unhedged: 'shield-off',
   spare: 'alert-triangle',
   strike: 'repeat',

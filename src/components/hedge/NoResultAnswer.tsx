@@ -21,8 +21,8 @@ export const NoResultAnswer = ({ wording, children }: NoResultAnswerProps): Reac
       </Text>
       <Text color="textMuted">{wording.explanation}</Text>
     </Stack>
-    {wording.advice.map((line) => (
-      <Text key={line} strong>
+    {wording.advice.map((line, index) => (
+      <Text key={line} strong={index === 0}>
         {line}
       </Text>
     ))}

@@ -22,9 +22,10 @@ export function PeriodRow({ periods, position }: PeriodRowProps): ReactElement {
         label="How long"
         segments={periods.choices.map(({ name, cost, amount, months, choice, ...period }) => ({
           label: `${name}, ${cost}`,
-          lines: period.nameLines,
-          value: amount ?? undefined,
-          caption: amount === null ? cost : period.isCredit ? 'credit' : undefined,
+          title: period.term,
+          tag: period.tag ?? undefined,
+          value: amount ?? 'None',
+          caption: period.isCredit ? 'credit' : undefined,
           isSelected: period.isCurrent,
           onSelect: () => remember(months) && openScan(choice, 'replace'),
         }))}
