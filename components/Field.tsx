@@ -71,7 +71,7 @@ export function Field({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { color: colors.text }]}
+          style={[styles.input, input.multiline && styles.multiline, { color: colors.text }]}
         />
         {suffix !== undefined && <Text color="textMuted">{suffix}</Text>}
       </View>
@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
   },
   // The padding gives way to the thicker border, so that nothing moves.
   focused: { borderWidth: 2, padding: 0, paddingHorizontal: spacing.md },
+  multiline: { paddingVertical: spacing.sm, maxHeight: 4 * size.control, textAlignVertical: 'top' },
   input: {
     ...fontOf('body'),
     // With a line height, iOS sets an input's text below its middle.

@@ -18,7 +18,7 @@ test('Acceptance check 7: Collar scan', async ({ app, page, hedging }) => {
     await expect(app.text(words)).toBeVisible();
   }
   await hedging.expectOutcome(
-    'Share price held between: $80 and $110',
+    '200 shares held between: $80 and $110',
     'You receive: $220',
     'Most you can lose: $3,780',
     'Most you can gain: $2,220',

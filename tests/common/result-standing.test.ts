@@ -114,7 +114,8 @@ describe('beside its position', () => {
     };
     expect(lengthOf({ months: 3 }, '2027-03-12T15:00:00Z')).toBe('2027-03-19');
     expect(lengthOf({ months: 3 }, '2027-03-13T15:00:00Z')).toBe(3);
-    expect(lengthOf({ protection: { endsOn: '2027-06-17' } })).toBe(6);
+    const legs = [{ ...scan.legs[0], expiry: '2027-06-17' }];
+    expect(lengthOf({ protection: { coveredShares: 200, legs } })).toBe(6);
   });
 });
 
@@ -164,7 +165,7 @@ describe('a replacement', () => {
       '4. Sell to open 2 XYZ Mar 19, 2027 $110 call, limit $2.50 (XYZ270319C00110000)',
     ]);
     expect(wording.ticket!.limits.map(factText)).toEqual([
-      '20% still holds at a total of: $5,100 net debit',
+      '20% threshold holds at: $5,100 net debit',
     ]);
     expect(read(await replacing({ heldEndsOn: '2027-03-19' })).notices).toEqual([]);
   });

@@ -44,13 +44,13 @@ describe('a put', () => {
   test('the ticket has the bid, the ask and the highest price that holds the threshold', async () => {
     const wording = read(await scanOf(madeUp('one-put-qualifies')));
     expect(wording.ticket!.lines[0]!.prices.map(factText)).toEqual(['Bid: $1.90', 'Ask: $2.00']);
-    expect(limitsIn(wording)).toEqual(['Limit price: $2.00', '20% still holds up to: $5.00']);
+    expect(limitsIn(wording)).toEqual(['Limit price: $2.00', '20% threshold holds up to: $5.00']);
   });
 
   // 250 shares may lose $5,000, of which the strike takes $3,750. $1,250 over 300 is $4.1666.
   test('the highest price is rounded down, over every contract bought', async () => {
     const wording = read(await scanOf(madeUp('one-put-qualifies'), { coverAll: true }));
-    expect(limitsIn(wording)).toContain('20% still holds up to: $4.16');
+    expect(limitsIn(wording)).toContain('20% threshold holds up to: $4.16');
   });
 
   test('Protect all shows its price, and promises none where there is none', async () => {
@@ -94,7 +94,7 @@ describe('a collar', () => {
   test('it leads with its floor and ceiling, and its limit is one net price', async () => {
     const wording = read(await scanOf(madeUp('collar-at-cap'), { capPct: 10 }));
     expect(factsIn(wording)).toEqual([
-      'Share price held between: $80 and $110',
+      '200 shares held between: $80 and $110',
       'You receive: $220 (0.88% of your position)',
       'Until: Mar 19, 2027 (Capped for 2 months)',
       'Most you can lose: $3,780 (18.9% on 200 shares)',
@@ -102,7 +102,7 @@ describe('a collar', () => {
     ]);
     expect(limitsIn(wording)).toEqual([
       'Limit, as one order: $1.10 net credit',
-      '20% still holds at: $0.00 (even)',
+      '20% threshold holds at: $0.00 (even)',
     ]);
   });
 

@@ -43,7 +43,7 @@ function paymentOf({ totalCost, costPct, trades }: FoundScan): Fact {
 
 function bandOf(scan: FoundScan): Fact {
   const [floor, ceiling] = scan.legs.map(({ strike }) => formatStrike(strike));
-  const label = scan.trades ? 'Held' : 'Share price held';
+  const label = scan.trades ? 'Held' : `${countOf(coveredSharesOf(scan), 'share')} held`;
   return floor === ceiling
     ? { label: `${label} at`, value: `${floor}` }
     : { label: `${label} between`, value: `${floor} and ${ceiling}` };

@@ -61,7 +61,7 @@ function withOneLimit(scan: FoundScan): Pricing {
     const shares = legs[0].contracts * SHARES_PER_CONTRACT;
     const highestCents = Math.floor(Math.round(highestCost * 100) / shares);
     limits.push({
-      label: `${formatPercent(scan.thresholdPct)} still holds ${call ? 'at' : 'up to'}`,
+      label: `${formatPercent(scan.thresholdPct)} threshold holds ${call ? 'at' : 'up to'}`,
       value: textOf(Math.max(price, highestCents * UNITS_PER_CENT)),
     });
   }
@@ -84,7 +84,7 @@ function withLimitEach(scan: FoundScan, total: number): Pricing {
   const limits: Fact[] = [];
   if (highestCost !== null) {
     limits.push({
-      label: `${formatPercent(scan.thresholdPct)} still holds at a total of`,
+      label: `${formatPercent(scan.thresholdPct)} threshold holds at`,
       value: textOf(Math.round((total + highestCost - totalCost) * 100) / 100),
     });
   }

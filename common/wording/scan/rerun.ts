@@ -2,6 +2,7 @@ import type { Position } from '@/common/api/positions';
 import type { ScanReport } from '@/common/api/scans';
 import { formatPercent } from '@/common/format';
 import { monthsForScan } from '@/common/scan-months';
+import { protectedUntil } from '../protection/held-legs';
 import { isOpenToScan } from './expiry';
 import { choiceOf } from './phrases';
 import type { FollowUp } from './scan-wording';
@@ -15,7 +16,7 @@ export function rerunOf(scan: ScanReport, position: Position, nowMs: number): Fo
     // A date chosen for another symbol may not be among this one's.
     scan.symbol === symbol &&
     isOpenToScan(scan, nowMs)(expiry) &&
-    expiry >= (protection?.endsOn ?? expiry);
+    expiry >= ((protection && protectedUntil(protection)) ?? expiry);
   const months = expiry === null ? scan.months : position.months;
   const length = keepsDate
     ? { expiry }

@@ -4,6 +4,7 @@ import type { Position } from '@/common/api/positions';
 import type { ScanKind } from '@/common/api/scans';
 import { canBeHedged } from '@/common/limits';
 import { monthsForScan } from '@/common/scan-months';
+import { protectedUntil } from '@/common/wording/protection/held-legs';
 import {
   describeLengthening,
   WHAT_IT_IS,
@@ -39,7 +40,7 @@ export function HedgeActions({ position, isSecondary }: HedgeActionsProps): Reac
 
   const period = usePeriod(position);
   const months = monthsForScan({ ...position, months: period.months }, useNow());
-  const endsOn = position.protection?.endsOn;
+  const endsOn = position.protection && protectedUntil(position.protection);
 
   const hasEnoughShares = canBeHedged(position.shares);
   const refuse = (): void => showToast(whyTooFewShares(position.shares));

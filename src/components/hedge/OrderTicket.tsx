@@ -4,7 +4,7 @@ import type { FoundWording, Ticket, TicketLine } from '@/common/wording/scan/sca
 import { Group } from '@/components/Group';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { opacity, size, spacing, useTheme } from '@/components/theme';
+import { opacity, spacing, useTheme } from '@/components/theme';
 
 /** The order in words, and on its stub what a broker's form asks for. */
 export function OrderTicket({ wording }: { wording: FoundWording }): ReactElement | null {
@@ -58,7 +58,7 @@ const StubLine = ({ action, optionSymbol, prices }: TicketLine): ReactElement =>
         {optionSymbol}
       </Text>
     </View>
-    <Inline style={styles.part}>
+    <Inline gap="md" style={[styles.part, styles.prices]}>
       {prices.map(({ label, value }) => (
         <View key={label} accessible style={styles.price}>
           <Text variant="caption" color="textMuted">
@@ -88,7 +88,8 @@ function TearLine(): ReactElement {
 const NOTCH_SIZE = spacing.lg;
 
 const styles = StyleSheet.create({
-  price: { minWidth: size.target + spacing.xs, alignItems: 'flex-end' },
+  prices: { marginLeft: 'auto' },
+  price: { minWidth: spacing.xxl, alignItems: 'flex-end' },
   part: { flexShrink: 1, maxWidth: '100%' },
   // Reaches past the group's edges, which cut each notch in half.
   tearLine: {
