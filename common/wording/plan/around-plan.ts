@@ -1,5 +1,6 @@
 import type { Plan, PlanTerms } from '@/common/api/plans';
 import { countOf, formatCount, formatPercent } from '@/common/format';
+import { periodOf } from '../scan/phrases';
 import type { Failure } from '../scan/scan-wording';
 
 /** "Fetching prices: 3 of 9 positions" */
@@ -15,4 +16,4 @@ export const PLAN_FAILED: Failure = {
 
 /** "6 months, 20% limit" */
 export const describeTerms = ({ months, thresholdPct }: PlanTerms): string =>
-  `${countOf(months, 'month')}, ${formatPercent(thresholdPct)} limit`;
+  `${periodOf(months)}, ${formatPercent(thresholdPct)} limit`;

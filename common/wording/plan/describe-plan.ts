@@ -1,7 +1,7 @@
 import type { DonePlan, PlanReport, WayName } from '@/common/api/plans';
-import { countOf, formatCount, formatMoney } from '@/common/format';
+import { formatCount, formatMoney } from '@/common/format';
 import { readingOf } from '../scan/expiry';
-import { lossInDollars } from '../scan/phrases';
+import { lossInDollars, periodOf } from '../scan/phrases';
 import { ageNote } from '../scan/price-notes';
 import { describeWay, type Orders, WAY_TITLES } from './describe-way';
 import { REASONS, symbolList, symbolsOf, titleOf, totalValueOf, worthOf } from './phrases';
@@ -44,7 +44,7 @@ export function describePlan(
   }
 
   return {
-    subject: `${scope}, for ${countOf(months, 'month')}`,
+    subject: `${scope}, for ${periodOf(months)}`,
     scope,
     stamp: { source, asOf, delayed, marketOpensAt },
     alerts: [

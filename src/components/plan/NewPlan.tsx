@@ -1,17 +1,23 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { DEFAULT_PLAN_MONTHS, type PlanTerms } from '@/common/api/plans';
 import { formatInstant } from '@/common/format';
-import { THRESHOLD_PCT } from '@/common/limits';
+import { PRICED_PERIODS, THRESHOLD_PCT } from '@/common/limits';
 import { typedThreshold } from '@/common/typed-number';
 import { describeTerms } from '@/common/wording/plan/around-plan';
+import { withOwnPeriod } from '@/common/wording/scan/periods';
+import { periodOf } from '@/common/wording/scan/phrases';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
 import { PercentSlider } from '@/components/PercentSlider';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { Segments } from '@/components/Segments';
+import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useLatestPlan } from '@/src/hooks/plans';
-import { PeriodPicker } from './PeriodPicker';
+
+const PERIOD_LABEL = 'Protect for how long';
+const USUAL_PERIODS = PRICED_PERIODS.flatMap((months) => (months === null ? [] : { months }));
 
 interface NewPlanProps {
   isStarting: boolean;
@@ -36,6 +42,12 @@ export function NewPlan({ isStarting, onStart, onOpen }: NewPlanProps): ReactEle
   const { data: thresholdPct, error } = typedThreshold.safeParse(limit);
   const showsError = wasSubmitted || limit.trim() !== '';
 
+  const periods = withOwnPeriod<{ months: number }>(USUAL_PERIODS, { months }).map((period) => ({
+    label: periodOf(period.months),
+    isSelected: period.months === months,
+    onSelect: () => setMonths(period.months),
+  }));
+
   function submit(): void {
     setWasSubmitted(true);
     if (thresholdPct !== undefined && !isStarting) onStart({ months, thresholdPct });
@@ -58,7 +70,12 @@ export function NewPlan({ isStarting, onStart, onOpen }: NewPlanProps): ReactEle
         Puts are insurance for shares. See what it costs to protect all your positions at once.
       </Text>
       <Group padded note="A plan is free, and buys nothing.">
-        <PeriodPicker months={months} onChange={setMonths} />
+        <Stack gap="xs">
+          <Text variant="detail" strong>
+            {PERIOD_LABEL}
+          </Text>
+          <Segments label={PERIOD_LABEL} segments={periods} />
+        </Stack>
         <PercentSlider
           label="Most you accept losing"
           hint="Of the whole portfolio, even if every stock falls to zero. The cost of the puts is included."

@@ -58,6 +58,11 @@ export function PlanResult({ plan, ...actions }: PlanResultProps): ReactElement 
         {alerts.map((alert) => (
           <Notice key={alert} tone="caution" message={alert} />
         ))}
+        {wording.isOutOfDate && ticks.openIds.length > 0 && (
+          <Text variant="detail">
+            If you bought any of these puts, record them before you plan again.
+          </Text>
+        )}
         {wording.mayImprove && !wording.isOutOfDate && (
           <Button
             variant="soft"
