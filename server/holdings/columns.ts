@@ -18,20 +18,22 @@ const NAMES = {
   price: /^(last|current|market|mkt|close|closing|share|mark)?price$|^(last|mark)$/,
   value: /^(current|market|mkt|total|position)?(value|val)$/,
   gain: /^(total|unreali[sz]ed)?(gain|gainloss|gl|pl|pnl)(dollar|amt)?$/,
-  currency: /^(local|trading)?(currency|ccy)(primary)?$|^währung$/,
+  currency: /^(local|trading|(market)?price)?(currency|ccy)(primary)?$|^währung$/,
   exchange: /^(listing)?(exchange|market)$/,
   /** Words about the row, such as "Mutual Fund", "Short", "Lot" or "Buy". */
-  tag: /^(asset|security|investment|instrument|position|product|option|row|record)?(type|class|category)$|^(side|position|longshort|putcall|callput|status|datadiscriminator|levelofdetail)$/,
-  action: /^(action|activity|activitytype|transaction|transactiontype|buysell)$/,
+  tag: /^(asset|security|investment|instrument|position|product|option|row|record)?(type|class|category)$|^(position)?(side|direction)$|^(position|longshort|ls|putcall|callput|status|datadiscriminator|levelofdetail)$/,
+  action: /^(action|activity|activitytype|transaction|transactiontype|buysell|bs)$/,
   tradeDate: /^tradedate$/,
   acquired:
     /^(date(acquired|purchased|bought)|(acquired|acquisition|purchase|open|lot|buy)date|acquired)$/,
-  date: /^date$/,
+  date: /^(pay|payment)?date$/,
+  /** Money that changed hands, if the table is dated and gives no value of today. */
+  payment: /^(amount|commissions?|fees?)$/,
   /** Only a list of trades or payments has one of these. */
   history:
-    /^(settle|settlement|run|activity|transaction|process)date$|^(datetime|exectime|transcode|netamount|principalamount|ordertype)$/,
+    /^(settle|settlement|run|activity|transaction|process)date$|^(exec|execution|placed|filled|order)time$|^(transaction|order|trade)id$|^(datetime|timeinforce|transcode|netamount|principalamount|ordertype)$/,
   /** Filled in for shares that are gone. */
-  sale: /^(closed|sale|sell|sold)date$|^date(sold|closed)$|^(total|sales?)?proceeds$/,
+  sale: /^(closed?|exit|sale|sell|sold)date$|^(exit|sale|sell|sold)price$|^date(sold|closed)$|^(total|sales?)?proceeds$/,
   strike: /^strike(price)?$/,
   expiry: /^(exp|expiry|expiration|expires)(date)?$/,
   multiplier: /^mult(iplier)?$/,
@@ -64,16 +66,21 @@ const keyOf = (name: string): string =>
 
 /** "Cost (per share)" needs its brackets, and "Qty (Quantity)" does not. */
 function keysOf(name: string): string[] {
-  if (name.length > LONGEST_NAME || !/[a-z]{2}|\/l/i.test(name)) return [];
+  if (name.length > LONGEST_NAME || !/[a-z]{2}|\/[ls]/i.test(name)) return [];
   const hasAside = name.includes('(') && !name.includes('%');
   return hasAside ? [keyOf(name), keyOf(name.replace(/\(.*/, ''))] : [keyOf(name)];
 }
 
 const ANY_NAME = new RegExp(MEANINGS.map((meaning) => NAMES[meaning].source).join('|'));
 
+export const FOREIGN_MONEY = /[€£¥]|\b(CA?|AU?|HK)\$|\b(CAD|EUR|GBP|GBX|AUD|CHF|JPY|HKD)\b/;
+
+/** "Book Value (CAD)" has none, since a cost is in dollars. Such a price shows a foreign listing. */
 export function meaningOf(name: string): Meaning | undefined {
   const key = keysOf(name).find((candidate) => ANY_NAME.test(candidate));
-  return key === undefined ? undefined : MEANINGS.find((meaning) => NAMES[meaning].test(key));
+  if (key === undefined) return undefined;
+  const meaning = MEANINGS.find((candidate) => NAMES[candidate].test(key));
+  return meaning === 'price' || !FOREIGN_MONEY.test(name) ? meaning : undefined;
 }
 
 const isNumeric = (cell: string): boolean => /^[^\p{L}\d]*\d[^\p{L}]*$/u.test(cell);
@@ -106,14 +113,17 @@ export const nameOf = ({ names, places }: Columns, meaning: Meaning): string =>
 export const isLedger = (columns: Columns): boolean =>
   Boolean(columns.places.tradeDate) && /purchase/i.test(nameOf(columns, 'costPerShare'));
 
+export const isValuedToday = (columns: Columns): boolean =>
+  /last|current|market|mkt/i.test(nameOf(columns, 'price') + nameOf(columns, 'value'));
+
+export const statesCost = ({ places }: Columns): boolean =>
+  Boolean(places.cost ?? places.totalCost ?? places.costPerShare);
+
 export function listsTransactions(columns: Columns): boolean {
-  const { history, action, tradeDate, value, cost, totalCost, costPerShare } = columns.places;
+  const { history, action, tradeDate, date, payment } = columns.places;
   if (history) return true;
-  if (isLedger(columns)) return false;
-  const isValuedToday = /last|current|market|mkt/i.test(
-    nameOf(columns, 'price') + (value ? nameOf(columns, 'value') : ''),
-  );
-  return !isValuedToday && Boolean(action ?? (tradeDate && !(cost ?? totalCost ?? costPerShare)));
+  if (isLedger(columns) || isValuedToday(columns)) return false;
+  return Boolean(action ?? ((tradeDate ?? (date && payment)) && !statesCost(columns)));
 }
 
 /** In a table without dates, "Buy" or "Sell" under Action is a wish, or a web page's button. */

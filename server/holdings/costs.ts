@@ -1,20 +1,24 @@
 import { MAX_PRICE_DOLLARS, SHARES_PER_CONTRACT } from '@/common/limits';
 import { quoted } from '../top-names/plain-text';
-import { cellOf, type Columns, type Meaning, nameOf } from './columns';
+import { cellOf, type Columns, type Meaning, nameOf, statesCost } from './columns';
 import type { NumberReader } from './numbers';
 import type { HoldingEntry } from './read-row';
 
 /** A cost and a gain may each be rounded. */
-const AGREES_WITHIN = 0.01;
+export const AGREES_WITHIN = 0.01;
 /** Few holdings have risen or fallen by more than this many times. */
 const LIKELY_MOVE = 10;
+/** Of its strike. A higher figure is more likely that of a whole contract. */
+const DEAREST_OPTION = 0.5;
 
 const sharesIn = (entry: HoldingEntry): number =>
   Math.abs(entry.quantity) * ('root' in entry ? SHARES_PER_CONTRACT : 1);
 
+const judgedColumn = ({ places }: Columns): Meaning => (places.cost ? 'cost' : 'costPerShare');
+
 /** Reads what was paid for a share, whichever way a table gives it. */
 export class CostReader {
-  /** For each table with a column such as "Cost": above zero if its rows show that to be a total. */
+  /** For each table: above zero if its rows show its "Cost", or else its cost per share, to be a total. */
   private readonly votes = new Map<Columns, { exact: number; rough: number }>();
   readonly notes = new Set<string>();
 
@@ -31,7 +35,7 @@ export class CostReader {
   }
 
   learnFrom(entry: HoldingEntry): void {
-    const cost = Math.abs(this.figure(entry, 'cost') ?? 0);
+    const cost = Math.abs(this.figure(entry, judgedColumn(entry.row.columns)) ?? 0);
     if (!cost || 'root' in entry) return;
     const shares = sharesIn(entry);
     const votes = this.votes.get(entry.row.columns) ?? { exact: 0, rough: 0 };
@@ -49,36 +53,56 @@ export class CostReader {
     );
   }
 
+  private verdictOn(columns: Columns): number {
+    const { exact = 0, rough = 0 } = this.votes.get(columns) ?? {};
+    return exact || rough;
+  }
+
+  private leaveOut(columns: Columns): null {
+    this.notes.add(
+      `The column ${quoted(nameOf(columns, judgedColumn(columns)))} could be the cost of one share or of all, so it is left out. Name it "Cost per share" or "Total cost".`,
+    );
+    return null;
+  }
+
   private fromPlainCost(entry: HoldingEntry): number | null {
     const cost = this.figure(entry, 'cost');
     if (!cost) return null;
     const { columns } = entry.row;
-    const { exact = 0, rough = 0 } = this.votes.get(columns) ?? {};
     const byNeighbour =
       Number(Boolean(columns.places.costPerShare)) - Number(Boolean(columns.places.totalCost));
-    const verdict = byNeighbour || exact || rough || Number(sharesIn(entry) === 1);
-    if (verdict !== 0) return verdict > 0 ? cost / sharesIn(entry) : cost;
-    this.notes.add(
-      `The column ${quoted(nameOf(columns, 'cost'))} could be the cost of one share or of all, so it is left out. Name it "Cost per share" or "Total cost".`,
-    );
-    return null;
+    const verdict = byNeighbour || this.verdictOn(columns) || Number(sharesIn(entry) === 1);
+    if (verdict === 0) return this.leaveOut(columns);
+    return verdict > 0 ? cost / sharesIn(entry) : cost;
+  }
+
+  private stated(entry: HoldingEntry): number | null {
+    const { columns } = entry.row;
+    // People also put what they paid for all the shares under "Purchase price".
+    const mayBeTotal =
+      judgedColumn(columns) === 'costPerShare' &&
+      this.verdictOn(columns) > 0 &&
+      !/share|unit|av/i.test(nameOf(columns, 'costPerShare'));
+    return mayBeTotal ? this.leaveOut(columns) : this.figure(entry, 'costPerShare');
   }
 
   /** Null if unknown, which some files write as 0. */
   perShare(entry: HoldingEntry): number | null {
     const { columns } = entry.row;
-    const stated = (): number | null => this.figure(entry, 'costPerShare');
     const fromTotal = (): number | null =>
       (this.figure(entry, 'totalCost') ?? 0) / sharesIn(entry) || this.fromPlainCost(entry);
     // A plain "Gain" may be the day's.
     const hasWholeGain = /unreali|total/i.test(nameOf(columns, 'gain'));
-    const statesCost =
-      columns.places.cost ?? columns.places.totalCost ?? columns.places.costPerShare;
     const fromGain = (): number =>
-      hasWholeGain && !statesCost ? (this.valueLessGain(entry) ?? 0) / sharesIn(entry) : 0;
+      hasWholeGain && !statesCost(columns) ? (this.valueLessGain(entry) ?? 0) / sharesIn(entry) : 0;
     // An option's average cost may be for the contract, but its total is always plain.
-    const cost = 'root' in entry ? fromTotal() || stated() : stated() || fromTotal();
+    const isOption = 'root' in entry;
+    const cost = isOption ? fromTotal() || this.stated(entry) : this.stated(entry) || fromTotal();
     const size = Math.abs(cost || fromGain());
-    return size > 0 && size <= MAX_PRICE_DOLLARS ? size : null;
+    const most =
+      isOption && typeof entry.terms === 'object'
+        ? entry.terms.strike * DEAREST_OPTION
+        : MAX_PRICE_DOLLARS;
+    return size > 0 && size <= most ? size : null;
   }
 }

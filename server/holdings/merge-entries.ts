@@ -8,7 +8,7 @@ import { groupBy } from './group-by';
 import type { OptionTerms } from './option-names';
 import type { HoldingEntry, OptionEntry, StockEntry } from './read-row';
 import { type Reason, skip } from './skipped';
-import { lotsAmong, quantityOf } from './tax-lots';
+import { checkDates, lotsAmong, quantityOf } from './tax-lots';
 
 export interface MergeContext {
   costs: CostReader;
@@ -23,7 +23,7 @@ export function skipAll(entries: HoldingEntry[], reason: Reason, { skipped }: Me
 }
 
 function withoutLots<Entry extends HoldingEntry>(entries: Entry[], context: MergeContext): Entry[] {
-  const lots = new Set(lotsAmong(entries, context.lineAt));
+  const lots = new Set(lotsAmong(entries, context.lineAt, (some) => averageCost(some, context)));
   skipAll([...lots], 'lot', context);
   return entries.filter((entry) => !lots.has(entry));
 }
@@ -94,6 +94,7 @@ export function mergeEntries(
   context: MergeContext,
 ): FilePosition | null {
   const entries = withoutLots(rows, context);
+  checkDates(entries);
   const { symbol } = rows[0]!;
   const exact = quantityOf(entries);
   const shares = Math.floor(exact);

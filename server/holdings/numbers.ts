@@ -25,6 +25,11 @@ export class NumberReader {
 
   constructor(private readonly separator: string) {}
 
+  /** Such a file may also write the day before the month. */
+  get isEuropean(): boolean {
+    return this.separator === ';' || this.marks.has(',');
+  }
+
   learnFrom(cell: string): void {
     const hasPoint = valueWith('.', cell) !== null;
     if (hasPoint !== (valueWith(',', cell) !== null)) this.marks.add(hasPoint ? '.' : ',');

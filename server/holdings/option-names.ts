@@ -21,7 +21,7 @@ const DATES = [
 ].map((pattern) => new RegExp(`(?<![\\w.$])${pattern}(?![\\d.])`));
 
 const ROOT = /^[-+.]?([A-Z]{1,6}(?:[./ -][AB](?![A-Z]))?(?:\d(?= |\d{6}[CP]))?) ?(?=[\d$ ]|\b)/;
-/** The exchanges' own form has a strike of eight digits, in thousandths. */
+/** The exchanges' own form has a strike of eight digits, in thousandths. Some drop its zeros. */
 const COMPACT = /^(\d{6}) ?([CP]) ?(\d+(?:[.,]\d+)?)$/;
 const TYPE = /(?<![A-Z])(?:(P)(?:UTS?)?|C(?:ALLS?)?)(?![A-Z])/;
 const NUMBER = /\$?\d+(?:,\d{3}(?!\d))*(?:[.,]\d+)?/g;
@@ -50,7 +50,7 @@ export function readOptionTerms(written: string): OptionTerms | null {
     .toUpperCase()
     .replace('’', "'")
     .replace(COMPACT, (_, date, type, strike) =>
-      [date, type, /^\d{8}$/.test(strike) ? strike / 1000 : strike].join(' '),
+      [date, type, /^\d{5,8}$/.test(strike) ? strike / 1000 : strike].join(' '),
     );
   for (const date of DATES) {
     const terms = termsWithDate(text, date);
@@ -69,6 +69,6 @@ export function partOptionName(written: string): { root: string; rest: string } 
 /** True also for a name whose terms cannot be read. A covered-call fund's name is none. */
 export const looksLikeOption = (name: string): boolean =>
   name.length <= LONGEST_NAME &&
-  /\d{6} ?[CP] ?\d|^(put|call) .*\d|\d (put|call)s?$|\d\/\d.* (put|call)s?$|\d ?[CP]$|\d (put|call|[CP]) \$?\d/i.test(
+  /\d{6} ?[CP] ?\d|^(put|call) .*\d| (put|call) (\d\d?\/|\$)\d|\d (put|call)s?$|\d\/\d.* (put|call)s?$|\d ?[CP]$|\d (put|call|[CP]) \$?\d/i.test(
     name,
   );

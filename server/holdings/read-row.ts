@@ -1,5 +1,14 @@
 import { SHARES_PER_CONTRACT } from '@/common/limits';
-import { cellOf, cellsOf, hasDates, isLedger, type Meaning } from './columns';
+import {
+  cellOf,
+  cellsOf,
+  FOREIGN_MONEY,
+  hasDates,
+  isLedger,
+  isValuedToday,
+  type Meaning,
+  nameOf,
+} from './columns';
 import type { NumberReader } from './numbers';
 import { looksLikeOption, type OptionTerms, partOptionName, readOptionTerms } from './option-names';
 import type { HoldingRow } from './sections';
@@ -29,19 +38,25 @@ const TOTAL = /^(sub-? ?|grand )?totals?:?$/i;
 const TOTAL_LABEL =
   /^totals?\b(?! (stock|market|return))|\b(sub-?)?totals?:?$|^(sum|all accounts)$/i;
 const CASH = /\*\*$|^\$?cash\b.|^pending\b|\bsweep\b|\bdeposit\b/i;
-const BUY = /^(buy|bought|purchase)d?$/i;
-const SELL = /^(sell|sold|sale)$/i;
+const BUY = /^(buy|bought|bot|purchased?)$/i;
+const SELL = /^(sell|sold|sld|sale)$/i;
 const TRADE =
-  /^(you )?(buy|bought|sell|sold|reinvest\w*|transfer\w*)\b|^(purchase|sale|dividend|split|order|trade)$/i;
-const CLOSED = /^closed$/i;
-const SHORT = /^(sold |sell )?short( (open )?(positions?|stocks?|sales?|options?))?:?$|^written$/i;
+  /^(you )?(buy|bought|bot|sell|sold|sld|reinvest\w*|transfer\w*)\b|^(purchase|sale|dividend|split|order|trade)$/i;
+const GONE = /^(closed|sold)$/i;
+const SHORT =
+  /^(sold |sell )?short( (open )?(positions?|stocks?|sales?|options?))?:?$|^(s|cover|written)$/i;
+const OPTION_BOUGHT = /^(buy|bought)( (put|call|to open))?$/i;
+const OPTION_SOLD = /^(sell|sold|short|written|covered)( (put|call|to open))?$/i;
 const LOT = /^(tax |open )?lots?( details?| \d+)?:?$/i;
-const OPTION = /^(.* )?options?$|^(opt|puts?|calls?)$/i;
-const FUND = /^(mutual|open.end) funds?:?$|^(cash (and|&) )?money.market( funds?)?$/i;
-const OTHER_ASSET = /^(futures?|fut|forex|crypto\w*|cfds?|warrants?)$|\bon futures$/i;
+/** "Stocks / Options" holds both. */
+const OPTION = /^(?!.*([/&]| and ))(.* )?options?$|^(opt|puts?|calls?)$/i;
+const FUND = /^(mutual|open.end) funds?:?$|^(cash (and|&) )?money.market( funds?)?$|\bmmf\b/i;
+const OTHER_ASSET =
+  /^(futures?|fut|fop|forex|cmdty|crypto\w*|coins?|cfds?|warrants?|war)$|\bon futures$/i;
 const FOREIGN_MARKET =
-  /^(tsx|tsxv|tse|lse|lon|asx|xetra|fra|fwb|etr|ibis|hkex|sehk|nse|bse|six|aeb|euronext|london|toronto|frankfurt|tokyo)\b/i;
-const FOREIGN_MONEY = /[€£¥]|\b(CA?|AU?|HK)\$|\b(CAD|EUR|GBP|GBX|AUD|CHF|JPY|HKD)\b/;
+  /^(tsxv?|tse|neoe?|lse(etf)?|lon|asx|xetra|fra|fwb2?|etr|ibis2?|hkex|sehk|nse|bse|six|ebs|sbf|bme|bvme|mexi|aeb|euronext|london|toronto|frankfurt|tokyo|(cboe )?canada|x(tse|tsx|lon|asx|etr|fra|par|ams|swx|mil|mad|hkg|tks))\b/i;
+const OPTION_TYPE = /^(?:\w+ (?=put|call))?(p|c|put|call)s?$/i;
+const DAY_OR_MONTH_FIRST = /^0?(\d|1[0-2])\/(?!0?\1\/)(0?\d|1[0-2])\//;
 const ADJUSTED = /\badj(usted)?\b|non.?standard|\((?!100 )\d+ shs\)/i;
 const DATE = /^\d{1,4}[-/.]\w{1,3}[-/.]\d{2,4}\b/;
 
@@ -52,6 +67,7 @@ function isForeign(row: HoldingRow): boolean {
   return (
     cellsOf(row, 'currency').some((currency) => !/^(usd|us ?\$|\$|us dollars?)$/i.test(currency)) ||
     FOREIGN_MARKET.test(cellOf(row, 'exchange')) ||
+    FOREIGN_MONEY.test(nameOf(row.columns, 'price')) ||
     MONEY.some((meaning) => FOREIGN_MONEY.test(cellOf(row, meaning)))
   );
 }
@@ -97,6 +113,7 @@ function readOption(
   row: HoldingRow,
   name: string,
   tags: string[],
+  numbers: NumberReader,
 ): Pick<OptionEntry, 'root' | 'terms'> | null {
   const description = cellOf(row, 'description');
   const [strike, expiry] = [cellOf(row, 'strike'), cellOf(row, 'expiry')];
@@ -108,12 +125,18 @@ function readOption(
   if (!isOption) return null;
 
   const [inName, inDescription] = [partOptionName(name), partOptionName(description)];
-  const type = tags.find((tag) => /^(p|c|puts?|calls?)$/i.test(tag)) ?? '';
+  const root = inName.root || inDescription.root;
+  if (!root && /^\d/.test(name)) {
+    throw new Error(
+      `Line ${row.line} is an option that does not name its stock. Use a download with a symbol on every row, such as thinkorswim's Account Statement.`,
+    );
+  }
+  const type = tags.map((tag) => OPTION_TYPE.exec(tag)?.[1]).find(Boolean) ?? '';
+  const isExpiryUnclear = numbers.isEuropean && DAY_OR_MONTH_FIRST.test(expiry);
   const terms =
     readOptionTerms(inName.rest) ??
-    readOptionTerms(`${expiry} ${type} ${strike}`) ??
+    (isExpiryUnclear ? null : readOptionTerms(`${expiry} ${type} ${strike}`)) ??
     readOptionTerms(description);
-  const root = inName.root || inDescription.root;
   const multiplier = parseFloat(cellOf(row, 'multiplier')) || SHARES_PER_CONTRACT;
   const isAdjusted =
     /\d$/.test(root) ||
@@ -125,11 +148,20 @@ function readOption(
   };
 }
 
-/** One dated purchase, outside a ledger, shows that its whole table is a list of trades. */
-export const isLoggedTrade = (row: HoldingRow): boolean =>
-  Boolean(row.columns.places.date) &&
-  !isLedger(row.columns) &&
-  [...cellsOf(row, 'tag'), ...cellsOf(row, 'action')].some((tag) => BUY.test(tag));
+/** One dated purchase or sale, outside a ledger, shows that its whole table is a list of trades. */
+export function isLoggedTrade(row: HoldingRow): boolean {
+  const { columns } = row;
+  if (!columns.places.date || isLedger(columns)) return false;
+  if ([...cellsOf(row, 'tag'), ...cellsOf(row, 'action')].some((tag) => BUY.test(tag))) return true;
+  const isSale =
+    /^[-−(]/.test(cellOf(row, 'shares')) &&
+    !cellOf(row, 'strike') &&
+    'symbol' in readStockSymbol(cellOf(row, 'symbol'));
+  return (
+    (isSale || /^(you )?(bought|sold) \d/i.test(cellOf(row, 'description'))) &&
+    !isValuedToday(columns)
+  );
+}
 
 /** What one row of a table of holdings holds, or why it holds nothing of use. */
 export function readRow(row: HoldingRow, numbers: NumberReader): HoldingEntry | Reason {
@@ -148,15 +180,20 @@ export function readRow(row: HoldingRow, numbers: NumberReader): HoldingEntry | 
   }
 
   const inLedger = isLedger(row.columns);
-  const trade = ownTags.find((tag) => TRADE.test(tag)) ?? '';
+  const option = readOption(row, name, ownTags, numbers);
+  // Beside an option with no date of trade, "Buy" or "Sell" is the side that is held.
+  const hasSide = option !== null && !(row.columns.places.date ?? row.columns.places.tradeDate);
+  const isSide = (cell: string): boolean =>
+    hasSide && (OPTION_BOUGHT.test(cell) || OPTION_SOLD.test(cell));
+  const trade = ownTags.find((tag) => TRADE.test(tag) && !isSide(tag)) ?? '';
   if (trade && !(inLedger && (BUY.test(trade) || SELL.test(trade)))) return 'transaction';
-  if (/[1-9]/.test(cellOf(row, 'sale')) || ownTags.some((tag) => CLOSED.test(tag)))
-    return 'transaction';
+  const isGone = row.cells.some((cell) => cell !== trade && GONE.test(cell) && !isSide(cell));
+  if (isGone || /[1-9]/.test(cellOf(row, 'sale'))) return 'transaction';
   if (isForeign(row)) return 'foreign';
   if (isTagged(FUND)) return 'fund';
   if (isTagged(OTHER_ASSET)) return 'otherAsset';
 
-  const security = readOption(row, name, ownTags) ?? readStockSymbol(name);
+  const security = option ?? readStockSymbol(name);
   const isHeld = cellOf(row, 'shares') || /[1-9]/.test(cellOf(row, 'value'));
   if ('reason' in security) return isHeld ? security.reason : 'note';
   if (!isHeld) return 'noShares';
@@ -168,7 +205,8 @@ export function readRow(row: HoldingRow, numbers: NumberReader): HoldingEntry | 
   if (written === null) return 'badShares';
   if (written === 0) return 'noShares';
 
-  const isShort = isTagged(SHORT);
+  const isShort =
+    isTagged(SHORT) || (option !== null && ownTags.some((tag) => OPTION_SOLD.test(tag)));
   const quantity = isShort || SELL.test(trade) ? -Math.abs(written) : written;
   if ('symbol' in security && quantity < 0 && (isShort || !inLedger)) return 'short';
   return { row, quantity, isLot: isTagged(LOT) || LOT.test(description), ...security };

@@ -1,5 +1,6 @@
-import { cellOf } from './columns';
-import type { HoldingEntry } from './read-row';
+import { cellOf, statesCost } from './columns';
+import { AGREES_WITHIN } from './costs';
+import type { HoldingEntry, StockEntry } from './read-row';
 
 /** Sums of fractions are rounded to this, or 0.7 + 0.2 + 0.1 would be less than one share. */
 const PARTS_OF_A_SHARE = 1e6;
@@ -9,7 +10,7 @@ export const quantityOf = (entries: HoldingEntry[]): number =>
   PARTS_OF_A_SHARE;
 
 const isDated = ({ row }: HoldingEntry): boolean =>
-  /\d/.test(cellOf(row, 'acquired') || cellOf(row, 'tradeDate'));
+  /\d/.test(cellOf(row, 'acquired') || cellOf(row, 'tradeDate') || cellOf(row, 'date'));
 
 /** The spaces before a row's symbol, which its cells have lost. */
 function indentOf({ row }: HoldingEntry, lineAt: (line: number) => string): number {
@@ -25,6 +26,7 @@ function indentOf({ row }: HoldingEntry, lineAt: (line: number) => string): numb
 export function lotsAmong<Entry extends HoldingEntry>(
   entries: Entry[],
   lineAt: (line: number) => string,
+  costOf: (entries: Entry[]) => number | null,
 ): Entry[] {
   if (entries.length < 2) return [];
   const firstIndent = indentOf(entries[0]!, lineAt);
@@ -36,5 +38,21 @@ export function lotsAmong<Entry extends HoldingEntry>(
   }
   const dated = entries.filter(isDated);
   const undated = entries.filter((entry) => !isDated(entry));
-  return undated.length > 0 && quantityOf(dated) === quantityOf(undated) ? dated : [];
+  if (undated.length === 0 || quantityOf(dated) !== quantityOf(undated)) return [];
+  // Another purchase of the same size, whose date was left out, has a cost of its own.
+  const costsDiffer =
+    Math.abs((costOf(dated) ?? NaN) / (costOf(undated) ?? NaN) - 1) > AGREES_WITHIN;
+  return costsDiffer ? [] : dated;
+}
+
+/** Rows of several dates with no cost may be lots, trades, or one holding at several times. */
+export function checkDates(entries: StockEntry[]): void {
+  const rows = entries
+    .map(({ row }) => row)
+    .filter((row) => cellOf(row, 'date') && !statesCost(row.columns));
+  const other = rows.find((row) => cellOf(row, 'date') !== cellOf(rows[0]!, 'date'));
+  if (!other) return;
+  throw new Error(
+    `Line ${other.line} has ${entries[0]!.symbol} under a second date, so the rows may be trades or past balances. If they are lots that you still hold, name the column "Date acquired".`,
+  );
 }
