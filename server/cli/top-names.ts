@@ -5,6 +5,7 @@ import { formatDate } from '@/common/format';
 import { commandDatabase, type DatabaseLocation, serverDatabase } from '../db/location';
 import { servedMode, servedPriceSource } from '../db/served';
 import type { Db } from '../db/tables';
+import { plainText } from '../files/plain-text';
 import { terminalLog } from '../log';
 import { openMarket, priceSourceOf } from '../market/open-market';
 import { readSettings, type Settings } from '../settings';
@@ -19,7 +20,6 @@ import {
   withdrawList,
 } from '../top-names/list-store';
 import { listText, versionText } from '../top-names/list-text';
-import { plainText } from '../top-names/plain-text';
 import type { PostedName } from '../top-names/posted-list';
 import { prepareList } from '../top-names/prepare-list';
 import { showProgress } from '../top-names/progress';

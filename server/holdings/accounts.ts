@@ -1,6 +1,6 @@
 import { accountLabel } from '@/common/account-label';
 import { MAX_ACCOUNT_LENGTH } from '@/common/limits';
-import { plainText } from '../top-names/plain-text';
+import { plainText } from '../files/plain-text';
 
 const TITLES = [
   /\bfor account (.+?)(?: as of\b|$)/i,

@@ -1,5 +1,5 @@
 import { MAX_PRICE_DOLLARS, SHARES_PER_CONTRACT } from '@/common/limits';
-import { quoted } from '../top-names/plain-text';
+import { quoted } from '../files/plain-text';
 import { cellOf, type Columns, type Meaning, nameOf, statesCost } from './columns';
 import type { NumberReader } from './numbers';
 import type { HoldingEntry } from './read-row';

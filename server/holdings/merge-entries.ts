@@ -3,8 +3,8 @@ import { type FilePosition, MAX_IMPORTED_LEGS, type SkippedRow } from '@/common/
 import { formatCount } from '@/common/format';
 import { MAX_SHARES } from '@/common/limits';
 import { toDollars, toUnits } from '@/common/money';
+import { groupBy } from '../group-by';
 import type { CostReader } from './costs';
-import { groupBy } from './group-by';
 import type { OptionTerms } from './option-names';
 import type { HoldingEntry, OptionEntry, StockEntry } from './read-row';
 import { type Reason, skip } from './skipped';

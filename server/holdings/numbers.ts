@@ -1,4 +1,4 @@
-import { quoted } from '../top-names/plain-text';
+import { quoted } from '../files/plain-text';
 
 type DecimalMark = '.' | ',';
 

@@ -1,9 +1,9 @@
 import type { FilePosition, ImportPreview, PreviewedPosition } from '@/common/api/holdings';
 import { type HedgeCalendar, hedgeCalendarAt, isLive } from '@/common/hedge-calendar';
 import { MAX_POSITIONS_PER_USER } from '@/common/limits';
+import { groupBy } from '../group-by';
 import { toHeldLeg } from '../hedge/owned-legs';
 import type { Services } from '../services';
-import { groupBy } from './group-by';
 import {
   differenceOf,
   type Held,

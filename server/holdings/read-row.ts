@@ -1,4 +1,3 @@
-import { SHARES_PER_CONTRACT } from '@/common/limits';
 import {
   cellOf,
   cellsOf,
@@ -10,7 +9,8 @@ import {
   nameOf,
 } from './columns';
 import type { NumberReader } from './numbers';
-import { looksLikeOption, type OptionTerms, partOptionName, readOptionTerms } from './option-names';
+import { looksLikeOption } from './option-names';
+import { readOption, type RowOption } from './read-option';
 import type { HoldingRow } from './sections';
 import type { Reason } from './skipped';
 import { readStockSymbol } from './stock-symbols';
@@ -27,10 +27,7 @@ export interface StockEntry extends Entry {
   symbol: string;
 }
 
-export interface OptionEntry extends Entry {
-  root: string;
-  terms: OptionTerms | 'adjusted' | 'unreadOption';
-}
+export type OptionEntry = Entry & RowOption;
 
 export type HoldingEntry = StockEntry | OptionEntry;
 
@@ -42,22 +39,18 @@ const BUY = /^(buy|bought|bot|purchased?)$/i;
 const SELL = /^(sell|sold|sld|sale)$/i;
 const TRADE =
   /^(you )?(buy|bought|bot|sell|sold|sld|reinvest\w*|transfer\w*)\b|^(purchase|sale|dividend|split|order|trade)$/i;
-const GONE = /^(closed|sold)$/i;
+const CLOSED = /^closed$/i;
+const SOLD = /^sold$/i;
 const SHORT =
   /^(sold |sell )?short( (open )?(positions?|stocks?|sales?|options?))?:?$|^(s|cover|written)$/i;
 const OPTION_BOUGHT = /^(buy|bought)( (put|call|to open))?$/i;
 const OPTION_SOLD = /^(sell|sold|short|written|covered)( (put|call|to open))?$/i;
 const LOT = /^(tax |open )?lots?( details?| \d+)?:?$/i;
-/** "Stocks / Options" holds both. */
-const OPTION = /^(?!.*([/&]| and ))(.* )?options?$|^(opt|puts?|calls?)$/i;
 const FUND = /^(mutual|open.end) funds?:?$|^(cash (and|&) )?money.market( funds?)?$|\bmmf\b/i;
 const OTHER_ASSET =
   /^(futures?|fut|fop|forex|cmdty|crypto\w*|coins?|cfds?|warrants?|war)$|\bon futures$/i;
 const FOREIGN_MARKET =
   /^(tsxv?|tse|neoe?|lse(etf)?|lon|asx|xetra|fra|fwb2?|etr|ibis2?|hkex|sehk|nse|bse|six|ebs|sbf|bme|bvme|mexi|aeb|euronext|london|toronto|frankfurt|tokyo|(cboe )?canada|x(tse|tsx|lon|asx|etr|fra|par|ams|swx|mil|mad|hkg|tks))\b/i;
-const OPTION_TYPE = /^(?:\w+ (?=put|call))?(p|c|put|call)s?$/i;
-const DAY_OR_MONTH_FIRST = /^0?(\d|1[0-2])\/(?!0?\1\/)(0?\d|1[0-2])\//;
-const ADJUSTED = /\badj(usted)?\b|non.?standard|\((?!100 )\d+ shs\)/i;
 const DATE = /^\d{1,4}[-/.]\w{1,3}[-/.]\d{2,4}\b/;
 
 const MONEY: Meaning[] = ['price', 'value', 'cost', 'totalCost', 'costPerShare'];
@@ -108,46 +101,6 @@ function readQuantity(row: HoldingRow, numbers: NumberReader): number | null {
   return first;
 }
 
-/** An option's terms stand in its symbol, in columns of their own, or in its description. */
-function readOption(
-  row: HoldingRow,
-  name: string,
-  tags: string[],
-  numbers: NumberReader,
-): Pick<OptionEntry, 'root' | 'terms'> | null {
-  const description = cellOf(row, 'description');
-  const [strike, expiry] = [cellOf(row, 'strike'), cellOf(row, 'expiry')];
-  const isOption =
-    looksLikeOption(name) ||
-    (looksLikeOption(description) && /put|call/i.test(description)) ||
-    tags.some((tag) => OPTION.test(tag)) ||
-    /[1-9]/.test(strike);
-  if (!isOption) return null;
-
-  const [inName, inDescription] = [partOptionName(name), partOptionName(description)];
-  const root = inName.root || inDescription.root;
-  if (!root && /^\d/.test(name)) {
-    throw new Error(
-      `Line ${row.line} is an option that does not name its stock. Use a download with a symbol on every row, such as thinkorswim's Account Statement.`,
-    );
-  }
-  const type = tags.map((tag) => OPTION_TYPE.exec(tag)?.[1]).find(Boolean) ?? '';
-  const isExpiryUnclear = numbers.isEuropean && DAY_OR_MONTH_FIRST.test(expiry);
-  const terms =
-    readOptionTerms(inName.rest) ??
-    (isExpiryUnclear ? null : readOptionTerms(`${expiry} ${type} ${strike}`)) ??
-    readOptionTerms(description);
-  const multiplier = parseFloat(cellOf(row, 'multiplier')) || SHARES_PER_CONTRACT;
-  const isAdjusted =
-    /\d$/.test(root) ||
-    multiplier !== SHARES_PER_CONTRACT ||
-    ADJUSTED.test(`${name} ${description}`);
-  return {
-    root: root.replace(/\d$/, ''),
-    terms: isAdjusted ? 'adjusted' : (terms ?? 'unreadOption'),
-  };
-}
-
 /** One dated purchase or sale, outside a ledger, shows that its whole table is a list of trades. */
 export function isLoggedTrade(row: HoldingRow): boolean {
   const { columns } = row;
@@ -187,8 +140,11 @@ export function readRow(row: HoldingRow, numbers: NumberReader): HoldingEntry | 
     hasSide && (OPTION_BOUGHT.test(cell) || OPTION_SOLD.test(cell));
   const trade = ownTags.find((tag) => TRADE.test(tag) && !isSide(tag)) ?? '';
   if (trade && !(inLedger && (BUY.test(trade) || SELL.test(trade)))) return 'transaction';
-  const isGone = row.cells.some((cell) => cell !== trade && GONE.test(cell) && !isSide(cell));
-  if (isGone || /[1-9]/.test(cellOf(row, 'sale'))) return 'transaction';
+  const isGone =
+    /[1-9]/.test(cellOf(row, 'sale')) ||
+    ownTags.some((tag) => CLOSED.test(tag)) ||
+    row.cells.some((cell) => cell !== trade && SOLD.test(cell) && !isSide(cell));
+  if (isGone) return 'transaction';
   if (isForeign(row)) return 'foreign';
   if (isTagged(FUND)) return 'fund';
   if (isTagged(OTHER_ASSET)) return 'otherAsset';

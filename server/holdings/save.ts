@@ -5,12 +5,12 @@ import { type HedgeCalendar, hedgeCalendarAt } from '@/common/hedge-calendar';
 import { MAX_POSITIONS_PER_USER } from '@/common/limits';
 import { positionName } from '@/common/wording/import';
 import { withUserLocked } from '../auth/users';
+import { groupBy } from '../group-by';
 import { ApiError } from '../http/api-error';
 import { erasePositions } from '../positions/deletion';
 import { requireCheckedShares } from '../positions/queries';
 import { invalid, legsOn } from '../protection/record-hedge';
 import type { Services } from '../services';
-import { groupBy } from './group-by';
 import {
   differenceOf,
   type Held,

@@ -9,12 +9,12 @@ import { MAX_LEGS_PER_HEDGE, THRESHOLD_PCT } from '@/common/limits';
 import { toBasisPoints, toUnits } from '@/common/money';
 import type { Db } from '../db/tables';
 import type { HedgeRow } from '../db/tables/hedges';
+import { groupBy } from '../group-by';
 import { toHeldLeg } from '../hedge/owned-legs';
 import { applyReplacement } from '../hedge/trades';
 import { legsIn, listHedgeRows, markHedgesChanged } from '../protection/queries';
 import { insertHedges, type RecordingTime } from '../protection/record-hedge';
 import { type Origin, watchFrom } from '../share-checks/price-watch';
-import { groupBy } from './group-by';
 import type { Difference } from './held-positions';
 
 export interface Change

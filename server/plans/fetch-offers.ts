@@ -4,6 +4,7 @@ import { addMonths, type CalendarDate, newYorkDate } from '@/common/dates';
 import { canBeHedged } from '@/common/limits';
 import { toUnits, type Units } from '@/common/money';
 import { optionRoot } from '@/common/symbol';
+import { groupBy } from '../group-by';
 import type { OwnedLeg } from '../hedge/owned-legs';
 import { heldCoverOf } from '../hedge/plan/held-cover';
 import { noOffers, offersOf } from '../hedge/plan/offers';
@@ -88,10 +89,7 @@ export async function fetchOffers(
     }
   }
 
-  const bySymbol = new Map<string, PlanPosition[]>();
-  for (const position of positions) {
-    bySymbol.set(position.symbol, [...(bySymbol.get(position.symbol) ?? []), position]);
-  }
+  const bySymbol = groupBy(positions, ({ symbol }) => symbol);
   const needed = [...bySymbol].filter(([, holders]) => holders.some((it) => canBuy(it, until)));
   const atOnce = Math.max(SYMBOLS_AT_ONCE, market.vendor?.chainsAtOnce ?? 0);
   await pLimit(atOnce).map(needed, (entry) => priceByChain(...entry));

@@ -2,8 +2,8 @@ import { symbolField } from '@/common/api/fields';
 import { countOf } from '@/common/format';
 import { TOP_NAMES_COUNT } from '@/common/limits';
 import { parseTypedNumber } from '@/common/typed-number';
+import { quoted } from '../files/plain-text';
 import type { FileEntry } from './list-file';
-import { quoted } from './plain-text';
 
 const MAX_NAME_LENGTH = 200;
 /** What a spreadsheet leaves in a cell whose lookup failed. */

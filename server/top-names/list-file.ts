@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { formatCount } from '@/common/format';
 import { MAX_TOP_NAMES_BYTES, TOP_NAMES_COUNT } from '@/common/limits';
+import { plainText } from '../files/plain-text';
 import { readDataFile } from '../files/read-data-file';
 import { readTable } from '../files/read-table';
-import { plainText } from './plain-text';
 
 /** The headings that each column goes by, in order of preference and without punctuation. */
 const HEADINGS = {

@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
 import { addDays, type CalendarDate, newYorkDate } from '@/common/dates';
 import { isTradingDay, tradingDayFrom } from '@/common/market-calendar';
+import { plainText } from '../files/plain-text';
 import { type MarketData, MarketError, type MarketQuote } from '../market/market-data';
 import { type CheckedEntry, checkEntries, problemsIn, wrongCount } from './check-entries';
 import type { FileEntry } from './list-file';
-import { plainText } from './plain-text';
 import type { PostedName } from './posted-list';
 import { priceName } from './price-name';
 

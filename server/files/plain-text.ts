@@ -9,7 +9,7 @@ export const plainText = (text: string): string =>
 
 const MAX_QUOTED_LENGTH = 40;
 
-/** A cell of the publisher's file, fit to repeat in a message. */
+/** A file's cell, fit to repeat in a message. */
 export function quoted(cell: string): string {
   const text = plainText(cell);
   return `"${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}"`;
