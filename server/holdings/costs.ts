@@ -78,12 +78,17 @@ export class CostReader {
 
   private stated(entry: HoldingEntry): number | null {
     const { columns } = entry.row;
+    const cost = this.figure(entry, 'costPerShare');
+    if ('root' in entry) {
+      const strike = typeof entry.terms === 'object' ? entry.terms.strike : 0;
+      return Math.abs(cost ?? 0) <= strike * DEAREST_OPTION ? cost : null;
+    }
     // People also put what they paid for all the shares under "Purchase price".
     const mayBeTotal =
       judgedColumn(columns) === 'costPerShare' &&
       this.verdictOn(columns) > 0 &&
       !/share|unit|av/i.test(nameOf(columns, 'costPerShare'));
-    return mayBeTotal ? this.leaveOut(columns) : this.figure(entry, 'costPerShare');
+    return mayBeTotal ? this.leaveOut(columns) : cost;
   }
 
   /** Null if unknown, which some files write as 0. */
@@ -96,13 +101,9 @@ export class CostReader {
     const fromGain = (): number =>
       hasWholeGain && !statesCost(columns) ? (this.valueLessGain(entry) ?? 0) / sharesIn(entry) : 0;
     // An option's average cost may be for the contract, but its total is always plain.
-    const isOption = 'root' in entry;
-    const cost = isOption ? fromTotal() || this.stated(entry) : this.stated(entry) || fromTotal();
+    const cost =
+      'root' in entry ? fromTotal() || this.stated(entry) : this.stated(entry) || fromTotal();
     const size = Math.abs(cost || fromGain());
-    const most =
-      isOption && typeof entry.terms === 'object'
-        ? entry.terms.strike * DEAREST_OPTION
-        : MAX_PRICE_DOLLARS;
-    return size > 0 && size <= most ? size : null;
+    return size > 0 && size <= MAX_PRICE_DOLLARS ? size : null;
   }
 }

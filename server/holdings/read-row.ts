@@ -120,7 +120,9 @@ export function isLoggedTrade(row: HoldingRow): boolean {
 export function readRow(row: HoldingRow, numbers: NumberReader): HoldingEntry | Reason {
   const name = cellOf(row, 'symbol');
   const description = cellOf(row, 'description');
-  const actions = hasDates(row.columns) ? cellsOf(row, 'action') : [];
+  const actions = cellsOf(row, 'action').filter(
+    (it) => hasDates(row.columns) || / to open$/i.test(it),
+  );
   const ownTags = [...cellsOf(row, 'tag'), ...actions];
   const isTagged = (pattern: RegExp): boolean =>
     pattern.test(row.title) || ownTags.some((tag) => pattern.test(tag));

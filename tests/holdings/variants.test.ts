@@ -42,6 +42,7 @@ describe('layouts', () => reads([
   ['one class for stocks and options', 'Product Type,Symbol,Quantity | Stocks / Options,AAPL,250 | Stocks / Options,AAPL 270319C00300000,-2 | "Cash, MMF and BDP",MSBNK,5000', ['250 AAPL, -2 call 300 2027-03-19']],
   ['options in the description alone', 'Description,Ticker,Quantity | APPLE INC,AAPL,250 | AAPL CALL 03/19/27 $300.00,,-1 | AAPL PUT 03/19/27 $220.00,AAPL,2', ['250 AAPL, +2 put 220 2027-03-19, -1 call 300 2027-03-19']],
   ["an option's side in words", 'Symbol,Type,Qty,Strike,Expiry,Side | AAPL,Stock,300 | AAPL,Call,1,300,2027-03-19,Sold | AAPL,Covered call,1,310,2027-03-19 | AAPL,Put,2,220,2027-03-19,Buy', ['300 AAPL, +2 put 220 2027-03-19, -1 call 300 2027-03-19, -1 call 310 2027-03-19']],
+  ['a put sold to open', 'Symbol,Qty,Action,Last price | AAPL,200,Sell,1 | AAPL270319P200,2,Sell to Open,1', ['200 AAPL']],
   ['no expiry whose day and month may be swapped', 'Symbol;Type;Qty;Strike;Expiry | AAPL;Stock;200 | AAPL;Put;2;220;04/06/2027', ['200 AAPL']],
   ['a portfolio saved from Yahoo', [YAHOO, yahoo('AAPL', '20250102,100,150'), yahoo('AAPL', '20260102,200,50', 'BUY'), yahoo('BRK-B', '20250102,300,100'), yahoo('TSLA', ',,'), yahoo('SHOP.TO', '20250102,9,100')].join(' | '), ['200 AAPL at 125', '100 BRK.B at 300']],
   ['the same with sales', [YAHOO, yahoo('AAPL', '20250102,100,150', 'BUY'), yahoo('AAPL', '20260102,200,50', 'SELL'), yahoo('F', '20250102,9,100', 'BUY'), yahoo('F', '20260102,9,100', 'SELL')].join(' | '), ['100 AAPL']],
@@ -58,6 +59,7 @@ describe('costs', () => reads([
   ['an average cost after a great fall', 'Symbol,Shares,Price,Average cost | AMC,100,3,300', ['100 AMC at 300']],
   ['never in another currency', 'Symbol,Shares,Book Value (CAD),Book Value (Market) | AAPL,100,20000,15000 | Symbol,Shares,Avg cost € | F,100,9', ['100 AAPL at 150', '100 F']],
   ["never a whole contract's", 'Symbol,Quantity,Average Cost | AAPL,200,150 | AAPL 03/19/2027 220.00 P,2,450', ['200 AAPL at 150, +2 put 220 2027-03-19']],
+  ['a dear option, by its total', 'Symbol,Quantity,Total cost | AMC,200,900 | AMC270319P5,2,600', ['200 AMC at 4.5, +2 put 5 2027-03-19 at 3']],
   ['unknown for one row of two', 'Symbol,Shares,Avg Price | MSFT,250,10 | MSFT,50,0.00', ['300 MSFT']],
   ["never from the day's gain", "Symbol,Shares,Value,Day's Gain,Gain | MSFT,100,48000,10,10", ['100 MSFT']],
 ]));
