@@ -19,6 +19,7 @@ import {
   toPercent,
   valueOfShares,
 } from '@/common/money';
+import { priceStamp } from '@/common/price-stamp';
 import { centsUp, divideUp, legOf } from '../hedge/figures';
 import {
   costOf,
@@ -31,7 +32,6 @@ import {
   type WayOutcome,
 } from '../hedge/plan/ways';
 import type { Work } from '../hedge/plan/work';
-import { priceStamp } from '../market/price-stamp';
 import { legInDollars } from '../scans/scan-report';
 import {
   type CountedPosition,

@@ -1,10 +1,10 @@
 import type { PriceSource, Quote } from '@/common/api/quotes';
 import { MINUTE_MS } from '@/common/dates';
 import { toDollars, toUnits } from '@/common/money';
+import { priceStamp } from '@/common/price-stamp';
 import type { Db } from '../db/tables';
 import type { QuoteTables } from '../db/tables/quotes';
 import type { MarketData, MarketQuote } from '../market/market-data';
-import { priceStamp } from '../market/price-stamp';
 
 export type QuoteRow = QuoteTables['quotes'];
 

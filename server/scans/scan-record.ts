@@ -3,6 +3,7 @@ import type { ErrorDetails, ScanTerms } from '@/common/api/scans';
 import { type CalendarDate, daysBetween, newYorkDate } from '@/common/dates';
 import { MIN_DAYS_TO_EXPIRY } from '@/common/limits';
 import type { Units } from '@/common/money';
+import { freshnessAt, type Freshness } from '@/common/price-stamp';
 import type { Outcome } from '../hedge/outcome';
 import type { OwnedLeg } from '../hedge/owned-legs';
 import { scanChain } from '../hedge/scan';
@@ -14,7 +15,6 @@ import {
   MarketError,
   type MarketQuote,
 } from '../market/market-data';
-import { freshnessAt, type Freshness } from '../market/price-stamp';
 
 /** The prices that a scan used, as they stood when it ran. */
 export interface ScanPrices extends Freshness {

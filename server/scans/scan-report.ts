@@ -10,9 +10,9 @@ import {
 } from '@/common/api/scans';
 import { CAP_PCT } from '@/common/limits';
 import { fromHundredths, toBasisPoints, toDollars, toPercent } from '@/common/money';
+import { toPriceStamp } from '@/common/price-stamp';
 import type { Figures, Leg } from '../hedge/outcome';
 import type { IndexedChain } from '../market/market-data';
-import { toPriceStamp } from '../market/price-stamp';
 import { resultOn, type ScanRecord, type StoredScan } from './scan-record';
 
 // The API's side of a scan: a request comes in as terms, and a record goes out in dollars.

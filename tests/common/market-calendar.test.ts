@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { addDays, MINUTE_MS } from '@/common/dates';
 import { isTradingDay, lastMarketClose, marketOpensAt, tooOldAt } from '@/common/market-calendar';
-import { priceStamp } from '@/server/market/price-stamp';
+import { priceStamp } from '@/common/price-stamp';
 
 const closedWeekdays = (year: number) =>
   Array.from({ length: 366 }, (_, day) => addDays(`${year}-01-01`, day))
