@@ -154,7 +154,6 @@ export const planRequestSchema = z.strictObject({
   months: monthsField,
   thresholdPct: thresholdField.default(THRESHOLD_PCT.default),
 });
-export type PlanRequest = z.input<typeof planRequestSchema>;
 
 /** "I bought these" */
 export const planPurchaseSchema = z.strictObject({

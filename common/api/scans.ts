@@ -185,7 +185,6 @@ type WithoutRecord<Stored> = Stored extends Scan
 export type ScanReport = WithoutRecord<Scan>;
 export type FoundScan = Extract<ScanReport, { status: 'found' }>;
 export type NoneScan = Extract<ScanReport, { status: 'none' }>;
-export type FailedScan = Extract<ScanReport, { status: 'error' }>;
 
 export const scanRequestSchema = z
   .strictObject({
