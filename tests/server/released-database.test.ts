@@ -2,21 +2,47 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { expect, it } from 'vitest';
+import { openDatabase } from '@/server/db/open-database';
 import { expectStatus, withToken } from '../support/api-user';
 import { folderForTest } from '../support/test-folder';
 import { serverForTest } from '../support/test-server';
 
-it('serves all that a database of release 1.0.0 holds, and writes to it', async () => {
+/** The current server on a release's database, and its user. */
+async function openRelease(version: string, password: string) {
   const DATA_DIR = folderForTest();
-  const dump = readFileSync('tests/fixtures/database-1.0.0.sql', 'utf8');
+  const dump = readFileSync(`tests/fixtures/database-${version}.sql`, 'utf8');
   new Sqlite(path.join(DATA_DIR, 'demo.db')).exec(dump).close();
   const server = await serverForTest({ env: { DATA_DIR, DATABASE_URL: undefined } });
 
-  const body = { email: 'ada@example.com', password: 'the first release of the app' };
+  const body = { email: 'ada@example.com', password };
   const { token } = expectStatus(await server.request('POST', '/auth/verify', { body }), 200);
   const user = withToken(server.request, token);
-  const read = async (route: string) => expectStatus(await user.get(route), 200);
+  return { server, user, read: async (route: string) => expectStatus(await user.get(route), 200) };
+}
 
+it.each(['1.0.0', '2.0.0'])('keeps every value that release %s stored', async (version) => {
+  const dump = readFileSync(`tests/fixtures/database-${version}.sql`, 'utf8');
+  const file = path.join(folderForTest(), 'demo.db');
+  new Sqlite(file).exec(dump).close();
+  await (await openDatabase({ file })).destroy();
+
+  const [released, migrated] = [new Sqlite(':memory:').exec(dump), new Sqlite(file)];
+  const tables = released
+    .prepare("select name from sqlite_schema where type = 'table'")
+    .pluck()
+    .all();
+  expect(tables).toContain('scans');
+  for (const table of tables) {
+    const rowsIn = (db: Sqlite.Database) => db.prepare(`select * from ${table}`).all();
+    expect(rowsIn(migrated), `${table}`).toEqual(
+      expect.arrayContaining(rowsIn(released).map((row) => expect.objectContaining(row))),
+    );
+  }
+  migrated.close();
+});
+
+it('serves all that a database of release 1.0.0 holds, and writes to it', async () => {
+  const { user, read } = await openRelease('1.0.0', 'the first release of the app');
   const [xyz, corner] = await read('/positions');
   expect(xyz).toMatchObject({ symbol: 'XYZ', shares: 250, costBasis: 85.5, thresholdPct: 20 });
   expect(corner).toMatchObject({ symbol: 'CORNER', costBasis: null, thresholdPct: 12.5 });
@@ -34,6 +60,35 @@ it('serves all that a database of release 1.0.0 holds, and writes to it', async 
   expect(list).toMatchObject({ listDate: '2027-01-06', isSample: false });
   expect(list.items[0]).toMatchObject({ symbol: 'GADGET', posted: { price: 587.3 } });
 
+  expect((await user.post('/scans', { positionId: xyz.id, kind: 'collar' })).status).toBe(201);
+  expect((await user.delete('/account')).status).toBe(204);
+});
+
+it('serves all that a database of release 2.0.0 holds, and writes to it', async () => {
+  const { server, user, read } = await openRelease('2.0.0', 'the second release of the app');
+  const [xyz, pickle, , corner] = await read('/positions');
+  expect(xyz).toMatchObject({
+    months: 6,
+    account: 'Roth IRA ...5678',
+    protection: { state: 'protected', floorValue: 15_000, endsOn: '2027-07-16', paid: -1020 },
+  });
+  expect(pickle).toMatchObject({ costBasis: 0, protection: { state: 'ending', paid: null } });
+  expect(corner.shareCheck).toMatchObject({ reason: 'exercised' });
+  expect(await read(`/positions/${xyz.id}/scans`)).toMatchObject([
+    { months: 24, noneReason: 'costs_more_than_it_protects' },
+    { kind: 'collar', totalCost: -1020, netCost: -1262, isSuperseded: true },
+    { months: 3, totalCost: 256, saved: true, legs: [{ bid: 1.21, ask: 1.28 }] },
+  ]);
+  expect(await read(`/positions/${xyz.id}/hedges`)).toMatchObject([
+    { closedOn: null, legs: [{ strike: 75 }, { strike: 110 }] },
+    { closedOn: '2027-01-06', closingAmount: 242 },
+  ]);
+  expect(await read('/plans/latest')).toMatchObject({ status: 'done', each: { status: 'found' } });
+  expect((await read('/top-names/today')).items[0].symbol).toBe('GADGET');
+
+  // PICKLE's first reminder has been sent.
+  await server.runJobs();
+  expect(server.reminders).toEqual([]);
   expect((await user.post('/scans', { positionId: xyz.id, kind: 'collar' })).status).toBe(201);
   expect((await user.delete('/account')).status).toBe(204);
 });
