@@ -22,6 +22,8 @@ export interface Rule<Value> {
   expected: string;
 }
 
+export const isObject = (value: unknown): boolean => typeof value === 'object' && value !== null;
+
 export const isPrice = (value: unknown): value is number =>
   typeof value === 'number' && value >= 0 && value <= MAX_PRICE_DOLLARS;
 export const PRICE: Rule<number> = {

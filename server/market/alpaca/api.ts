@@ -90,14 +90,14 @@ export async function getPages<Row>(
   query: Record<string, string>,
   schema: z.ZodType<Page<Row>>,
 ): Promise<Row[]> {
-  const pages: Row[][] = [];
+  let rows: Row[] = [];
   const tokens = new Set<string>();
-  for (let paging = {}; pages.length < MAX_PAGES;) {
+  for (let paging = {}; tokens.size < MAX_PAGES;) {
     const page = await get(route, { ...query, ...paging }, schema).catch((error: unknown) =>
-      error instanceof InvalidSymbolError && pages.length === 0 ? null : Promise.reject(error),
+      error instanceof InvalidSymbolError && tokens.size === 0 ? null : Promise.reject(error),
     );
-    if (page) pages.push(page.rows);
-    if (!page?.next) return pages.flat();
+    if (page) rows = rows.concat(page.rows);
+    if (!page?.next) return rows;
     if (tokens.has(page.next)) break;
     tokens.add(page.next);
     paging = { page_token: page.next };

@@ -58,8 +58,9 @@ function expiriesIn(
   const expiries = new Map<CalendarDate, FetchedExpiry>();
   for (const { rows, fetchedAtMs } of ranges) {
     for (const { optionSymbol, type, strike, expiry: date, latestQuote } of rows) {
-      const expiry = expiries.get(date) ?? { date, contracts: [], quotedAtMs: 0, fetchedAtMs };
-      expiries.set(date, expiry);
+      let expiry = expiries.get(date);
+      if (!expiry)
+        expiries.set(date, (expiry = { date, contracts: [], quotedAtMs: 0, fetchedAtMs }));
       expiry.quotedAtMs = Math.max(expiry.quotedAtMs, latestQuote?.t ?? 0);
       expiry.contracts?.push({
         symbol,

@@ -1,12 +1,11 @@
 import * as z from 'zod';
 import { newYorkDate } from '@/common/dates';
 import { parseOptionSymbol } from '@/common/symbol';
-import { isCount, isPrice, sharePrice } from '../chain-values';
+import { isCount, isObject, isPrice, sharePrice } from '../chain-values';
 import type { Page } from './api';
 
 const time = z.iso.datetime({ offset: true }).transform(Date.parse);
 const price = z.number().refine(isPrice, 'Not a price');
-const isObject = (value: unknown): boolean => typeof value === 'object' && value !== null;
 const paged = { next_page_token: z.string().nullable() };
 
 const dailyBar = z
@@ -45,22 +44,37 @@ const optionSnapshot = z.object({
 });
 export type OptionSnapshot = z.infer<typeof optionSnapshot>;
 
+const optionSnapshots = z.compile(z.array(optionSnapshot));
+
+type Snapshots = Record<string, { latestQuote?: unknown } | null>;
+
 /** Rows of another root, such as an adjusted one, are not read at all. */
+function rowsOfRoot(snapshots: Snapshots, root: string): unknown[] {
+  const rows: unknown[] = [];
+  for (const optionSymbol of Object.keys(snapshots)) {
+    const parts = parseOptionSymbol(optionSymbol);
+    if (parts && parts.root !== root) continue;
+    const latestQuote = snapshots[optionSymbol]?.latestQuote;
+    rows.push({
+      optionSymbol,
+      latestQuote,
+      type: parts?.type,
+      strike: parts?.strike,
+      expiry: parts?.expiry,
+    });
+  }
+  return rows;
+}
+
 export const optionSnapshotsReply = (root: string): z.ZodType<Page<OptionSnapshot>> =>
   z
     .object({
       ...paged,
       snapshots: z
         // Unlike a record's schema, this does not copy a thousand keys.
-        .custom<Record<string, { latestQuote?: unknown } | null>>(isObject)
-        .transform((snapshots): unknown[] =>
-          Object.entries(snapshots).flatMap(([optionSymbol, snapshot]) => {
-            const latestQuote = snapshot?.latestQuote;
-            const parts = parseOptionSymbol(optionSymbol);
-            return parts && parts.root !== root ? [] : { optionSymbol, latestQuote, ...parts };
-          }),
-        )
-        .pipe(z.array(optionSnapshot)),
+        .custom<Snapshots>(isObject)
+        .transform((snapshots) => rowsOfRoot(snapshots, root))
+        .pipe(optionSnapshots),
     })
     .transform((reply) => ({ rows: reply.snapshots, next: reply.next_page_token }));
 
@@ -68,8 +82,8 @@ export const optionSnapshotsReply = (root: string): z.ZodType<Page<OptionSnapsho
 export const contractsReply: z.ZodType<Page<[string, number]>> = z
   .object({
     next_page_token: z.string().nullish(),
-    option_contracts: z.array(
-      z.object({ symbol: z.string(), open_interest: z.string().nullish() }),
+    option_contracts: z.compile(
+      z.array(z.object({ symbol: z.string(), open_interest: z.string().nullish() })),
     ),
   })
   .transform((reply) => ({

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { CalendarDate } from '@/common/dates';
 import { normalizeSymbol, optionRoot, parseOptionSymbol } from '@/common/symbol';
 import { standardContractsOf } from '@/server/hedge/contract';
-import { isCount, isPrice, sharePrice } from '../chain-values';
+import { isCount, isObject, isPrice, sharePrice } from '../chain-values';
 import type { FetchedExpiry, QuoteAnswer } from '../source';
 
 /** Tradier sends a list of one as its bare item, and an empty one as null or "null". */
@@ -79,11 +79,16 @@ export const historyReply = wrappedList(
     .sort((a, b) => a.date.localeCompare(b.date)),
 );
 
-/** Older replies describe a contract by its option symbol alone. */
-function withSymbolParts(row: Record<string, unknown>): Record<string, unknown> {
+/** The few fields that are used. Older replies describe a contract by its option symbol alone. */
+function fieldsOf(row: Record<string, unknown>): Record<string, unknown> {
   const parts = parseOptionSymbol(String(row.symbol));
   return {
-    ...row,
+    contract_size: row.contract_size,
+    bid: row.bid,
+    ask: row.ask,
+    open_interest: row.open_interest,
+    bid_date: row.bid_date,
+    ask_date: row.ask_date,
     // Either of the two may show the digit that marks an adjusted contract.
     root_symbol: /\d$/.test(parts?.root ?? '') ? parts?.root : (row.root_symbol ?? parts?.root),
     option_type: row.option_type ?? parts?.type,
@@ -106,16 +111,18 @@ const optionRow = z.object({
   ask_date: time.catch(0),
 });
 
+const optionRowOrNull = z.compile(optionRow.nullable());
+
 /** Null for a row of another root, such as an adjusted one, which is not read at all. */
 const rowOfRoot = (root: string): z.ZodType<z.infer<typeof optionRow> | null> =>
   z
-    .looseObject({})
-    .transform(withSymbolParts)
+    .custom<Record<string, unknown>>(isObject)
+    .transform(fieldsOf)
     .transform((row): unknown => {
       const written = typeof row.root_symbol === 'string' && row.root_symbol;
       return written && optionRoot(written) !== root ? null : row;
     })
-    .pipe(optionRow.nullable());
+    .pipe(optionRowOrNull);
 
 export const chainReply = (
   symbol: string,

@@ -1,3 +1,6 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { promisify } from 'node:util';
+import { deflate, inflate } from 'node:zlib';
 import type { Db } from '@/server/db/tables';
 import { messageOf } from '@/server/log';
 import type { Line } from '../quota/line';
@@ -12,6 +15,15 @@ type LineUpdate<Result> = (stored: Line | undefined) => { line: Line; result: Re
 /** A database that has failed is left alone for this long, as each try may take seconds. */
 const REST_AFTER_FAILURE_MS = 10_000;
 
+/** Compressed off the main thread, which SQLite holds up for as long as it writes. */
+const pack = async (value: unknown): Promise<string> =>
+  (await promisify(deflate)(JSON.stringify(value), { level: 1, chunkSize: 2 ** 18 })).toString(
+    'base64',
+  );
+
+const unpack = async <Value>(packed: string): Promise<Value> =>
+  JSON.parse((await promisify(inflate)(Buffer.from(packed, 'base64'))).toString());
+
 /**
  * What the processes on one database share of one vendor: the line for its quota, and what they
  * have fetched. Without a database, or while it fails, prices flow on with this process's own line.
@@ -19,6 +31,11 @@ const REST_AFTER_FAILURE_MS = 10_000;
 export class SharedStore {
   private lastLine: string | undefined;
   private restsUntilMs = 0;
+  private readonly unwritten = new Map<
+    string,
+    { key: string; value: string; expires_at: number }
+  >();
+  private nextWrite: Promise<void> | undefined;
 
   constructor(
     private readonly db: Db | undefined,
@@ -59,16 +76,27 @@ export class SharedStore {
         .where('expires_at', '>', this.now())
         .executeTakeFirst(),
     );
-    return row && { value: JSON.parse(row.value), expiresAtMs: row.expires_at };
+    return row && { value: await unpack<Value>(row.value), expiresAtMs: row.expires_at };
   }
 
+  /** Values that arrive together share one commit, as each waits for the disk. */
   async write(key: string, { value, expiresAtMs }: Kept<unknown>): Promise<void> {
+    if (!this.db) return;
+    const row = { key: `${this.vendor} ${key}`, value: await pack(value), expires_at: expiresAtMs };
+    this.unwritten.set(key, row);
+    await (this.nextWrite ??= nextTurn().then(() => this.writeAll()));
+  }
+
+  private async writeAll(): Promise<void> {
+    const rows = [...this.unwritten.values()];
+    this.unwritten.clear();
+    this.nextWrite = undefined;
     await this.using(async (db) => {
       await db.deleteFrom('fetched_prices').where('expires_at', '<=', this.now()).execute();
-      const fields = { value: JSON.stringify(value), expires_at: expiresAtMs };
       await db
         .insertInto('fetched_prices')
-        .values({ key: `${this.vendor} ${key}`, ...fields })
+        // In one order, or two processes could each wait for a row that the other has locked.
+        .values(rows.sort((a, b) => a.key.localeCompare(b.key)))
         .onConflict((conflict) =>
           conflict.column('key').doUpdateSet(({ ref }) => ({
             value: ref('excluded.value'),
@@ -90,6 +118,8 @@ export class SharedStore {
       )
       .returning('version')
       .executeTakeFirst();
+    // SQLite answers at once, so without a pause no changes would gather for the next write.
+    await nextTurn();
     return written !== undefined;
   }
 
