@@ -25,14 +25,19 @@ interface NewYorkTime {
 }
 
 let newYorkFormat: Intl.DateTimeFormat | undefined;
-let lastRead: { minute: number; time: NewYorkTime } | undefined;
+const MINUTES_KEPT = 2_000;
+const timesByMinute = new Map<number, NewYorkTime>();
 
 /** New York's wall clock at an instant, whatever the device's zone. */
 export function newYorkTime(instantMs: number): NewYorkTime {
   const minute = Math.floor(instantMs / MINUTE_MS);
-  // Formatting costs more than a scan does, and most calls ask about the same minute.
-  if (lastRead?.minute !== minute) lastRead = { minute, time: readNewYorkClock(instantMs) };
-  return lastRead.time;
+  // Formatting costs more than a scan does, and most calls ask about the same few minutes.
+  let time = timesByMinute.get(minute);
+  if (!time) {
+    if (timesByMinute.size >= MINUTES_KEPT) timesByMinute.clear();
+    timesByMinute.set(minute, (time = readNewYorkClock(instantMs)));
+  }
+  return time;
 }
 
 function readNewYorkClock(instantMs: number): NewYorkTime {
