@@ -18,7 +18,7 @@ export function Group({ children, title, note, padded = false }: GroupProps): Re
   const { colors } = useTheme();
   const separated = (row: ReactNode, index: number): ReactElement => (
     <Fragment key={isValidElement(row) ? row.key : index}>
-      {index > 0 && <View style={[styles.hairline, { backgroundColor: colors.separator }]} />}
+      {index > 0 && <Hairline />}
       {row}
     </Fragment>
   );
@@ -40,6 +40,11 @@ export function Group({ children, title, note, padded = false }: GroupProps): Re
       )}
     </Stack>
   );
+}
+
+export function Hairline(): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[styles.hairline, { backgroundColor: colors.separator }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,8 @@ import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRe
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FooterBar } from './FooterBar';
-import { column, radius, spacing, useTheme } from './theme';
+import { ListedRow } from './ListedRow';
+import { column, spacing } from './theme';
 
 export interface ListGroup<Item> {
   key: string;
@@ -35,7 +36,6 @@ export function GroupListScreen<Item>({
   footer,
   ref,
 }: GroupListScreenProps<Item>): ReactElement {
-  const { colors } = useTheme();
   const { bottom, left, right } = useSafeAreaInsets();
   const list = useRef<SectionList<Item, ListGroup<Item>>>(null);
   const aboveHeight = useRef(0);
@@ -70,17 +70,9 @@ export function GroupListScreen<Item>({
         ListFooterComponent={<View style={styles.heading}>{below}</View>}
         renderSectionHeader={({ section }) => <View style={styles.heading}>{section.heading}</View>}
         renderItem={({ item, index, section }) => (
-          <View
-            style={[
-              styles.row,
-              { backgroundColor: colors.surface },
-              index === 0 && styles.first,
-              index === section.data.length - 1 && styles.last,
-            ]}
-          >
-            {index > 0 && <View style={[styles.hairline, { backgroundColor: colors.separator }]} />}
+          <ListedRow isFirst={index === 0} isLast={index === section.data.length - 1}>
             {renderRow(item)}
-          </View>
+          </ListedRow>
         )}
       />
       {footer ? <FooterBar bottomInset={bottom}>{footer}</FooterBar> : null}
@@ -97,8 +89,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
-  row: { overflow: 'hidden' },
-  first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group },
-  last: { borderBottomLeftRadius: radius.group, borderBottomRightRadius: radius.group },
-  hairline: { height: StyleSheet.hairlineWidth, marginLeft: spacing.lg },
 });

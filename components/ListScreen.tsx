@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { FlatList, type ListRenderItem, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { column, radius, spacing, useTheme } from './theme';
+import { ListedRow } from './ListedRow';
+import { column, spacing } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface ListScreenProps<Item> {
@@ -23,7 +24,6 @@ export function ListScreen<Item extends { id: string }>({
   renderRow,
   onRefresh,
 }: ListScreenProps<Item>): ReactElement {
-  const { colors } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isTab = frame === 'tab';
   const pull = usePullToRefresh(onRefresh);
@@ -31,19 +31,11 @@ export function ListScreen<Item extends { id: string }>({
 
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => (
-      <View
-        style={[
-          styles.row,
-          { backgroundColor: colors.surface },
-          index === 0 && styles.first,
-          index === lastIndex && styles.last,
-        ]}
-      >
-        {index > 0 && <View style={[styles.hairline, { backgroundColor: colors.separator }]} />}
+      <ListedRow isFirst={index === 0} isLast={index === lastIndex}>
         {renderRow(item)}
-      </View>
+      </ListedRow>
     ),
-    [colors, lastIndex, renderRow],
+    [lastIndex, renderRow],
   );
 
   return (
@@ -66,8 +58,4 @@ export function ListScreen<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: { ...column, padding: spacing.lg },
   header: { gap: spacing.lg, marginBottom: spacing.xl },
-  row: { overflow: 'hidden' },
-  first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group },
-  last: { borderBottomLeftRadius: radius.group, borderBottomRightRadius: radius.group },
-  hairline: { height: StyleSheet.hairlineWidth, marginLeft: spacing.lg },
 });

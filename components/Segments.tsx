@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from './Badge';
+import { Choice } from './Choice';
 import { singlePress } from './single-press';
 import { Text } from './Text';
 import { opacity, radius, size, spacing, useTheme } from './theme';
@@ -59,10 +60,10 @@ function SegmentButton({
   const { colors } = useTheme();
   const muted = isSelected ? 'accent' : 'textMuted';
   return (
-    <Pressable
+    <Choice
       role="radio"
       aria-label={label}
-      aria-checked={isSelected}
+      isChecked={isSelected}
       onPress={singlePress(() => isSelected || onSelect())}
       style={({ pressed }) => [
         styles.segment,
@@ -90,7 +91,7 @@ function SegmentButton({
           {caption}
         </Text>
       )}
-    </Pressable>
+    </Choice>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Cell } from './Cell';
+import { Choice } from './Choice';
 import { IconText } from './IconText';
 import { useTheme } from './theme';
 
@@ -14,9 +14,9 @@ interface TickCellProps {
 export function TickCell({ isTicked, onToggle, children }: TickCellProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Pressable
+    <Choice
       role="checkbox"
-      aria-checked={isTicked}
+      isChecked={isTicked}
       onPress={onToggle}
       style={({ pressed }) => pressed && { backgroundColor: colors.pressed }}
     >
@@ -28,6 +28,6 @@ export function TickCell({ isTicked, onToggle, children }: TickCellProps): React
           {children}
         </IconText>
       </Cell>
-    </Pressable>
+    </Choice>
   );
 }

@@ -10,7 +10,7 @@ import {
 import { countOf, formatChange, formatCount, formatDate, formatPrice } from '../format';
 
 export const NO_PROMISE = 'Past results promise nothing about later lists.';
-export const NOT_PRICED = 'Not yet priced';
+const NOT_PRICED = 'Not yet priced';
 
 export const HOW_IT_IS_COUNTED = [
   'A list starts at the first close after subscribers could see it, whatever date it bears, and finishes six months later.',

@@ -7,7 +7,7 @@ import { isOutage, isRefusal, isUnreadable, messageOf } from '@/src/utils/api-pr
 import { queryKeys } from '@/src/utils/query-keys';
 
 /** Looks a symbol up, or nothing while it is null. An unknown one fails with symbol_not_found. */
-export function useQuote(symbol: string | null): UseQueryResult<Quote> {
+function useQuote(symbol: string | null): UseQueryResult<Quote> {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.quote(symbol ?? ''),
@@ -19,7 +19,7 @@ export function useQuote(symbol: string | null): UseQueryResult<Quote> {
 }
 
 /** The value as it stood when it last went `pauseMs` without changing. */
-export function useSettledValue<Value>(value: Value, pauseMs: number): Value {
+function useSettledValue<Value>(value: Value, pauseMs: number): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(value), pauseMs);

@@ -36,7 +36,7 @@ test('every other screen opens at its address, and keeps it', async ({
     ['/app/top-names', 'Top Names'],
     ['/app/account', 'Account'],
     ['/app/account/password', 'Password', 'Account'],
-    ['/app/plans/collars', 'Plans', 'Account'],
+    ['/app/plans/collars', 'Subscriptions', 'Account'],
     [`/app/top-names/${id}`, 'Earlier List', 'Top Names'],
     ['/app/position-form', 'Add Position', 'Positions'],
     ['/app/position-form/?symbol=ONE', 'Add Position', 'Positions'],

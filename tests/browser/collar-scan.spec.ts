@@ -128,7 +128,7 @@ test('after a lapse a collar stays readable, and carries on once subscribed agai
   await expect(app.text('Collars need a subscription')).toBeVisible();
   expect(await hedging.storedScans()).toHaveLength(1);
 
-  await app.press('See plans');
+  await app.press('See subscriptions');
   await app.press('Subscribe to Collars');
   await hedging.expectOutcome('You receive: $220');
   expect(await hedging.storedScans()).toHaveLength(2);

@@ -37,7 +37,7 @@ test('a second import matches, changes and removes only what is ticked', async (
   await app.press('Preview again');
   await expect(app.text('400 shares (was 350)')).toBeVisible();
 
-  await page.getByRole('checkbox', { name: /^ROCKET/ }).click();
+  await page.getByRole('checkbox', { name: /^ROCKET/ }).press('Space');
   await app.screenshot('import-remove-dark');
   await app.press('Save');
   await app.answer('Remove and save');

@@ -107,7 +107,7 @@ test.describe('dark, at 320 points with text at 200%', () => {
     await app.press('Protect everything');
     await app.field('Most you accept losing').fill('1');
     await app.press('Find cheapest plan');
-    await page.getByRole('radio', { name: /Needs a limit of/ }).click();
+    await page.getByRole('radio', { name: /Needs a limit of/ }).press('Space');
     await app.press(/^Plan at \d+%$/);
     await expect(app.button('Copy orders')).toBeInViewport({ ratio: 1 });
 

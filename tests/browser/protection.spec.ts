@@ -89,7 +89,7 @@ test('a hedge is entered by hand, corrected, closed and deleted', async ({ app, 
   await app.screenshot('hedge-form');
   await app.expectAccessible();
   await app.press('Save hedge');
-  await expect(app.text(/^Your calls may sell 200 shares at \$110/)).toBeVisible();
+  await expect(app.text(/^Your calls may sell 200 shares at \$110/)).toBeInViewport();
 
   await app.press('Delete position');
   await expect(page.getByRole('dialog')).toContainText('It holds a hedge');

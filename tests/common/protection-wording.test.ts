@@ -168,6 +168,11 @@ describe('each state', () => {
     expect(offer?.choice?.coverAll).toBe(true);
   });
 
+  test("a collar's holder is told that the offer buys back the calls", () => {
+    expect(read(held([put(2, 85), call(2, 110)])).offerNote).toMatch(/buys back your calls/);
+    expect(read(held([put(2, 85)])).offerNote).toBeNull();
+  });
+
   test('a put that ends before a sold call has a warning', () => {
     expect(read(held([put(2, 85), call(2, 110, '2027-07-16')])).warnings).toEqual([
       expect.stringContaining('A put ends on Apr 16, but a call that you sold runs until Jul 16.'),

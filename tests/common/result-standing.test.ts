@@ -165,7 +165,7 @@ describe('a replacement', () => {
       '4. Sell to open 2 XYZ Mar 19, 2027 $110 call, limit $2.50 (XYZ270319C00110000)',
     ]);
     expect(wording.ticket!.limits.map(factText)).toEqual([
-      '20% threshold holds at: $5,100 net debit',
+      '20% threshold holds up to: $5,100 net debit',
     ]);
     expect(read(await replacing({ heldEndsOn: '2027-03-19' })).notices).toEqual([]);
   });

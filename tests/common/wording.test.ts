@@ -102,7 +102,7 @@ describe('a collar', () => {
     ]);
     expect(limitsIn(wording)).toEqual([
       'Limit, as one order: $1.10 net credit',
-      '20% threshold holds at: $0.00 (even)',
+      '20% threshold holds up to: $0.00 (even)',
     ]);
   });
 

@@ -48,6 +48,16 @@ const netOf = (dollars: number, format: (dollars: number) => string): string =>
     ? `${format(0)} (even)`
     : `${format(Math.abs(dollars))} net ${dollars < 0 ? 'credit' : 'debit'}`;
 
+/** A cost may rise to it, and a credit may shrink to it. */
+const worstPriceOf = (
+  { thresholdPct }: FoundScan,
+  cost: number,
+  textOf: (cost: number) => string,
+): Fact => ({
+  label: `${formatPercent(thresholdPct)} threshold holds ${cost < 0 ? 'down' : 'up'} to`,
+  value: textOf(cost),
+});
+
 /** One put, or a collar's two legs as one order: the limit is a price per share. */
 function withOneLimit(scan: FoundScan): Pricing {
   const { symbol, legs, highestCost } = scan;
@@ -60,10 +70,7 @@ function withOneLimit(scan: FoundScan): Pricing {
   if (highestCost !== null) {
     const shares = legs[0].contracts * SHARES_PER_CONTRACT;
     const highestCents = Math.floor(Math.round(highestCost * 100) / shares);
-    limits.push({
-      label: `${formatPercent(scan.thresholdPct)} threshold holds ${call ? 'at' : 'up to'}`,
-      value: textOf(Math.max(price, highestCents * UNITS_PER_CENT)),
-    });
+    limits.push(worstPriceOf(scan, Math.max(price, highestCents * UNITS_PER_CENT), textOf));
   }
 
   const trades = tradesOf(scan);
@@ -83,10 +90,8 @@ function withLimitEach(scan: FoundScan, total: number): Pricing {
     trades ? netOf(dollars, formatMoney) : formatMoney(dollars);
   const limits: Fact[] = [];
   if (highestCost !== null) {
-    limits.push({
-      label: `${formatPercent(scan.thresholdPct)} threshold holds at`,
-      value: textOf(Math.round((total + highestCost - totalCost) * 100) / 100),
-    });
+    const highest = Math.round((total + highestCost - totalCost) * 100) / 100;
+    limits.push(worstPriceOf(scan, highest, textOf));
   }
 
   const lines = tradesOf(scan).map((trade) => brokerLineOf(symbol, trade));

@@ -42,7 +42,7 @@ export function symbolList(symbols: string[]): string {
 export const symbolsOf = (positions: { symbol: string }[]): string =>
   symbolList(positions.map(({ symbol }) => symbol));
 
-export interface WorstCase {
+interface WorstCase {
   worstLoss: number;
   worstLossPct: number;
 }

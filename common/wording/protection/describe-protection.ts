@@ -18,6 +18,8 @@ export interface ProtectionWording {
   warnings: string[];
   /** A scan, or with no `choice` the position's form. */
   offer: FollowUp | { label: string; choice?: undefined } | null;
+  /** What a holder of sold calls must know before taking the offer. */
+  offerNote: string | null;
 }
 
 interface StateWording {
@@ -29,12 +31,16 @@ interface StateWording {
 
 const EXTEND = 'Extend';
 
+const PUTS_ALONE =
+  'This finds puts alone, and its order buys back your calls. For another collar, use Find optimal collar below.';
+
 const UPDATE_THE_APP: ProtectionWording = {
   title: 'Update the app',
   needsAttention: true,
   paragraphs: ['This version cannot tell how this position is protected.'],
   warnings: [],
   offer: null,
+  offerNote: null,
 };
 
 type HeldStanding = Exclude<Standing, 'none' | 'check_shares' | 'unknown'>;
@@ -160,5 +166,6 @@ export function describeProtection(position: Position, nowMs: number): Protectio
       standing === 'ended' ? null : say.adjustedPuts(held),
     ]),
     offer: standing === 'uncovered_call' ? { label: 'Edit shares' } : scanOffer,
+    offerNote: scanOffer && held.calls.length > 0 ? PUTS_ALONE : null,
   };
 }

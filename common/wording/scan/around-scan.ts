@@ -14,7 +14,7 @@ export const whyTooFewShares = (shares: number): string =>
   `One contract covers ${SHARES_PER_CONTRACT} shares, and you hold ${formatCount(shares)}.`;
 
 export const describeLengthening = (endsOn: string): string =>
-  `A scan looks further, so that it lasts at least as long as the protection you hold: until ${formatDate(endsOn)}.`;
+  `You are protected until ${formatDate(endsOn)}, so a scan looks for a hedge that lasts at least that long.`;
 
 export function describeCap(capPct: number, spot: number | null): string {
   if (spot === null) return `You keep any rise up to at least ${formatPercent(capPct)}`;

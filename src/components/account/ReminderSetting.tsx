@@ -15,7 +15,7 @@ export function ReminderSetting(): ReactElement {
       ) : (
         <SwitchRow
           label={LABEL}
-          detail="A week and a day before protection ends"
+          detail="A week before protection ends, and again the day before"
           isOn={isOn}
           onChange={turn}
         />

@@ -66,7 +66,7 @@ function CollarsLocked({ onUnlocked }: { onUnlocked: () => void }): ReactElement
         title="Collars need a subscription"
         message="Your earlier collar results stay readable, and put scans are always free."
       >
-        <Button label="See plans" onPress={openPaywall} />
+        <Button label="See subscriptions" onPress={openPaywall} />
       </EmptyState>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Position } from '@/common/api/positions';
+import { PRICED_PERIODS } from '@/common/limits';
 import type { Periods } from '@/common/wording/scan/scan-wording';
 import { Segments } from '@/components/Segments';
 import { Stack } from '@/components/Stack';
@@ -16,13 +17,15 @@ interface PeriodRowProps {
 export function PeriodRow({ periods, position }: PeriodRowProps): ReactElement {
   const openScan = useOpenScan(position.id);
   const { remember } = usePeriod(position);
+  // With the position's own period among them, whole words would run together.
+  const isCrowded = periods.choices.length > PRICED_PERIODS.length;
   return (
     <Stack gap="xs">
       <Segments
         label="How long"
         segments={periods.choices.map(({ name, cost, amount, months, choice, ...period }) => ({
           label: `${name}, ${cost}`,
-          title: period.term,
+          title: isCrowded ? period.term.replace(/ months?$/, ' mo') : period.term,
           tag: period.tag ?? undefined,
           value: amount ?? 'None',
           caption: period.isCredit ? 'credit' : undefined,

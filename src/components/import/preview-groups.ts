@@ -15,7 +15,7 @@ export interface PreviewItem {
   choice?: { heldId: string; beginsTicked: boolean; linesIfToggled: string[] };
 }
 
-export interface PreviewGroup {
+interface PreviewGroup {
   key: string;
   title: string;
   hint?: string;

@@ -70,7 +70,11 @@ export function AppNavigator(): ReactElement {
           options={({ route }) => ({ title: route.params.hedgeId ? 'Edit Hedge' : 'Add Hedge' })}
         />
         <Stack.Screen name="Import" component={ImportScreen} options={{ title: 'Import' }} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} options={{ title: 'Plans' }} />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={{ title: 'Subscriptions' }}
+        />
         <Stack.Screen name="Password" component={PasswordScreen} options={{ title: 'Password' }} />
         <Stack.Screen
           name="TrackRecord"

@@ -21,9 +21,11 @@ export function Paywall({ product }: { product: Product }): ReactElement {
   const wanted = subscriptionTo?.(product);
   if (!offer.data || !subscriptionTo || (problem && isRenewalUnchecked(wanted?.entitlement))) {
     const failure = offer.error ? messageOf(offer.error) : problem;
-    if (!failure) return <LoadingState label="Loading the plans" />;
+    if (!failure) return <LoadingState label="Loading the subscriptions" />;
     const isLocked = wanted && !wanted.isHeld;
-    const title = isLocked ? describeLock(product, wanted.entitlement) : 'The plans did not load';
+    const title = isLocked
+      ? describeLock(product, wanted.entitlement)
+      : 'The subscriptions did not load';
     return <ErrorState title={title} message={failure} onRetry={refresh} />;
   }
 

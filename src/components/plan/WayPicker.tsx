@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { WayName } from '@/common/api/plans';
 import type { WayWording } from '@/common/wording/plan/plan-wording';
 import type { Fact } from '@/common/wording/scan/scan-wording';
 import { Badge } from '@/components/Badge';
+import { Choice } from '@/components/Choice';
 import { Icon } from '@/components/Icon';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -76,9 +77,9 @@ function WayCard({ way, isChosen, onPress }: WayCardProps): ReactElement {
     ? { ink: 'onPanel', muted: 'onPanelMuted' }
     : { ink: 'text', muted: 'textMuted' };
   return (
-    <Pressable
+    <Choice
       role="radio"
-      aria-checked={isChosen}
+      isChecked={isChosen}
       onPress={onPress}
       style={({ pressed }) => [
         styles.card,
@@ -109,7 +110,7 @@ function WayCard({ way, isChosen, onPress }: WayCardProps): ReactElement {
           {way.summary}
         </Text>
       )}
-    </Pressable>
+    </Choice>
   );
 }
 

@@ -57,8 +57,12 @@ function PositionDetail({
     // The user may have moved on to another screen while the server was answering.
     if ((await askToDelete(position)) && navigation.isFocused()) navigation.popToTop();
   };
+  // A change of hedges returns the screen to its top, where the new protection is described.
+  const heldKey = position.protection?.legs
+    .map(({ contracts, strike, expiry }) => `${contracts} ${strike} ${expiry}`)
+    .join();
   return (
-    <Screen onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+    <Screen key={heldKey} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
       {valuation && <ValueSummary label={position.quote?.name ?? 'Value'} valuation={valuation} />}
       {!valuation && !shareCheck && (
         <Notice

@@ -16,7 +16,7 @@ interface ProtectionCardProps {
 
 /** What protects a position, and the one thing to do about it. */
 export function ProtectionCard({ positionId, wording }: ProtectionCardProps): ReactElement {
-  const { title, needsAttention, paragraphs, warnings, offer } = wording;
+  const { title, needsAttention, paragraphs, warnings, offer, offerNote } = wording;
   const navigation = useNavigation();
   const openScan = useOpenScan(positionId);
   const accept = (): void =>
@@ -39,7 +39,16 @@ export function ProtectionCard({ positionId, wording }: ProtectionCardProps): Re
       {warnings.map((warning) => (
         <Notice key={warning} tone="caution" icon="alert-triangle" message={warning} />
       ))}
-      {offer && <Button label={offer.label} onPress={accept} />}
+      {offer && (
+        <Stack gap="xs">
+          <Button label={offer.label} onPress={accept} />
+          {offerNote !== null && (
+            <Text variant="caption" color="textMuted" align="center">
+              {offerNote}
+            </Text>
+          )}
+        </Stack>
+      )}
     </Group>
   );
 }
