@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { useColorScheme } from './color-scheme';
 
 const light = {
   ground: '#F2F2F7',
