@@ -18,6 +18,9 @@ test("from an empty account through a broker's file to recorded hedges", async (
   await app.press('Save');
   await app.openPosition('WIDGET');
   await app.press('Find cheapest puts');
+  await expect(app.text(/^In Individual/)).toBeVisible();
+  await app.press('Copy order');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/^Individual.*:\nBuy/);
   await app.waitUntilStored('"isSuperseded":false');
   await page.goto(new URL('/', page.url()).href);
 

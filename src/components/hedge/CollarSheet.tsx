@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import type { PriceStamp } from '@/common/api/quotes';
 import { CAP_PCT } from '@/common/limits';
 import { typedCap } from '@/common/typed-number';
@@ -8,6 +8,7 @@ import { PercentSlider } from '@/components/PercentSlider';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useTypedPercent } from '@/src/hooks/typed-percent';
 import { requireOnline } from '@/src/utils/require-online';
 import { PriceLabel } from '../positions/PriceLabel';
 
@@ -26,15 +27,15 @@ export function CollarSheet({
   onSubmit,
   onClose,
 }: CollarSheetProps): ReactElement {
-  const [typed, setTyped] = useState(String(startingCapPct ?? CAP_PCT.default));
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const { data: capPct, error } = typedCap.safeParse(typed);
-  // An empty field is on its way to another number, until the user says that it is final.
-  const showsError = wasSubmitted || typed.trim() !== '';
+  const {
+    percent: capPct,
+    field,
+    markSubmitted,
+  } = useTypedPercent(typedCap, startingCapPct ?? CAP_PCT.default);
 
   const submit = (): void => {
-    setWasSubmitted(true);
-    if (capPct === undefined || !requireOnline()) return;
+    markSubmitted();
+    if (capPct === null || !requireOnline()) return;
     onClose();
     onSubmit(capPct);
   };
@@ -43,15 +44,12 @@ export function CollarSheet({
     <Sheet title="Cap your gain" onClose={onClose}>
       <PercentSlider
         label="Upside cap"
-        value={typed}
-        onChangeText={setTyped}
-        percent={capPct ?? null}
+        {...field}
         range={CAP_PCT}
-        error={showsError ? error?.issues[0]?.message : undefined}
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-      {capPct !== undefined && <Text strong>{describeCap(capPct, quote?.price ?? null)}</Text>}
+      {capPct !== null && <Text strong>{describeCap(capPct, quote?.price ?? null)}</Text>}
       <Button label="Find collar" onPress={submit} />
       {/* Last, so that everything above fits over a small phone's keyboard. */}
       <Stack gap="sm">

@@ -5,17 +5,20 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { PriceLabel } from '../positions/PriceLabel';
 
-/** What was asked, on which prices, and anything to know before reading on. */
-export const ResultHeader = ({
-  wording,
-}: {
+interface ResultHeaderProps {
   wording: FoundWording | NoneWording;
-}): ReactElement => (
+  /** The position's account. One symbol may be held in two, and a call sold in the other is not covered. */
+  account?: string | null;
+}
+
+/** What was asked, on which prices, and anything to know before reading on. */
+export const ResultHeader = ({ wording, account }: ResultHeaderProps): ReactElement => (
   <Stack>
     <Stack gap="xs">
       <Text variant="headline" heading={2}>
         {wording.subject}
       </Text>
+      {account ? <Text variant="detail">{`In ${account}`}</Text> : null}
       <PriceLabel stamp={wording.stamp} />
     </Stack>
     {wording.notices.length > 0 && (

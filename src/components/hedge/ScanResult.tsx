@@ -56,9 +56,10 @@ export function ScanResult({ scan, position, isEarlier }: ScanResultProps): Reac
     );
   }
 
+  const order = (wording.status === 'found' && wording.ticket?.brokerText) || null;
   const top = (
     <>
-      <ResultHeader wording={wording} />
+      <ResultHeader wording={wording} account={position.account} />
       {isEarlier && !wording.needsRerun && (
         <Group>
           <Row {...rerun} detail={wording.scannedAt} icon="refresh-cw" action="accent" />
@@ -75,7 +76,7 @@ export function ScanResult({ scan, position, isEarlier }: ScanResultProps): Reac
         footer={
           <ResultActions
             scan={scan}
-            order={(wording.status === 'found' && wording.ticket?.brokerText) || null}
+            order={order && position.account ? `${position.account}:\n${order}` : order}
             rerun={wording.needsRerun ? rerun : undefined}
             isSharing={sharing.isPreparing}
             onShare={sharing.start}

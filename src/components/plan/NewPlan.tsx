@@ -15,6 +15,7 @@ import { Segments } from '@/components/Segments';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useLatestPlan } from '@/src/hooks/plans';
+import { useTypedPercent } from '@/src/hooks/typed-percent';
 
 const PERIOD_LABEL = 'Protect for how long';
 const USUAL_PERIODS = PRICED_PERIODS.flatMap((months) => (months === null ? [] : { months }));
@@ -35,12 +36,12 @@ export function NewPlan({ isStarting, onStart, onOpen }: NewPlanProps): ReactEle
 
   // Until they are changed, the terms are those of the last plan.
   const [chosenMonths, setMonths] = useState<number>();
-  const [typedLimit, setTypedLimit] = useState<string>();
-  const [wasSubmitted, setWasSubmitted] = useState(false);
   const months = chosenMonths ?? latest?.months ?? DEFAULT_PLAN_MONTHS;
-  const limit = typedLimit ?? String(latest?.thresholdPct ?? THRESHOLD_PCT.default);
-  const { data: thresholdPct, error } = typedThreshold.safeParse(limit);
-  const showsError = wasSubmitted || limit.trim() !== '';
+  const {
+    percent: thresholdPct,
+    field,
+    markSubmitted,
+  } = useTypedPercent(typedThreshold, latest?.thresholdPct ?? THRESHOLD_PCT.default);
 
   const periods = withOwnPeriod<{ months: number }>(USUAL_PERIODS, { months }).map((period) => ({
     label: periodOf(period.months),
@@ -49,8 +50,8 @@ export function NewPlan({ isStarting, onStart, onOpen }: NewPlanProps): ReactEle
   }));
 
   function submit(): void {
-    setWasSubmitted(true);
-    if (thresholdPct !== undefined && !isStarting) onStart({ months, thresholdPct });
+    markSubmitted();
+    if (thresholdPct !== null && !isStarting) onStart({ months, thresholdPct });
   }
 
   return (
@@ -79,11 +80,8 @@ export function NewPlan({ isStarting, onStart, onOpen }: NewPlanProps): ReactEle
         <PercentSlider
           label="Most you accept losing"
           hint="Of the whole portfolio, even if every stock falls to zero. The cost of the puts is included."
-          value={limit}
-          onChangeText={setTypedLimit}
-          percent={thresholdPct ?? null}
+          {...field}
           range={THRESHOLD_PCT}
-          error={showsError ? error?.issues[0]?.message : undefined}
           returnKeyType="done"
           onSubmitEditing={submit}
         />

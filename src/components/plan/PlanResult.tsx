@@ -56,7 +56,7 @@ export function PlanResult({ plan, ...actions }: PlanResultProps): ReactElement 
           <PriceLabel stamp={stamp} />
         </Stack>
         {alerts.map((alert) => (
-          <Notice key={alert} tone="caution" message={alert} />
+          <Notice key={alert} tone="caution" icon="alert-triangle" message={alert} />
         ))}
         {wording.isOutOfDate && ticks.openIds.length > 0 && (
           <Text variant="detail">
