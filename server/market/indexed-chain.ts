@@ -1,5 +1,7 @@
 import type { CalendarDate } from '@/common/dates';
 import { tooOldAt } from '@/common/market-calendar';
+import { groupBy } from '../group-by';
+import type { OptionContract } from '../hedge/contract';
 import { type ChainIndex, indexChain } from '../hedge/index-chain';
 import { type Chain, type IndexedChain, scanDateOf } from './market-data';
 
@@ -8,9 +10,14 @@ export function indexedChain(chain: Chain, { isReplay = false } = {}): IndexedCh
   const tooOldAtMs = isReplay ? Infinity : tooOldAt(chain.quote.asOfMs);
   const hasUnpricedContracts = Boolean(chain.expiriesWithoutPrices?.length);
   let kept: { today: CalendarDate; index: ChainIndex | null } | undefined;
+  let byExpiry: Map<CalendarDate, OptionContract[]> | undefined;
   return {
     ...chain,
     isReplay,
+    contractsOn(expiry) {
+      byExpiry ??= groupBy(chain.contracts, (row) => row.expiry);
+      return byExpiry.get(expiry) ?? [];
+    },
     indexAt(nowMs) {
       const today = scanDateOf(this, nowMs);
       if (kept?.today !== today) {

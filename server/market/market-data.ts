@@ -22,6 +22,8 @@ export interface Chain {
 
 /** A chain that is ready to scan. */
 export interface IndexedChain extends Chain {
+  /** All the rows of one expiry, before cleaning. */
+  contractsOn(expiry: CalendarDate): readonly OptionContract[];
   /** Scanned as on the day it was saved: in demo mode and for `scan --chain`. */
   readonly isReplay: boolean;
   /** The contracts that count at this time; null if there is no standard one. */

@@ -76,7 +76,9 @@ export function resultOn(
   };
   const result = Object.assign(scanChain(index, terms), { prices });
   if (result.status !== 'found' || liveLegs.length === 0) return result;
-  return { ...result, replacement: replacementOf(terms, liveLegs, result.legs, chain.contracts) };
+  const heldExpiries = new Set(liveLegs.map((leg) => leg.expiry));
+  const rows = [...heldExpiries].flatMap((expiry) => chain.contractsOn(expiry));
+  return Object.assign(result, { replacement: replacementOf(terms, liveLegs, result.legs, rows) });
 }
 
 /** What a scan of a stored position adds to its terms. */
