@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from './Badge';
 import { Choice } from './Choice';
 import { singlePress } from './single-press';
 import { Text } from './Text';
@@ -11,7 +10,7 @@ interface Segment {
   label: string;
   /** What is drawn, if that is not the whole label. */
   title?: string;
-  /** A badge on its top edge, for the first segment. */
+  /** A line above the title. */
   tag?: string;
   value?: string;
   /** Small print under the value. */
@@ -35,11 +34,7 @@ export function Segments({ label, segments }: SegmentsProps): ReactElement {
     <View
       role="radiogroup"
       aria-label={label}
-      style={[
-        styles.track,
-        segments[0]?.tag !== undefined && styles.tagged,
-        { backgroundColor: colors.surface },
-      ]}
+      style={[styles.track, { backgroundColor: colors.surface }]}
     >
       {segments.map((segment) => (
         <SegmentButton key={segment.label} {...segment} caption={segment.caption ?? blank} />
@@ -74,9 +69,9 @@ function SegmentButton({
       ]}
     >
       {tag !== undefined && (
-        <View style={styles.tag}>
-          <Badge label={tag} tone={isSelected ? 'accent' : 'neutral'} />
-        </View>
+        <Text variant="caption" color={isSelected ? 'accent' : 'text'} align="center" strong>
+          {tag}
+        </Text>
       )}
       <Text variant="caption" color={muted} align="center">
         {title}
@@ -112,7 +107,5 @@ const styles = StyleSheet.create({
   },
   plain: { justifyContent: 'center' },
   // Lines stay level with those of a segment that a tag makes taller.
-  priced: { justifyContent: 'flex-end', paddingBottom: spacing.sm },
-  tagged: { marginTop: spacing.sm },
-  tag: { alignItems: 'center', marginTop: -spacing.lg, marginHorizontal: -spacing.md },
+  priced: { justifyContent: 'flex-end' },
 });

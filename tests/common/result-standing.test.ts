@@ -165,7 +165,7 @@ describe('a replacement', () => {
       '4. Sell to open 2 XYZ Mar 19, 2027 $110 call, limit $2.50 (XYZ270319C00110000)',
     ]);
     expect(wording.ticket!.limits.map(factText)).toEqual([
-      '20% threshold holds up to: $5,100 net debit',
+      '20% threshold holds up to: $5,100 net debit (offer only the limit)',
     ]);
     expect(read(await replacing({ heldEndsOn: '2027-03-19' })).notices).toEqual([]);
   });
@@ -176,6 +176,26 @@ describe('a replacement', () => {
       ticket: null,
       needsRerun: true,
     });
+  });
+
+  test('a credit says what is given up for it', async () => {
+    expect(factsIn(read(await replacing({ netCost: -300 })))[0]).toBe(
+      'Replacing your hedge pays you, in all: $300 (Not a profit: you give up any rise past $110)',
+    );
+  });
+
+  test('an old put with no bid is said to stay, and the new one has a limit per share', async () => {
+    const plain = await liveScan();
+    const { strike, expiry, price, contracts } = plain.legs[0];
+    const bought = { ...trade('buy_to_open', 'put', strike, expiry, price), contracts };
+    const old = { side: 'buy', type: 'put', contracts, strike: 60, expiry, price: 1 };
+    const beside = (trades) =>
+      readBeside({ ...plain, trades, netCost: plain.totalCost }, { protection: { legs: [old] } });
+    const keptIn = ({ cautions }) => cautions.find(({ topic }) => topic === 'kept')?.text;
+
+    expect(keptIn(beside([bought]))).toMatch(/^Old puts .* below \$60 .* owing shares/);
+    expect(beside([bought]).ticket!.limits).toEqual(read(plain).ticket!.limits);
+    expect(keptIn(beside([bought, trade('sell_to_close', 'put', 60, expiry, 1)]))).toBeUndefined();
   });
 
   test('the hedge that is held already needs no order', async () => {

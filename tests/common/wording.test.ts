@@ -44,13 +44,16 @@ describe('a put', () => {
   test('the ticket has the bid, the ask and the highest price that holds the threshold', async () => {
     const wording = read(await scanOf(madeUp('one-put-qualifies')));
     expect(wording.ticket!.lines[0]!.prices.map(factText)).toEqual(['Bid: $1.90', 'Ask: $2.00']);
-    expect(limitsIn(wording)).toEqual(['Limit price: $2.00', '20% threshold holds up to: $5.00']);
+    expect(limitsIn(wording)).toEqual([
+      'Limit price: $2.00',
+      '20% threshold holds up to: $5.00 (offer only the limit)',
+    ]);
   });
 
   // 250 shares may lose $5,000, of which the strike takes $3,750. $1,250 over 300 is $4.1666.
   test('the highest price is rounded down, over every contract bought', async () => {
     const wording = read(await scanOf(madeUp('one-put-qualifies'), { coverAll: true }));
-    expect(limitsIn(wording)).toContain('20% threshold holds up to: $4.16');
+    expect(limitsIn(wording)).toContain('20% threshold holds up to: $4.16 (offer only the limit)');
   });
 
   test('Protect all shows its price, and promises none where there is none', async () => {
@@ -102,7 +105,7 @@ describe('a collar', () => {
     ]);
     expect(limitsIn(wording)).toEqual([
       'Limit, as one order: $1.10 net credit',
-      '20% threshold holds up to: $0.00 (even)',
+      '20% threshold holds up to: $0.00 (even) (offer only the limit)',
     ]);
   });
 

@@ -1,3 +1,4 @@
+import type { HeldLeg } from '@/common/api/hedges';
 import type { FoundScan, HedgeLeg } from '@/common/api/scans';
 import {
   countOf,
@@ -9,6 +10,8 @@ import {
 } from '@/common/format';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
 import { valueOfShares } from '@/common/money';
+import { countingPuts, lastExpiryOf } from '../protection/held-legs';
+import { daysLeftUntil } from '../scan/expiry';
 import { callOf } from '../scan/found-scan';
 import { choiceOf } from '../scan/phrases';
 import type { Caution } from '../scan/scan-wording';
@@ -16,9 +19,10 @@ import type { Standing } from '../scan/standing';
 import { narrowCollar, taxableGain } from './tax';
 
 /** What the hedge does not do. Each appears only where it applies. */
-export const cautionsOf = (scan: FoundScan, { position, isRecord }: Standing): Caution[] =>
+export const cautionsOf = (scan: FoundScan, { position, isRecord, nowMs }: Standing): Caution[] =>
   [
     costOfClosing(scan),
+    isRecord ? null : keptPuts(scan, position?.protection?.legs ?? [], nowMs),
     unhedgedShares(scan, isRecord),
     spareCover(scan),
     strikeAboveToday(scan),
@@ -34,6 +38,28 @@ function costOfClosing({ netCost, totalCost }: FoundScan): Caution | null {
   return {
     topic: 'closing',
     text: `Ending your old hedge costs ${formatMoney(netCost - totalCost)}. That comes on top of the most you can lose.`,
+  };
+}
+
+/** A replacement cannot sell a put that has no bid, so its holder ends up with both. */
+function keptPuts(
+  { symbol, trades, legs }: FoundScan,
+  held: HeldLeg[],
+  nowMs: number,
+): Caution | null {
+  if (trades === null) return null;
+  const named = [...trades, ...legs].filter(({ type }) => type === 'put');
+  const kept = countingPuts(held).filter(
+    ({ strike, expiry }) =>
+      daysLeftUntil(expiry, nowMs) !== null &&
+      !named.some((put) => put.strike === strike && put.expiry === expiry),
+  );
+  if (!kept[0]) return null;
+  return {
+    topic: 'kept',
+    text:
+      `Old puts that nobody bids for stay yours until ${formatDay(lastExpiryOf(kept))}. If ${symbol} is below ` +
+      `${formatStrike(kept[0].strike)} near their end, sell them, or you could end up owing shares.`,
   };
 }
 

@@ -49,13 +49,18 @@ function bandOf(scan: FoundScan): Fact {
     : { label: `${label} between`, value: `${floor} and ${ceiling}` };
 }
 
-function wholeOrderOf({ trades, netCost }: FoundScan): Fact {
+function wholeOrderOf(scan: FoundScan): Fact {
+  const { trades, netCost } = scan;
   if (trades?.length === 0) return { label: 'You already hold this hedge', value: 'No trade' };
   const label = 'Replacing your hedge';
   if (netCost === null) return { label, value: 'No price' };
+  if (netCost >= 0) return { label: `${label} costs, in all`, value: formatMoney(netCost) };
+  const call = callOf(scan);
+  const givenUp = call ? `any rise past ${formatStrike(call.strike)}` : 'the puts that you sell';
   return {
-    label: `${label} ${netCost < 0 ? 'pays you' : 'costs'}, in all`,
-    value: formatMoney(Math.abs(netCost)),
+    label: `${label} pays you, in all`,
+    value: formatMoney(-netCost),
+    detail: `Not a profit: you give up ${givenUp}`,
   };
 }
 

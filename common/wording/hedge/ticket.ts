@@ -16,7 +16,8 @@ export function ticketOf(scan: FoundScan, prices: PriceLabel): Ticket | null {
   const trades = tradesOf(scan);
   if (total === null || trades.length === 0) return null;
 
-  const isOneLimit = scan.trades === null && (scan.kind === 'collar' || trades.length === 1);
+  const isOnePut = scan.kind === 'put' && trades.length === 1 && scan.legs.length === 1;
+  const isOneLimit = isOnePut ? total === scan.totalCost : scan.kind === 'collar' && !scan.trades;
   const { limits, brokerLines } = isOneLimit ? withOneLimit(scan) : withLimitEach(scan, total);
   return {
     lines: trades.map((trade) => lineOf(scan, trade, !isOneLimit)),
@@ -56,6 +57,7 @@ const worstPriceOf = (
 ): Fact => ({
   label: `${formatPercent(thresholdPct)} threshold holds ${cost < 0 ? 'down' : 'up'} to`,
   value: textOf(cost),
+  detail: 'offer only the limit',
 });
 
 /** One put, or a collar's two legs as one order: the limit is a price per share. */

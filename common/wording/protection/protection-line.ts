@@ -36,7 +36,7 @@ export function protectionLineOf(
     case 'above_ceiling':
       return 'Shares may be called away';
     case 'slipped':
-      return `Floor has slipped to ${formatPercent(lossToFloorPct ?? 0)} below`;
+      return `Floor is ${formatPercent(lossToFloorPct ?? 0)} below the price`;
     case 'partial':
     case 'protected': {
       const coveredShares = lastingSale(protection).shares;

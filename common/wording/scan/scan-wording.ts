@@ -82,7 +82,16 @@ export interface Alternative extends FollowUp {
 /** Something that the hedge does not do, with the scan that would mend it, if there is one. */
 export interface Caution {
   topic:
-    'closing' | 'unhedged' | 'spare' | 'strike' | 'thin' | 'called' | 'early' | 'gain' | 'narrow';
+    | 'closing'
+    | 'kept'
+    | 'unhedged'
+    | 'spare'
+    | 'strike'
+    | 'thin'
+    | 'called'
+    | 'early'
+    | 'gain'
+    | 'narrow';
   text: string;
   remedy?: FollowUp;
 }

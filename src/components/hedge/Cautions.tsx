@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 
 const ICONS: Record<Caution['topic'], IconName> = {
   closing: 'rotate-ccw',
+  kept: 'archive',
   unhedged: 'shield-off',
   spare: 'alert-triangle',
   strike: 'repeat',

@@ -34,16 +34,25 @@ const Stub = ({ ticket }: { ticket: Ticket }): ReactElement => (
       <StubLine key={line.optionSymbol} {...line} />
     ))}
     <Stack gap="xs">
-      {ticket.limits.map(({ label, value }) => (
-        <Inline key={label} spread accessible>
-          <Text variant="detail" color="textMuted" style={styles.part}>
-            {label}
-          </Text>
-          <Text variant="detail" strong selectable style={styles.part}>
-            {value}
-          </Text>
-        </Inline>
-      ))}
+      {ticket.limits.map(({ label, value, detail }) =>
+        detail ? (
+          // Only a price to type into an order is drawn as a figure.
+          <Text
+            key={label}
+            variant="caption"
+            color="textMuted"
+          >{`${label} ${value}, but ${detail}.`}</Text>
+        ) : (
+          <Inline key={label} spread accessible>
+            <Text variant="detail" color="textMuted" style={styles.part}>
+              {label}
+            </Text>
+            <Text variant="detail" strong selectable style={styles.part}>
+              {value}
+            </Text>
+          </Inline>
+        ),
+      )}
     </Stack>
   </Stack>
 );
