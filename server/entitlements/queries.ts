@@ -1,18 +1,17 @@
+import { sql } from 'kysely';
 import type { Product } from '@/common/api/entitlements';
 import type { Db } from '../db/tables';
 import type { EntitlementRow } from '../db/tables/entitlements';
 
-export function findEntitlements(
+/** In plain SQL, which costs every collar scan less than the query builder does. */
+export async function findEntitlements(
   db: Db,
   userId: string,
   products: readonly Product[],
 ): Promise<EntitlementRow[]> {
-  return db
-    .selectFrom('entitlements')
-    .selectAll()
-    .where('user_id', '=', userId)
-    .where('product', 'in', products)
-    .execute();
+  const { rows } =
+    await sql<EntitlementRow>`select * from entitlements where user_id = ${userId}`.execute(db);
+  return rows.filter((row) => products.includes(row.product));
 }
 
 /**

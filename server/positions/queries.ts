@@ -1,4 +1,4 @@
-import type { Insertable, Selectable } from 'kysely';
+import { type Insertable, type Selectable, sql } from 'kysely';
 import { formatCount } from '@/common/format';
 import { MAX_POSITIONS_PER_USER } from '@/common/limits';
 import { withUserLocked } from '../auth/users';
@@ -28,17 +28,18 @@ export const listPositions = (db: Db, userId: string): Promise<PositionRow[]> =>
     .orderBy('id')
     .execute();
 
-export const findPosition = (
+/** In plain SQL, which costs every scan less than the query builder does. */
+export async function findPosition(
   db: Db,
   userId: string,
   id: string,
-): Promise<PositionRow | undefined> =>
-  db
-    .selectFrom('positions')
-    .selectAll()
-    .where('id', '=', id)
-    .where('user_id', '=', userId)
-    .executeTakeFirst();
+): Promise<PositionRow | undefined> {
+  const { rows } =
+    await sql<PositionRow>`select * from positions where id = ${id} and user_id = ${userId}`.execute(
+      db,
+    );
+  return rows[0];
+}
 
 export async function getPosition(db: Db, userId: string, id: string): Promise<PositionRow> {
   const row = await findPosition(db, userId, id);
