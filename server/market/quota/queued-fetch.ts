@@ -1,6 +1,12 @@
 import type { Verdict, Wait, Wish } from './line';
 import type { Purpose, Stage } from './rules';
 
+/**
+ * A fetch that has had prices goes on for this long unasked, which takes it into the next window.
+ * Its user may be asking at another server, which would have to fetch the same prices again.
+ */
+const TIME_TO_FINISH_MS = 10_000;
+
 /** Another process has ended the same fetch, so its result may be in the database. */
 export class EndedElsewhere extends Error {}
 
@@ -79,7 +85,7 @@ export class QueuedFetch {
   hear(verdict: Verdict): void {
     if ('granted' in verdict) {
       this.grant = { requests: this.unspent + verdict.granted, untilMs: verdict.untilMs };
-      if (verdict.hasStarted) this.stage = 'started';
+      if (verdict.hasStarted) this.start();
       this.asking?.answer();
     } else if (!('endedAtMs' in verdict)) {
       this.listeners.forEach((listener) => listener(verdict));
@@ -87,6 +93,13 @@ export class QueuedFetch {
       this.knownEndMs = verdict.endedAtMs;
       if (this.estimate) [this.stage, this.planned] = ['unsized', this.estimate];
       this.asking.answer(new EndedElsewhere());
+    }
+  }
+
+  private start(): void {
+    this.stage = 'started';
+    for (const [user, { purpose }] of Object.entries(this.users)) {
+      this.expect(user, purpose, Date.now() + TIME_TO_FINISH_MS);
     }
   }
 
