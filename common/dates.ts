@@ -69,3 +69,7 @@ export function newYorkInstant({ date, minuteOfDay }: NewYorkTime): number {
   // The first correction can land across a daylight-saving change.
   return corrected(corrected(wanted));
 }
+
+/** The instant at which this date ends in New York. */
+export const midnightAfter = (date: CalendarDate): number =>
+  newYorkInstant({ date: addDays(date, 1), minuteOfDay: 0 });

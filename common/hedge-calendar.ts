@@ -32,6 +32,9 @@ export function hedgeCalendarAt(nowMs: number): HedgeCalendar {
 export const isLive = (leg: { expiry: CalendarDate }, calendar: HedgeCalendar): boolean =>
   leg.expiry > calendar.expiredThrough;
 
+export const lastExpiryOf = (legs: readonly { expiry: CalendarDate }[]): CalendarDate =>
+  legs.reduce((last, { expiry }) => (expiry > last ? expiry : last), '');
+
 /**
  * The day until which these puts keep as many round lots covered. It is later than `endsOn` where
  * spare puts end first, as after an extension that left the old ones to run out.

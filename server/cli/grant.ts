@@ -1,13 +1,12 @@
 import { emailField } from '@/common/api/auth';
 import { PRODUCT_NAMES, productSchema } from '@/common/api/entitlements';
-import { addDays, type CalendarDate, newYorkInstant } from '@/common/dates';
+import { type CalendarDate, midnightAfter } from '@/common/dates';
 import { formatDate } from '@/common/format';
 import { findUserByEmail } from '../auth/users';
 import { saveEntitlement } from '../entitlements/queries';
 import { withDatabase } from './with-database';
 
-const lastMomentOf = (date: CalendarDate): number =>
-  newYorkInstant({ date: addDays(date, 1), minuteOfDay: 0 }) - 1;
+const lastMomentOf = (date: CalendarDate): number => midnightAfter(date) - 1;
 
 /** Gives a subscription through the end of `until` in New York, in place of any earlier grant. */
 export async function grant(

@@ -29,9 +29,6 @@ export const sharesUnder = (leg: OwnedLeg): number =>
 export const strikePerShare = ({ strike, deliverable }: Contract): Units =>
   deliverable === undefined ? strike : Math.floor((strike * SHARES_PER_CONTRACT) / deliverable);
 
-export const lastExpiryOf = (legs: readonly OwnedLeg[]): string =>
-  legs.reduce((last, { expiry }) => (expiry > last ? expiry : last), '');
-
 /** What was paid for the puts, less what the calls brought in. Null if a price is unknown. */
 export function netPremium(legs: readonly OwnedLeg[]): bigint | null {
   let total = 0n;

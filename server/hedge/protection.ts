@@ -1,12 +1,11 @@
 import type { Protection, ProtectionState } from '@/common/api/hedges';
 import type { CalendarDate } from '@/common/dates';
-import { type HedgeCalendar, isLive } from '@/common/hedge-calendar';
+import { type HedgeCalendar, isLive, lastExpiryOf } from '@/common/hedge-calendar';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
 import { type BasisPoints, fromHundredths, toPercent, type Units } from '@/common/money';
 import { basisPointsUp, centsDown, centsUp, times } from './figures';
 import {
   isStandard,
-  lastExpiryOf,
   mergeLegs,
   netPremium,
   type OpenHedge,

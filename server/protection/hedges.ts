@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Hedge, HedgeChange, NewHedges } from '@/common/api/hedges';
 import type { Position } from '@/common/api/positions';
-import { type HedgeCalendar, hedgeCalendarAt } from '@/common/hedge-calendar';
+import { type HedgeCalendar, hedgeCalendarAt, lastExpiryOf } from '@/common/hedge-calendar';
 import { toUnits } from '@/common/money';
 import { withUserLocked } from '../auth/users';
 import type { Db } from '../db/tables';
 import type { HedgeRow } from '../db/tables/hedges';
-import { lastExpiryOf, type OwnedLeg } from '../hedge/owned-legs';
+import { type OwnedLeg } from '../hedge/owned-legs';
 import { liveLegsOf } from '../hedge/protection';
 import { pricePositions } from '../positions/priced-positions';
 import {

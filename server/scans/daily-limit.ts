@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { addDays, newYorkDate, newYorkInstant } from '@/common/dates';
+import { midnightAfter, newYorkDate } from '@/common/dates';
 import { formatCount } from '@/common/format';
 import type { Db } from '../db/tables';
 import { type ApiError, tooManyRequests } from '../http/api-error';
@@ -12,7 +12,7 @@ export interface DailyLimit {
 }
 
 function limitReached({ scansPerDay, nowMs }: DailyLimit): ApiError {
-  const midnightMs = newYorkInstant({ date: addDays(newYorkDate(nowMs), 1), minuteOfDay: 0 });
+  const midnightMs = midnightAfter(newYorkDate(nowMs));
   return tooManyRequests(
     `scans today: the limit is ${formatCount(scansPerDay)}`,
     midnightMs - nowMs,

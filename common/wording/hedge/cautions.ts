@@ -8,9 +8,10 @@ import {
   formatPercent,
   formatStrike,
 } from '@/common/format';
+import { lastExpiryOf } from '@/common/hedge-calendar';
 import { SHARES_PER_CONTRACT } from '@/common/limits';
 import { valueOfShares } from '@/common/money';
-import { countingPuts, lastExpiryOf } from '../protection/held-legs';
+import { countingPuts } from '../protection/held-legs';
 import { daysLeftUntil } from '../scan/expiry';
 import { callOf } from '../scan/found-scan';
 import { choiceOf } from '../scan/phrases';

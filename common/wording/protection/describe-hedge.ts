@@ -7,10 +7,9 @@ import {
   formatMoney,
   formatStrike,
 } from '@/common/format';
-import { type HedgeCalendar, isLive } from '@/common/hedge-calendar';
+import { type HedgeCalendar, isLive, lastExpiryOf } from '@/common/hedge-calendar';
 import type { Fact } from '../scan/scan-wording';
 import { netPaid } from './contracts';
-import { lastExpiryOf } from './held-legs';
 
 export const LEG_TITLES = { put: 'Put that you bought', call: 'Call that you sold' };
 

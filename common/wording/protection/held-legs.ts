@@ -27,9 +27,6 @@ export const protectedUntil = ({ legs, coveredShares }: Protection): CalendarDat
 export const soldCalls = (legs: HeldLeg[]): HeldLeg[] =>
   legs.filter(({ type }) => type === 'call').sort((a, b) => pricePerShare(a) - pricePerShare(b));
 
-export const lastExpiryOf = (legs: HeldLeg[]): CalendarDate =>
-  legs.reduce((last, { expiry }) => (expiry > last ? expiry : last), '');
-
 export interface Sale {
   shares: number;
   /** Dollars. */

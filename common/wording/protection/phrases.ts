@@ -1,9 +1,9 @@
 import type { Protection } from '@/common/api/hedges';
 import { type CalendarDate, daysBetween } from '@/common/dates';
 import { countOf, formatDate, formatDay, formatStrike } from '@/common/format';
-import { type HedgeCalendar, isLive } from '@/common/hedge-calendar';
+import { type HedgeCalendar, isLive, lastExpiryOf } from '@/common/hedge-calendar';
 import { gainInDollars } from '../scan/phrases';
-import { lastExpiryOf, type Sale } from './held-legs';
+import { type Sale } from './held-legs';
 
 /** "Jan 15", with the year if that is another. */
 export const dayOf = (date: CalendarDate, { today }: HedgeCalendar): string =>

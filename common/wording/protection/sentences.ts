@@ -1,10 +1,10 @@
 import { newYorkDate } from '@/common/dates';
 import { countOf, formatMoney, formatPercent, formatPrice, formatStrike } from '@/common/format';
+import { lastExpiryOf } from '@/common/hedge-calendar';
 import { valueOfShares } from '@/common/money';
 import { gainInDollars, lossInDollars } from '../scan/phrases';
 import { paidOrReceived } from './contracts';
 import {
-  lastExpiryOf,
   lastingSale,
   pricePerShare,
   protectedUntil,

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/common/dates';
+import { lastExpiryOf } from '@/common/hedge-calendar';
 import type { Units } from '@/common/money';
-import { lastExpiryOf, type OwnedLeg, sharesUnder, strikePerShare } from '../owned-legs';
+import { type OwnedLeg, sharesUnder, strikePerShare } from '../owned-legs';
 import { floorOf } from '../protection';
 
 /** What a position's live legs mean for a plan, which closes none of them. */

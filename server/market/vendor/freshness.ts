@@ -1,4 +1,4 @@
-import { addDays, MINUTE_MS, newYorkDate, newYorkInstant } from '@/common/dates';
+import { midnightAfter, MINUTE_MS, newYorkDate } from '@/common/dates';
 import { marketOpensAt } from '@/common/market-calendar';
 
 const FRESH_WHILE_OPEN_MS = MINUTE_MS;
@@ -14,6 +14,6 @@ export function freshUntil(nowMs: number): number {
 
 /** Midnight in New York, or the open if that comes first: new expiries are listed by then. */
 export function endOfDay(nowMs: number): number {
-  const midnightMs = newYorkInstant({ date: addDays(newYorkDate(nowMs), 1), minuteOfDay: 0 });
+  const midnightMs = midnightAfter(newYorkDate(nowMs));
   return Math.min(midnightMs, marketOpensAt(nowMs) ?? Infinity);
 }
